@@ -1,0 +1,53 @@
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  'standard-navigation',
+  'expo[^/]*',
+  '@expo[^/]*',
+  '@shopify/flash-list',
+  'gifted-charts-core',
+  '@?firebase',
+];
+
+function defineNodeProject(displayName, testMatch, setupFiles = []) {
+  return {
+    displayName,
+    testMatch,
+    setupFiles,
+    testEnvironment: 'node',
+    roots: ['src', 'packages', 'functions', 'scripts', 'dev', 'test'],
+  };
+}
+
+function defineScreenProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
+    roots: ['src', 'packages', 'dev', 'test'],
+    testMatch: ['<rootDir>/src/**/*.test.tsx'],
+    setupFiles: ['<rootDir>/test/support/setUpScreens.ts'],
+    transform: {
+      '\\.(m?js|tsx?)$': 'babel-jest',
+      '\\.(png|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',
+    },
+    transformIgnorePatterns: [`node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')})/)`],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  // The Functions emulator starts one process per concurrent request.
+  maxWorkers: 2,
+  projects: [
+    defineNodeProject('unit', ['<rootDir>/{src,packages,scripts,dev}/**/*.test.ts']),
+    defineNodeProject(
+      'emulators',
+      ['<rootDir>/{functions/test,test}/**/*.test.ts'],
+      ['<rootDir>/test/support/setUpEmulators.ts'],
+    ),
+    defineScreenProject('android'),
+    defineScreenProject('ios'),
+  ],
+};

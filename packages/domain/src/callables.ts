@@ -1,0 +1,10 @@
+import type {OperationOutcome, OperationRequest, OperationResult} from './operations';
+import type {TeamCallables} from './team/requests';
+
+/** The request and response of each callable function. */
+export interface Callables extends TeamCallables {
+  postOp: {request: OperationRequest; response: OperationResult};
+  postOps: {request: {ops: OperationRequest[]}; response: {results: OperationOutcome[]}};
+}
+
+export type CallableName = keyof Callables;

@@ -1,0 +1,5 @@
+export * from './costing';
+export * from './operations';
+export * from './records';
+export * from './stock';
+export * from './products';

@@ -1,0 +1,9 @@
+export const MAX_QTY = 9_999_999.999;
+export const MAX_UNIT_PRICE = 1e11;
+export const MAX_TOTAL = 1e12;
+export const MAX_NAME_LENGTH = 200;
+export const MAX_NOTE_LENGTH = 2000;
+export const MAX_DOCUMENT_LINES = 200;
+export const MAX_BATCH_OPERATIONS = 25;
+export const MAX_BATCH_LINES = 1000;
+export const PAGE_SIZE = 50;

@@ -1,0 +1,2 @@
+export * from './saleChecks';
+export * from './tenders';

@@ -1,0 +1,4 @@
+export * from './customers';
+export * from './records';
+export * from './salesDocs';
+export * from './totals';

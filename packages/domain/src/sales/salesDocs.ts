@@ -1,0 +1,88 @@
+import {z} from 'zod';
+
+import {getShortReference} from '../codes';
+import {RefusalError} from '../errors';
+import type {Product} from '../inventory/records';
+import {createProductSnapshot} from '../inventory/stock';
+import type {PostingTime, RecordFields} from '../records';
+import {amountSchema, createLinesSchema, idSchema, priceSchema, qtySchema, rateBpSchema} from '../schemas';
+import type {Customer, SalesDoc, SalesLine, SalesStatus} from './records';
+import {calculateLineAmounts, calculateTotals} from './totals';
+
+const salesLineSchema = z.strictObject({
+  productId: idSchema,
+  qty: qtySchema,
+  unitPrice: priceSchema,
+  discount: amountSchema,
+  taxRateBp: rateBpSchema,
+  packId: idSchema.nullish(),
+});
+export const salesLinesSchema = createLinesSchema(salesLineSchema);
+export type SalesLineInput = z.output<typeof salesLineSchema>;
+
+export function getProduct(productsById: ReadonlyMap<string, Product>, productId: string): Product {
+  const product = productsById.get(productId);
+  if (!product) {
+    throw new RefusalError('notFound', `products/${productId} does not exist.`, {recordId: productId});
+  }
+  return product;
+}
+
+/** Snapshots each line's product and computes its amounts. */
+export function buildSalesLines(
+  inputs: readonly SalesLineInput[],
+  productsById: ReadonlyMap<string, Product>,
+): SalesLine[] {
+  return inputs.map((input, lineIndex) => ({
+    ...createProductSnapshot(getProduct(productsById, input.productId), input.packId),
+    qty: input.qty,
+    unitPrice: input.unitPrice,
+    discount: input.discount,
+    taxRateBp: input.taxRateBp,
+    ...calculateLineAmounts(input, lineIndex),
+  }));
+}
+
+export function toSalesLineInput({productId, qty, unitPrice, discount, taxRateBp, packId}: SalesLine): SalesLineInput {
+  return {productId, qty, unitPrice, discount, taxRateBp, ...(packId && {packId})};
+}
+
+interface NewSalesDoc
+  extends PostingTime, Pick<SalesDoc, 'id' | 'kind' | 'status' | 'warehouseId' | 'lines' | 'clientOpId' | 'createdBy'> {
+  customer: Customer | null;
+}
+
+/** Returns the fields of an unnumbered, unpaid document. */
+export function buildSalesDocFields({id, customer, ...fields}: NewSalesDoc): RecordFields<SalesDoc> {
+  return {
+    ...fields,
+    ...calculateTotals(fields.lines),
+    number: null,
+    orderNumber: null,
+    shortReference: getShortReference(id),
+    customerId: customer?.id ?? null,
+    customerName: customer?.name ?? null,
+    customerAddress: customer?.address ?? null,
+    customerTaxId: customer?.taxId ?? null,
+    customerReference: null,
+    paid: 0,
+    credited: 0,
+    tenders: [],
+    dueDate: null,
+    note: null,
+    flags: [],
+  };
+}
+
+type InvoiceAmounts = Pick<SalesDoc, 'total' | 'paid' | 'credited'>;
+
+export function getOutstandingAmount(invoice: InvoiceAmounts): number {
+  return invoice.total - invoice.paid - invoice.credited;
+}
+
+export function getInvoiceStatus(invoice: InvoiceAmounts): SalesStatus {
+  if (getOutstandingAmount(invoice) <= 0) {
+    return 'paid';
+  }
+  return invoice.paid > 0 ? 'partPaid' : 'invoiced';
+}
