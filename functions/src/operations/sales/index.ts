@@ -1,0 +1,3 @@
+import {saveCustomer} from './saveCustomer';
+
+export const SALES_HANDLERS = {saveCustomer};

@@ -1,0 +1,58 @@
+import {getBusinessDate, type MovementType, type StockMovement} from '@cratewell/domain';
+
+import type {OperationContext} from '../runner/OperationContext';
+import {getLineCost, recordWriteOff, type DocumentReference} from './costs';
+import {changeStockLevel, getStockLevel} from './stockLevels';
+
+export interface Movement {
+  productId: string;
+  warehouseId: string;
+  /** Signed, in the product's unit. */
+  qty: number;
+  type: MovementType;
+  reference: DocumentReference;
+  reason?: string | null;
+  /** Defaults to the operation's time. */
+  occurredAt?: string;
+}
+
+function writeMovement(
+  context: OperationContext,
+  {reference, reason = null, occurredAt, ...movement}: Movement,
+): StockMovement {
+  const {unit} = context;
+  changeStockLevel(unit, movement.productId, movement.warehouseId, {onHand: movement.qty});
+  return unit.create('stockMovements', context.createChildId(), {
+    ...movement,
+    ...(occurredAt ? {occurredAt, date: getBusinessDate(occurredAt, unit.business.timeZone)} : context.time),
+    reason,
+    refCollection: reference.collection,
+    refId: reference.id,
+    refNumber: reference.number ?? null,
+  });
+}
+
+/**
+ * Changes on-hand stock of a loaded product and records why. A movement that occurred before an
+ * applied count is offset, because the count already saw it and wrote it off.
+ */
+export async function moveStock(context: OperationContext, movement: Movement): Promise<void> {
+  if (movement.qty === 0) {
+    return;
+  }
+  const {unit} = context;
+  const {productId, warehouseId, qty, occurredAt} = writeMovement(context, movement);
+  const {lastCountedAt} = getStockLevel(unit, productId, warehouseId);
+  if (lastCountedAt !== null && occurredAt < lastCountedAt) {
+    const offset = writeMovement(context, {
+      ...movement,
+      qty: -qty,
+      type: 'adjust',
+      reason: 'countOffset',
+      occurredAt: lastCountedAt,
+    });
+    await recordWriteOff(unit, {collection: 'stockMovements', id: offset.id}, offset.date, [
+      getLineCost(unit, productId, qty),
+    ]);
+  }
+}

@@ -1,0 +1,154 @@
+import {
+  createValidationError,
+  isQueueable,
+  OPERATIONS,
+  operationRequestSchema,
+  parseInput,
+  RefusalError,
+  type Member,
+  type OperationDefinition,
+  type OperationName,
+  type OperationResult,
+  type Payload,
+  type RecordKey,
+  type StoredOperationResult,
+} from '@cratewell/domain';
+
+import {HANDLERS} from '../operations';
+import {requirePermission, requireWarehouseAccess, type Caller} from './authorization';
+import {runBusinessTransaction} from './businessTransaction';
+import type {HandlerResult, OperationHandler} from './handler';
+import {getPostingTime, OperationContext, type ValidatedRequest} from './OperationContext';
+import {authorizeOverride} from './overrides';
+import type {UnitOfWork} from './UnitOfWork';
+
+function validateRequest(input: unknown): ValidatedRequest {
+  const {op, clientOpId, offline, occurredAt, originalUserId, ...request} = parseInput(operationRequestSchema, input);
+  const payload = parseInput(OPERATIONS[op].schema, request.payload);
+  if (offline && !isQueueable(op, payload)) {
+    throw createValidationError('offline', `operation ${op} cannot be queued`);
+  }
+  return {
+    op,
+    payload,
+    clientOpId,
+    offline: offline ?? false,
+    deviceTime: (offline && occurredAt) || null,
+    originalUserId: originalUserId ?? null,
+  };
+}
+
+async function catchRefusal<Result>(work: () => Result | Promise<Result>): Promise<Result | RefusalError> {
+  try {
+    return await work();
+  } catch (error) {
+    if (error instanceof RefusalError) {
+      return error;
+    }
+    throw error;
+  }
+}
+
+/** `validateRequest` has parsed the payload with the schema of `op`, which the types cannot express. */
+function getHandler({op, payload}: ValidatedRequest): [OperationHandler<OperationName>, Payload<OperationName>] {
+  return [HANDLERS[op] as OperationHandler<OperationName>, payload as Payload<OperationName>];
+}
+
+function listReads(unit: UnitOfWork, request: ValidatedRequest): RecordKey[] {
+  if (unit.peek('operationResults', request.clientOpId)) {
+    return [];
+  }
+  const [handler, payload] = getHandler(request);
+  return handler.listReads?.(payload, {business: unit.business, date: getPostingTime(unit, request).date}) ?? [];
+}
+
+function toResult({documentId, number, flags, changeSeq}: StoredOperationResult): OperationResult {
+  return {id: documentId, ...(number !== null && {number}), flags, changeSeq};
+}
+
+async function getActingMember(
+  unit: UnitOfWork,
+  caller: Member,
+  {originalUserId, op, payload}: ValidatedRequest,
+): Promise<Member> {
+  if (originalUserId === null || originalUserId === caller.userId) {
+    return caller;
+  }
+  requirePermission(caller, 'review');
+  // Only queued operations can be left on a device. Any other would let a manager act as an admin.
+  if (!isQueueable(op, payload)) {
+    throw new RefusalError('forbidden', `originalUserId is not allowed for operation ${op}, which is never queued.`);
+  }
+  return unit.get('members', originalUserId);
+}
+
+function recordOutcome(
+  context: OperationContext,
+  caller: Member,
+  {id, number = null, amount = 0}: HandlerResult,
+): StoredOperationResult {
+  const {unit, member, request, flags, override, violations} = context;
+  const subject = {subjectId: id, subjectName: number ?? id};
+  if (override) {
+    context.audit({type: 'override', ...subject, ...override});
+  }
+  if (caller.userId !== member.userId) {
+    context.audit({type: 'submittedForMember', ...subject, managerId: caller.userId});
+  }
+  const outcome = {op: request.op, userId: member.userId, documentId: id, number, flags};
+  if (flags.length > 0) {
+    unit.create('reviewItems', request.clientOpId, {
+      ...outcome,
+      violations,
+      amount,
+      occurredAt: request.deviceTime ?? unit.now,
+      status: 'open',
+    });
+  }
+  return unit.create('operationResults', request.clientOpId, outcome);
+}
+
+async function runOperation(unit: UnitOfWork, caller: Member, request: ValidatedRequest): Promise<OperationResult> {
+  const member = await getActingMember(unit, caller, request);
+  const definition: OperationDefinition = OPERATIONS[request.op];
+  const storedResult = unit.peek('operationResults', request.clientOpId);
+  // A member whose role changed after a lost response still learns that their operation posted.
+  if (storedResult?.userId !== member.userId) {
+    requirePermission(member, definition.permission);
+  }
+  if (storedResult) {
+    return toResult(storedResult);
+  }
+  if (definition.warehouseField) {
+    requireWarehouseAccess(member, String(request.payload[definition.warehouseField]));
+  }
+
+  unit.userId = member.userId;
+  const context = new OperationContext(unit, member, request);
+  context.override = await authorizeOverride(context);
+  const [handler, payload] = getHandler(request);
+  return toResult(recordOutcome(context, caller, await handler.run(context, payload)));
+}
+
+/** Applies `inputs` in order in one transaction. A refused operation leaves nothing behind and does not stop the rest. */
+export async function runOperations(
+  caller: Caller,
+  inputs: readonly unknown[],
+): Promise<(OperationResult | RefusalError)[]> {
+  const requests = await Promise.all(inputs.map(input => catchRefusal(() => validateRequest(input))));
+  const validRequests = requests.filter((request): request is ValidatedRequest => !(request instanceof RefusalError));
+  const resultKeys = validRequests.map(({clientOpId}): RecordKey => ({collection: 'operationResults', id: clientOpId}));
+
+  return runBusinessTransaction(caller, resultKeys, async (unit, member) => {
+    await unit.load(validRequests.flatMap(request => listReads(unit, request)));
+    const outcomes: (OperationResult | RefusalError)[] = [];
+    for (const request of requests) {
+      outcomes.push(
+        request instanceof RefusalError
+          ? request
+          : await catchRefusal(() => unit.runWithSavepoint(() => runOperation(unit, member, request))),
+      );
+    }
+    return outcomes;
+  });
+}

@@ -1,0 +1,107 @@
+import {randomUUID} from 'node:crypto';
+
+import {
+  emailSchema,
+  isTimeZone,
+  nameSchema,
+  parseInput,
+  type BaseRecord,
+  type Business,
+  type CollectionName,
+  type RecordFields,
+  type Records,
+} from '@cratewell/domain';
+import {z} from 'zod';
+
+import {getBusinessReference, getDatabase} from '../firebaseAdmin';
+import {issueAccount, sendSetPasswordMail} from './accounts';
+import {getDefaultName} from './members';
+
+const provisionSchema = z.strictObject({
+  name: nameSchema,
+  currency: z
+    .string()
+    .toUpperCase()
+    .refine(code => Intl.supportedValuesOf('currency').includes(code), 'must be an ISO 4217 code such as USD'),
+  timeZone: z.string().refine(isTimeZone, 'must be an IANA time zone such as America/Chicago'),
+  adminEmail: emailSchema,
+  adminName: nameSchema.optional(),
+  warehouseName: nameSchema.default('Main warehouse'),
+});
+
+export interface ProvisionResult {
+  businessId: string;
+  warehouseId: string;
+  userId: string;
+}
+
+/** Creates a business with its first warehouse and first admin, who gets the set-password mail. */
+export async function provisionBusiness(input: z.input<typeof provisionSchema>): Promise<ProvisionResult> {
+  const {
+    name,
+    currency,
+    timeZone,
+    adminEmail,
+    adminName = getDefaultName(adminEmail),
+    warehouseName,
+  } = parseInput(provisionSchema, input);
+  const businessId = randomUUID();
+  const warehouseId = randomUUID();
+  const userId = await issueAccount(adminEmail, businessId, 'admin');
+
+  const now = new Date().toISOString();
+  const stamp: Omit<BaseRecord, 'id'> = {
+    businessId,
+    createdAt: now,
+    updatedAt: now,
+    updatedBy: userId,
+    version: 1,
+    changeSeq: 1,
+  };
+  const business: Business = {
+    ...stamp,
+    id: businessId,
+    name,
+    currency,
+    timeZone,
+    address: null,
+    phone: null,
+    email: null,
+    taxId: null,
+    receiptFooter: null,
+    defaultTaxRateBp: 0,
+    taxRates: [],
+    maxCashierDiscountBp: 2500,
+    invoicePrefix: 'INV-',
+    nextInvoiceNo: 1,
+    nextOrderNo: 1,
+    nextCreditNoteNo: 1,
+    nextPurchaseOrderNo: 1,
+    warehouseIds: [warehouseId],
+    lowStockCount: 0,
+    changeSeqByCollection: {warehouses: 1, members: 1, memberProfiles: 1},
+  };
+  const businessReference = getBusinessReference(businessId);
+  const batch = getDatabase().batch().create(businessReference, business);
+  const createRecord = <Collection extends CollectionName>(
+    collection: Collection,
+    id: string,
+    fields: RecordFields<Records[Collection]>,
+  ): void => {
+    batch.create(businessReference.collection(collection).doc(id), {...stamp, ...fields, id});
+  };
+  createRecord('warehouses', warehouseId, {name: warehouseName, active: true});
+  createRecord('members', userId, {
+    userId,
+    email: adminEmail,
+    name: adminName,
+    role: 'admin',
+    warehouseIds: [warehouseId],
+    active: true,
+  });
+  createRecord('memberProfiles', userId, {name: adminName, role: 'admin', active: true, hasPin: false});
+  await batch.commit();
+
+  await sendSetPasswordMail(adminEmail);
+  return {businessId, warehouseId, userId};
+}
