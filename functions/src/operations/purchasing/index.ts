@@ -1,1 +1,3 @@
-export const PURCHASING_HANDLERS = {};
+import {saveSupplier} from './saveSupplier';
+
+export const PURCHASING_HANDLERS = {saveSupplier};
