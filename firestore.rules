@@ -37,7 +37,7 @@ service cloud.firestore {
         allow read: if collection in ['customers', 'salesDocs', 'creditNotes', 'payments', 'accountEntries', 'priceLists', 'prices']
           && hasRole(['admin', 'manager', 'cashier']);
 
-        allow read: if collection in ['stockMovements', 'stockAdjustments', 'stockTransfers', 'expectedDeliveries']
+        allow read: if collection in ['stockMovements', 'stockAdjustments', 'stockCountParts', 'stockTransfers', 'expectedDeliveries']
           && hasRole(['admin', 'manager', 'clerk']);
 
         allow read: if collection in ['suppliers', 'purchaseOrders', 'supplierBills', 'supplierPayments']

@@ -130,6 +130,21 @@ async function runOperation(unit: UnitOfWork, caller: Member, request: Validated
   return toResult(recordOutcome(context, caller, await handler.run(context, payload)));
 }
 
+async function finishOperation(
+  caller: Caller,
+  request: ValidatedRequest | RefusalError | undefined,
+  outcome: OperationResult | RefusalError,
+): Promise<OperationResult | RefusalError> {
+  if (!request || request instanceof RefusalError || outcome instanceof RefusalError) {
+    return outcome;
+  }
+  const [handler] = getHandler(request);
+  return catchRefusal(async () => {
+    await handler.runAfterCommit?.(caller, request, outcome.id);
+    return outcome;
+  });
+}
+
 /** Applies `inputs` in order in one transaction. A refused operation leaves nothing behind and does not stop the rest. */
 export async function runOperations(
   caller: Caller,
@@ -139,7 +154,7 @@ export async function runOperations(
   const validRequests = requests.filter((request): request is ValidatedRequest => !(request instanceof RefusalError));
   const resultKeys = validRequests.map(({clientOpId}): RecordKey => ({collection: 'operationResults', id: clientOpId}));
 
-  return runBusinessTransaction(caller, resultKeys, async (unit, member) => {
+  const committedOutcomes = await runBusinessTransaction(caller, resultKeys, async (unit, member) => {
     await unit.load(validRequests.flatMap(request => listReads(unit, request)));
     const outcomes: (OperationResult | RefusalError)[] = [];
     for (const request of requests) {
@@ -151,4 +166,5 @@ export async function runOperations(
     }
     return outcomes;
   });
+  return Promise.all(committedOutcomes.map((outcome, index) => finishOperation(caller, requests[index], outcome)));
 }

@@ -2,15 +2,21 @@ import {z} from 'zod';
 
 import type {OperationDefinition} from '../definitions';
 import {
+  createLinesSchema,
   createListSchema,
   idSchema,
   nameSchema,
   nonNegativeQtySchema,
   optionalNameSchema,
+  optionalNoteSchema,
   priceSchema,
+  qtySchema,
   rateBpSchema,
+  signedQtySchema,
+  timestampSchema,
   versionSchema,
 } from '../schemas';
+import {ADJUSTMENT_REASONS} from './records';
 
 export const MAX_PACKS = 10;
 const MAX_PACK_UNIT_COUNT = 100_000;
@@ -22,6 +28,18 @@ const packSchema = z.strictObject({
   salePrice: priceSchema,
   barcode: optionalNameSchema.transform(barcode => barcode ?? null),
 });
+
+const countLinesSchema = createLinesSchema(
+  z.strictObject({
+    productId: idSchema,
+    packId: idSchema.nullish(),
+    countedQty: nonNegativeQtySchema,
+    countedAt: timestampSchema,
+  }),
+).refine(
+  lines => new Set(lines.map(line => `${line.productId}/${line.packId ?? ''}`)).size === lines.length,
+  'must have distinct pairs of productId and packId',
+);
 
 export const INVENTORY_OPERATIONS = {
   saveWarehouse: {
@@ -54,6 +72,60 @@ export const INVENTORY_OPERATIONS = {
       ).nullish(),
     }),
     permission: 'editProducts',
+    offline: 'never',
+  },
+  adjustStock: {
+    schema: z.strictObject({
+      id: idSchema,
+      warehouseId: idSchema,
+      productId: idSchema,
+      qty: signedQtySchema.refine(qty => qty !== 0, 'must not be 0'),
+      reason: z.enum(ADJUSTMENT_REASONS),
+      note: optionalNoteSchema,
+    }),
+    permission: 'handleStock',
+    offline: 'always',
+    warehouseField: 'warehouseId',
+  },
+  postStockCount: {
+    schema: z.strictObject({
+      id: idSchema,
+      warehouseId: idSchema,
+      lines: countLinesSchema,
+      countId: idSchema.nullish(),
+      partCount: z.int().min(1).nullish(),
+      category: optionalNameSchema,
+      note: optionalNoteSchema,
+    }),
+    permission: 'handleStock',
+    offline: 'always',
+    warehouseField: 'warehouseId',
+  },
+  reviewAdjustment: {
+    schema: z.strictObject({id: idSchema, approved: z.boolean()}),
+    permission: 'review',
+    offline: 'never',
+  },
+  transferStock: {
+    schema: z
+      .strictObject({
+        id: idSchema,
+        fromWarehouseId: idSchema,
+        toWarehouseId: idSchema,
+        lines: createLinesSchema(z.strictObject({productId: idSchema, packId: idSchema.nullish(), qty: qtySchema})),
+        note: optionalNoteSchema,
+      })
+      .refine(transfer => transfer.fromWarehouseId !== transfer.toWarehouseId, {
+        path: ['toWarehouseId'],
+        message: 'must differ from fromWarehouseId',
+      }),
+    permission: 'handleStock',
+    offline: 'always',
+    warehouseField: 'fromWarehouseId',
+  },
+  resolveReviewItem: {
+    schema: z.strictObject({id: idSchema}),
+    permission: 'review',
     offline: 'never',
   },
 } as const satisfies Record<string, OperationDefinition>;

@@ -7,6 +7,36 @@ export const INVENTORY_QUERIES = {
     orderBy: ['onHand'],
     direction: 'asc',
   }),
+  stockMovementsByTime: defineQuery({
+    collection: 'stockMovements',
+    filterFields: ['productId', 'warehouseId', 'type'],
+    orderBy: ['occurredAt'],
+    direction: 'desc',
+  }),
+  stockAdjustmentsByTime: defineQuery({
+    collection: 'stockAdjustments',
+    filterFields: ['status', 'warehouseId', 'countId', 'userId'],
+    orderBy: ['occurredAt'],
+    direction: 'desc',
+  }),
+  stockCountPartsByCount: defineQuery({
+    collection: 'stockCountParts',
+    filterFields: ['countId'],
+    orderBy: [],
+    direction: 'asc',
+  }),
+  stockTransfersByTime: defineQuery({
+    collection: 'stockTransfers',
+    filterFields: ['fromWarehouseId', 'toWarehouseId'],
+    orderBy: ['occurredAt'],
+    direction: 'desc',
+  }),
+  reviewItemsByTime: defineQuery({
+    collection: 'reviewItems',
+    filterFields: ['status'],
+    orderBy: ['createdAt'],
+    direction: 'desc',
+  }),
   salesDocsByWarehouse: defineQuery({
     collection: 'salesDocs',
     filterFields: ['warehouseId', 'status'],

@@ -1,5 +1,6 @@
 import type {CollectionDefinition} from '../definitions';
 import type {BaseRecord, PostingTime} from '../records';
+import type {ProductSnapshot} from './stock';
 
 export interface Warehouse extends BaseRecord {
   name: string;
@@ -80,20 +81,85 @@ export interface DocumentCost extends BaseRecord {
   totalCost: number;
 }
 
+export const ADJUSTMENT_REASONS = ['count', 'damage', 'loss', 'other'] as const;
+
+/** `applying` is a part of an approved count whose own transaction has not run yet. */
+export type AdjustmentStatus = 'pending' | 'applying' | 'applied' | 'rejected';
+
+export interface StockLine extends ProductSnapshot {
+  /** Counts packs of `unitCount`. Signed in an adjustment. */
+  qty: number;
+}
+
+/** One `adjustStock` or `postStockCount` operation. It holds no count lines, so that devices can cache all of them. */
+export interface StockAdjustment extends BaseRecord, PostingTime {
+  warehouseId: string;
+  status: AdjustmentStatus;
+  reason: (typeof ADJUSTMENT_REASONS)[number];
+  note: string | null;
+  /** Null for a count, whose lines are in the `stockCountParts` record with the same id. */
+  line: StockLine | null;
+  /** Shared by the parts of one count. Null for a single adjustment. */
+  countId: string | null;
+  /** How many parts the device said that the count has. */
+  partCount: number | null;
+  /** The category to which the count was limited. */
+  category: string | null;
+  productCount: number;
+  userId: string;
+  offline: boolean;
+  reviewedBy: string | null;
+  reviewedAt: string | null;
+}
+
+export interface StockCountLine extends Pick<ProductSnapshot, 'productId' | 'sku' | 'name' | 'unit'> {
+  /** In the product's unit, summed over loose units and packs. */
+  countedQty: number;
+  countedAt: string;
+  /** Null until the count is applied. */
+  varianceQty: number | null;
+}
+
+/** The lines of one `postStockCount` operation, one per product. */
+export interface StockCountPart extends BaseRecord {
+  countId: string;
+  lines: StockCountLine[];
+}
+
+export interface StockTransfer extends BaseRecord, PostingTime {
+  fromWarehouseId: string;
+  toWarehouseId: string;
+  lines: StockLine[];
+  note: string | null;
+  userId: string;
+}
+
 export interface InventoryRecords {
   warehouses: Warehouse;
   products: Product;
   productCosts: ProductCost;
   stockLevels: StockLevel;
   stockMovements: StockMovement;
+  stockAdjustments: StockAdjustment;
+  stockCountParts: StockCountPart;
+  stockTransfers: StockTransfer;
   documentCosts: DocumentCost;
 }
+
+/** Index entries count toward a transaction's 10 MiB, and one batch can write thousands of movements and levels. */
+const UNQUERIED_BASE_FIELDS = ['id', 'businessId', 'createdAt', 'updatedAt', 'updatedBy', 'version'] as const;
 
 export const INVENTORY_COLLECTIONS = {
   warehouses: {reader: 'viewCatalog', sync: {}},
   products: {reader: 'viewCatalog', sync: {}, unindexedFields: ['packs']},
   productCosts: {reader: 'viewCost', sync: {}},
-  stockLevels: {reader: 'viewCatalog', sync: {}},
-  stockMovements: {reader: 'handleStock'},
+  stockLevels: {reader: 'viewCatalog', sync: {}, unindexedFields: [...UNQUERIED_BASE_FIELDS, 'lastCountedAt']},
+  stockMovements: {
+    reader: 'handleStock',
+    unindexedFields: [...UNQUERIED_BASE_FIELDS, 'qty', 'reason', 'refCollection', 'refNumber'],
+  },
+  stockAdjustments: {reader: 'handleStock', sync: {}, unindexedFields: ['line', 'note']},
+  stockCountParts: {reader: 'handleStock', unindexedFields: ['lines']},
+  stockTransfers: {reader: 'handleStock', unindexedFields: ['lines', 'note']},
   documentCosts: {reader: 'viewCost', unindexedFields: ['lines']},
 } as const satisfies Record<keyof InventoryRecords, CollectionDefinition>;

@@ -1,6 +1,7 @@
-import {RefusalError, type Violation} from '../errors';
+import {createValidationError, RefusalError, type Violation} from '../errors';
+import {MAX_QTY} from '../limits';
 import {roundQty} from '../quantity';
-import type {Pack, Product} from './records';
+import type {Pack, Product, StockLevel} from './records';
 
 export function getStockLevelId(productId: string, warehouseId: string): string {
   return `${productId}_${warehouseId}`;
@@ -25,6 +26,34 @@ export function checkStock(product: Product, requestedQty: number, availableQty:
   const message = `Product ${product.id}: requestedQty ${requestedQty} exceeds availableQty ${availableQty}.`;
   const values = {recordId: product.id, name: product.name, requestedQty, availableQty};
   return [{flag: 'negativeStock', error: new RefusalError('insufficientStock', message, values)}];
+}
+
+/** Whether an applied count already includes what happened at `occurredAt`. */
+export function isCountedAfter(level: Pick<StockLevel, 'lastCountedAt'>, occurredAt: string): boolean {
+  return level.lastCountedAt !== null && occurredAt < level.lastCountedAt;
+}
+
+/** Returns a violation when an adjustment or transfer that removes `units` takes on-hand stock below zero. */
+export function checkStockRemoval(
+  product: Product,
+  level: Pick<StockLevel, 'onHand' | 'lastCountedAt'>,
+  {units, occurredAt}: {units: number; occurredAt: string},
+): Violation[] {
+  return units <= 0 || isCountedAfter(level, occurredAt) ? [] : checkStock(product, units, level.onHand);
+}
+
+/** Refuses a product that has no stock to move. `path` is the payload field that names it. */
+export function requireTrackedProduct(product: Product, path: string): void {
+  if (!product.tracksStock) {
+    throw createValidationError(path, `product ${product.id} has tracksStock false`);
+  }
+}
+
+/** Refuses lines whose packs add up to more units of one product than a quantity can hold. */
+export function requireUnitsInRange(productId: string, units: number): void {
+  if (units > MAX_QTY) {
+    throw createValidationError('lines', `${units} units of product ${productId} exceed ${MAX_QTY}`);
+  }
 }
 
 /** Returns the pack that `packId` names, or null for single units. */
