@@ -3,13 +3,30 @@ import {z} from 'zod';
 import type {OperationDefinition} from '../definitions';
 import {
   amountSchema,
+  createLinesSchema,
+  createListSchema,
+  dateSchema,
   idSchema,
   nameSchema,
   optionalEmailSchema,
   optionalNameSchema,
   optionalNoteSchema,
+  overrideSchema,
+  paymentMethodSchema,
+  positiveAmountSchema,
+  qtySchema,
   versionSchema,
 } from '../schemas';
+import {salesLinesSchema} from './salesDocs';
+
+const MAX_PAYMENT_DOCUMENTS = 200;
+
+const orderVersionSchema = z.strictObject({id: idSchema, version: versionSchema});
+const lineSelectionSchema = z.strictObject({lineIndex: z.int().min(0), qty: qtySchema});
+
+function areDistinct(values: readonly unknown[]): boolean {
+  return new Set(values).size === values.length;
+}
 
 export const SALES_OPERATIONS = {
   saveCustomer: {
@@ -28,5 +45,67 @@ export const SALES_OPERATIONS = {
     }),
     permission: 'sell',
     offline: 'createOnly',
+  },
+  saveSalesOrder: {
+    schema: orderVersionSchema.extend({
+      warehouseId: idSchema,
+      customerId: idSchema,
+      lines: salesLinesSchema,
+      dueDate: dateSchema.nullish(),
+      customerReference: optionalNameSchema,
+      note: optionalNoteSchema,
+    }),
+    permission: 'manageSalesOrders',
+    offline: 'createOnly',
+    warehouseField: 'warehouseId',
+  },
+  confirmSalesOrder: {
+    schema: orderVersionSchema.extend({override: overrideSchema.nullish()}),
+    permission: 'manageSalesOrders',
+    offline: 'never',
+  },
+  invoiceSalesOrder: {
+    schema: orderVersionSchema.extend({
+      override: overrideSchema.nullish(),
+      lines: createLinesSchema(lineSelectionSchema)
+        .refine(lines => areDistinct(lines.map(line => line.lineIndex)), 'must have distinct lineIndex values')
+        .nullish(),
+      backorderId: idSchema.nullish(),
+    }),
+    permission: 'manageSalesOrders',
+    offline: 'never',
+  },
+  cancelSalesOrder: {schema: orderVersionSchema, permission: 'manageSalesOrders', offline: 'never'},
+  recordCustomerPayment: {
+    schema: z.strictObject({
+      id: idSchema,
+      customerId: idSchema,
+      method: paymentMethodSchema,
+      amount: positiveAmountSchema,
+      docIds: createListSchema(idSchema, 0, MAX_PAYMENT_DOCUMENTS).refine(areDistinct, 'must be distinct').nullish(),
+      keepAsCredit: z.boolean().nullish(),
+      shiftId: idSchema.nullish(),
+    }),
+    permission: 'sell',
+    offline: 'always',
+  },
+  reverseCustomerPayment: {
+    schema: z.strictObject({id: idSchema, reason: optionalNameSchema, shiftId: idSchema.nullish()}),
+    permission: 'reversePayments',
+    offline: 'never',
+  },
+  postReturn: {
+    schema: z.strictObject({
+      id: idSchema,
+      invoiceId: idSchema,
+      lines: createLinesSchema(lineSelectionSchema.extend({restock: z.boolean()})),
+      refundMethod: z.enum([...paymentMethodSchema.options, 'account']),
+      warehouseId: idSchema.nullish(),
+      note: optionalNoteSchema,
+      override: overrideSchema.nullish(),
+      shiftId: idSchema.nullish(),
+    }),
+    permission: 'sell',
+    offline: 'never',
   },
 } as const satisfies Record<string, OperationDefinition>;

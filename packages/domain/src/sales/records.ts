@@ -51,12 +51,18 @@ export interface SalesDoc extends BaseRecord, PostingTime {
   customerAddress: string | null;
   customerTaxId: string | null;
   customerReference: string | null;
+  /** On an invoice for part of an order: the order that holds the rest. */
+  backorderId: string | null;
+  /** On a backorder: the order, now an invoice, that it was split from. */
+  parentOrderId: string | null;
   warehouseId: string;
   lines: SalesLine[];
   subtotal: number;
   taxTotal: number;
   total: number;
+  /** The sum of the document's payments, so net of refunds and reversals. */
   paid: number;
+  /** The sum of the document's credit notes. */
   credited: number;
   tenders: Tender[];
   dueDate: string | null;
@@ -66,7 +72,34 @@ export interface SalesDoc extends BaseRecord, PostingTime {
   createdBy: string;
 }
 
-/** `credit` applies a customer's existing credit to an invoice; no money moves. */
+export interface CreditNoteLine extends SalesLine {
+  /** The position of the returned line on the invoice. */
+  lineIndex: number;
+  restock: boolean;
+}
+
+/** A return against one invoice. Its quantities and amounts are positive. */
+export interface CreditNote
+  extends BaseRecord, PostingTime, Pick<SalesDoc, 'customerId' | 'customerName' | 'customerAddress' | 'customerTaxId'> {
+  number: string;
+  invoiceId: string;
+  invoiceNumber: string | null;
+  /** Where restocked goods went. */
+  warehouseId: string;
+  lines: CreditNoteLine[];
+  subtotal: number;
+  taxTotal: number;
+  total: number;
+  /** The part of `total` that reduced what was outstanding on the invoice. */
+  appliedAmount: number;
+  /** The rest of `total`, which went back by `refundMethod`. */
+  refundAmount: number;
+  refundMethod: PaymentMethod;
+  note: string | null;
+  createdBy: string;
+}
+
+/** `credit` applies a customer's existing credit to an invoice, or withdraws it when negative; no money moves. */
 export type PaymentKind = 'sale' | 'collection' | 'refund' | 'reversal' | 'credit';
 
 export interface Payment extends BaseRecord {
@@ -101,6 +134,7 @@ export interface AccountEntry extends BaseRecord, PostingTime {
 export interface SalesRecords {
   customers: Customer;
   salesDocs: SalesDoc;
+  creditNotes: CreditNote;
   payments: Payment;
   accountEntries: AccountEntry;
 }
@@ -108,6 +142,7 @@ export interface SalesRecords {
 export const SALES_COLLECTIONS = {
   customers: {reader: 'sell', sync: {}, unindexedFields: ['outstandingByDueDate']},
   salesDocs: {reader: 'sell', sync: {where: {kind: 'heldSale'}}, unindexedFields: ['lines', 'tenders']},
+  creditNotes: {reader: 'sell', unindexedFields: ['lines']},
   payments: {reader: 'sell'},
   accountEntries: {reader: 'sell'},
 } as const satisfies Record<keyof SalesRecords, CollectionDefinition>;

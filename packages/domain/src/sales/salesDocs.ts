@@ -1,7 +1,7 @@
 import {z} from 'zod';
 
 import {getShortReference} from '../codes';
-import {RefusalError} from '../errors';
+import {createValidationError, RefusalError} from '../errors';
 import type {Product} from '../inventory/records';
 import {createProductSnapshot} from '../inventory/stock';
 import type {PostingTime, RecordFields} from '../records';
@@ -47,6 +47,25 @@ export function toSalesLineInput({productId, qty, unitPrice, discount, taxRateBp
   return {productId, qty, unitPrice, discount, taxRateBp, ...(packId && {packId})};
 }
 
+/** A quantity of the document line at `lineIndex`. */
+export interface LineSelection {
+  lineIndex: number;
+  qty: number;
+}
+
+/** `selectionIndex` is the selection's position in the payload, for the error path. */
+export function getSelectedLine<Line>(
+  lines: readonly Line[],
+  {lineIndex}: LineSelection,
+  selectionIndex: number,
+): Line {
+  const line = lines[lineIndex];
+  if (!line) {
+    throw createValidationError(`lines.${selectionIndex}.lineIndex`, `${lineIndex} must be below ${lines.length}`);
+  }
+  return line;
+}
+
 interface NewSalesDoc
   extends PostingTime, Pick<SalesDoc, 'id' | 'kind' | 'status' | 'warehouseId' | 'lines' | 'clientOpId' | 'createdBy'> {
   customer: Customer | null;
@@ -65,6 +84,8 @@ export function buildSalesDocFields({id, customer, ...fields}: NewSalesDoc): Rec
     customerAddress: customer?.address ?? null,
     customerTaxId: customer?.taxId ?? null,
     customerReference: null,
+    backorderId: null,
+    parentOrderId: null,
     paid: 0,
     credited: 0,
     tenders: [],
@@ -74,7 +95,10 @@ export function buildSalesDocFields({id, customer, ...fields}: NewSalesDoc): Rec
   };
 }
 
-type InvoiceAmounts = Pick<SalesDoc, 'total' | 'paid' | 'credited'>;
+export const OPEN_INVOICE_STATUSES = ['invoiced', 'partPaid'] as const;
+export const INVOICE_STATUSES = [...OPEN_INVOICE_STATUSES, 'paid'] as const;
+
+export type InvoiceAmounts = Pick<SalesDoc, 'total' | 'paid' | 'credited'>;
 
 export function getOutstandingAmount(invoice: InvoiceAmounts): number {
   return invoice.total - invoice.paid - invoice.credited;
@@ -85,4 +109,8 @@ export function getInvoiceStatus(invoice: InvoiceAmounts): SalesStatus {
     return 'paid';
   }
   return invoice.paid > 0 ? 'partPaid' : 'invoiced';
+}
+
+export function isOverdue({status, dueDate}: Pick<SalesDoc, 'status' | 'dueDate'>, today: string): boolean {
+  return OPEN_INVOICE_STATUSES.some(openStatus => openStatus === status) && dueDate !== null && dueDate < today;
 }
