@@ -37,10 +37,10 @@ service cloud.firestore {
         allow read: if collection in ['customers', 'salesDocs', 'creditNotes', 'payments', 'accountEntries', 'priceLists', 'prices']
           && hasRole(['admin', 'manager', 'cashier']);
 
-        allow read: if collection in ['stockMovements', 'stockAdjustments', 'stockCountParts', 'stockTransfers', 'expectedDeliveries']
+        allow read: if collection in ['stockMovements', 'stockAdjustments', 'stockCountParts', 'stockTransfers', 'expectedDeliveries', 'goodsReceipts']
           && hasRole(['admin', 'manager', 'clerk']);
 
-        allow read: if collection in ['suppliers', 'purchaseOrders', 'supplierBills', 'supplierPayments']
+        allow read: if collection in ['suppliers', 'purchaseOrders', 'supplierBills', 'supplierPayments', 'supplierEntries', 'purchaseCosts']
           && hasRole(['admin', 'manager', 'purchaser']);
 
         allow read: if collection in ['productCosts', 'documentCosts', 'expenses', 'reviewItems', 'auditEvents']

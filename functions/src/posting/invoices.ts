@@ -1,5 +1,6 @@
 import {
   addDaysToDate,
+  addShiftSale,
   getInvoiceStatus,
   sumUnitsByProduct,
   toUnits,
@@ -16,6 +17,7 @@ import {moveStock} from './movements';
 import {issueNumber} from './numbers';
 import {recordPayment} from './payments';
 import {recordRevenue} from './revenue';
+import {updateShift} from './shifts';
 
 export interface InvoicePosting {
   id: string;
@@ -82,6 +84,9 @@ export async function postInvoice(
 
   await deductStock(context, invoice);
   await recordInvoiceRevenue(context, invoice);
+  if (shiftId) {
+    await updateShift(context, shiftId, shift => addShiftSale(shift, {...received, account: accountAmount}));
+  }
 
   const payment = {docId: id, docNumber: number, customerId, groupId: id, shiftId};
   const entry = customerId && {customerId, refId: id, refNumber: number};

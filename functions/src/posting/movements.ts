@@ -1,4 +1,4 @@
-import {getBusinessDate, type MovementType, type StockMovement} from '@cratewell/domain';
+import {addUnitsSold, getBusinessDate, getStockLevelId, type MovementType, type StockMovement} from '@cratewell/domain';
 
 import type {OperationContext} from '../runner/OperationContext';
 import {getLineCost, recordWriteOff, type DocumentReference} from './costs';
@@ -41,8 +41,13 @@ export async function moveStock(context: OperationContext, movement: Movement): 
     return;
   }
   const {unit} = context;
-  const {productId, warehouseId, qty, occurredAt} = writeMovement(context, movement);
-  const {lastCountedAt} = getStockLevel(unit, productId, warehouseId);
+  const {productId, warehouseId, qty, occurredAt, date} = writeMovement(context, movement);
+  const {lastCountedAt, unitsSoldByWeek = {}} = getStockLevel(unit, productId, warehouseId);
+  if (movement.type === 'sale') {
+    unit.update('stockLevels', getStockLevelId(productId, warehouseId), {
+      unitsSoldByWeek: addUnitsSold(unitsSoldByWeek, date, -qty),
+    });
+  }
   if (lastCountedAt !== null && occurredAt < lastCountedAt) {
     const offset = writeMovement(context, {
       ...movement,

@@ -15,6 +15,13 @@ async function findUsage(unit: UnitOfWork, warehouseId: string): Promise<string 
       return 'has stock';
     }
   }
+  const openPurchases = await unit.query(
+    QUERIES.purchaseOrders({where: {warehouseId, status: ['draft', 'sent', 'partReceived']}}),
+    1,
+  );
+  if (openPurchases.length > 0) {
+    return 'has open purchase orders';
+  }
   const openSales = await unit.query(
     QUERIES.salesDocsByWarehouse({where: {warehouseId, status: ['draft', 'held', 'confirmed']}}),
     1,

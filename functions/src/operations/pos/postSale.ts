@@ -21,6 +21,7 @@ export const postSale: OperationHandler<'postSale'> = {
       ...listCartReads(payload),
       ...listStockReads(business, productIds),
       ...listRevenueReads(date, productIds, payload.customerId),
+      ...(payload.shiftId ? [{collection: 'shifts', id: payload.shiftId} as const] : []),
     ];
   },
 

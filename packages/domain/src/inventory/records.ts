@@ -45,6 +45,8 @@ export interface StockLevel extends BaseRecord {
   onOrder: number;
   /** `countedAt` of the latest applied count. */
   lastCountedAt: string | null;
+  /** Recent sales for reorder suggestions, keyed by the Monday of each week. Absent until the first sale. */
+  unitsSoldByWeek?: Record<string, number>;
 }
 
 export type MovementType = 'sale' | 'receipt' | 'adjust' | 'transferIn' | 'transferOut' | 'return';
@@ -153,7 +155,11 @@ export const INVENTORY_COLLECTIONS = {
   warehouses: {reader: 'viewCatalog', sync: {}},
   products: {reader: 'viewCatalog', sync: {}, unindexedFields: ['packs']},
   productCosts: {reader: 'viewCost', sync: {}},
-  stockLevels: {reader: 'viewCatalog', sync: {}, unindexedFields: [...UNQUERIED_BASE_FIELDS, 'lastCountedAt']},
+  stockLevels: {
+    reader: 'viewCatalog',
+    sync: {},
+    unindexedFields: [...UNQUERIED_BASE_FIELDS, 'lastCountedAt', 'unitsSoldByWeek'],
+  },
   stockMovements: {
     reader: 'handleStock',
     unindexedFields: [...UNQUERIED_BASE_FIELDS, 'qty', 'reason', 'refCollection', 'refNumber'],

@@ -2,13 +2,37 @@ import {z} from 'zod';
 
 import type {OperationDefinition} from '../definitions';
 import {
+  amountSchema,
+  createLinesSchema,
+  dateSchema,
   idSchema,
   nameSchema,
+  nonNegativeQtySchema,
   optionalEmailSchema,
   optionalNameSchema,
   optionalNoteSchema,
+  paymentMethodSchema,
+  positiveAmountSchema,
+  priceSchema,
+  qtySchema,
   versionSchema,
 } from '../schemas';
+
+const purchaseLineSchema = z.strictObject({
+  productId: idSchema,
+  qtyOrdered: qtySchema,
+  unitCost: priceSchema,
+  packId: idSchema.nullish(),
+});
+
+const receiptLineSchema = z.strictObject({
+  lineIndex: z.int().min(0),
+  qty: qtySchema,
+  /** The line's `qtyReceived` as the user saw it, which exposes a delivery that two people entered. */
+  previousQtyReceived: nonNegativeQtySchema.nullish(),
+});
+
+const orderReferenceSchema = z.strictObject({id: idSchema, version: versionSchema});
 
 export const PURCHASING_OPERATIONS = {
   saveSupplier: {
@@ -22,6 +46,56 @@ export const PURCHASING_OPERATIONS = {
       paymentTermsDays: z.int().min(0).max(365).nullish(),
     }),
     permission: 'purchase',
+    offline: 'never',
+  },
+  savePurchaseOrder: {
+    schema: orderReferenceSchema.extend({
+      supplierId: idSchema,
+      warehouseId: idSchema,
+      lines: createLinesSchema(purchaseLineSchema),
+      expectedDate: dateSchema.nullish(),
+      note: optionalNoteSchema,
+    }),
+    permission: 'purchase',
+    offline: 'never',
+    warehouseField: 'warehouseId',
+  },
+  sendPurchaseOrder: {schema: orderReferenceSchema, permission: 'purchase', offline: 'never'},
+  cancelPurchaseOrder: {schema: orderReferenceSchema, permission: 'purchase', offline: 'never'},
+  receivePurchaseOrder: {
+    schema: z.strictObject({
+      id: idSchema,
+      purchaseOrderId: idSchema,
+      lines: createLinesSchema(receiptLineSchema).refine(
+        lines => new Set(lines.map(line => line.lineIndex)).size === lines.length,
+        'must have distinct lineIndex values',
+      ),
+    }),
+    permission: 'handleStock',
+    offline: 'always',
+  },
+  recordSupplierBill: {
+    schema: z
+      .strictObject({
+        id: idSchema,
+        purchaseOrderId: idSchema,
+        reference: nameSchema,
+        amount: positiveAmountSchema,
+        taxAmount: amountSchema.nullish(),
+        dueDate: dateSchema.nullish(),
+      })
+      .refine(bill => (bill.taxAmount ?? 0) <= bill.amount, {path: ['taxAmount'], message: 'must not exceed amount'}),
+    permission: 'purchase',
+    offline: 'never',
+  },
+  recordSupplierPayment: {
+    schema: z.strictObject({
+      id: idSchema,
+      purchaseOrderId: idSchema,
+      method: paymentMethodSchema,
+      amount: positiveAmountSchema,
+    }),
+    permission: 'paySuppliers',
     offline: 'never',
   },
 } as const satisfies Record<string, OperationDefinition>;

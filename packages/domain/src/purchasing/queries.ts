@@ -1,1 +1,46 @@
-export const PURCHASING_QUERIES = {};
+import {defineQuery} from '../query';
+
+export const PURCHASING_QUERIES = {
+  purchaseOrders: defineQuery({
+    collection: 'purchaseOrders',
+    filterFields: ['status', 'supplierId', 'warehouseId', 'number'],
+    orderBy: ['occurredAt'],
+    direction: 'desc',
+  }),
+  expectedDeliveries: defineQuery({
+    collection: 'expectedDeliveries',
+    filterFields: ['status', 'warehouseId'],
+    orderBy: ['createdAt'],
+    direction: 'asc',
+  }),
+  goodsReceipts: defineQuery({
+    collection: 'goodsReceipts',
+    filterFields: ['purchaseOrderId'],
+    orderBy: ['occurredAt'],
+    direction: 'desc',
+  }),
+  supplierBillsByDueDate: defineQuery({
+    collection: 'supplierBills',
+    filterFields: ['purchaseOrderId', 'supplierId', 'status'],
+    orderBy: ['dueDate'],
+    direction: 'asc',
+  }),
+  supplierPayments: defineQuery({
+    collection: 'supplierPayments',
+    filterFields: ['docId'],
+    orderBy: ['at'],
+    direction: 'desc',
+  }),
+  supplierEntries: defineQuery({
+    collection: 'supplierEntries',
+    filterFields: ['supplierId'],
+    orderBy: ['occurredAt'],
+    direction: 'desc',
+  }),
+  stockLevelsOfWarehouse: defineQuery({
+    collection: 'stockLevels',
+    filterFields: ['warehouseId'],
+    orderBy: [],
+    direction: 'asc',
+  }),
+};

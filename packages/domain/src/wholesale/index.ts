@@ -1,2 +1,4 @@
 export * from './pricing';
+export * from './queuedShifts';
 export * from './records';
+export * from './shifts';

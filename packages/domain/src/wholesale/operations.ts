@@ -1,3 +1,67 @@
-import type {OperationDefinition} from '../definitions';
+import {z} from 'zod';
 
-export const WHOLESALE_OPERATIONS = {} as const satisfies Record<string, OperationDefinition>;
+import type {OperationDefinition} from '../definitions';
+import {
+  amountSchema,
+  createListSchema,
+  idSchema,
+  nameSchema,
+  nonNegativeQtySchema,
+  optionalNoteSchema,
+  positiveAmountSchema,
+  priceSchema,
+  rateBpSchema,
+  versionSchema,
+} from '../schemas';
+
+const MAX_PRICE_BREAKS = 50;
+
+const priceBreakSchema = z.strictObject({
+  minQty: nonNegativeQtySchema,
+  unitPrice: priceSchema,
+  packId: idSchema.nullish().transform(packId => packId ?? null),
+});
+
+export const WHOLESALE_OPERATIONS = {
+  savePriceList: {
+    schema: z.strictObject({id: idSchema, version: versionSchema, name: nameSchema, discountBp: rateBpSchema}),
+    permission: 'editProducts',
+    offline: 'never',
+  },
+  savePrices: {
+    schema: z.strictObject({
+      priceListId: idSchema,
+      productId: idSchema,
+      version: versionSchema,
+      priceBreaks: createListSchema(priceBreakSchema, 0, MAX_PRICE_BREAKS).refine(
+        priceBreaks =>
+          new Set(priceBreaks.map(({packId, minQty}) => `${packId ?? ''}_${minQty}`)).size === priceBreaks.length,
+        'must have distinct minQty values for each packId',
+      ),
+    }),
+    permission: 'editProducts',
+    offline: 'never',
+  },
+  openShift: {
+    schema: z.strictObject({id: idSchema, warehouseId: idSchema, openingFloat: amountSchema}),
+    permission: 'sell',
+    offline: 'always',
+    warehouseField: 'warehouseId',
+  },
+  recordCashMovement: {
+    schema: z.strictObject({
+      id: idSchema,
+      shiftId: idSchema,
+      direction: z.enum(['in', 'out']),
+      amount: positiveAmountSchema,
+      reason: nameSchema,
+    }),
+    permission: 'sell',
+    offline: 'always',
+  },
+  closeShift: {
+    schema: z.strictObject({id: idSchema, countedCash: amountSchema, note: optionalNoteSchema}),
+    permission: 'sell',
+    offline: 'always',
+  },
+} as const satisfies Record<string, OperationDefinition>;

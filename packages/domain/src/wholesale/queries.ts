@@ -1,1 +1,17 @@
-export const WHOLESALE_QUERIES = {};
+import {defineQuery} from '../query';
+
+export const WHOLESALE_QUERIES = {
+  /** The rules reject a cashier's query unless it filters on their own `userId`. */
+  shifts: defineQuery({
+    collection: 'shifts',
+    filterFields: ['userId', 'status', 'warehouseId'],
+    orderBy: ['occurredAt'],
+    direction: 'desc',
+  }),
+  prices: defineQuery({
+    collection: 'prices',
+    filterFields: ['priceListId', 'productId'],
+    orderBy: [],
+    direction: 'asc',
+  }),
+};
