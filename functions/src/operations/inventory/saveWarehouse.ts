@@ -1,4 +1,4 @@
-import {QUERIES, RefusalError, type Warehouse} from '@cratewell/domain';
+import {OPEN_ADJUSTMENT_STATUSES, QUERIES, RefusalError, type Warehouse} from '@cratewell/domain';
 
 import {loadForSave} from '../../runner/guards';
 import type {OperationHandler} from '../../runner/handler';
@@ -21,6 +21,13 @@ async function findUsage(unit: UnitOfWork, warehouseId: string): Promise<string 
   );
   if (openPurchases.length > 0) {
     return 'has open purchase orders';
+  }
+  const openAdjustments = await unit.query(
+    QUERIES.stockAdjustmentsByTime({where: {warehouseId, status: OPEN_ADJUSTMENT_STATUSES}}),
+    1,
+  );
+  if (openAdjustments.length > 0) {
+    return 'has adjustments or counts to review';
   }
   const openSales = await unit.query(
     QUERIES.salesDocsByWarehouse({where: {warehouseId, status: ['draft', 'held', 'confirmed']}}),
