@@ -6,7 +6,7 @@ import {
   type RecordQuery,
   type Records,
 } from '@cratewell/domain';
-import {FieldPath, type Query} from 'firebase-admin/firestore';
+import {FieldPath, type Query, type Transaction} from 'firebase-admin/firestore';
 
 import {getBusinessReference} from './firebaseAdmin';
 
@@ -26,17 +26,19 @@ export function buildFirestoreQuery(businessId: string, recordQuery: RecordQuery
   return page ? query.limit(page.limit) : query;
 }
 
-/** Yields every match, outside any transaction, holding one page in memory. */
+/** Yields every match, holding one page in memory. With a read-only `transaction`, all pages are one snapshot. */
 export async function* scanRecords<Collection extends CollectionName>(
   businessId: string,
   query: RecordQuery<Collection>,
+  {transaction, pageSize = SCAN_PAGE_SIZE}: {transaction?: Transaction; pageSize?: number} = {},
 ): AsyncGenerator<Records[Collection]> {
-  const page: PageRequest = {limit: SCAN_PAGE_SIZE};
+  const page: PageRequest = {limit: pageSize};
   for (;;) {
-    const snapshot = await buildFirestoreQuery(businessId, query, page).get();
+    const pageQuery = buildFirestoreQuery(businessId, query, page);
+    const snapshot = await (transaction ? transaction.get(pageQuery) : pageQuery.get());
     const records = snapshot.docs.map(document => document.data() as Records[Collection]);
     yield* records;
-    const lastRecord = records[SCAN_PAGE_SIZE - 1];
+    const lastRecord = records[pageSize - 1];
     if (!lastRecord) {
       return;
     }

@@ -1,4 +1,6 @@
 export {postOp, postOps} from './operations/callables';
+export {dashboard} from './reports/dashboard';
+export {getReport} from './reports/getReport';
 export {inviteMember} from './team/inviteMember';
 export {approveOverride, setOverridePin} from './team/overridePins';
 export {setRole} from './team/setRole';

@@ -28,8 +28,21 @@ export function listBreakdownReads(date: string, dimension: Dimension, ids: read
   return ids.map(id => ({collection: 'dailyBreakdowns', id: getShardId(date, dimension, id)}));
 }
 
-export function parseBreakdown(breakdown: DailyBreakdown | undefined): Map<string, BreakdownEntry> {
+export function parseBreakdown(
+  breakdown: Pick<DailyBreakdown, 'entriesJson'> | undefined,
+): Map<string, BreakdownEntry> {
   return new Map(breakdown ? (JSON.parse(breakdown.entriesJson) as [string, BreakdownEntry][]) : []);
+}
+
+/** Adds `changes` to `entries` in place. */
+export function addBreakdownEntries(
+  entries: Map<string, BreakdownEntry>,
+  changes: Iterable<[id: string, entry: BreakdownEntry]>,
+): void {
+  for (const [id, [count, revenue, cost]] of changes) {
+    const entry = entries.get(id) ?? [0, 0, 0];
+    entries.set(id, [roundQty(entry[0] + count), entry[1] + revenue, entry[2] + cost]);
+  }
 }
 
 /** Adds `changes` to `amounts` by key. */
@@ -69,10 +82,7 @@ export async function addDailyBreakdown(
   await unit.load(shards.map(([id]) => ({collection: 'dailyBreakdowns', id})));
   for (const [shardId, shardChanges] of shards) {
     const entries = parseBreakdown(unit.peek('dailyBreakdowns', shardId));
-    for (const [id, [count, revenue, cost]] of shardChanges) {
-      const entry = entries.get(id) ?? [0, 0, 0];
-      entries.set(id, [roundQty(entry[0] + count), entry[1] + revenue, entry[2] + cost]);
-    }
+    addBreakdownEntries(entries, shardChanges);
     unit.upsert('dailyBreakdowns', shardId, {date, dimension, entriesJson: JSON.stringify([...entries])});
   }
 }

@@ -1,8 +1,6 @@
-import {formatDocumentNumber} from '@cratewell/domain';
+import {FIXED_PREFIXES, formatDocumentNumber} from '@cratewell/domain';
 
 import type {UnitOfWork} from '../runner/UnitOfWork';
-
-const FIXED_PREFIXES = {nextOrderNo: 'SO-', nextCreditNoteNo: 'CN-', nextPurchaseOrderNo: 'PO-'};
 
 /** Takes the next number of a series. A refused operation returns it with its other writes, so there is no gap. */
 export function issueNumber(unit: UnitOfWork, series: 'nextInvoiceNo' | keyof typeof FIXED_PREFIXES): string {

@@ -230,20 +230,27 @@ export class UnitOfWork {
     }
   }
 
+  /** Returns the business's `changeSeqByCollection` with the buffered writes counted. */
+  getChangeSeqByCollection(): Business['changeSeqByCollection'] {
+    const changeSeqByCollection = {...this.business.changeSeqByCollection};
+    for (const {collection} of this.writes.values()) {
+      changeSeqByCollection[collection] = this.changeSeq;
+    }
+    return changeSeqByCollection;
+  }
+
   /** Passes the buffered writes and the new change sequence numbers to the transaction. */
   commit(): void {
     if (this.writes.size === 0 && this.currentBusiness === this.storedBusiness) {
       return;
     }
-    const changeSeqByCollection = {...this.business.changeSeqByCollection};
-    for (const [path, {collection, record}] of this.writes) {
-      changeSeqByCollection[collection] = this.changeSeq;
+    for (const [path, {record}] of this.writes) {
       this.transaction.set(this.getReference(path), record);
     }
     this.transaction.set(getBusinessReference(this.businessId), {
       ...this.business,
       ...this.getStamp(),
-      changeSeqByCollection,
+      changeSeqByCollection: this.getChangeSeqByCollection(),
     });
   }
 

@@ -1,10 +1,12 @@
 import {randomUUID} from 'node:crypto';
 
 import {
+  BUSINESS_DEFAULTS,
+  currencySchema,
   emailSchema,
-  isTimeZone,
   nameSchema,
   parseInput,
+  timeZoneSchema,
   type BaseRecord,
   type Business,
   type CollectionName,
@@ -19,11 +21,8 @@ import {getDefaultName} from './members';
 
 const provisionSchema = z.strictObject({
   name: nameSchema,
-  currency: z
-    .string()
-    .toUpperCase()
-    .refine(code => Intl.supportedValuesOf('currency').includes(code), 'must be an ISO 4217 code such as USD'),
-  timeZone: z.string().refine(isTimeZone, 'must be an IANA time zone such as America/Chicago'),
+  currency: currencySchema,
+  timeZone: timeZoneSchema,
   adminEmail: emailSchema,
   adminName: nameSchema.optional(),
   warehouseName: nameSchema.default('Main warehouse'),
@@ -60,19 +59,11 @@ export async function provisionBusiness(input: z.input<typeof provisionSchema>):
   };
   const business: Business = {
     ...stamp,
+    ...BUSINESS_DEFAULTS,
     id: businessId,
     name,
     currency,
     timeZone,
-    address: null,
-    phone: null,
-    email: null,
-    taxId: null,
-    receiptFooter: null,
-    defaultTaxRateBp: 0,
-    taxRates: [],
-    maxCashierDiscountBp: 2500,
-    invoicePrefix: 'INV-',
     nextInvoiceNo: 1,
     nextOrderNo: 1,
     nextCreditNoteNo: 1,

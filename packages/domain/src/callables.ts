@@ -1,8 +1,9 @@
+import type {ReportCallables} from './business/reports';
 import type {OperationOutcome, OperationRequest, OperationResult} from './operations';
 import type {TeamCallables} from './team/requests';
 
 /** The request and response of each callable function. */
-export interface Callables extends TeamCallables {
+export interface Callables extends ReportCallables, TeamCallables {
   postOp: {request: OperationRequest; response: OperationResult};
   postOps: {request: {ops: OperationRequest[]}; response: {results: OperationOutcome[]}};
 }

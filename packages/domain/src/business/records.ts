@@ -8,10 +8,8 @@ export interface TaxRate {
   rateBp: number;
 }
 
-export interface Business extends BaseRecord {
-  name: string;
-  currency: string;
-  timeZone: string;
+/** The business's settings that have a default. */
+export interface BusinessSettings {
   address: string | null;
   phone: string | null;
   email: string | null;
@@ -21,6 +19,12 @@ export interface Business extends BaseRecord {
   taxRates: TaxRate[];
   maxCashierDiscountBp: number;
   invoicePrefix: string;
+}
+
+export interface Business extends BaseRecord, BusinessSettings {
+  name: string;
+  currency: string;
+  timeZone: string;
   nextInvoiceNo: number;
   nextOrderNo: number;
   nextCreditNoteNo: number;
@@ -48,6 +52,18 @@ export interface MemberProfile extends BaseRecord {
   role: Role;
   active: boolean;
   hasPin: boolean;
+}
+
+export interface Expense extends BaseRecord {
+  date: string;
+  category: string;
+  amount: number;
+  method: 'cash' | 'card' | 'bank';
+  note: string | null;
+  /** A voided expense stays listed and counts in no total. */
+  status: 'recorded' | 'voided';
+  voidReason: string | null;
+  createdBy: string;
 }
 
 /** An offline operation that posted although it broke a rule. Its id is the `clientOpId`. */
@@ -109,6 +125,16 @@ export interface DailyBreakdown extends BaseRecord {
   entriesJson: string;
 }
 
+/**
+ * One chunk of the sum of a month's daily breakdowns, which reports cache. Its `changeSeq` is the
+ * highest among the month's daily totals when it was built, so a later posting invalidates it.
+ */
+export interface MonthlyBreakdown extends BaseRecord, Pick<DailyBreakdown, 'dimension' | 'entriesJson'> {
+  /** `YYYY-MM`. */
+  month: string;
+  chunkCount: number;
+}
+
 export interface StoredOperationResult extends BaseRecord {
   op: string;
   userId: string;
@@ -139,10 +165,12 @@ export interface OverrideApproval extends BaseRecord {
 export interface BusinessRecords {
   members: Member;
   memberProfiles: MemberProfile;
+  expenses: Expense;
   reviewItems: ReviewItem;
   auditEvents: AuditEvent;
   dailyTotals: DailyTotals;
   dailyBreakdowns: DailyBreakdown;
+  monthlyBreakdowns: MonthlyBreakdown;
   operationResults: StoredOperationResult;
   uniqueKeys: UniqueKey;
   overridePins: OverridePin;
@@ -152,10 +180,12 @@ export interface BusinessRecords {
 export const BUSINESS_COLLECTIONS = {
   members: {reader: 'administer', sync: {}},
   memberProfiles: {reader: 'viewCatalog', sync: {}},
+  expenses: {reader: 'manageExpenses', unindexedFields: ['note']},
   reviewItems: {reader: 'review', sync: {}, unindexedFields: ['violations']},
   auditEvents: {reader: 'review', unindexedFields: ['changes']},
   dailyTotals: {reader: null, unindexedFields: ['netByTaxRateBp', 'taxByTaxRateBp', 'paymentsByMethod']},
   dailyBreakdowns: {reader: null, unindexedFields: ['entriesJson']},
+  monthlyBreakdowns: {reader: null, unindexedFields: ['entriesJson']},
   operationResults: {reader: null},
   uniqueKeys: {reader: null},
   overridePins: {reader: null},
