@@ -1,5 +1,6 @@
 export * from './ageing';
 export * from './customers';
+export * from './documentSearch';
 export * from './lastPrices';
 export * from './orders';
 export * from './payments';
