@@ -49,3 +49,15 @@ export function requireStatus<Status extends string>(
     throw new RefusalError('invalidStatus', message, {recordId: record.id});
   }
 }
+
+/** Returns the refusal that `work` throws in place of its result. Other errors propagate. */
+export async function catchRefusal<Result>(work: () => Result | Promise<Result>): Promise<Result | RefusalError> {
+  try {
+    return await work();
+  } catch (error) {
+    if (error instanceof RefusalError) {
+      return error;
+    }
+    throw error;
+  }
+}

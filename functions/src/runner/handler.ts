@@ -1,4 +1,4 @@
-import type {Business, OperationName, Payload, RecordKey} from '@cratewell/domain';
+import type {Business, LineError, OperationName, Payload, RecordKey} from '@cratewell/domain';
 
 import type {Caller} from './authorization';
 import type {OperationContext, ValidatedRequest} from './OperationContext';
@@ -8,6 +8,7 @@ export interface HandlerResult {
   number?: string | null;
   /** The money at stake, shown to the manager if the operation is flagged. */
   amount?: number;
+  lineErrors?: LineError[];
 }
 
 export interface ReadScope {

@@ -17,6 +17,7 @@ import {
 import {HANDLERS} from '../operations';
 import {requirePermission, requireWarehouseAccess, type Caller} from './authorization';
 import {runBusinessTransaction} from './businessTransaction';
+import {catchRefusal} from './guards';
 import type {HandlerResult, OperationHandler} from './handler';
 import {getPostingTime, OperationContext, type ValidatedRequest} from './OperationContext';
 import {authorizeOverride} from './overrides';
@@ -38,17 +39,6 @@ function validateRequest(input: unknown): ValidatedRequest {
   };
 }
 
-async function catchRefusal<Result>(work: () => Result | Promise<Result>): Promise<Result | RefusalError> {
-  try {
-    return await work();
-  } catch (error) {
-    if (error instanceof RefusalError) {
-      return error;
-    }
-    throw error;
-  }
-}
-
 /** `validateRequest` has parsed the payload with the schema of `op`, which the types cannot express. */
 function getHandler({op, payload}: ValidatedRequest): [OperationHandler<OperationName>, Payload<OperationName>] {
   return [HANDLERS[op] as OperationHandler<OperationName>, payload as Payload<OperationName>];
@@ -62,8 +52,8 @@ function listReads(unit: UnitOfWork, request: ValidatedRequest): RecordKey[] {
   return handler.listReads?.(payload, {business: unit.business, date: getPostingTime(unit, request).date}) ?? [];
 }
 
-function toResult({documentId, number, flags, changeSeq}: StoredOperationResult): OperationResult {
-  return {id: documentId, ...(number !== null && {number}), flags, changeSeq};
+function toResult({documentId, number, flags, changeSeq, lineErrors}: StoredOperationResult): OperationResult {
+  return {id: documentId, ...(number !== null && {number}), flags, changeSeq, ...(lineErrors && {lineErrors})};
 }
 
 async function getActingMember(
@@ -85,7 +75,7 @@ async function getActingMember(
 function recordOutcome(
   context: OperationContext,
   caller: Member,
-  {id, number = null, amount = 0}: HandlerResult,
+  {id, number = null, amount = 0, lineErrors}: HandlerResult,
 ): StoredOperationResult {
   const {unit, member, request, flags, override, violations} = context;
   const subject = {subjectId: id, subjectName: number ?? id};
@@ -105,7 +95,7 @@ function recordOutcome(
       status: 'open',
     });
   }
-  return unit.create('operationResults', request.clientOpId, outcome);
+  return unit.create('operationResults', request.clientOpId, {...outcome, ...(lineErrors && {lineErrors})});
 }
 
 async function runOperation(unit: UnitOfWork, caller: Member, request: ValidatedRequest): Promise<OperationResult> {

@@ -60,6 +60,11 @@ export interface RefusalDetails extends RefusalValues {
   reason: RefusalReason;
 }
 
+/** A refused line of an operation whose other lines still post. */
+export interface LineError extends RefusalDetails {
+  lineIndex: number;
+}
+
 export interface SerializedError {
   code: string;
   message: string;

@@ -2,7 +2,7 @@ import {z} from 'zod';
 
 import {BUSINESS_OPERATIONS} from './business/operations';
 import type {OperationDefinition} from './definitions';
-import type {Flag, SerializedError} from './errors';
+import type {Flag, LineError, SerializedError} from './errors';
 import {IMPORT_OPERATIONS} from './imports/operations';
 import {INVENTORY_OPERATIONS} from './inventory/operations';
 import {MAX_BATCH_LINES, MAX_BATCH_OPERATIONS} from './limits';
@@ -46,6 +46,8 @@ export interface OperationResult {
   number?: string;
   flags: Flag[];
   changeSeq: number;
+  /** Only `importRecords` returns it. */
+  lineErrors?: LineError[];
 }
 export type OperationOutcome = {result: OperationResult} | {error: SerializedError};
 

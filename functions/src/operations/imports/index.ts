@@ -1,1 +1,3 @@
-export const IMPORT_HANDLERS = {};
+import {importRecords} from './importRecords';
+
+export const IMPORT_HANDLERS = {importRecords};

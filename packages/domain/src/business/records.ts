@@ -1,5 +1,5 @@
 import type {CollectionDefinition} from '../definitions';
-import type {Flag, RefusalDetails} from '../errors';
+import type {Flag, LineError, RefusalDetails} from '../errors';
 import type {Role} from '../permissions';
 import type {BaseRecord} from '../records';
 
@@ -141,6 +141,7 @@ export interface StoredOperationResult extends BaseRecord {
   documentId: string;
   number: string | null;
   flags: Flag[];
+  lineErrors?: LineError[];
 }
 
 /** Claims a value that must be unique in the business. A released value has a null `ownerId`. */
@@ -186,7 +187,7 @@ export const BUSINESS_COLLECTIONS = {
   dailyTotals: {reader: null, unindexedFields: ['netByTaxRateBp', 'taxByTaxRateBp', 'paymentsByMethod']},
   dailyBreakdowns: {reader: null, unindexedFields: ['entriesJson']},
   monthlyBreakdowns: {reader: null, unindexedFields: ['entriesJson']},
-  operationResults: {reader: null},
+  operationResults: {reader: null, unindexedFields: ['lineErrors']},
   uniqueKeys: {reader: null},
   overridePins: {reader: null},
   overrideApprovals: {reader: null},

@@ -1,0 +1,153 @@
+import Big from 'big.js';
+import {chunk} from 'es-toolkit';
+
+import type {DecimalSeparator} from '../decimalInput';
+import {roundQty} from '../quantity';
+import {checkColumns, type ColumnMapping} from './columns';
+import {NUMERIC_FIELDS, type ImportType} from './fields';
+import {inferDecimalSeparator} from './numbers';
+import {createCustomerPlanner, createSupplierPlanner} from './planContacts';
+import {failRow, skipRow, type ImportOptions, type ImportRowStatus, type RowOutcome, type RowPlanner} from './planning';
+import {createPricePlanner} from './planPrices';
+import {createProductPlanner} from './planProducts';
+import {getCellText} from './readFile';
+import {RowReader} from './RowReader';
+import type {ImportRow, ImportTable} from './table';
+
+const CHUNK_ROW_COUNT = 250;
+const TOTAL_LABEL = /^(grand )?totals?:?$/i;
+
+const PLANNER_FACTORIES: Record<ImportType, (options: ImportOptions) => RowPlanner> = {
+  products: createProductPlanner,
+  customers: createCustomerPlanner,
+  suppliers: createSupplierPlanner,
+  prices: createPricePlanner,
+};
+
+export type PlannedRow = ImportRow & RowOutcome;
+
+/** The stock and balances are those that the import adds. */
+export interface ImportTotals {
+  rowCounts: Record<ImportRowStatus, number>;
+  /** Imported rows that have a warning. */
+  warningCount: number;
+  /** Rows that `generateSkus` would give a SKU. */
+  missingSkuCount: number;
+  openingQty: number;
+  /** At cost. */
+  stockValue: number;
+  /** What customers owe, and the credit that they hold. Both are positive. */
+  openingDebt: number;
+  openingCredit: number;
+}
+
+export interface ImportPlan {
+  headers: string[];
+  /** The headers of the columns that are not imported. */
+  ignoredHeaders: string[];
+  /** One entry for each row of the table. */
+  rows: PlannedRow[];
+  totals: ImportTotals;
+}
+
+/** Awaited between chunks of rows, with progress from 0 to 1. The app yields to the UI here, and throws to cancel. */
+export type ChunkListener = (progress: number) => void | Promise<void>;
+
+/** Returns the decimal separator that all unambiguous numbers of the table agree on, or null. */
+async function findDecimalSeparator(
+  chunks: readonly ImportRow[][],
+  mapping: ColumnMapping,
+  onChunk: ChunkListener,
+): Promise<DecimalSeparator | null> {
+  const columnIndexes = mapping.flatMap((column, index) =>
+    column && NUMERIC_FIELDS.includes(column.field) ? index : [],
+  );
+  const separators = new Set<DecimalSeparator | null>();
+  for (const [chunkIndex, rows] of chunks.entries()) {
+    rows.forEach(({cells}) => columnIndexes.forEach(index => separators.add(inferDecimalSeparator(cells[index]))));
+    await onChunk((chunkIndex + 1) / chunks.length);
+  }
+  return separators.has('.') === separators.has(',') ? null : separators.has('.') ? '.' : ',';
+}
+
+function planRow(table: ImportTable, row: RowReader, planRecord: RowPlanner): RowOutcome {
+  const {headers, rows, isDelimited} = table;
+  if (headers.every((header, index) => row.getText(index) === header)) {
+    return skipRow(row, 'It repeats the header.');
+  }
+  const isLastRow = row.rowNumber === rows[rows.length - 1]?.rowNumber;
+  if (isLastRow && TOTAL_LABEL.test(getCellText(row.cells.find(Boolean)))) {
+    return skipRow(row, 'It holds the totals.');
+  }
+  if (isDelimited && row.cells.slice(headers.length).some(Boolean)) {
+    const message = 'It has more cells than the header. Put quotation marks around values that contain the separator.';
+    row.addError('extraCells', null, message);
+    return failRow(row);
+  }
+  return planRecord(row);
+}
+
+export function calculateImportTotals(rows: readonly PlannedRow[]): ImportTotals {
+  const totals: ImportTotals = {
+    rowCounts: {create: 0, update: 0, unchanged: 0, skipped: 0, error: 0},
+    warningCount: 0,
+    missingSkuCount: 0,
+    openingQty: 0,
+    stockValue: 0,
+    openingDebt: 0,
+    openingCredit: 0,
+  };
+  for (const {status, issues, line} of rows) {
+    totals.rowCounts[status] += 1;
+    totals.warningCount += Number(line !== undefined && issues.length > 0);
+    totals.missingSkuCount += Number(issues.some(({code}) => code === 'missingSku'));
+    if (line?.op === 'saveProduct') {
+      for (const {qty} of line.payload.openingStock ?? []) {
+        totals.openingQty = roundQty(totals.openingQty + qty);
+        totals.stockValue += new Big(qty)
+          .times(line.payload.avgCost ?? 0)
+          .round()
+          .toNumber();
+      }
+    }
+    if (line?.op === 'saveCustomer' && line.openingBalance) {
+      const {amount} = line.openingBalance;
+      totals[amount > 0 ? 'openingDebt' : 'openingCredit'] += Math.abs(amount);
+    }
+  }
+  return totals;
+}
+
+/** Decides what each row of `table` does to the existing records. It writes nothing. */
+export async function planImport(
+  table: ImportTable,
+  mapping: ColumnMapping,
+  options: ImportOptions,
+  onChunk: ChunkListener = () => {},
+): Promise<ImportPlan> {
+  const {type, headers} = table;
+  checkColumns(type, headers, mapping);
+  const planRecord = PLANNER_FACTORIES[type](options);
+  const chunks = chunk(table.rows, CHUNK_ROW_COUNT);
+  const inferenceShare = 0.2;
+  const decimalSeparator =
+    options.decimalSeparator ??
+    (await findDecimalSeparator(chunks, mapping, progress => onChunk(progress * inferenceShare)));
+  const layout = {
+    headers,
+    mapping,
+    columnIndexByField: new Map(mapping.flatMap((column, index) => (column ? [[column.field, index] as const] : []))),
+    format: {currency: options.business.currency, decimalSeparator},
+  };
+
+  const rows: PlannedRow[] = [];
+  for (const chunkRows of chunks) {
+    for (const tableRow of chunkRows) {
+      const row = new RowReader(layout, tableRow);
+      rows.push({rowNumber: row.rowNumber, cells: row.cells, ...planRow(table, row, planRecord)});
+    }
+    await onChunk(inferenceShare + ((1 - inferenceShare) * rows.length) / table.rows.length);
+  }
+  const ignoredHeaders = headers.filter((header, index) => header && !mapping[index]);
+  return {headers, ignoredHeaders, rows, totals: calculateImportTotals(rows)};
+}

@@ -1,0 +1,134 @@
+import {pick} from 'es-toolkit';
+
+import {normalizeBarcode, normalizeSku} from '../codes';
+import {PRODUCT_DEFAULTS} from '../inventory/products';
+import type {Product} from '../inventory/records';
+import {getStockLevelId} from '../inventory/stock';
+import {mergeFields} from '../mergeFields';
+import {OPERATIONS} from '../operations';
+import {acceptRow, DuplicateRowIndex, failRow, skipRow, type ImportOptions, type RowPlanner} from './planning';
+import {
+  buildOpeningStock,
+  generateSku,
+  getProductSkipReason,
+  readProductValues,
+  readStockCells,
+  type StockCell,
+} from './productRows';
+import type {RowReader} from './RowReader';
+import {parseCodeCell} from './values';
+
+/** The fields that every `saveProduct` payload holds. */
+const REQUIRED_FIELDS = ['name', 'unit', 'salePrice', 'taxRateBp', 'reorderLevel', 'active'] as const;
+
+/** Maps each normalized barcode to the normalized SKU and the name of its product. */
+function indexBarcodes(products: readonly Product[]): Map<string, {skuKey: string; name: string}> {
+  return new Map(
+    products.flatMap(({sku, name, barcode, packs}) =>
+      [barcode, ...packs.map(pack => pack.barcode)]
+        .filter(code => code !== null)
+        .map(code => [normalizeBarcode(code), {skuKey: normalizeSku(sku), name}] as const),
+    ),
+  );
+}
+
+/** Returns a function that fills a variant's blank cells from the first row of its handle, or from its parent's row. */
+function createVariantResolver(): (row: RowReader) => void {
+  const parentsByKey = new Map<string, RowReader>();
+  return row => {
+    const isVariant = getProductSkipReason(row) === null;
+    const parent = parentsByKey.get(row.getText('handle') || row.getText('parentSku'));
+    const key = row.getText('handle') || (isVariant ? '' : row.getText('sku'));
+    if (parent && isVariant) {
+      row.inherit(parent, ['name', 'category', 'active']);
+    } else if (!parent && key) {
+      parentsByKey.set(key, row);
+    }
+  };
+}
+
+export function createProductPlanner({business, existing, createId, generateSkus}: ImportOptions): RowPlanner {
+  const productsBySku = new Map(existing.products?.map(product => [normalizeSku(product.sku), product]));
+  const avgCostsById = new Map(existing.productCosts?.map(cost => [cost.id, cost.avgCost]));
+  const onHandById = new Map(existing.stockLevels?.map(level => [level.id, level.onHand]));
+  const ownersByBarcode = indexBarcodes(existing.products ?? []);
+  const defaults = {...PRODUCT_DEFAULTS, taxRateBp: business.defaultTaxRateBp};
+  const duplicateRows = new DuplicateRowIndex('SKU');
+  const resolveVariant = createVariantResolver();
+
+  function readSku(row: RowReader, name: string | undefined): string | undefined {
+    const sku = row.read('sku', parseCodeCell);
+    if (sku || row.errors.length > 0) {
+      return sku;
+    }
+    if (generateSkus && name) {
+      return generateSku(name, row.getText('handle'));
+    }
+    row.addError(
+      name ? 'missingSku' : 'missingValue',
+      'sku',
+      `The SKU is missing.${name ? ' Enter one, or generate missing SKUs.' : ''}`,
+    );
+    return undefined;
+  }
+
+  function warnOfIgnoredStock(row: RowReader, productId: string, stockCells: readonly StockCell[]): void {
+    for (const {columnIndex, warehouseId, qty} of stockCells) {
+      if (qty !== (onHandById.get(getStockLevelId(productId, warehouseId)) ?? 0)) {
+        const message = 'The product exists, so its stock stays as it is. Use a stock count to change it.';
+        row.addWarning('stockIgnored', columnIndex, message);
+      }
+    }
+  }
+
+  return row => {
+    const skipReason = getProductSkipReason(row);
+    resolveVariant(row);
+    if (skipReason) {
+      return skipRow(row, skipReason);
+    }
+    const values = readProductValues(row);
+    const stockCells = readStockCells(row, existing);
+    const sku = readSku(row, values.name);
+    if (!sku || row.errors.length > 0) {
+      return failRow(row);
+    }
+    const skuKey = normalizeSku(sku);
+    const duplicateOutcome = duplicateRows.check(skuKey, row, {values, stockCells});
+    if (duplicateOutcome) {
+      return duplicateOutcome;
+    }
+
+    const current = productsBySku.get(skuKey);
+    const barcodeKey = values.barcode && normalizeBarcode(values.barcode);
+    const barcodeOwner = barcodeKey && ownersByBarcode.get(barcodeKey);
+    if (barcodeOwner && barcodeOwner.skuKey !== skuKey) {
+      row.addError('duplicateBarcode', 'barcode', `${row.quote('barcode')} already belongs to ${barcodeOwner.name}.`);
+    }
+    if (current) {
+      warnOfIgnoredStock(row, current.id, stockCells);
+    } else {
+      row.requireValue('name', 'A new product needs a name.');
+      row.requireValue('salePrice', 'A new product needs a price.');
+    }
+    const fields = mergeFields(defaults, current, values);
+    const payload = {
+      ...values,
+      ...pick(fields, REQUIRED_FIELDS),
+      id: current?.id ?? createId(),
+      version: current?.version ?? 0,
+      sku: current?.sku ?? sku,
+      ...(!current && stockCells.length > 0 && {openingStock: buildOpeningStock(row, stockCells, fields.tracksStock)}),
+    };
+    if (!row.validate(OPERATIONS.saveProduct.schema, payload)) {
+      return failRow(row);
+    }
+
+    duplicateRows.add(skuKey, row, {values, stockCells});
+    if (barcodeKey) {
+      ownersByBarcode.set(barcodeKey, {skuKey, name: `${fields.name} in row ${row.rowNumber}`});
+    }
+    const currentValues = current && {...current, avgCost: avgCostsById.get(current.id) ?? 0};
+    return acceptRow(row, {op: 'saveProduct', payload}, values, currentValues);
+  };
+}

@@ -1,0 +1,87 @@
+import {dateSchema} from '../schemas';
+import {CellError} from './errors';
+import {getCellText, type ImportCell} from './readFile';
+
+const SCIENTIFIC_NOTATION = /^\d([.,]\d+E\+?|E\+)\d+$/i;
+const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#+)$/;
+/** Spreadsheets replace the digits of a number after the 15th with zeros. */
+const MAX_EXACT_CODE = 1e15;
+const TRUE_WORDS = ['yes', 'y', 'true', '1', 'x', 'active'];
+const FALSE_WORDS = ['no', 'n', 'false', '0', 'inactive', 'archived', 'draft'];
+
+/** True when `text` holds the replacement character, which a decoder writes for bytes in another encoding, or NUL. */
+export function hasUnreadableText(text: string): boolean {
+  return text.includes('\ufffd') || text.includes('\0');
+}
+
+/** Throws for a cell that no field can use. */
+export function checkCell(cell: ImportCell): void {
+  const text = getCellText(cell);
+  if (hasUnreadableText(text)) {
+    throw new CellError('unreadableText', 'has unreadable characters. Save the file as CSV UTF-8 or XLSX.');
+  }
+  if (FORMULA_ERROR.test(text)) {
+    throw new CellError('formulaError', 'is a spreadsheet error, not a value.');
+  }
+}
+
+/** Removes the `="…"` and `'` with which exports keep a spreadsheet from converting a value. */
+export function parseTextCell(cell: ImportCell): string {
+  return getCellText(cell)
+    .replace(/^="(.*)"$/, '$1')
+    .replace(/^'(?=[=+\-@]|\d+$)/, '')
+    .replace(/\r\n?/g, '\n');
+}
+
+/** Reads a SKU, barcode, phone number or similar, keeping leading zeros. */
+export function parseCodeCell(cell: ImportCell): string {
+  const text = parseTextCell(cell);
+  if (typeof cell === 'object' ? Math.abs(cell.value) >= MAX_EXACT_CODE : SCIENTIFIC_NOTATION.test(text)) {
+    throw new CellError(
+      'scientificNotation',
+      'was shortened to scientific notation by a spreadsheet and has lost digits. Format the column as Text and enter it again.',
+    );
+  }
+  // A number format may add leading zeros or dashes, which count, or an exponent or separators, which do not.
+  return typeof cell === 'object' && /[E.,]/i.test(text) ? String(cell.value) : text;
+}
+
+export function parseBooleanCell(cell: ImportCell): boolean {
+  const word = getCellText(cell).toLowerCase();
+  if (!TRUE_WORDS.includes(word) && !FALSE_WORDS.includes(word)) {
+    throw new CellError('invalidValue', 'is not Yes or No.');
+  }
+  return TRUE_WORDS.includes(word);
+}
+
+/** Reads payment terms such as `30`, `Net 30` or `30 days`. */
+export function parseDayCountCell(cell: ImportCell): number {
+  const text = getCellText(cell);
+  if (/^(cod|cash|due on receipt)$/i.test(text)) {
+    return 0;
+  }
+  const match = /^(?:net\s*)?(\d{1,3})(?:[.,]00?)?(?:\s*days?)?$/i.exec(text);
+  if (!match) {
+    throw new CellError('invalidValue', 'is not a number of days.');
+  }
+  return Number(match[1]);
+}
+
+/** Returns `YYYY-MM-DD`. A date with the year last is accepted when only one order of day and month is valid. */
+export function parseDateCell(cell: ImportCell): string {
+  const match = /^(\d{1,4})[-/.](\d{1,2})[-/.](\d{1,4})(?:[T ]\d{1,2}:.*)?$/.exec(getCellText(cell)) ?? [];
+  const [first, second, third] = match.slice(1).map(part => part.padStart(2, '0'));
+  const candidates = new Set([
+    `${first}-${second}-${third}`,
+    `${third}-${second}-${first}`,
+    `${third}-${first}-${second}`,
+  ]);
+  const [date, otherDate] = [...candidates].filter(candidate => dateSchema.safeParse(candidate).success);
+  if (!date) {
+    throw new CellError('invalidValue', 'is not a date. Write it as YYYY-MM-DD.');
+  }
+  if (otherDate) {
+    throw new CellError('ambiguousDate', `could be ${date} or ${otherDate}. Write it as YYYY-MM-DD.`);
+  }
+  return date;
+}
