@@ -22,9 +22,16 @@ beforeAll(async () => {
     cashier: await business.addMember('cashier'),
   };
   const product = await addProduct(business, {onHand: 10, avgCost: 500, reorderLevel: 100});
-  order = await addSentOrder(business, await addSupplier(business), [buildPurchaseLine(product, {unitCost: UNIT_COST})]);
+  order = await addSentOrder(business, await addSupplier(business), [
+    buildPurchaseLine(product, {unitCost: UNIT_COST}),
+  ]);
   await clients.clerk.post('receivePurchaseOrder', buildReceipt(order, 4));
-  await clients.purchaser.post('recordSupplierBill', {id: randomUUID(), purchaseOrderId: order.id, reference: 'VF-1', amount: UNIT_COST});
+  await clients.purchaser.post('recordSupplierBill', {
+    id: randomUUID(),
+    purchaseOrderId: order.id,
+    reference: 'VF-1',
+    amount: UNIT_COST,
+  });
   await business.admin.post('postSale', buildSale(business, [buildLine(product)]));
 });
 
@@ -46,7 +53,9 @@ describe('a clerk', () => {
   });
 
   test('gets no cost in a refusal', async () => {
-    const {message, details} = await clients.clerk.post('receivePurchaseOrder', buildReceipt(order, 99)).catch(error => error);
+    const {message, details} = await clients.clerk
+      .post('receivePurchaseOrder', buildReceipt(order, 99))
+      .catch(error => error);
     expect(details.reason).toBe('overReceipt');
     expect(JSON.stringify({message, details})).not.toMatch(PURCHASE_COST_PATTERN);
   });
@@ -59,18 +68,26 @@ test('a purchaser reads order costs and no average cost or profit', async () => 
 });
 
 test('a cashier reads no purchasing collection', () => {
-  expect(Object.keys(PURCHASING_COLLECTIONS).filter(collection => canReadCollection('cashier', collection))).toEqual([]);
+  expect(Object.keys(PURCHASING_COLLECTIONS).filter(collection => canReadCollection('cashier', collection))).toEqual(
+    [],
+  );
 });
 
 test.each(['clerk', 'cashier'])('a %s cannot obtain an order through a version conflict', async role => {
-  await expect(clients[role].post('cancelPurchaseOrder', {id: order.id, version: 1})).rejects.toMatchObject(buildRefusal('forbidden'));
+  await expect(clients[role].post('cancelPurchaseOrder', {id: order.id, version: 1})).rejects.toMatchObject(
+    buildRefusal('forbidden'),
+  );
 });
 
 test.each(['purchaser', 'cashier'])('a %s cannot receive', async role => {
-  await expect(clients[role].post('receivePurchaseOrder', buildReceipt(order, 1))).rejects.toMatchObject(buildRefusal('forbidden'));
+  await expect(clients[role].post('receivePurchaseOrder', buildReceipt(order, 1))).rejects.toMatchObject(
+    buildRefusal('forbidden'),
+  );
 });
 
 test('a purchaser cannot pay a supplier', async () => {
   const payment = {id: randomUUID(), purchaseOrderId: order.id, method: 'bank', amount: 1};
-  await expect(clients.purchaser.post('recordSupplierPayment', payment)).rejects.toMatchObject(buildRefusal('forbidden'));
+  await expect(clients.purchaser.post('recordSupplierPayment', payment)).rejects.toMatchObject(
+    buildRefusal('forbidden'),
+  );
 });

@@ -3,7 +3,12 @@ import {randomUUID} from 'node:crypto';
 export const CASE_OF_24 = {id: 'case', name: 'Case', unitCount: 24, salePrice: 1800};
 
 export async function addSupplier(business, fields = {}) {
-  const {id} = await business.admin.post('saveSupplier', {id: randomUUID(), version: 0, name: 'Valley Farms', ...fields});
+  const {id} = await business.admin.post('saveSupplier', {
+    id: randomUUID(),
+    version: 0,
+    name: 'Valley Farms',
+    ...fields,
+  });
   return business.getRecord('suppliers', id);
 }
 

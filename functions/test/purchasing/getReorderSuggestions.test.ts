@@ -1,4 +1,11 @@
-import {addProduct, addWarehouse, buildLine, buildRefusal, buildSale, EmulatorBusiness} from '../../../test/support/fixtures';
+import {
+  addProduct,
+  addWarehouse,
+  buildLine,
+  buildRefusal,
+  buildSale,
+  EmulatorBusiness,
+} from '../../../test/support/fixtures';
 import {addSentOrder, addSupplier, buildPurchaseLine, CASE_OF_24} from './fixtures';
 
 let business;
@@ -10,7 +17,8 @@ let unstockedProduct;
 let coveredProduct;
 let response;
 
-const getSuggestions = (client, request) => client.call('getReorderSuggestions', {warehouseId: business.warehouseId, ...request});
+const getSuggestions = (client, request) =>
+  client.call('getReorderSuggestions', {warehouseId: business.warehouseId, ...request});
 
 beforeAll(async () => {
   business = await EmulatorBusiness.create();
@@ -49,12 +57,16 @@ test('holds no cost or price', () => {
 });
 
 test('considers only productIds when they are given', async () => {
-  const {suggestions} = await getSuggestions(purchaser, {productIds: [sellingProduct.id, coveredProduct.id, 'unknown']});
+  const {suggestions} = await getSuggestions(purchaser, {
+    productIds: [sellingProduct.id, coveredProduct.id, 'unknown'],
+  });
   expect(suggestions).toEqual([response.suggestions[0]]);
 });
 
 test('refuses a warehouse that is not assigned to the purchaser', async () => {
-  await expect(getSuggestions(purchaser, {warehouseId: otherWarehouse.id})).rejects.toMatchObject(buildRefusal('forbidden'));
+  await expect(getSuggestions(purchaser, {warehouseId: otherWarehouse.id})).rejects.toMatchObject(
+    buildRefusal('forbidden'),
+  );
 });
 
 test('refuses a cashier', async () => {

@@ -21,11 +21,22 @@ beforeEach(async () => {
 });
 
 function recordBill(amount, fields) {
-  return business.admin.post('recordSupplierBill', {id: randomUUID(), purchaseOrderId: order.id, reference: randomUUID(), amount, ...fields});
+  return business.admin.post('recordSupplierBill', {
+    id: randomUUID(),
+    purchaseOrderId: order.id,
+    reference: randomUUID(),
+    amount,
+    ...fields,
+  });
 }
 
 function recordPayment(amount) {
-  return business.admin.post('recordSupplierPayment', {id: randomUUID(), purchaseOrderId: order.id, method: 'bank', amount});
+  return business.admin.post('recordSupplierPayment', {
+    id: randomUUID(),
+    purchaseOrderId: order.id,
+    method: 'bank',
+    amount,
+  });
 }
 
 test('a bill is due after the payment terms of its supplier', async () => {

@@ -1,5 +1,13 @@
 import {addProduct, addWarehouse, buildRefusal, EmulatorBusiness, getStockLevel} from '../../../test/support/fixtures';
-import {addSentOrder, addSupplier, buildPurchaseLine, buildPurchaseOrder, buildReceipt, cancelOrder, CASE_OF_24} from './fixtures';
+import {
+  addSentOrder,
+  addSupplier,
+  buildPurchaseLine,
+  buildPurchaseOrder,
+  buildReceipt,
+  cancelOrder,
+  CASE_OF_24,
+} from './fixtures';
 
 let business;
 let purchaser;
@@ -40,19 +48,26 @@ describe('a draft', () => {
 
   test('cannot be received, even offline', async () => {
     const receipt = buildReceipt(await saveDraft(), 1);
-    await expect(business.admin.post('receivePurchaseOrder', receipt, {offline: true})).rejects.toMatchObject(buildRefusal('invalidStatus'));
+    await expect(business.admin.post('receivePurchaseOrder', receipt, {offline: true})).rejects.toMatchObject(
+      buildRefusal('invalidStatus'),
+    );
   });
 
   test('cannot be sent at a version that the user did not see', async () => {
     const {id} = await saveDraft();
     await saveDraft({id, version: 1});
-    await expect(purchaser.post('sendPurchaseOrder', {id, version: 1})).rejects.toMatchObject(buildRefusal('versionConflict'));
+    await expect(purchaser.post('sendPurchaseOrder', {id, version: 1})).rejects.toMatchObject(
+      buildRefusal('versionConflict'),
+    );
   });
 });
 
 describe('sending', () => {
   test('puts the units of each pack on order', async () => {
-    await addSentOrder(business, supplier, [buildPurchaseLine(product, {packId: 'case', qtyOrdered: 2}), buildPurchaseLine(product)]);
+    await addSentOrder(business, supplier, [
+      buildPurchaseLine(product, {packId: 'case', qtyOrdered: 2}),
+      buildPurchaseLine(product),
+    ]);
     expect((await getStockLevel(business, product)).onOrder).toBe(58);
   });
 
@@ -80,7 +95,10 @@ describe('cancelling', () => {
     const order = await addSentOrder(business, supplier, [buildPurchaseLine(product)]);
     await business.admin.post('receivePurchaseOrder', buildReceipt(order, 4));
     await cancelOrder(business, order);
-    expect(await business.getRecord('purchaseOrders', order.id)).toMatchObject({status: 'received', receivedTotal: 2800});
+    expect(await business.getRecord('purchaseOrders', order.id)).toMatchObject({
+      status: 'received',
+      receivedTotal: 2800,
+    });
     expect(await getStockLevel(business, product)).toMatchObject({onHand: 4, onOrder: 0});
   });
 });
@@ -94,10 +112,13 @@ describe('an order for another warehouse', () => {
     order = await addSentOrder(business, supplier, [buildPurchaseLine(product)], {warehouseId: warehouse.id});
   });
 
-  const deactivateWarehouse = () => business.admin.post('saveWarehouse', {id: warehouse.id, version: 1, name: warehouse.name, active: false});
+  const deactivateWarehouse = () =>
+    business.admin.post('saveWarehouse', {id: warehouse.id, version: 1, name: warehouse.name, active: false});
 
   test('cannot be cancelled by a purchaser who is not assigned there', async () => {
-    await expect(purchaser.post('cancelPurchaseOrder', {id: order.id, version: order.version})).rejects.toMatchObject(buildRefusal('forbidden'));
+    await expect(purchaser.post('cancelPurchaseOrder', {id: order.id, version: order.version})).rejects.toMatchObject(
+      buildRefusal('forbidden'),
+    );
   });
 
   test('keeps that warehouse from being deactivated', async () => {

@@ -2,7 +2,15 @@ import {randomUUID} from 'node:crypto';
 
 import {calculateCost} from '@cratewell/domain';
 
-import {addProduct, addWarehouse, buildLine, buildRefusal, buildSale, EmulatorBusiness, getStockLevel} from '../../../test/support/fixtures';
+import {
+  addProduct,
+  addWarehouse,
+  buildLine,
+  buildRefusal,
+  buildSale,
+  EmulatorBusiness,
+  getStockLevel,
+} from '../../../test/support/fixtures';
 import {addSentOrder, addSupplier, buildPurchaseLine, buildReceipt, cancelOrder, CASE_OF_24} from './fixtures';
 
 const OFFLINE = {offline: true};
@@ -60,7 +68,8 @@ describe('an order of 10 at 7.00', () => {
     order = await addSentOrder(business, supplier, [buildPurchaseLine(product)]);
   });
 
-  const receive = (client, qty, options, lineFields) => client.post('receivePurchaseOrder', buildReceipt(order, qty, lineFields), options);
+  const receive = (client, qty, options, lineFields) =>
+    client.post('receivePurchaseOrder', buildReceipt(order, qty, lineFields), options);
 
   test('keeps the rest on order after a part is received', async () => {
     await receive(clerk, 4);
@@ -71,7 +80,10 @@ describe('an order of 10 at 7.00', () => {
   test('posts an offline receipt once when it is sent twice at once', async () => {
     const receipt = buildReceipt(order, 4);
     const options = {...OFFLINE, clientOpId: randomUUID()};
-    await Promise.all([clerk.post('receivePurchaseOrder', receipt, options), clerk.post('receivePurchaseOrder', receipt, options)]);
+    await Promise.all([
+      clerk.post('receivePurchaseOrder', receipt, options),
+      clerk.post('receivePurchaseOrder', receipt, options),
+    ]);
     expect((await getStockLevel(business, product)).onHand).toBe(4);
   });
 

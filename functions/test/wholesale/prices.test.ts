@@ -1,6 +1,14 @@
 import {randomUUID} from 'node:crypto';
 
-import {addCustomer, addProduct, buildLine, buildRefusal, buildSale, EmulatorBusiness, getStockLevel} from '../../../test/support/fixtures';
+import {
+  addCustomer,
+  addProduct,
+  buildLine,
+  buildRefusal,
+  buildSale,
+  EmulatorBusiness,
+  getStockLevel,
+} from '../../../test/support/fixtures';
 
 const CASE_OF_12 = {id: 'case', name: 'Case', unitCount: 12, salePrice: 1000};
 
@@ -33,7 +41,9 @@ async function sellAsCashier(lineFields, customerId) {
 
 async function listAuditedChanges(subjectId) {
   const events = await business.listRecords('auditEvents');
-  return events.filter(event => event.type === 'price' && event.subjectId === subjectId).flatMap(event => event.changes);
+  return events
+    .filter(event => event.type === 'price' && event.subjectId === subjectId)
+    .flatMap(event => event.changes);
 }
 
 describe("a cashier's sale", () => {
@@ -47,7 +57,9 @@ describe("a cashier's sale", () => {
   });
 
   test('cannot give the list price to a walk-in customer', async () => {
-    await expect(sellAsCashier({unitPrice: 90})).rejects.toMatchObject(buildRefusal('priceChanged', {currentPrice: 100}));
+    await expect(sellAsCashier({unitPrice: 90})).rejects.toMatchObject(
+      buildRefusal('priceChanged', {currentPrice: 100}),
+    );
   });
 
   test('uses the break that its quantity of cases reaches', async () => {
@@ -57,7 +69,9 @@ describe("a cashier's sale", () => {
 
   test('cannot use a break that its quantity does not reach', async () => {
     await savePrices([{minQty: 5, unitPrice: 80}]);
-    await expect(sellAsCashier({qty: 4, unitPrice: 80}, customer.id)).rejects.toMatchObject(buildRefusal('priceChanged', {currentPrice: 90}));
+    await expect(sellAsCashier({qty: 4, unitPrice: 80}, customer.id)).rejects.toMatchObject(
+      buildRefusal('priceChanged', {currentPrice: 90}),
+    );
   });
 
   test('charges a tax-exempt customer no tax', async () => {
@@ -74,7 +88,10 @@ describe("a cashier's sale", () => {
 
 describe('savePrices', () => {
   test('audits changed and removed breaks', async () => {
-    await savePrices([{minQty: 1, unitPrice: 95}, {minQty: 5, unitPrice: 800, packId: 'case'}]);
+    await savePrices([
+      {minQty: 1, unitPrice: 95},
+      {minQty: 5, unitPrice: 800, packId: 'case'},
+    ]);
     await savePrices([{minQty: 1, unitPrice: 92}], 1);
     expect(await listAuditedChanges(product.id)).toEqual(
       expect.arrayContaining([
@@ -85,11 +102,18 @@ describe('savePrices', () => {
   });
 
   test('refuses a pack that the product does not have', async () => {
-    await expect(savePrices([{minQty: 1, unitPrice: 95, packId: 'pallet'}])).rejects.toMatchObject(buildRefusal('notFound'));
+    await expect(savePrices([{minQty: 1, unitPrice: 95, packId: 'pallet'}])).rejects.toMatchObject(
+      buildRefusal('notFound'),
+    );
   });
 
   test('refuses two prices for one quantity', async () => {
-    await expect(savePrices([{minQty: 1, unitPrice: 95}, {minQty: 1, unitPrice: 90}])).rejects.toMatchObject(buildRefusal('validation'));
+    await expect(
+      savePrices([
+        {minQty: 1, unitPrice: 95},
+        {minQty: 1, unitPrice: 90},
+      ]),
+    ).rejects.toMatchObject(buildRefusal('validation'));
   });
 
   test('refuses a cashier', async () => {

@@ -2,7 +2,15 @@ import {randomUUID} from 'node:crypto';
 
 import {applyQueuedShiftOperations, getCashVariance, getExpectedCash} from '@cratewell/domain';
 
-import {addCustomer, addProduct, buildLine, buildRefusal, buildSale, createRequest, EmulatorBusiness} from '../../../test/support/fixtures';
+import {
+  addCustomer,
+  addProduct,
+  buildLine,
+  buildRefusal,
+  buildSale,
+  createRequest,
+  EmulatorBusiness,
+} from '../../../test/support/fixtures';
 
 const OFFLINE = {offline: true};
 
@@ -18,7 +26,14 @@ beforeAll(async () => {
 
 const buildOpening = () => ({id: randomUUID(), warehouseId: business.warehouseId, openingFloat: 5000});
 const buildShiftSale = (shiftId, fields) => buildSale(business, [buildLine(product)], {shiftId, ...fields});
-const buildCashMovement = (shiftId, fields) => ({id: randomUUID(), shiftId, direction: 'out', amount: 1200, reason: 'Window cleaner', ...fields});
+const buildCashMovement = (shiftId, fields) => ({
+  id: randomUUID(),
+  shiftId,
+  direction: 'out',
+  amount: 1200,
+  reason: 'Window cleaner',
+  ...fields,
+});
 const getShift = id => business.getRecord('shifts', id);
 
 /** Opens offline, which earlier tests' open shifts do not prevent. */
@@ -50,7 +65,11 @@ test('the server reaches the totals that the device showed for a shift worked of
   const opening = buildOpening();
   const shiftId = opening.id;
   const occurredAt = new Date().toISOString();
-  const tenders = [{method: 'cash', amount: 2000}, {method: 'card', amount: 2500}, {method: 'account', amount: 4000}];
+  const tenders = [
+    {method: 'cash', amount: 2000},
+    {method: 'card', amount: 2500},
+    {method: 'account', amount: 4000},
+  ];
   const operations = [
     ['openShift', opening],
     ['postSale', buildShiftSale(shiftId, {customerId, tenders})],
@@ -83,11 +102,15 @@ describe('a closed shift', () => {
   });
 
   test('refuses an online sale', async () => {
-    await expect(cashier.post('postSale', buildShiftSale(shiftId))).rejects.toMatchObject(buildRefusal('invalidStatus'));
+    await expect(cashier.post('postSale', buildShiftSale(shiftId))).rejects.toMatchObject(
+      buildRefusal('invalidStatus'),
+    );
   });
 
   test('cannot be counted again', async () => {
-    await expect(cashier.post('closeShift', {id: shiftId, countedCash: 5000}, OFFLINE)).rejects.toMatchObject(buildRefusal('invalidStatus'));
+    await expect(cashier.post('closeShift', {id: shiftId, countedCash: 5000}, OFFLINE)).rejects.toMatchObject(
+      buildRefusal('invalidStatus'),
+    );
   });
 });
 
@@ -117,5 +140,7 @@ describe("another member's shift", () => {
 });
 
 test('a sale in an unknown shift is refused', async () => {
-  await expect(cashier.post('postSale', buildShiftSale(randomUUID()), OFFLINE)).rejects.toMatchObject(buildRefusal('notFound'));
+  await expect(cashier.post('postSale', buildShiftSale(randomUUID()), OFFLINE)).rejects.toMatchObject(
+    buildRefusal('notFound'),
+  );
 });

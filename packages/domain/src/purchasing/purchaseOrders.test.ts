@@ -14,7 +14,14 @@ test.each([
   ['billed', {closedAt: TIMESTAMP, billed: 100}],
   ['paid', {qtyReceived: 12, billed: 100, paid: 100}],
 ])('an order of 10 is %s with %j', (status, {qtyReceived = 0, ...fields}) => {
-  const order = {lines: [{qtyOrdered: 10, qtyReceived}], sentAt: TIMESTAMP, closedAt: null, billed: 0, paid: 0, ...fields};
+  const order = {
+    lines: [{qtyOrdered: 10, qtyReceived}],
+    sentAt: TIMESTAMP,
+    closedAt: null,
+    billed: 0,
+    paid: 0,
+    ...fields,
+  };
   expect(getPurchaseOrderStatus(order)).toBe(status);
 });
 

@@ -31,7 +31,12 @@ test.each([
 
 test('ordering the suggested quantity always ends the need to reorder', () => {
   const figuresArbitrary = fc
-    .record({reorderLevel: fc.nat(100), availableQty: fc.integer({min: -100, max: 100}), onOrder: fc.nat(50), unitsSold: fc.nat(500)})
+    .record({
+      reorderLevel: fc.nat(100),
+      availableQty: fc.integer({min: -100, max: 100}),
+      onOrder: fc.nat(50),
+      unitsSold: fc.nat(500),
+    })
     .filter(needsReorder);
   fc.assert(
     fc.property(figuresArbitrary, figures => {

@@ -23,7 +23,11 @@ test.each([
   [null, 105],
   ['case', 1000],
 ])('without a price list, packId %s costs %i', (packId, unitPrice) => {
-  expect(getPriceQuote(PRODUCT, {qty: 99, packId}, STANDARD_PRICING)).toEqual({unitPrice, source: 'standard', nextBreak: null});
+  expect(getPriceQuote(PRODUCT, {qty: 99, packId}, STANDARD_PRICING)).toEqual({
+    unitPrice,
+    source: 'standard',
+    nextBreak: null,
+  });
 });
 
 test.each([

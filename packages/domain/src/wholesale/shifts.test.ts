@@ -1,5 +1,12 @@
 import {applyQueuedShiftOperations} from './queuedShifts';
-import {addCashMovement, addShiftPayment, buildClosedShift, buildOpenShift, getCashVariance, getExpectedCash} from './shifts';
+import {
+  addCashMovement,
+  addShiftPayment,
+  buildClosedShift,
+  buildOpenShift,
+  getCashVariance,
+  getExpectedCash,
+} from './shifts';
 
 const TIME = {occurredAt: '2030-01-01T09:00:00.000Z', date: '2030-01-01'};
 const SHIFT = buildOpenShift({id: 'shift', warehouseId: 'main', openingFloat: 5000}, 'cashier', TIME);
@@ -32,10 +39,17 @@ test('an open shift has no variance', () => {
 });
 
 test('a short drawer has a negative variance', () => {
-  expect(getCashVariance(buildClosedShift(SHIFT, {id: 'shift', countedCash: 4950}, 'cashier', TIME.occurredAt))).toBe(-50);
+  expect(getCashVariance(buildClosedShift(SHIFT, {id: 'shift', countedCash: 4950}, 'cashier', TIME.occurredAt))).toBe(
+    -50,
+  );
 });
 
 test('queued operations of another shift change nothing', () => {
-  const operation = {...TIME, op: 'recordCashMovement', payload: {...CASH_MOVEMENT, shiftId: 'other'}, userId: 'cashier'};
+  const operation = {
+    ...TIME,
+    op: 'recordCashMovement',
+    payload: {...CASH_MOVEMENT, shiftId: 'other'},
+    userId: 'cashier',
+  };
   expect(applyQueuedShiftOperations('shift', SHIFT, [operation])).toEqual(SHIFT);
 });
