@@ -6,9 +6,10 @@ import {FirebaseAuthError, type UserRecord} from 'firebase-admin/auth';
 
 import {getAccounts, getBusinessReference} from '../firebaseAdmin';
 
-export async function findAccount(email: string): Promise<UserRecord | null> {
+/** Resolves to null when the account does not exist. Firebase lets a user delete their own account. */
+export async function catchMissingAccount<Result>(request: Promise<Result>): Promise<Result | null> {
   try {
-    return await getAccounts().getUserByEmail(email);
+    return await request;
   } catch (error) {
     if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') {
       return null;
@@ -17,8 +18,21 @@ export async function findAccount(email: string): Promise<UserRecord | null> {
   }
 }
 
+export function findAccount(email: string): Promise<UserRecord | null> {
+  return catchMissingAccount(getAccounts().getUserByEmail(email));
+}
+
 export async function setClaims(userId: string, businessId: string, role: Role): Promise<void> {
   await getAccounts().setCustomUserClaims(userId, {businessId, role});
+}
+
+/** Claims alone are no membership: an invitation that failed halfway leaves them without a member document. */
+async function hasMembership({uid, customClaims}: UserRecord): Promise<boolean> {
+  const businessId: unknown = customClaims?.businessId;
+  return (
+    typeof businessId === 'string' &&
+    (await getBusinessReference(businessId).collection('members').doc(uid).get()).exists
+  );
 }
 
 /**
@@ -28,12 +42,7 @@ export async function setClaims(userId: string, businessId: string, role: Role):
 export async function issueAccount(email: string, businessId: string, role: Role): Promise<string> {
   const account = await findAccount(email);
   if (account) {
-    const otherBusinessId: unknown = account.customClaims?.businessId;
-    if (
-      typeof otherBusinessId === 'string' &&
-      otherBusinessId !== businessId &&
-      (await getBusinessReference(otherBusinessId).get()).exists
-    ) {
+    if (account.customClaims?.businessId !== businessId && (await hasMembership(account))) {
       throw new RefusalError('emailInUse', `${email} belongs to another business.`);
     }
     await getAccounts().deleteUser(account.uid);
@@ -41,6 +50,14 @@ export async function issueAccount(email: string, businessId: string, role: Role
   const {uid} = await getAccounts().createUser({email, password: randomBytes(32).toString('base64url')});
   await setClaims(uid, businessId, role);
   return uid;
+}
+
+/** Disables or enables sign-in. Disabling also revokes the refresh tokens, so that enabling revives no session. */
+export async function setAccountEnabled(userId: string, isEnabled: boolean): Promise<void> {
+  await getAccounts().updateUser(userId, {disabled: !isEnabled});
+  if (!isEnabled) {
+    await getAccounts().revokeRefreshTokens(userId);
+  }
 }
 
 /** The Admin SDK only generates links, so Identity Toolkit is asked directly to send the mail. */

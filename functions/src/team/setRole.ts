@@ -1,10 +1,9 @@
 import {QUERIES, RefusalError, setRoleSchema} from '@cratewell/domain';
 
-import {getAccounts} from '../firebaseAdmin';
 import {requirePermission} from '../runner/authorization';
 import {runBusinessTransaction} from '../runner/businessTransaction';
 import {defineCallable} from '../runner/callable';
-import {setClaims} from './accounts';
+import {catchMissingAccount, setAccountEnabled, setClaims} from './accounts';
 import {resolveWarehouseIds, saveMember} from './members';
 
 export const setRole = defineCallable(setRoleSchema, async (caller, {userId, ...request}) => {
@@ -30,13 +29,10 @@ export const setRole = defineCallable(setRoleSchema, async (caller, {userId, ...
       throw new RefusalError('lastAdmin', `User ${userId} is the last active admin.`);
     }
     // Set before the commit, so that a device which sees the change finds the new role in a refreshed token.
-    await setClaims(userId, caller.businessId, role);
+    await catchMissingAccount(setClaims(userId, caller.businessId, role));
     return active;
   });
 
-  await getAccounts().updateUser(userId, {disabled: !isActive});
-  if (!isActive) {
-    await getAccounts().revokeRefreshTokens(userId);
-  }
+  await catchMissingAccount(setAccountEnabled(userId, isActive));
   return {userId};
 });
