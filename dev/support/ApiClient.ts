@@ -76,6 +76,9 @@ export class ApiClient {
     if ('error' in body) {
       throw new ApiError(body.error.status.toLowerCase().replaceAll('_', '-'), body.error.message, body.error.details);
     }
+    if (!response.ok) {
+      throw new ApiError('internal', `${name} answered HTTP ${response.status}: ${JSON.stringify(body)}`);
+    }
     return body.result;
   }
 

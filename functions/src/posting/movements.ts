@@ -1,4 +1,11 @@
-import {addUnitsSold, getBusinessDate, getStockLevelId, type MovementType, type StockMovement} from '@cratewell/domain';
+import {
+  addUnitsSold,
+  getBusinessDate,
+  getStockLevelId,
+  isMovedAfter,
+  type MovementType,
+  type StockMovement,
+} from '@cratewell/domain';
 
 import type {OperationContext} from '../runner/OperationContext';
 import {getLineCost, recordWriteOff, type DocumentReference} from './costs';
@@ -21,10 +28,15 @@ function writeMovement(
   {reference, reason = null, occurredAt, ...movement}: Movement,
 ): StockMovement {
   const {unit} = context;
-  changeStockLevel(unit, movement.productId, movement.warehouseId, {onHand: movement.qty});
+  const {productId, warehouseId} = movement;
+  const time = occurredAt ? {occurredAt, date: getBusinessDate(occurredAt, unit.business.timeZone)} : context.time;
+  changeStockLevel(unit, productId, warehouseId, {onHand: movement.qty});
+  if (!isMovedAfter(getStockLevel(unit, productId, warehouseId), time.occurredAt)) {
+    unit.update('stockLevels', getStockLevelId(productId, warehouseId), {lastMovedAt: time.occurredAt});
+  }
   return unit.create('stockMovements', context.createChildId(), {
     ...movement,
-    ...(occurredAt ? {occurredAt, date: getBusinessDate(occurredAt, unit.business.timeZone)} : context.time),
+    ...time,
     reason,
     refCollection: reference.collection,
     refId: reference.id,

@@ -45,6 +45,7 @@ export function getStockLevel(unit: UnitOfWork, productId: string, warehouseId: 
       reserved: 0,
       onOrder: 0,
       lastCountedAt: null,
+      lastMovedAt: null,
     }
   );
 }

@@ -11,6 +11,9 @@ import type {z} from 'zod';
 
 import type {Caller} from './authorization';
 
+/** Approving a 5,000-product stock count runs 25 transactions in one call. */
+const TIMEOUT_SECONDS = 300;
+
 const RETRYABLE_CODES = new Map<unknown, FunctionsErrorCode>([
   [GrpcStatus.ABORTED, 'aborted'],
   [GrpcStatus.UNAVAILABLE, 'unavailable'],
@@ -43,7 +46,7 @@ export function defineCallable<Schema extends z.ZodType, Response>(
   schema: Schema,
   handle: (caller: Caller, request: z.output<Schema>) => Promise<Response>,
 ): CallableFunction<unknown, Promise<Response>> {
-  return onCall({memory: '512MiB'}, async (request: CallableRequest<unknown>) => {
+  return onCall({memory: '512MiB', timeoutSeconds: TIMEOUT_SECONDS}, async (request: CallableRequest<unknown>) => {
     try {
       return await handle(getCaller(request), parseInput(schema, request.data));
     } catch (error) {

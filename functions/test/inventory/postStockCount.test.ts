@@ -123,6 +123,14 @@ describe('postStockCount', () => {
     expect(await getOnHand(business, product)).toBe(100);
   });
 
+  test('allows for a sale after the count when an older offline sale arrives last', async () => {
+    const id = await postCount(clerk, [buildCountLine(product, 95)]);
+    await postSale(product, 10);
+    await postSale(product, 5, buildOfflineOptions(1));
+    await reviewCount(id, true);
+    expect(await getOnHand(business, product)).toBe(85);
+  });
+
   test('keeps the later count when an earlier one is approved after it', async () => {
     const earlierId = await postCount(clerk, [buildCountLine(product, 70)]);
     await postCount(manager, [buildCountLine(product, 95)]);

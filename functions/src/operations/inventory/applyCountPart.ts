@@ -25,12 +25,13 @@ export async function applyCountPart(context: OperationContext, {id, warehouseId
     lines.map(line => line.productId),
   );
   const trackedLines = lines.filter(line => unit.require('products', line.productId).tracksStock);
+  const getLevel = (productId: string) => getStockLevel(unit, productId, warehouseId);
   const movements = await Promise.all(
-    listCountMovementQueries(warehouseId, trackedLines).map(query => unit.query(query)),
+    listCountMovementQueries(warehouseId, trackedLines, getLevel).map(query => unit.query(query)),
   );
   const variances = calculateCountVariances(trackedLines, {
     movements: movements.flat(),
-    getLevel: productId => getStockLevel(unit, productId, warehouseId),
+    getLevel,
     getAvgCostScaled: productId => getAvgCostScaled(unit, productId),
   }).filter(variance => !variance.isSuperseded);
 
@@ -38,7 +39,7 @@ export async function applyCountPart(context: OperationContext, {id, warehouseId
   for (const {productId, varianceQty: qty, countedAt: occurredAt} of variances) {
     await moveStock(context, {productId, warehouseId, qty, type: 'adjust', reason: 'count', reference, occurredAt});
     unit.upsert('stockLevels', getStockLevelId(productId, warehouseId), {
-      ...getStockLevel(unit, productId, warehouseId),
+      ...getLevel(productId),
       lastCountedAt: occurredAt,
     });
   }

@@ -58,14 +58,20 @@ describe('splitCountLines', () => {
 });
 
 describe('listCountMovementQueries', () => {
+  const getMovedLevel = () => ({lastMovedAt: AFTER_COUNT});
+
+  test.each([null, BEFORE_COUNT])('needs no query when lastMovedAt is %s', lastMovedAt => {
+    expect(listCountMovementQueries('main', buildLines(1), () => ({lastMovedAt}))).toEqual([]);
+  });
+
   test('filters by at most 30 products a query', () => {
-    expect(listCountMovementQueries('main', buildLines(61)).map(query => query.where.productId.length)).toEqual([
-      30, 30, 1,
-    ]);
+    expect(
+      listCountMovementQueries('main', buildLines(61), getMovedLevel).map(query => query.where.productId.length),
+    ).toEqual([30, 30, 1]);
   });
 
   test('starts at the earliest countedAt', () => {
     const lines = [...buildLines(1), {productId: 'early', countedQty: 1, countedAt: BEFORE_COUNT}];
-    expect(listCountMovementQueries('main', lines)).toMatchObject([{range: {from: BEFORE_COUNT}}]);
+    expect(listCountMovementQueries('main', lines, getMovedLevel)).toMatchObject([{range: {from: BEFORE_COUNT}}]);
   });
 });

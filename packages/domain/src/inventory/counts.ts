@@ -6,7 +6,7 @@ import type {RecordQuery} from '../query';
 import {calculateCost} from './costing';
 import {INVENTORY_QUERIES} from './queries';
 import type {StockCountLine, StockLevel, StockMovement} from './records';
-import {isCountedAfter} from './stock';
+import {isCountedAfter, isMovedAfter} from './stock';
 
 /** Firestore's limit on the values of an `in` filter. */
 const MAX_FILTER_VALUES = 30;
@@ -54,12 +54,14 @@ export function splitCountLines<Line extends {productId: string}>(lines: readonl
   return parts;
 }
 
-/** Returns the queries for the movements of the counted products since they were counted. */
+/** Returns the queries for the movements of those counted products that have moved since they were counted. */
 export function listCountMovementQueries(
   warehouseId: string,
   lines: readonly CountedLine[],
+  getLevel: (productId: string) => Pick<StockLevel, 'lastMovedAt'>,
 ): RecordQuery<'stockMovements'>[] {
-  return chunk(lines, MAX_FILTER_VALUES).map(queryLines =>
+  const movedLines = lines.filter(line => isMovedAfter(getLevel(line.productId), line.countedAt));
+  return chunk(movedLines, MAX_FILTER_VALUES).map(queryLines =>
     INVENTORY_QUERIES.stockMovementsByTime({
       where: {warehouseId, productId: queryLines.map(line => line.productId)},
       range: {from: queryLines.map(line => line.countedAt).sort()[0]},

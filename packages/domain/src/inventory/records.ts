@@ -45,6 +45,8 @@ export interface StockLevel extends BaseRecord {
   onOrder: number;
   /** `countedAt` of the latest applied count. */
   lastCountedAt: string | null;
+  /** The latest `occurredAt` of its movements. */
+  lastMovedAt: string | null;
   /** Recent sales for reorder suggestions, keyed by the Monday of each week. Absent until the first sale. */
   unitsSoldByWeek?: Record<string, number>;
 }
@@ -158,7 +160,7 @@ export const INVENTORY_COLLECTIONS = {
   stockLevels: {
     reader: 'viewCatalog',
     sync: {},
-    unindexedFields: [...UNQUERIED_BASE_FIELDS, 'lastCountedAt', 'unitsSoldByWeek'],
+    unindexedFields: [...UNQUERIED_BASE_FIELDS, 'lastCountedAt', 'lastMovedAt', 'unitsSoldByWeek'],
   },
   stockMovements: {
     reader: 'handleStock',

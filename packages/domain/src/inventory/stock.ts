@@ -33,6 +33,10 @@ export function isCountedAfter(level: Pick<StockLevel, 'lastCountedAt'>, occurre
   return level.lastCountedAt !== null && occurredAt < level.lastCountedAt;
 }
 
+export function isMovedAfter(level: Pick<StockLevel, 'lastMovedAt'>, time: string): boolean {
+  return level.lastMovedAt !== null && level.lastMovedAt > time;
+}
+
 /** Returns a violation when an adjustment or transfer that removes `units` takes on-hand stock below zero. */
 export function checkStockRemoval(
   product: Product,
