@@ -3,8 +3,10 @@ import {
   getBusinessDate,
   getStockLevelId,
   listCountMovementQueries,
+  type RecordFields,
   type StockAdjustment,
   type StockCountLine,
+  type StockLevel,
 } from '@cratewell/domain';
 
 import {getAvgCostScaled, getLineCost, recordWriteOff} from '../../posting/costs';
@@ -25,7 +27,7 @@ export async function applyCountPart(context: OperationContext, {id, warehouseId
     lines.map(line => line.productId),
   );
   const trackedLines = lines.filter(line => unit.require('products', line.productId).tracksStock);
-  const getLevel = (productId: string) => getStockLevel(unit, productId, warehouseId);
+  const getLevel = (productId: string): RecordFields<StockLevel> => getStockLevel(unit, productId, warehouseId);
   const movements = await Promise.all(
     listCountMovementQueries(warehouseId, trackedLines, getLevel).map(query => unit.query(query)),
   );
