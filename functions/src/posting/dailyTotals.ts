@@ -19,9 +19,17 @@ const SHARD_COUNT = 8;
 type Dimension = DailyBreakdown['dimension'];
 export type DailyTotalsChange = Partial<Omit<RecordFields<DailyTotals>, 'date'>>;
 
+function formatShardId(date: string, dimension: Dimension, shardIndex: number): string {
+  return `${date}_${dimension}_${shardIndex}`;
+}
+
+export function listShardIds(date: string, dimension: Dimension): string[] {
+  return Array.from({length: SHARD_COUNT}, (_, shardIndex) => formatShardId(date, dimension, shardIndex));
+}
+
 function getShardId(date: string, dimension: Dimension, id: string): string {
   const hash = [...id].reduce((sum, character) => (sum * 31 + character.charCodeAt(0)) % 65_521, 0);
-  return `${date}_${dimension}_${hash % SHARD_COUNT}`;
+  return formatShardId(date, dimension, hash % SHARD_COUNT);
 }
 
 export function listBreakdownReads(date: string, dimension: Dimension, ids: readonly string[]): RecordKey[] {

@@ -56,16 +56,26 @@ export class BusinessSnapshot {
     return days;
   }
 
+  /** Reads `ids`, which must not be empty, in one request. A missing record is undefined. */
+  async findMany<Collection extends CollectionName>(
+    collection: Collection,
+    ids: readonly string[],
+  ): Promise<(Records[Collection] | undefined)[]> {
+    const collectionReference = getBusinessReference(this.business.id).collection(collection);
+    const documents = await this.transaction.getAll(...ids.map(id => collectionReference.doc(id)));
+    return documents.map(document => document.data() as Records[Collection] | undefined);
+  }
+
   /** Returns each `[id, value]` entry with its id replaced by the record. Products and customers are never deleted. */
   async joinRecords<Collection extends 'products' | 'customers', Value>(
     collection: Collection,
     entries: readonly [id: string, value: Value][],
   ): Promise<[Records[Collection], Value][]> {
-    const collectionReference = getBusinessReference(this.business.id).collection(collection);
     const joinedEntries: [Records[Collection], Value][] = [];
     for (const batch of chunk(entries, LOOKUP_BATCH_SIZE)) {
-      const documents = await this.transaction.getAll(...batch.map(([id]) => collectionReference.doc(id)));
-      batch.forEach(([, value], index) => joinedEntries.push([documents[index]?.data() as Records[Collection], value]));
+      const ids = batch.map(([id]) => id);
+      const records = await this.findMany(collection, ids);
+      batch.forEach(([, value], index) => joinedEntries.push([records[index] as Records[Collection], value]));
     }
     return joinedEntries;
   }

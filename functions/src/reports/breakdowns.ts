@@ -11,7 +11,7 @@ import {
 import {chunk, groupBy} from 'es-toolkit';
 
 import {getBusinessReference} from '../firebaseAdmin';
-import {addBreakdownEntries, parseBreakdown} from '../posting/dailyTotals';
+import {addBreakdownEntries, listShardIds, parseBreakdown} from '../posting/dailyTotals';
 import type {BusinessSnapshot} from './BusinessSnapshot';
 
 /** About 280 KB at the longest id, like a full daily shard. */
@@ -27,11 +27,14 @@ type CacheKey = Pick<MonthlyBreakdown, 'month' | 'dimension' | 'changeSeq'>;
 async function sumDailyBreakdowns(
   snapshot: BusinessSnapshot,
   dimension: Dimension,
-  range: DateRange,
+  days: readonly DailyTotals[],
 ): Promise<Entries> {
   const entries: Entries = new Map();
-  for await (const shard of snapshot.scan(QUERIES.dailyBreakdowns({where: {dimension}, range}), DOCUMENTS_PER_PAGE)) {
-    addBreakdownEntries(entries, parseBreakdown(shard));
+  const shardIds = days.flatMap(day => listShardIds(day.date, dimension));
+  for (const ids of chunk(shardIds, DOCUMENTS_PER_PAGE)) {
+    for (const shard of await snapshot.findMany('dailyBreakdowns', ids)) {
+      addBreakdownEntries(entries, parseBreakdown(shard));
+    }
   }
   return entries;
 }
@@ -73,19 +76,23 @@ async function writeMonthlyBreakdown(snapshot: BusinessSnapshot, key: CacheKey, 
   );
 }
 
-/** Sums the part of a month that lies in `range`. A whole month comes from the cache, which is rebuilt when stale. */
-async function sumMonth(snapshot: BusinessSnapshot, key: CacheKey, range: DateRange): Promise<Entries> {
-  const monthRange = getMonthRange(key.month);
-  const from = range.from > monthRange.from ? range.from : monthRange.from;
-  const to = range.to < monthRange.to ? range.to : monthRange.to;
-  if (from !== monthRange.from || to !== monthRange.to) {
-    return sumDailyBreakdowns(snapshot, key.dimension, {from, to});
+/** Sums the `days` of `month` that lie in `range`. A whole month comes from the cache, which is rebuilt when stale. */
+async function sumMonth(
+  snapshot: BusinessSnapshot,
+  dimension: Dimension,
+  range: DateRange,
+  [month, days]: [string, DailyTotals[]],
+): Promise<Entries> {
+  const monthRange = getMonthRange(month);
+  if (range.from > monthRange.from || range.to < monthRange.to) {
+    return sumDailyBreakdowns(snapshot, dimension, days);
   }
+  const key = {month, dimension, changeSeq: Math.max(...days.map(day => day.changeSeq))};
   const cachedEntries = await readMonthlyBreakdown(snapshot, key);
   if (cachedEntries) {
     return cachedEntries;
   }
-  const entries = await sumDailyBreakdowns(snapshot, key.dimension, monthRange);
+  const entries = await sumDailyBreakdowns(snapshot, dimension, days);
   await writeMonthlyBreakdown(snapshot, key, entries);
   return entries;
 }
@@ -100,14 +107,10 @@ export async function sumBreakdowns(
   range: DateRange,
   days: readonly DailyTotals[],
 ): Promise<[id: string, entry: BreakdownEntry][]> {
-  const keys = Object.entries(groupBy(days, day => getMonth(day.date))).map(([month, monthDays]): CacheKey => ({
-    month,
-    dimension,
-    changeSeq: Math.max(...monthDays.map(day => day.changeSeq)),
-  }));
+  const months = Object.entries(groupBy(days, day => getMonth(day.date)));
   const entries: Entries = new Map();
-  for (const batch of chunk(keys, CONCURRENT_MONTHS)) {
-    for (const monthEntries of await Promise.all(batch.map(key => sumMonth(snapshot, key, range)))) {
+  for (const batch of chunk(months, CONCURRENT_MONTHS)) {
+    for (const monthEntries of await Promise.all(batch.map(month => sumMonth(snapshot, dimension, range, month)))) {
       addBreakdownEntries(entries, monthEntries);
     }
   }

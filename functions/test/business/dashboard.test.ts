@@ -1,3 +1,5 @@
+import {randomUUID} from 'node:crypto';
+
 import {addDaysToDate, getMonth, getMonthRange} from '@cratewell/domain';
 
 import {addProduct, buildLine, buildRefusal, buildSale, EmulatorBusiness} from '../../../test/support/fixtures';
@@ -62,6 +64,25 @@ test('the top products are the five with the highest revenue', async () => {
   await postSaleAt(business, `${getPastDate(6)}T12:00:00Z`, lines);
   const {topProducts} = await getDashboardOfDate(business, getPastDate(6));
   expect(topProducts.map(({revenue}) => revenue)).toEqual([600, 500, 400, 300, 200]);
+});
+
+test('a credit note lowers the figures of its own day and not the invoice count', async () => {
+  const shop = await EmulatorBusiness.create();
+  const item = await addProduct(shop, {salePrice: 1000, avgCost: 600});
+  const invoice = await postSaleAt(shop, `${getPastDate(1)}T12:00:00Z`, [buildLine(item, {qty: 3})]);
+  await shop.admin.post('postReturn', {
+    id: randomUUID(),
+    invoiceId: invoice.id,
+    lines: [{lineIndex: 0, qty: 1, restock: true}],
+    refundMethod: 'cash',
+  });
+  expect(await shop.admin.call('dashboard', {period: {from: getPastDate(1), to: getPastDate(0)}})).toMatchObject({
+    revenue: 2000,
+    costOfGoods: 1200,
+    invoiceCount: 1,
+    dailyRevenue: [{revenue: 3000}, {revenue: -1000}],
+    topProducts: [{qty: 2, revenue: 2000}],
+  });
 });
 
 test('the low-stock count includes a product at its reorder level', async () => {

@@ -21,12 +21,6 @@ export const BUSINESS_QUERIES = {
     direction: 'desc',
   }),
   dailyTotals: defineQuery({collection: 'dailyTotals', filterFields: [], orderBy: ['date'], direction: 'asc'}),
-  dailyBreakdowns: defineQuery({
-    collection: 'dailyBreakdowns',
-    filterFields: ['dimension'],
-    orderBy: ['date'],
-    direction: 'asc',
-  }),
   monthlyBreakdowns: defineQuery({
     collection: 'monthlyBreakdowns',
     filterFields: ['month', 'dimension', 'changeSeq'],
