@@ -6,7 +6,7 @@ import type {ImportField} from './fields';
 import type {NumberFormat} from './numbers';
 import {getCellText, type ImportCell} from './readFile';
 import type {ImportRow} from './table';
-import {checkCell} from './values';
+import {checkCell, type DateOrder} from './values';
 
 const MAX_QUOTED_LENGTH = 40;
 
@@ -20,6 +20,7 @@ export interface TableLayout {
   mapping: ColumnMapping;
   columnIndexByField: ReadonlyMap<string, number>;
   format: NumberFormat;
+  dateOrder: DateOrder | null;
 }
 
 function describeSchemaIssue(issue: z.core.$ZodIssue): string {

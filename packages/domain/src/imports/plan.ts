@@ -13,8 +13,11 @@ import {createProductPlanner} from './planProducts';
 import {getCellText} from './readFile';
 import {RowReader} from './RowReader';
 import type {ImportRow, ImportTable} from './table';
+import {inferDateOrder, type DateOrder} from './values';
 
 const CHUNK_ROW_COUNT = 250;
+/** The part of the progress that the first pass over the rows stands for. */
+const INFERENCE_SHARE = 0.2;
 const TOTAL_LABEL = /^(grand )?totals?:?$/i;
 
 const PLANNER_FACTORIES: Record<ImportType, (options: ImportOptions) => RowPlanner> = {
@@ -53,25 +56,34 @@ export interface ImportPlan {
 /** Awaited between chunks of rows, with progress from 0 to 1. The app yields to the UI here, and throws to cancel. */
 export type ChunkListener = (progress: number) => void | Promise<void>;
 
-/** Returns the decimal separator that all unambiguous numbers of the table agree on, or null. */
-async function findDecimalSeparator(
+function getOnlyValue<Value>(values: ReadonlySet<Value | null>): Value | null {
+  const [value = null, otherValue] = [...values].filter(candidate => candidate !== null);
+  return otherValue === undefined ? value : null;
+}
+
+/** Returns the decimal separator and the date order on which the table's unambiguous values agree, or null. */
+async function inferNotation(
   chunks: readonly ImportRow[][],
   mapping: ColumnMapping,
   onChunk: ChunkListener,
-): Promise<DecimalSeparator | null> {
-  const columnIndexes = mapping.flatMap((column, index) =>
-    column && NUMERIC_FIELDS.includes(column.field) ? index : [],
-  );
+): Promise<{decimalSeparator: DecimalSeparator | null; dateOrder: DateOrder | null}> {
   const separators = new Set<DecimalSeparator | null>();
+  const dateOrders = new Set<DateOrder | null>();
   for (const [chunkIndex, rows] of chunks.entries()) {
-    rows.forEach(({cells}) => columnIndexes.forEach(index => separators.add(inferDecimalSeparator(cells[index]))));
+    mapping.forEach((column, columnIndex) => {
+      if (column && NUMERIC_FIELDS.includes(column.field)) {
+        rows.forEach(({cells}) => separators.add(inferDecimalSeparator(cells[columnIndex])));
+      } else if (column?.field === 'dueDate') {
+        rows.forEach(({cells}) => dateOrders.add(inferDateOrder(cells[columnIndex])));
+      }
+    });
     await onChunk((chunkIndex + 1) / chunks.length);
   }
-  return separators.has('.') === separators.has(',') ? null : separators.has('.') ? '.' : ',';
+  return {decimalSeparator: getOnlyValue(separators), dateOrder: getOnlyValue(dateOrders)};
 }
 
 function planRow(table: ImportTable, row: RowReader, planRecord: RowPlanner): RowOutcome {
-  const {headers, rows, isDelimited} = table;
+  const {headers, rows} = table;
   if (headers.every((header, index) => row.getText(index) === header)) {
     return skipRow(row, 'It repeats the header.');
   }
@@ -79,8 +91,9 @@ function planRow(table: ImportTable, row: RowReader, planRecord: RowPlanner): Ro
   if (isLastRow && TOTAL_LABEL.test(getCellText(row.cells.find(Boolean)))) {
     return skipRow(row, 'It holds the totals.');
   }
-  if (isDelimited && row.cells.slice(headers.length).some(Boolean)) {
-    const message = 'It has more cells than the header. Put quotation marks around values that contain the separator.';
+  if (row.cells.slice(headers.length).some(Boolean)) {
+    const message =
+      'It has more cells than the header. Remove the extra ones, or in a CSV file put quotation marks around values that contain the separator.';
     row.addError('extraCells', null, message);
     return failRow(row);
   }
@@ -129,15 +142,14 @@ export async function planImport(
   checkColumns(type, headers, mapping);
   const planRecord = PLANNER_FACTORIES[type](options);
   const chunks = chunk(table.rows, CHUNK_ROW_COUNT);
-  const inferenceShare = 0.2;
-  const decimalSeparator =
-    options.decimalSeparator ??
-    (await findDecimalSeparator(chunks, mapping, progress => onChunk(progress * inferenceShare)));
+  const notation = await inferNotation(chunks, mapping, progress => onChunk(progress * INFERENCE_SHARE));
+  const decimalSeparator = options.decimalSeparator ?? notation.decimalSeparator;
   const layout = {
     headers,
     mapping,
     columnIndexByField: new Map(mapping.flatMap((column, index) => (column ? [[column.field, index] as const] : []))),
     format: {currency: options.business.currency, decimalSeparator},
+    dateOrder: notation.dateOrder,
   };
 
   const rows: PlannedRow[] = [];
@@ -146,7 +158,7 @@ export async function planImport(
       const row = new RowReader(layout, tableRow);
       rows.push({rowNumber: row.rowNumber, cells: row.cells, ...planRow(table, row, planRecord)});
     }
-    await onChunk(inferenceShare + ((1 - inferenceShare) * rows.length) / table.rows.length);
+    await onChunk(INFERENCE_SHARE + ((1 - INFERENCE_SHARE) * rows.length) / table.rows.length);
   }
   const ignoredHeaders = headers.filter((header, index) => header && !mapping[index]);
   return {headers, ignoredHeaders, rows, totals: calculateImportTotals(rows)};

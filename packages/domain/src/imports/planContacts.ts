@@ -37,7 +37,7 @@ export function createCustomerPlanner(options: ImportOptions): RowPlanner {
     const amount = row.read('openingBalance', (cell, format) =>
       parseMoneyCell(cell, format, {min: -MAX_TOTAL, max: MAX_TOTAL}),
     );
-    const dueDate = row.read('dueDate', parseDateCell);
+    const dueDate = row.read('dueDate', cell => parseDateCell(cell, row.layout.dateOrder));
     const {id, current} = matchContact(row, values);
     const payload = {...values, id, version: current?.version ?? 0};
     if (!row.validate(OPERATIONS.saveCustomer.schema, payload)) {

@@ -15,7 +15,7 @@ export type ImportCell = string | {value: number; text: string};
 
 export interface ImportSheet {
   name: string;
-  /** True for CSV and TSV, where a stray separator or quote shifts the cells after it. */
+  /** True for CSV and TSV, where a stray quote swallows the rows after it. */
   isDelimited: boolean;
   rows: ImportCell[][];
 }

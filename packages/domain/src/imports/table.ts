@@ -22,7 +22,6 @@ export interface ImportRow {
 export interface ImportTable {
   type: ImportType;
   sheetName: string;
-  isDelimited: boolean;
   headers: string[];
   /** The rows under the header that are not empty. */
   rows: ImportRow[];
@@ -78,5 +77,5 @@ export function findImportTable(type: ImportType, sheets: readonly ImportSheet[]
   if (rows.length > MAX_IMPORT_ROWS) {
     throw createRowLimitError();
   }
-  return {type, sheetName: sheet.name, isDelimited: sheet.isDelimited, headers, rows};
+  return {type, sheetName: sheet.name, headers, rows};
 }

@@ -8,6 +8,9 @@ const FORMULA_ERROR = /^#(N\/A|REF!|VALUE!|DIV\/0!|NAME\?|NUM!|NULL!|#+)$/;
 const MAX_EXACT_CODE = 1e15;
 const TRUE_WORDS = ['yes', 'y', 'true', '1', 'x', 'active'];
 const FALSE_WORDS = ['no', 'n', 'false', '0', 'inactive', 'archived', 'draft'];
+const MONTH_NAMES = ['jan', 'feb', 'mar', 'apr', 'may', 'jun', 'jul', 'aug', 'sep', 'oct', 'nov', 'dec'];
+
+export type DateOrder = 'dayFirst' | 'monthFirst';
 
 /** True when `text` holds the replacement character, which a decoder writes for bytes in another encoding, or NUL. */
 export function hasUnreadableText(text: string): boolean {
@@ -67,21 +70,41 @@ export function parseDayCountCell(cell: ImportCell): number {
   return Number(match[1]);
 }
 
-/** Returns `YYYY-MM-DD`. A date with the year last is accepted when only one order of day and month is valid. */
-export function parseDateCell(cell: ImportCell): string {
-  const match = /^(\d{1,4})[-/.](\d{1,2})[-/.](\d{1,4})(?:[T ]\d{1,2}:.*)?$/.exec(getCellText(cell)) ?? [];
-  const [first, second, third] = match.slice(1).map(part => part.padStart(2, '0'));
-  const candidates = new Set([
-    `${first}-${second}-${third}`,
-    `${third}-${second}-${first}`,
-    `${third}-${first}-${second}`,
-  ]);
-  const [date, otherDate] = [...candidates].filter(candidate => dateSchema.safeParse(candidate).success);
-  if (!date) {
+function splitDate(text: string): {dayFirst: string; monthFirst: string} {
+  const monthNumber = MONTH_NAMES.findIndex(name => text.toLowerCase().includes(name)) + 1;
+  const numbers = text.replace(/[T ]\d{1,2}:.*$/, '').match(/\d+/g) ?? [];
+  const [first, second, third] = numbers.map(part => part.padStart(2, '0'));
+  if (monthNumber > 0 && numbers.length === 2) {
+    const date = `${second}-${String(monthNumber).padStart(2, '0')}-${first}`;
+    return {dayFirst: date, monthFirst: date};
+  }
+  if (first?.length === 4) {
+    const date = [first, second, third].join('-');
+    return {dayFirst: date, monthFirst: date};
+  }
+  return {dayFirst: `${third}-${second}-${first}`, monthFirst: `${third}-${first}-${second}`};
+}
+
+function isDate(text: string): boolean {
+  return dateSchema.safeParse(text).success;
+}
+
+/** Returns the only order in which `cell` is a date, or null when both or neither fit. */
+export function inferDateOrder(cell: ImportCell | undefined): DateOrder | null {
+  const {dayFirst, monthFirst} = splitDate(getCellText(cell));
+  return isDate(dayFirst) === isDate(monthFirst) ? null : isDate(dayFirst) ? 'dayFirst' : 'monthFirst';
+}
+
+/** Returns `YYYY-MM-DD`. `fileOrder` settles a date such as 01/02/2026. */
+export function parseDateCell(cell: ImportCell, fileOrder: DateOrder | null): string {
+  const readings = splitDate(getCellText(cell));
+  const order = inferDateOrder(cell) ?? fileOrder;
+  const date = readings[order ?? 'dayFirst'];
+  if (!isDate(date)) {
     throw new CellError('invalidValue', 'is not a date. Write it as YYYY-MM-DD.');
   }
-  if (otherDate) {
-    throw new CellError('ambiguousDate', `could be ${date} or ${otherDate}. Write it as YYYY-MM-DD.`);
+  if (!order && date !== readings.monthFirst) {
+    throw new CellError('ambiguousDate', `could be ${date} or ${readings.monthFirst}. Write it as YYYY-MM-DD.`);
   }
   return date;
 }

@@ -1,0 +1,73 @@
+import {listPayloads, listStatuses, planFile} from '../../../../test/support/importFixtures';
+import {CUSTOMER_DEFAULTS} from '../sales/customers';
+
+const ANN = {
+  ...CUSTOMER_DEFAULTS,
+  id: 'ann',
+  version: 1,
+  name: 'Ann Lee',
+  email: 'ann@example.com',
+  phone: '0101',
+  balance: 500,
+};
+
+const planCustomers = (lines, customers = []) => planFile('customers', lines.join('\n'), {existing: {customers}});
+
+test('a name and an address are joined from their parts', async () => {
+  const plan = await planCustomers([
+    'First Name,Last Name,Company,Address 1,City,Zip',
+    'Bob,Ray,,1 High St,Leeds,05021',
+  ]);
+  expect(listPayloads(plan)).toMatchObject([{name: 'Bob Ray', address: '1 High St, Leeds, 05021'}]);
+});
+
+test('a supplier is named after the company, not the contact', async () => {
+  const plan = await planFile('suppliers', 'ContactName,CompanyName\nCharlie,Acme');
+  expect(listPayloads(plan)).toMatchObject([{name: 'Acme'}]);
+});
+
+test('debts and credits are totalled apart', async () => {
+  const {totals} = await planCustomers(['Name,Opening balance', 'Ann,10', 'Bob,5.50', 'Cy,(2.00)']);
+  expect(totals).toMatchObject({openingDebt: 1550, openingCredit: 200});
+});
+
+test('an invalid email address names its column', async () => {
+  const {rows} = await planCustomers(['Name,E-mail', 'Ann,ann at home']);
+  expect(rows[0].issues).toMatchObject([{column: 'E-mail', message: '“ann at home” is not an email address.'}]);
+});
+
+test('an exported customer is unchanged', async () => {
+  const {rows} = await planCustomers(
+    ['Name,Phone,Email,Credit limit,Balance', 'Ann Lee,0101,ann@example.com,0,5.00'],
+    [ANN],
+  );
+  expect(rows).toMatchObject([{status: 'unchanged', issues: []}]);
+});
+
+test('an existing customer gets a warning instead of a balance', async () => {
+  const plan = await planCustomers(['Name,Balance', 'Ann Lee,9'], [ANN]);
+  expect(plan).toMatchObject({rows: [{issues: [{code: 'balanceIgnored'}]}], totals: {openingDebt: 0}});
+});
+
+test.each([
+  ['another phone number', 'Ann Lee,0202,', 'update'],
+  ['another email address and the same phone number', 'Ann Lee,0101,new@example.com', 'update'],
+  ['another email address', 'Ann Lee,,other@example.com', 'create'],
+])('a known name with %s (%s) is planned as %s', async (_, line, status) => {
+  expect(listStatuses(await planCustomers(['Name,Phone,Email', line], [ANN]))).toEqual([status]);
+});
+
+test('a second row with the same name and another phone number is another customer', async () => {
+  const plan = await planCustomers(['Name,Phone', 'Ann Lee,0101', 'Ann Lee,0202'], [ANN]);
+  expect(listStatuses(plan)).toEqual(['unchanged', 'create']);
+});
+
+test('a name that two customers share is an error without more details', async () => {
+  const {rows} = await planCustomers(['Name,Credit limit', 'Ann Lee,5'], [ANN, {...ANN, id: 'ann-2'}]);
+  expect(rows).toMatchObject([{status: 'error', issues: [{code: 'ambiguousRecord'}]}]);
+});
+
+test('the Cratewell ID finds a customer under a new name', async () => {
+  const plan = await planCustomers(['Cratewell ID,Name', 'ann,Ann Ray'], [ANN]);
+  expect(listPayloads(plan)).toMatchObject([{id: 'ann', name: 'Ann Ray'}]);
+});

@@ -1,0 +1,191 @@
+import {listPayloads, listStatuses, MAIN_WAREHOUSE, planFile} from '../../../../test/support/importFixtures';
+import {PRODUCT_DEFAULTS} from '../inventory/products';
+
+const CASE_PACK = {id: 'case', name: 'Case', unitCount: 12, salePrice: 9000, barcode: '5000000000012'};
+const OIL = {
+  ...PRODUCT_DEFAULTS,
+  id: 'oil',
+  version: 3,
+  sku: 'OIL-1',
+  name: 'Oil',
+  salePrice: 1000,
+  packs: [CASE_PACK],
+};
+const existing = {
+  warehouses: [MAIN_WAREHOUSE, {id: 'north', name: 'North', active: true}],
+  products: [OIL],
+  productCosts: [{id: 'oil', avgCost: 600}],
+  stockLevels: [{id: 'oil_main', onHand: 4}],
+};
+
+const planProducts = (lines, options = {}) => planFile('products', lines.join('\n'), {existing, ...options});
+
+describe('an existing product', () => {
+  test('is updated by SKU in any case, and a blank cell keeps its value', async () => {
+    const {rows} = await planProducts(['SKU,Name,Price', 'oil-1,,12']);
+    expect(rows).toMatchObject([
+      {
+        changedFields: ['salePrice'],
+        line: {payload: {id: 'oil', version: 3, sku: 'OIL-1', name: 'Oil', salePrice: 1200}},
+      },
+    ]);
+  });
+
+  test('is unchanged by its own export', async () => {
+    const {rows} = await planProducts(['SKU,Name,Price,Cost,On hand,Reserved,Available', 'OIL-1,Oil,10.00,6.00,4,1,3']);
+    expect(rows).toMatchObject([{status: 'unchanged', issues: []}]);
+  });
+
+  test('gets a warning instead of stock', async () => {
+    const plan = await planProducts(['SKU,Price,Opening stock', 'OIL-1,12,50']);
+    expect(plan).toMatchObject({rows: [{issues: [{code: 'stockIgnored'}]}], totals: {openingQty: 0}});
+  });
+
+  test('keeps its pack’s barcode from a new product', async () => {
+    const {rows} = await planProducts(['SKU,Name,Price,Barcode', 'B,Rice,1,05000000000012']);
+    expect(rows).toMatchObject([{status: 'error', issues: [{code: 'duplicateBarcode'}]}]);
+  });
+});
+
+describe('new products', () => {
+  test('need a name and a price', async () => {
+    const {rows} = await planProducts(['SKU,Name,Price', 'A,,']);
+    expect(rows[0].issues.map(({column}) => column)).toEqual(['Name', 'Price']);
+  });
+
+  test('a repeated SKU is skipped when equal and an error when different', async () => {
+    const plan = await planProducts(['SKU,Name,Price', 'a,Rice,1', 'A,Rice,1', 'A,Rice,2']);
+    expect(listStatuses(plan)).toEqual(['create', 'skipped', 'error']);
+  });
+
+  test('are totalled at cost', async () => {
+    const {totals} = await planProducts(['SKU,Name,Price,Cost,Qty', 'A,Rice,3,1.50,2.5', 'B,Tea,3,2,10']);
+    expect(totals).toMatchObject({openingQty: 12.5, stockValue: 2375});
+  });
+
+  test('take stock in the warehouse that the row names', async () => {
+    const plan = await planProducts(['SKU,Name,Price,Qty,Warehouse', 'A,Rice,3,5,north']);
+    expect(listPayloads(plan)[0].openingStock).toEqual([{warehouseId: 'north', qty: 5}]);
+  });
+
+  test('need a warehouse for each of several stock columns', async () => {
+    const plan = planProducts(['SKU,In stock [Main],In stock [Airport]', 'A,1,2']);
+    await expect(plan).rejects.toMatchObject({code: 'warehouseRequired'});
+  });
+});
+
+describe('a Square export', () => {
+  const LINES = [
+    '\ufeffToken,Item Name,Variation Name,SKU,Description,GTIN,Categories,Price,Online Sale Price,Default Unit Cost,Current Quantity Main,New Quantity Main,Current Quantity North',
+    't1,Latte,Small,L-S,Milky,012345678905,Drinks,3.50,3.00,1.00,5,,7',
+    't2,Latte,Large,,Milky,,Drinks,4.50,,,,,',
+    't3,Scone,Regular,S-1,,,Food,2.00,,,,,',
+  ];
+
+  test('gives a product for each variation, with stock by shop', async () => {
+    const openingStock = [
+      {warehouseId: 'main', qty: 5},
+      {warehouseId: 'north', qty: 7},
+    ];
+    expect(listPayloads(await planProducts(LINES))).toMatchObject([
+      {name: 'Latte - Small', barcode: '012345678905', category: 'Drinks', salePrice: 350, avgCost: 100, openingStock},
+      {name: 'Scone'},
+    ]);
+  });
+
+  test('counts the rows that need a SKU', async () => {
+    expect((await planProducts(LINES)).totals.missingSkuCount).toBe(1);
+  });
+
+  test('generates a SKU that stays the same between imports and releases', async () => {
+    expect(listPayloads(await planProducts(LINES, {generateSkus: true}))[1].sku).toBe('LATTEL-D0N3DMKN');
+  });
+});
+
+describe('a Loyverse export', () => {
+  let rows;
+
+  beforeAll(async () => {
+    ({rows} = await planProducts([
+      'Handle,SKU,Name,Category,Option 1 name,Option 1 value,Cost,Barcode,Price [ร้าน],In stock [ร้าน],Low stock [ร้าน]',
+      'tea,10001,ชาเย็น,เครื่องดื่ม,Size,S,8,885001,25,10,2',
+      'tea,10002,,,,L,9,,35,-3,',
+      'ice,10003,Ice,,,,0,,variable,,',
+      'cup,10004,Cup,,,,0,885001,5,,',
+    ]));
+  });
+
+  test('gives a variant its product’s name and category', () => {
+    expect(rows[1].line.payload).toMatchObject({name: 'ชาเย็น - L', category: 'เครื่องดื่ม', salePrice: 3500});
+  });
+
+  test('starts negative stock at 0 with a warning', () => {
+    expect(rows[1]).toMatchObject({issues: [{code: 'stockIgnored'}], line: {payload: {openingStock: []}}});
+  });
+
+  test('fails a variable price', () => {
+    expect(rows[2]).toMatchObject({status: 'error', issues: [{column: 'Price [ร้าน]'}]});
+  });
+
+  test('fails a repeated barcode', () => {
+    expect(rows[3]).toMatchObject({status: 'error', issues: [{code: 'duplicateBarcode'}]});
+  });
+});
+
+test('a Shopify export gives its variants and skips image rows', async () => {
+  const {rows} = await planProducts([
+    'Handle,Title,Option1 Value,Option2 Value,Variant SKU,Variant Price,Variant Barcode,Variant Inventory Qty,Image Src',
+    "tee,Tee,Red,S,T-1,20.00,'0012345678905,3,a.jpg",
+    'tee,,Red,M,T-2,22.00,,4,',
+    'tee,,,,,,,,b.jpg',
+    'mug,Mug,Default Title,,M-1,8.00,,0,',
+  ]);
+  expect(rows).toMatchObject([
+    {line: {payload: {name: 'Tee - Red / S', barcode: '0012345678905'}}},
+    {line: {payload: {name: 'Tee - Red / M'}}},
+    {status: 'skipped'},
+    {line: {payload: {name: 'Mug'}}},
+  ]);
+});
+
+test('a WooCommerce export gives variations at the regular price, in their parent’s category', async () => {
+  const {rows} = await planProducts([
+    'ID,Type,SKU,Name,In stock?,Stock,Sale price,Regular price,Categories,Parent',
+    '1,variable,cap,Cap,1,,,,Hats,',
+    '2,variation,cap-red,Cap - Red,1,,15,18,,cap',
+  ]);
+  expect(rows).toMatchObject([
+    {status: 'skipped'},
+    {line: {payload: {sku: 'cap-red', salePrice: 1800, category: 'Hats'}}},
+  ]);
+});
+
+describe('a price list', () => {
+  const priceBreaks = [{minQty: 1, unitPrice: 900, packId: null}];
+  const options = {
+    priceListId: 'trade',
+    existing: {
+      products: [OIL],
+      priceLists: [{id: 'trade'}],
+      prices: [{priceListId: 'trade', productId: 'oil', version: 2, priceBreaks}],
+    },
+  };
+  const planPrices = (...lines) =>
+    planFile('prices', ['SKU,Pack,Minimum quantity,Price', ...lines].join('\n'), options);
+
+  test('adds a product’s rows to its existing breaks', async () => {
+    expect(listPayloads(await planPrices('OIL-1,,10,8', 'OIL-1,case,,80'))[0]).toMatchObject({
+      version: 2,
+      priceBreaks: [...priceBreaks, {minQty: 10, unitPrice: 800}, {minQty: 1, unitPrice: 8000, packId: 'case'}],
+    });
+  });
+
+  test.each([
+    ['OIL-1,,1,9', 'unchanged'],
+    ['OIL-1,,1,7', 'update'],
+    ['OIL-2,,1,7', 'error'],
+    ['OIL-1,Pallet,1,7', 'error'],
+  ])('plans %s as %s', async (line, status) => {
+    expect(listStatuses(await planPrices(line))).toEqual([status]);
+  });
+});
