@@ -17,6 +17,7 @@ type ColumnReference = ImportField | number;
 
 export interface TableLayout {
   headers: readonly string[];
+  rows: readonly ImportRow[];
   mapping: ColumnMapping;
   columnIndexByField: ReadonlyMap<string, number>;
   format: NumberFormat;

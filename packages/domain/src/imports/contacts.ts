@@ -20,7 +20,7 @@ export function readContactValues(row: RowReader): ContactValues {
     fields.flatMap(field => row.read(field, parseTextCell) ?? []).join(separator);
   // The account belongs to the company; a name beside it is the contact person's.
   const name = joinCells(['company'], '') || joinCells(['name'], '') || joinCells(['firstName', 'lastName'], ' ');
-  if (!name && row.errors.length === 0) {
+  if (!/[\p{L}\p{N}]/u.test(name) && row.errors.length === 0) {
     row.addError('missingValue', 'name', 'The name is missing.');
   }
   return {

@@ -6,6 +6,7 @@ import {getCurrencyDecimals} from '../money';
 import {QTY_DECIMALS} from '../quantity';
 import {CellError} from './errors';
 import {getCellText, type ImportCell} from './readFile';
+import {rejectScientificNotation} from './values';
 
 export interface NumberFormat {
   currency: string;
@@ -40,6 +41,9 @@ function splitNumber(text: string): {digits: string; isNegative: boolean; curren
   if (text.length > MAX_NUMBER_LENGTH) {
     return null;
   }
+  if (/^\d+([.,]\d+)?$/.test(text)) {
+    return {digits: text, isNegative: false, currency: undefined};
+  }
   const asciiText = text
     .replace(LOCAL_DIGIT, toAsciiDigit)
     .replace(/[０-９，．]/g, character => character.normalize('NFKC'))
@@ -73,6 +77,7 @@ function parseNumber(cell: ImportCell, {currency, decimalSeparator}: NumberForma
   if (typeof cell === 'object' && Number.isFinite(cell.value)) {
     return new Big(cell.value.toPrecision(SPREADSHEET_PRECISION));
   }
+  rejectScientificNotation(getCellText(cell));
   const parts = splitNumber(getCellText(cell));
   const readings = parts && {'.': readDigits(parts.digits, '.'), ',': readDigits(parts.digits, ',')};
   const anyReading = readings?.['.'] ?? readings?.[','];

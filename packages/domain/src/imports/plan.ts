@@ -146,6 +146,7 @@ export async function planImport(
   const decimalSeparator = options.decimalSeparator ?? notation.decimalSeparator;
   const layout = {
     headers,
+    rows: table.rows,
     mapping,
     columnIndexByField: new Map(mapping.flatMap((column, index) => (column ? [[column.field, index] as const] : []))),
     format: {currency: options.business.currency, decimalSeparator},

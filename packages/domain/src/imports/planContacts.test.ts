@@ -26,6 +26,10 @@ test('a supplier is named after the company, not the contact', async () => {
   expect(listPayloads(plan)).toMatchObject([{name: 'Acme'}]);
 });
 
+test('a ruled line is no customer', async () => {
+  expect(listStatuses(await planCustomers(['Name,Phone', '-----,-----']))).toEqual(['error']);
+});
+
 test('debts and credits are totalled apart', async () => {
   const {totals} = await planCustomers(['Name,Opening balance', 'Ann,10', 'Bob,5.50', 'Cy,(2.00)']);
   expect(totals).toMatchObject({openingDebt: 1550, openingCredit: 200});

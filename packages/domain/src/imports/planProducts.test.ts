@@ -36,6 +36,11 @@ describe('an existing product', () => {
     expect(rows).toMatchObject([{status: 'unchanged', issues: []}]);
   });
 
+  test('is not changed by a nameless row when a named row has its SKU', async () => {
+    const plan = await planProducts(['SKU,Name,Price', 'oil-1,,0', 'OIL-1,Oil,10']);
+    expect(listStatuses(plan)).toEqual(['error', 'unchanged']);
+  });
+
   test('gets a warning instead of stock', async () => {
     const plan = await planProducts(['SKU,Price,Opening stock', 'OIL-1,12,50']);
     expect(plan).toMatchObject({rows: [{issues: [{code: 'stockIgnored'}]}], totals: {openingQty: 0}});

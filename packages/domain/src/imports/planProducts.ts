@@ -1,4 +1,4 @@
-import {pick} from 'es-toolkit';
+import {memoize} from 'es-toolkit';
 
 import {normalizeBarcode, normalizeSku} from '../codes';
 import {PRODUCT_DEFAULTS} from '../inventory/products';
@@ -15,11 +15,8 @@ import {
   readStockCells,
   type StockCell,
 } from './productRows';
-import type {RowReader} from './RowReader';
+import {RowReader, type TableLayout} from './RowReader';
 import {parseCodeCell} from './values';
-
-/** The fields that every `saveProduct` payload holds. */
-const REQUIRED_FIELDS = ['name', 'unit', 'salePrice', 'taxRateBp', 'reorderLevel', 'active'] as const;
 
 /** Maps each normalized barcode to the normalized SKU and the name of its product. */
 function indexBarcodes(products: readonly Product[]): Map<string, {skuKey: string; name: string}> {
@@ -47,6 +44,12 @@ function createVariantResolver(): (row: RowReader) => void {
   };
 }
 
+/** Returns the normalized SKUs of the rows that have a name. */
+function collectNamedSkus(layout: TableLayout): Set<string> {
+  const rows = layout.columnIndexByField.has('name') ? layout.rows.map(row => new RowReader(layout, row)) : [];
+  return new Set(rows.filter(row => row.getText('name')).map(row => normalizeSku(row.getText('sku'))));
+}
+
 export function createProductPlanner({business, existing, createId, generateSkus}: ImportOptions): RowPlanner {
   const productsBySku = new Map(existing.products?.map(product => [normalizeSku(product.sku), product]));
   const avgCostsById = new Map(existing.productCosts?.map(cost => [cost.id, cost.avgCost]));
@@ -55,6 +58,7 @@ export function createProductPlanner({business, existing, createId, generateSkus
   const defaults = {...PRODUCT_DEFAULTS, taxRateBp: business.defaultTaxRateBp};
   const duplicateRows = new DuplicateRowIndex('SKU');
   const resolveVariant = createVariantResolver();
+  const getNamedSkus = memoize(collectNamedSkus);
 
   function readSku(row: RowReader, name: string | undefined): string | undefined {
     const sku = row.read('sku', parseCodeCell);
@@ -99,6 +103,12 @@ export function createProductPlanner({business, existing, createId, generateSkus
       return duplicateOutcome;
     }
 
+    // Otherwise a second import would apply this row to the product that the named row created.
+    if (!values.name && getNamedSkus(row.layout).has(skuKey)) {
+      row.addError('duplicateRow', 'name', 'It is blank, and another row with the same SKU has a name.');
+      return failRow(row);
+    }
+
     const current = productsBySku.get(skuKey);
     const barcodeKey = values.barcode && normalizeBarcode(values.barcode);
     const barcodeOwner = barcodeKey && ownersByBarcode.get(barcodeKey);
@@ -113,12 +123,21 @@ export function createProductPlanner({business, existing, createId, generateSkus
     }
     const fields = mergeFields(defaults, current, values);
     const payload = {
-      ...values,
-      ...pick(fields, REQUIRED_FIELDS),
       id: current?.id ?? createId(),
       version: current?.version ?? 0,
       sku: current?.sku ?? sku,
-      ...(!current && stockCells.length > 0 && {openingStock: buildOpeningStock(row, stockCells, fields.tracksStock)}),
+      name: fields.name,
+      unit: fields.unit,
+      salePrice: fields.salePrice,
+      taxRateBp: fields.taxRateBp,
+      reorderLevel: fields.reorderLevel,
+      active: fields.active,
+      barcode: values.barcode,
+      category: values.category,
+      avgCost: values.avgCost,
+      tracksStock: values.tracksStock,
+      openingStock:
+        !current && stockCells.length > 0 ? buildOpeningStock(row, stockCells, fields.tracksStock) : undefined,
     };
     if (!row.validate(OPERATIONS.saveProduct.schema, payload)) {
       return failRow(row);

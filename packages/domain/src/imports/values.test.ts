@@ -48,6 +48,7 @@ test.each([
   ['1.234', 'ambiguousNumber'],
   ['1,234', 'ambiguousNumber'],
   ['0.125', 'tooManyDecimals'],
+  ['1.375E+01', 'scientificNotation'],
   ['EUR 5', 'otherCurrency'],
   ['1,2,3', 'invalidValue'],
   ['12 34', 'invalidValue'],

@@ -36,13 +36,24 @@ export function parseTextCell(cell: ImportCell): string {
     .replace(/\r\n?/g, '\n');
 }
 
+export function rejectScientificNotation(text: string): void {
+  if (SCIENTIFIC_NOTATION.test(text)) {
+    throw new CellError(
+      'scientificNotation',
+      'is in scientific notation, so a spreadsheet may have dropped digits. Format the column as Text and enter it again.',
+    );
+  }
+}
+
 /** Reads a SKU, barcode, phone number or similar, keeping leading zeros. */
 export function parseCodeCell(cell: ImportCell): string {
   const text = parseTextCell(cell);
-  if (typeof cell === 'object' ? Math.abs(cell.value) >= MAX_EXACT_CODE : SCIENTIFIC_NOTATION.test(text)) {
+  if (typeof cell === 'string') {
+    rejectScientificNotation(text);
+  } else if (Math.abs(cell.value) >= MAX_EXACT_CODE) {
     throw new CellError(
       'scientificNotation',
-      'was shortened to scientific notation by a spreadsheet and has lost digits. Format the column as Text and enter it again.',
+      'has more digits than a spreadsheet keeps in a number. Format the column as Text and enter it again.',
     );
   }
   // A number format may add leading zeros or dashes, which count, or an exponent or separators, which do not.
