@@ -1,0 +1,55 @@
+import {RefusalError, type RefusalDetails} from '@cratewell/domain';
+import {FirebaseError} from 'firebase/app';
+
+/** No usable answer arrived. The request may or may not have been applied, and is safe to repeat. */
+export class ConnectionError extends Error {}
+
+/** A function ran and failed unexpectedly. */
+export class ServerFaultError extends Error {}
+
+export type AccessProblem = 'invalidCredentials' | 'tooManyAttempts' | 'noAccess' | 'sessionExpired';
+
+/** The user is not, or is no longer, signed in as an active member. */
+export class AccessError extends Error {
+  constructor(readonly problem: AccessProblem) {
+    super(`Access failed: ${problem}.`);
+  }
+}
+
+const ACCESS_PROBLEMS: Record<string, AccessProblem> = {
+  'auth/invalid-credential': 'invalidCredentials',
+  'auth/invalid-email': 'invalidCredentials',
+  'auth/wrong-password': 'invalidCredentials',
+  'auth/user-not-found': 'invalidCredentials',
+  'auth/too-many-requests': 'tooManyAttempts',
+  'auth/user-disabled': 'noAccess',
+  'auth/user-token-expired': 'sessionExpired',
+  'auth/invalid-user-token': 'sessionExpired',
+  'auth/invalid-refresh-token': 'sessionExpired',
+};
+
+/** Sorts a Firebase SDK error into the classes above or a `RefusalError`. Other errors pass through. */
+export function translateError(error: unknown): unknown {
+  if (!(error instanceof FirebaseError)) {
+    return error;
+  }
+  const problem = ACCESS_PROBLEMS[error.code];
+  if (problem) {
+    return new AccessError(problem);
+  }
+  const {details} = error as {details?: RefusalDetails};
+  if (details?.reason) {
+    return new RefusalError(details.reason, error.message, details);
+  }
+  if (error.code === 'permission-denied' || error.code === 'unauthenticated') {
+    return new RefusalError('forbidden', error.message);
+  }
+  // The SDK also reports a network failure as `functions/internal`; only a function's own answer says "INTERNAL".
+  return error.code === 'functions/internal' && error.message.startsWith('INTERNAL')
+    ? new ServerFaultError(error.message)
+    : new ConnectionError(`${error.code}: ${error.message}`);
+}
+
+export function isForbidden(error: unknown): boolean {
+  return error instanceof RefusalError && error.details.reason === 'forbidden';
+}

@@ -1,0 +1,55 @@
+import {
+  canReadCollection,
+  COLLECTION_NAMES,
+  COLLECTIONS,
+  hasPermission,
+  type CollectionName,
+  type FieldValue,
+  type Permission,
+  type Role,
+} from '@cratewell/domain';
+
+import type {SqlReader, SqlTransaction} from './Database';
+
+export interface SyncCursor {
+  /** `(changeSeq, id)` of the last record fetched. */
+  position: FieldValue[] | null;
+  /** The collection's `changeSeq` up to which every record is cached. */
+  completedSeq: number;
+}
+
+export async function getSyncCursors(sql: SqlReader): Promise<Map<CollectionName, SyncCursor>> {
+  const rows = await sql.query<{collection: CollectionName; position: string; completed_seq: number}>('SELECT * FROM sync_cursors');
+  return new Map(rows.map(row => [row.collection, {position: JSON.parse(row.position), completedSeq: row.completed_seq}]));
+}
+
+export async function putSyncCursor(transaction: SqlTransaction, collection: CollectionName, cursor: SyncCursor): Promise<void> {
+  await transaction.query('INSERT OR REPLACE INTO sync_cursors VALUES (?, ?, ?)', [collection, JSON.stringify(cursor.position), cursor.completedSeq]);
+}
+
+export async function countCachedRecords(sql: SqlReader, collections: readonly CollectionName[]): Promise<number> {
+  const statement = 'SELECT COUNT(*) AS recordCount FROM records WHERE collection IN (SELECT value FROM json_each(?))';
+  const [row] = await sql.query<{recordCount: number}>(statement, [JSON.stringify(collections)]);
+  return row?.recordCount ?? 0;
+}
+
+/** Deletes cached records with their cursors. The queue and the provisional records of its entries stay. */
+export async function clearCollections(transaction: SqlTransaction, collections: readonly CollectionName[]): Promise<void> {
+  const inCollections = 'collection IN (SELECT value FROM json_each(?))';
+  const parameters = [JSON.stringify(collections)];
+  await transaction.query(
+    `DELETE FROM records WHERE ${inCollections} AND (client_op_id IS NULL OR client_op_id NOT IN (SELECT client_op_id FROM queue))`,
+    parameters,
+  );
+  await transaction.query(`DELETE FROM sync_cursors WHERE ${inCollections}`, parameters);
+  transaction.markChanged(...collections);
+}
+
+/** Deletes what `role` may not read. Paged collections go too, because their rules can depend on the user. */
+export async function restrictCache(transaction: SqlTransaction, role: Role): Promise<void> {
+  await clearCollections(transaction, COLLECTION_NAMES.filter(collection => !canReadCollection(role, collection) || !COLLECTIONS[collection].sync));
+  const rows = await transaction.query<{permission: Permission}>('SELECT DISTINCT permission FROM settings WHERE permission IS NOT NULL');
+  for (const {permission} of rows.filter(row => !hasPermission(role, row.permission))) {
+    await transaction.query('DELETE FROM settings WHERE permission = ?', [permission]);
+  }
+}

@@ -1,0 +1,80 @@
+import type {Migrations} from './Database';
+
+const SETTINGS_TABLE = `CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL, permission TEXT)`;
+
+const INSERT_TERMS = `
+  INSERT INTO record_terms SELECT NEW.collection, value, NEW.sort_key, NEW.id FROM json_each(NEW.terms);`;
+const DELETE_TERMS = `
+  DELETE FROM record_terms
+  WHERE collection = OLD.collection AND term IN (SELECT value FROM json_each(OLD.terms))
+    AND sort_key = OLD.sort_key AND id = OLD.id;`;
+
+const CACHE_SCHEMA = [
+  // A provisional record, which a queued operation will create, has change_seq 0 and that operation's id.
+  `CREATE TABLE records (
+    collection TEXT NOT NULL,
+    id TEXT NOT NULL,
+    change_seq INTEGER NOT NULL,
+    client_op_id TEXT,
+    sort_key TEXT NOT NULL,
+    terms TEXT NOT NULL,
+    data TEXT NOT NULL,
+    PRIMARY KEY (collection, id)
+  )`,
+  `CREATE INDEX records_by_operation ON records (client_op_id) WHERE client_op_id IS NOT NULL`,
+  `CREATE TABLE record_terms (
+    collection TEXT NOT NULL,
+    term TEXT NOT NULL,
+    sort_key TEXT NOT NULL,
+    id TEXT NOT NULL,
+    PRIMARY KEY (collection, term, sort_key, id)
+  ) WITHOUT ROWID`,
+  `CREATE TRIGGER records_insert_terms AFTER INSERT ON records WHEN NEW.terms != '[]' BEGIN ${INSERT_TERMS} END`,
+  `CREATE TRIGGER records_delete_terms AFTER DELETE ON records WHEN OLD.terms != '[]' BEGIN ${DELETE_TERMS} END`,
+  `CREATE TRIGGER records_update_terms AFTER UPDATE ON records
+    WHEN OLD.terms != NEW.terms OR OLD.sort_key != NEW.sort_key BEGIN ${DELETE_TERMS} ${INSERT_TERMS} END`,
+  `CREATE TABLE sync_cursors (
+    collection TEXT PRIMARY KEY,
+    position TEXT,
+    completed_seq INTEGER NOT NULL
+  )`,
+];
+
+const QUEUE_SCHEMA = [
+  `CREATE TABLE queue (
+    sequence INTEGER PRIMARY KEY AUTOINCREMENT,
+    client_op_id TEXT NOT NULL UNIQUE,
+    user_id TEXT NOT NULL,
+    sender_id TEXT NOT NULL,
+    op TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    referenced_ids TEXT NOT NULL,
+    occurred_at TEXT NOT NULL,
+    subject TEXT,
+    amount INTEGER,
+    status TEXT NOT NULL DEFAULT 'pending',
+    attempts INTEGER NOT NULL DEFAULT 0,
+    last_error TEXT,
+    change_seq INTEGER,
+    payload TEXT NOT NULL
+  )`,
+  `CREATE INDEX queue_by_status ON queue (status, sender_id, sequence)`,
+  // An effect adds delta to a field or replaces it with value. change_seq is null until the server acknowledges it.
+  `CREATE TABLE pending_effects (
+    client_op_id TEXT NOT NULL,
+    collection TEXT NOT NULL,
+    record_id TEXT NOT NULL,
+    field TEXT NOT NULL,
+    delta REAL,
+    value TEXT,
+    change_seq INTEGER
+  )`,
+  `CREATE INDEX pending_effects_by_record ON pending_effects (collection, record_id)`,
+  `CREATE INDEX pending_effects_by_operation ON pending_effects (client_op_id)`,
+];
+
+/** The database that holds the sign-in state, whichever business it belongs to. */
+export const DEVICE_MIGRATIONS: Migrations = [[SETTINGS_TABLE]];
+
+/** The database of one business: its cache, queue and drafts. */
+export const BUSINESS_MIGRATIONS: Migrations = [[SETTINGS_TABLE, ...CACHE_SCHEMA, ...QUEUE_SCHEMA]];

@@ -1,0 +1,98 @@
+import {getSearchPrefixes, type CollectionName, type Records} from '@cratewell/domain';
+
+import type {SqlValue} from '../services/types';
+import type {SqlReader} from './Database';
+import {tags} from './recordIndex';
+import {getRecords} from './records';
+
+/** Counting index entries stops here: a rarer term is the better one to scan, and any commoner one will do. */
+const SELECTIVITY_PROBE_LIMIT = 3000;
+const MAX_SEARCH_WORDS = 8;
+/** Sorts after every character that can follow a prefix. */
+const MAX_CHARACTER = '\u{10ffff}';
+
+export interface SearchFilter {
+  text?: string;
+  /** Values of `tags` that a record must all have. */
+  tags?: readonly string[];
+}
+
+export interface OffsetPage {
+  limit: number;
+  offset: number;
+}
+
+interface TermRange {
+  from: string;
+  to: string;
+  /** A substring of the `terms` JSON of each record in the range. */
+  needle: string;
+}
+
+function getTermRanges(filter: SearchFilter): TermRange[] {
+  const prefixes = getSearchPrefixes(filter.text ?? '').slice(0, MAX_SEARCH_WORDS);
+  return [
+    ...prefixes.map(prefix => ({from: prefix, to: prefix + MAX_CHARACTER, needle: `"${prefix}`})),
+    ...(filter.tags ?? []).map(tag => ({from: tag, to: tag, needle: JSON.stringify(tag)})),
+  ];
+}
+
+async function findRarestRange(sql: SqlReader, collection: CollectionName, ranges: readonly TermRange[]): Promise<TermRange> {
+  let rarest = {range: ranges[0] ?? {from: tags.all, to: tags.all, needle: ''}, entryCount: SELECTIVITY_PROBE_LIMIT};
+  for (const range of ranges.length > 1 ? ranges : []) {
+    const [row] = await sql.query<{entryCount: number}>(
+      'SELECT COUNT(*) AS entryCount FROM (SELECT 1 FROM record_terms WHERE collection = ? AND term BETWEEN ? AND ? LIMIT ?)',
+      [collection, range.from, range.to, rarest.entryCount],
+    );
+    if (row && row.entryCount < rarest.entryCount) {
+      rarest = {range, entryCount: row.entryCount};
+    }
+  }
+  return rarest.range;
+}
+
+/** Builds a statement that selects the `id` of each match by scanning the rarest term, in the index's own order. */
+export async function buildSearchStatement(
+  sql: SqlReader,
+  collection: CollectionName,
+  filter: SearchFilter,
+): Promise<{statement: string; parameters: SqlValue[]}> {
+  const ranges = getTermRanges(filter);
+  const scannedRange = await findRarestRange(sql, collection, ranges);
+  const otherRanges = ranges.filter(range => range !== scannedRange);
+  const join = otherRanges.length > 0 ? 'CROSS JOIN records r ON r.collection = t.collection AND r.id = t.id' : '';
+  return {
+    statement: `SELECT DISTINCT t.id FROM record_terms t ${join}
+      WHERE t.collection = ? AND t.term BETWEEN ? AND ? ${otherRanges.map(() => 'AND instr(r.terms, ?)').join(' ')}
+      ORDER BY t.term, t.sort_key, t.id`,
+    parameters: [collection, scannedRange.from, scannedRange.to, ...otherRanges.map(range => range.needle)],
+  };
+}
+
+/** Searches products, customers or suppliers. Results are in order of the matched word, then of name. */
+export async function searchRecords<Collection extends CollectionName>(
+  sql: SqlReader,
+  collection: Collection,
+  filter: SearchFilter,
+  {limit, offset}: OffsetPage,
+): Promise<Records[Collection][]> {
+  const {statement, parameters} = await buildSearchStatement(sql, collection, filter);
+  const rows = await sql.query<{id: string}>(`${statement} LIMIT ? OFFSET ?`, [...parameters, limit, offset]);
+  const recordsById = await getRecords(sql, collection, rows.map(row => row.id));
+  return rows.flatMap(row => recordsById.get(row.id) ?? []);
+}
+
+/** Returns the distinct endings of the tags that start with `prefix`, with one index seek for each. */
+export async function listTagValues(sql: SqlReader, collection: CollectionName, prefix: string): Promise<string[]> {
+  const rows = await sql.query<{term: string}>(
+    `WITH RECURSIVE distinct_terms (term) AS (
+       SELECT ?2
+       UNION ALL
+       SELECT (SELECT MIN(t.term) FROM record_terms t WHERE t.collection = ?1 AND t.term > d.term AND t.term < ?3)
+       FROM distinct_terms d WHERE d.term IS NOT NULL
+     )
+     SELECT term FROM distinct_terms WHERE term > ?2`,
+    [collection, prefix, prefix + MAX_CHARACTER],
+  );
+  return rows.map(row => row.term.slice(prefix.length));
+}

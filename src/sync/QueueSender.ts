@@ -1,0 +1,135 @@
+import {RefusalError, takeBatch, type OperationOutcome, type OperationRequest, type OperationResult, type SerializedError} from '@cratewell/domain';
+
+import {ServerFaultError} from '../api/errors';
+import type {SqlTransaction} from '../database/Database';
+import {acknowledgeEntry, deleteEntry, getReferencedIds, listSendableEntries, recordFailedAttempt, refuseEntry, type QueueEntry} from '../database/queue';
+import type {SyncContext} from './syncState';
+
+/** How long a new operation waits for the server's answer before it counts as done offline. */
+export const ONLINE_ATTEMPT_TIMEOUT_MS = 1500;
+/** Consecutive server faults after which a batch is sent singly, or a single entry is set aside. */
+const MAX_SERVER_FAULTS = 3;
+
+/** A user waiting for the answer. It lives in memory only, so after a restart every entry is an offline one. */
+interface OnlineAttempt {
+  timer: ReturnType<typeof setTimeout>;
+  resolve(result: OperationResult | null): void;
+  reject(error: RefusalError): void;
+  onReverted?(transaction: SqlTransaction): Promise<void>;
+}
+
+/** Sends the queue in order and in batches, and records each answer. */
+export class QueueSender {
+  /** The highest `changeSeq` that the server has acknowledged. */
+  acknowledgedChangeSeq = 0;
+  private readonly onlineAttempts = new Map<string, OnlineAttempt>();
+  private serverFaultCount = 0;
+  /** Entries of a batch that kept failing; they are sent one at a time to find the cause. */
+  private suspectIds = new Set<string>();
+
+  constructor(private readonly context: SyncContext) {}
+
+  /**
+   * Makes the first sending of an entry an online one. Resolves to the result, or to null when no
+   * answer came in time. On a refusal the entry is deleted together with `onReverted`, and it rejects.
+   */
+  startOnlineAttempt(clientOpId: string, onReverted: OnlineAttempt['onReverted']): Promise<OperationResult | null> {
+    return new Promise((resolve, reject) => {
+      const timer = setTimeout(() => this.takeAttempt(clientOpId)?.resolve(null), ONLINE_ATTEMPT_TIMEOUT_MS);
+      this.onlineAttempts.set(clientOpId, {timer, resolve, reject, onReverted});
+    });
+  }
+
+  /** Lets every waiting user go on; their entries are sent again as offline ones. */
+  endOnlineAttempts(): void {
+    [...this.onlineAttempts.keys()].forEach(clientOpId => this.takeAttempt(clientOpId)?.resolve(null));
+  }
+
+  /** Sends one batch. Returns false when there is nothing to send. */
+  async sendBatch(): Promise<boolean> {
+    const {backend, database, store} = this.context;
+    const batch = takeBatch(await listSendableEntries(database, store.getState().member.userId));
+    const entries = batch.some(entry => this.suspectIds.has(entry.clientOpId)) ? batch.slice(0, 1) : batch;
+    if (entries.length === 0) {
+      return false;
+    }
+    const requests = entries.map(entry => this.toRequest(entry));
+    const response = await backend.call('postOps', {ops: requests}).catch((error: unknown) => this.handleFailure(entries, error));
+    this.serverFaultCount = 0;
+    if (response) {
+      await this.recordOutcomes(entries, requests, response.results);
+    }
+    return true;
+  }
+
+  private toRequest({op, payload, clientOpId, occurredAt, userId, senderId}: QueueEntry): OperationRequest {
+    const offlineFields = !this.onlineAttempts.has(clientOpId) && {offline: true, occurredAt};
+    return {op, payload, clientOpId, ...offlineFields, ...(userId !== senderId && {originalUserId: userId})};
+  }
+
+  private takeAttempt(clientOpId: string): OnlineAttempt | undefined {
+    const attempt = this.onlineAttempts.get(clientOpId);
+    this.onlineAttempts.delete(clientOpId);
+    clearTimeout(attempt?.timer);
+    return attempt;
+  }
+
+  /** Rethrows `error`, unless it has isolated a failing entry so that the rest can go on. */
+  private async handleFailure(entries: readonly QueueEntry[], error: unknown): Promise<null> {
+    const {database} = this.context;
+    const clientOpIds = entries.map(entry => entry.clientOpId);
+    const isServerFault = error instanceof ServerFaultError;
+    const lastError: SerializedError = {code: isServerFault ? 'internal' : 'unavailable', message: String(error)};
+    await database.transact(transaction => recordFailedAttempt(transaction, clientOpIds, lastError));
+    if (!isServerFault || ++this.serverFaultCount < MAX_SERVER_FAULTS) {
+      throw error;
+    }
+    const [onlyId] = clientOpIds;
+    if (onlyId && clientOpIds.length === 1) {
+      await database.transact(transaction => refuseEntry(transaction, onlyId, lastError));
+    } else {
+      this.suspectIds = new Set(clientOpIds);
+    }
+    return null;
+  }
+
+  private async recordOutcomes(entries: readonly QueueEntry[], requests: readonly OperationRequest[], outcomes: readonly OperationOutcome[]): Promise<void> {
+    const answers = entries.map((entry, index) => ({
+      entry,
+      outcome: outcomes[index],
+      wasOffline: requests[index]?.offline,
+      attempt: this.takeAttempt(entry.clientOpId),
+    }));
+    try {
+      await this.context.database.transact(async transaction => {
+        const unpostedIds = new Set<unknown>();
+        for (const {entry, outcome, wasOffline, attempt} of answers) {
+          if (outcome && 'result' in outcome) {
+            await acknowledgeEntry(transaction, entry.clientOpId, outcome.result);
+            this.acknowledgedChangeSeq = Math.max(this.acknowledgedChangeSeq, outcome.result.changeSeq);
+            continue;
+          }
+          if (attempt) {
+            await deleteEntry(transaction, entry.clientOpId);
+            await attempt.onReverted?.(transaction);
+          } else if (outcome && wasOffline && !getReferencedIds(entry.payload).some(id => unpostedIds.has(id))) {
+            await refuseEntry(transaction, entry.clientOpId, outcome.error);
+          }
+          // Otherwise it stays pending: its online refusal came late, or it depends on an entry that did not post.
+          unpostedIds.add(entry.payload.id);
+        }
+      });
+    } catch (error) {
+      answers.forEach(({attempt}) => attempt?.resolve(null));
+      throw error;
+    }
+    for (const {outcome, attempt} of answers) {
+      if (outcome && 'result' in outcome) {
+        attempt?.resolve(outcome.result);
+      } else {
+        const details = outcome?.error.details;
+        attempt?.reject(new RefusalError(details?.reason ?? 'validation', outcome?.error.message ?? 'postOps returned no result.', details));
+      }
+    }
+  }
+}

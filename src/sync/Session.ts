@@ -1,0 +1,224 @@
+import {
+  COLLECTION_NAMES,
+  getBusinessDate,
+  isQueueable,
+  OPERATIONS,
+  parseInput,
+  type Business,
+  type Member,
+  type OperationName,
+  type OperationResult,
+  type Payload,
+  type PayloadInput,
+} from '@cratewell/domain';
+import {createStore, type StoreApi} from 'zustand/vanilla';
+
+import type {Backend} from '../api/Backend';
+import {ConnectionError, type AccessError} from '../api/errors';
+import {clearCollections, restrictCache} from '../database/cache';
+import {Database, type SqlReader, type SqlTransaction} from '../database/Database';
+import {insertEffects} from '../database/effects';
+import {BUSINESS_MIGRATIONS} from '../database/migrations';
+import {deleteEntry, insertEntry, listSendableEntries, reassignEntries, requeueEntry} from '../database/queue';
+import {putRecords} from '../database/records';
+import {deleteSetting, getSetting, putSetting} from '../database/settings';
+import type {DataServices} from '../services/types';
+import {createId} from './createId';
+import {planOperation} from './plans';
+import {toRecord, type PlanContext} from './plans/plan';
+import {SyncLoop} from './SyncLoop';
+import {SETTING_KEYS, type SyncContext, type SyncState} from './syncState';
+
+/** How long an online-only operation waits for the queue before it, and for the cache after it. */
+const SYNC_WAIT_TIMEOUT_MS = 4000;
+
+export interface SubmitOptions {
+  /** Pass the same id when repeating an operation whose answer was lost. */
+  clientOpId?: string;
+  /** Runs in the transaction that queues the operation, such as clearing the cart. */
+  onQueued?(transaction: SqlTransaction): Promise<void>;
+  /** Undoes `onQueued`, in the transaction that removes an operation which the server refused in time. */
+  onReverted?(transaction: SqlTransaction): Promise<void>;
+}
+
+/** One member's work in one business: the cache, the queue and the loop that keeps them in step with the server. */
+export class Session implements SyncContext {
+  private readonly loop: SyncLoop;
+
+  private constructor(
+    readonly backend: Backend,
+    readonly database: Database,
+    readonly store: StoreApi<SyncState>,
+    services: DataServices,
+    verifyMembership: (cause?: AccessError) => Promise<void>,
+  ) {
+    this.loop = new SyncLoop(this, services.network, verifyMembership);
+    this.loop.start();
+  }
+
+  /** Opens the business's database without the network, and starts syncing. */
+  static async open(backend: Backend, services: DataServices, member: Member, verifyMembership: (cause?: AccessError) => Promise<void>): Promise<Session> {
+    const database = await Database.open(services.sqlite, `business-${member.businessId}`, BUSINESS_MIGRATIONS);
+    const reader = `${member.userId}/${member.role}`;
+    if ((await getSetting(database, SETTING_KEYS.lastReader)) !== reader) {
+      await database.transact(async transaction => {
+        await restrictCache(transaction, member.role);
+        await putSetting(transaction, SETTING_KEYS.lastReader, reader);
+      });
+    }
+    const state: SyncState = {
+      member,
+      business: await getSetting<Business>(database, SETTING_KEYS.business),
+      warehouseId: await getSetting<string>(database, SETTING_KEYS.warehouseId),
+      hasSyncedOnce: (await getSetting<boolean>(database, SETTING_KEYS.hasSyncedOnce)) ?? false,
+      isOffline: false,
+      progress: null,
+      syncedChangeSeq: 0,
+    };
+    return new Session(backend, database, createStore(() => state), services, verifyMembership);
+  }
+
+  get member(): Member {
+    return this.store.getState().member;
+  }
+
+  get business(): Business {
+    const {business} = this.store.getState();
+    if (!business) {
+      throw new Error('The business was read before the first sync fetched it.');
+    }
+    return business;
+  }
+
+  /**
+   * The route of every write. Resolves to the server's result, or to null when the operation is
+   * safely queued. Rejects with a `RefusalError`, or a `ConnectionError` if it cannot be queued.
+   */
+  async submitOperation<Name extends OperationName>(op: Name, input: PayloadInput<Name>, options: SubmitOptions = {}): Promise<OperationResult | null> {
+    const payload = parseInput(OPERATIONS[op].schema, input) as Payload<Name>;
+    const clientOpId = options.clientOpId ?? createId();
+    return isQueueable(op, payload) ? this.queueOperation(op, payload, clientOpId, options) : this.postOperation(op, payload, clientOpId);
+  }
+
+  createPlanContext(sql: SqlReader, clientOpId: string): PlanContext {
+    const {business, member} = this;
+    const occurredAt = new Date().toISOString();
+    return {sql, business, member, clientOpId, time: {occurredAt, date: getBusinessDate(occurredAt, business.timeZone)}};
+  }
+
+  /** Waits, for a few seconds at most, until the cache holds `changeSeq`. */
+  waitForChangeSeq(changeSeq: number): Promise<void> {
+    this.loop.requireChangeSeq(changeSeq);
+    return this.waitUntil(this.store, () => this.store.getState().syncedChangeSeq >= changeSeq);
+  }
+
+  /** Contacts the server now, without waiting for the backoff. */
+  retrySync(): void {
+    this.loop.retryNow();
+  }
+
+  async retryEntry(clientOpId: string): Promise<void> {
+    await this.database.transact(transaction => requeueEntry(transaction, clientOpId));
+    this.retrySync();
+  }
+
+  async discardEntry(clientOpId: string): Promise<void> {
+    await this.database.transact(transaction => deleteEntry(transaction, clientOpId));
+    this.loop.wake();
+  }
+
+  /** Sends, as this member, what `userId` left on the device. The server allows it to managers. */
+  async takeOverEntries(userId: string): Promise<void> {
+    await this.database.transact(transaction => reassignEntries(transaction, userId, this.member.userId));
+    this.retrySync();
+  }
+
+  /** Downloads everything again. The queue and drafts stay. */
+  rebuildCache(): Promise<void> {
+    return this.loop.runBetweenSteps(async () => {
+      await this.database.transact(async transaction => {
+        await clearCollections(transaction, COLLECTION_NAMES);
+        await deleteSetting(transaction, SETTING_KEYS.hasSyncedOnce);
+      });
+      this.store.setState({hasSyncedOnce: false, progress: null, syncedChangeSeq: 0, business: null});
+    });
+  }
+
+  async selectWarehouse(warehouseId: string): Promise<void> {
+    await this.database.transact(transaction => putSetting(transaction, SETTING_KEYS.warehouseId, warehouseId));
+    this.store.setState({warehouseId});
+    // The server's copy only preselects the warehouse at the next sign-in, so a failure loses nothing.
+    this.backend.saveLastWarehouseId(this.member, warehouseId).catch(() => undefined);
+  }
+
+  /** With `isSignOut`, what a cashier may not read is deleted at once; `open` does the rest for the next role. */
+  async close({isSignOut}: {isSignOut: boolean}): Promise<void> {
+    this.loop.stop();
+    if (isSignOut) {
+      await this.database.transact(async transaction => {
+        await restrictCache(transaction, 'cashier');
+        await deleteSetting(transaction, SETTING_KEYS.warehouseId);
+      });
+    }
+    await this.database.close();
+  }
+
+  private async queueOperation<Name extends OperationName>(op: Name, payload: Payload<Name>, clientOpId: string, options: SubmitOptions): Promise<OperationResult | null> {
+    let onlineAttempt: Promise<OperationResult | null> | null = null;
+    await this.database.transact(async transaction => {
+      const context = this.createPlanContext(transaction, clientOpId);
+      const {violations: [violation] = [], effects = [], records = [], subject = null, amount = null} = await planOperation(op, payload, context);
+      if (violation) {
+        throw violation.error;
+      }
+      await insertEntry(transaction, {clientOpId, userId: this.member.userId, op, payload, occurredAt: context.time.occurredAt, subject, amount});
+      await insertEffects(transaction, clientOpId, effects);
+      for (const record of records) {
+        await putRecords(transaction, record.collection, [toRecord(record, context)], clientOpId);
+      }
+      await options.onQueued?.(transaction);
+      // Started before the commit, so that the loop cannot read the entry first and send it as an offline one.
+      if (!this.store.getState().isOffline) {
+        onlineAttempt = this.loop.sender.startOnlineAttempt(clientOpId, options.onReverted);
+      }
+    });
+    if (onlineAttempt) {
+      this.loop.wake();
+    }
+    return onlineAttempt;
+  }
+
+  private async postOperation(op: OperationName, payload: unknown, clientOpId: string): Promise<OperationResult> {
+    // The operation may refer to something that is still queued, so the queue goes first.
+    const isQueueSent = async (): Promise<boolean> => (await listSendableEntries(this.database, this.member.userId)).length === 0;
+    if (!(await isQueueSent())) {
+      this.retrySync();
+      await this.waitUntil(this.database, isQueueSent);
+    }
+    try {
+      const result = await this.backend.call('postOp', {op, payload, clientOpId});
+      await this.waitForChangeSeq(result.changeSeq);
+      return result;
+    } catch (error) {
+      if (error instanceof ConnectionError) {
+        this.retrySync();
+      }
+      throw error;
+    }
+  }
+
+  /** Resolves when `isSatisfied` holds after a change of `source`, or after `SYNC_WAIT_TIMEOUT_MS`. */
+  private waitUntil(source: {subscribe(listener: () => void): () => void}, isSatisfied: () => boolean | Promise<boolean>): Promise<void> {
+    return new Promise(resolve => {
+      const finish = (): void => {
+        clearTimeout(timer);
+        unsubscribe();
+        resolve();
+      };
+      const check = (): void => void Promise.resolve(isSatisfied()).then(result => result && finish(), finish);
+      const timer = setTimeout(finish, SYNC_WAIT_TIMEOUT_MS);
+      const unsubscribe = source.subscribe(check);
+      check();
+    });
+  }
+}

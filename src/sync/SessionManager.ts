@@ -1,0 +1,123 @@
+import type {Member} from '@cratewell/domain';
+import {Mutex} from 'async-mutex';
+import {createStore} from 'zustand/vanilla';
+
+import type {Backend, KeyValueStorage} from '../api/Backend';
+import {AccessError, type AccessProblem} from '../api/errors';
+import {Database} from '../database/Database';
+import {DEVICE_MIGRATIONS} from '../database/migrations';
+import {deleteSetting, getSetting, putSetting} from '../database/settings';
+import type {DataServices} from '../services/types';
+import {Session} from './Session';
+
+const MEMBER_KEY = 'member';
+
+export interface AuthState {
+  session: Session | null;
+  /** Why the last session ended, unless the user signed out. */
+  signOutCause: AccessProblem | null;
+}
+
+/** Signs members in and out, and keeps a session across restarts without the network. */
+export class SessionManager {
+  readonly store = createStore<AuthState>(() => ({session: null, signOutCause: null}));
+  /** Sessions open and close one at a time. */
+  private readonly mutex = new Mutex();
+  private stopWatchingUser: (() => void) | null = null;
+
+  private constructor(
+    readonly backend: Backend,
+    private readonly services: DataServices,
+    private readonly deviceDatabase: Database,
+  ) {}
+
+  static async start(services: DataServices, createBackend: (storage: KeyValueStorage) => Backend): Promise<SessionManager> {
+    const database = await Database.open(services.sqlite, 'device', DEVICE_MIGRATIONS);
+    const backend = createBackend({
+      getItem: key => getSetting(database, key),
+      setItem: (key, value) => database.transact(transaction => putSetting(transaction, key, value)),
+      removeItem: key => database.transact(transaction => deleteSetting(transaction, key)),
+    });
+    const manager = new SessionManager(backend, services, database);
+    // Firebase checks the stored user over the network first, so the session does not wait for it.
+    const member = await getSetting<Member>(database, MEMBER_KEY);
+    if (member) {
+      await manager.applyMembership(member);
+    }
+    manager.stopWatchingUser = backend.watchUser(userId => {
+      const {session} = manager.store.getState();
+      if (session && session.member.userId !== userId) {
+        void manager.endSession('sessionExpired');
+      }
+    });
+    return manager;
+  }
+
+  /** Rejects with an `AccessError` or a `ConnectionError`, and then leaves nobody signed in. */
+  async signIn(email: string, password: string): Promise<void> {
+    this.store.setState({signOutCause: null});
+    await this.backend.signIn(email, password);
+    try {
+      const member = await this.backend.fetchMembership();
+      await this.mutex.runExclusive(() => this.applyMembership(member));
+    } catch (error) {
+      await this.backend.signOut();
+      throw error;
+    }
+  }
+
+  /** The queue stays on the device. */
+  signOut(): Promise<void> {
+    return this.endSession(null);
+  }
+
+  /** Releases everything without signing out, as when the app is closed. */
+  async stop(): Promise<void> {
+    this.stopWatchingUser?.();
+    await this.mutex.runExclusive(() => this.store.getState().session?.close({isSignOut: false}));
+    await this.backend.close();
+    await this.deviceDatabase.close();
+  }
+
+  private async verifyMembership(cause?: AccessError): Promise<void> {
+    try {
+      if (cause && cause.problem !== 'tooManyAttempts') {
+        throw cause;
+      }
+      const member = await this.backend.fetchMembership();
+      await this.mutex.runExclusive(() => this.store.getState().session && this.applyMembership(member));
+    } catch (error) {
+      if (!(error instanceof AccessError) || error.problem === 'tooManyAttempts') {
+        throw error;
+      }
+      await this.endSession(error.problem);
+    }
+  }
+
+  /** Opens a session for `member`, replacing the current one if the role changed. */
+  private async applyMembership(member: Member): Promise<void> {
+    await this.deviceDatabase.transact(transaction => putSetting(transaction, MEMBER_KEY, member));
+    const {session} = this.store.getState();
+    if (session?.member.role === member.role) {
+      session.store.setState({member});
+      return;
+    }
+    await session?.close({isSignOut: false});
+    this.store.setState({session: await Session.open(this.backend, this.services, member, cause => this.verifyMembership(cause))});
+  }
+
+  private endSession(signOutCause: AccessProblem | null): Promise<void> {
+    return this.mutex.runExclusive(async () => {
+      const {session} = this.store.getState();
+      // Firebase drops a disabled user before the request reports why, so a later `noAccess` replaces the cause.
+      if (session || signOutCause === 'noAccess') {
+        this.store.setState({session: null, signOutCause});
+      }
+      if (session) {
+        await this.deviceDatabase.transact(transaction => deleteSetting(transaction, MEMBER_KEY));
+        await session.close({isSignOut: true});
+        await this.backend.signOut();
+      }
+    });
+  }
+}

@@ -1,0 +1,3 @@
+import type {Planners} from './plan';
+
+export const BUSINESS_PLANNERS: Planners = {};

@@ -1,0 +1,3 @@
+import type {Planners} from './plan';
+
+export const INVENTORY_PLANNERS: Planners = {};

@@ -1,0 +1,110 @@
+import {
+  addDaysToDate,
+  buildSalesDocFields,
+  buildSalesLines,
+  checkActive,
+  checkCashierPrices,
+  checkCreditLimit,
+  checkLineStock,
+  getAvailableQty,
+  getInvoiceStatus,
+  hasPermission,
+  sumUnitsByProduct,
+  validateTenders,
+  type Customer,
+  type Payload,
+  type Product,
+  type RecordFields,
+  type SalesDoc,
+  type Violation,
+} from '@cratewell/domain';
+
+import {getCustomerPricing, getStockByProduct, NO_STOCK} from '../../database/catalog';
+import type {Effect} from '../../database/effects';
+import {findRecord, getRecords} from '../../database/records';
+import {createStockEffect, type PlanContext, type Planners} from './plan';
+
+type CartPayload = Pick<Payload<'holdSale'>, 'id' | 'warehouseId' | 'lines' | 'customerId'>;
+
+interface LoadedCart {
+  fields: RecordFields<SalesDoc>;
+  customer: Customer | null;
+  productsById: Map<string, Product>;
+}
+
+/** Resolves a cart's references in the cache, and builds it as a new held sale. */
+export async function loadCachedCart({id, warehouseId, customerId, lines}: CartPayload, {sql, member, clientOpId, time}: PlanContext): Promise<LoadedCart> {
+  const productsById = await getRecords(sql, 'products', lines.map(line => line.productId));
+  const customer = await findRecord(sql, 'customers', customerId);
+  const fields = buildSalesDocFields({
+    id,
+    kind: 'heldSale',
+    status: 'held',
+    warehouseId,
+    customer,
+    lines: buildSalesLines(lines, productsById),
+    clientOpId,
+    createdBy: member.userId,
+    ...time,
+  });
+  return {fields, customer, productsById};
+}
+
+/** Returns the rules that a cart breaks and that an override lifts. */
+export async function checkOverridableRules(
+  {fields, customer, productsById}: LoadedCart,
+  {sql, business, member}: PlanContext,
+): Promise<Violation[]> {
+  const productIds = [...productsById.keys()];
+  const stockByProductId = await getStockByProduct(sql, productIds, fields.warehouseId);
+  const priceViolations = hasPermission(member.role, 'override')
+    ? []
+    : checkCashierPrices(fields.lines, productsById, await getCustomerPricing(sql, customer, productIds), business.maxCashierDiscountBp);
+  return [...priceViolations, ...checkLineStock(fields.lines, productsById, productId => getAvailableQty(stockByProductId.get(productId) ?? NO_STOCK))];
+}
+
+function createCancelEffects(heldSaleId: string | null | undefined): Effect[] {
+  return heldSaleId ? [{collection: 'salesDocs', id: heldSaleId, field: 'status', value: 'cancelled'}] : [];
+}
+
+export const POS_PLANNERS: Planners = {
+  async postSale(payload, context) {
+    const {id, warehouseId, tenders} = payload;
+    const cart = await loadCachedCart(payload, context);
+    const {fields, customer, productsById} = cart;
+    const {account} = validateTenders(fields.total, tenders, customer !== null);
+    const paid = fields.total - account;
+    const dueDate = customer && account > 0 ? addDaysToDate(context.time.date, customer.paymentTermsDays) : null;
+    const unitsByProductId = sumUnitsByProduct(fields.lines.filter(line => line.tracksStock));
+    return {
+      subject: fields.customerName,
+      amount: fields.total,
+      violations: [
+        ...checkActive(productsById.values()),
+        ...(customer ? checkCreditLimit(customer, account) : []),
+        ...(payload.override ? [] : await checkOverridableRules(cart, context)),
+      ],
+      effects: [
+        ...[...unitsByProductId].map(([productId, units]) => createStockEffect(productId, warehouseId, -units)),
+        ...(customer && account > 0 ? [{collection: 'customers', id: customer.id, field: 'balance', delta: account} as const] : []),
+        ...createCancelEffects(payload.heldSaleId),
+      ],
+      records: [{collection: 'salesDocs', id, fields: {...fields, kind: 'invoice', status: getInvoiceStatus({...fields, paid}), paid, tenders, dueDate}}],
+    };
+  },
+
+  async holdSale(payload, context) {
+    const {fields} = await loadCachedCart(payload, context);
+    return {
+      subject: fields.customerName,
+      amount: fields.total,
+      effects: createCancelEffects(payload.heldSaleId),
+      records: [{collection: 'salesDocs', id: payload.id, fields}],
+    };
+  },
+
+  async discardHeldSale({id}, {sql}) {
+    const heldSale = await findRecord(sql, 'salesDocs', id);
+    return {subject: heldSale?.customerName, amount: heldSale?.total, effects: createCancelEffects(id)};
+  },
+};

@@ -1,0 +1,3 @@
+import type {Planners} from './plan';
+
+export const PURCHASING_PLANNERS: Planners = {};

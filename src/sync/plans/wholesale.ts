@@ -1,0 +1,3 @@
+import type {Planners} from './plan';
+
+export const WHOLESALE_PLANNERS: Planners = {};

@@ -1,0 +1,57 @@
+import type {CollectionName, PageRequest, RecordQuery, Records} from '@cratewell/domain';
+
+import {ConnectionError} from '../api/errors';
+import {rejectAfterTimeout} from '../api/timeout';
+import {applyEffects} from '../database/effects';
+import {findRecord, putRecords, queryRecords} from '../database/records';
+import type {Session} from './Session';
+
+/** After this long the cache answers instead of Firestore. */
+const SLOW_READ_TIMEOUT_MS = 4000;
+
+export interface RecordPage<Item> {
+  items: Item[];
+  /** True when the server did not answer, so the page holds only what this device has seen. */
+  isFromCache: boolean;
+}
+
+/** Returns undefined when the server is unreachable or slower than `timeoutMs`. */
+export async function tryFetch<Result>(session: Session, fetch: () => Promise<Result>, timeoutMs = SLOW_READ_TIMEOUT_MS): Promise<Result | undefined> {
+  try {
+    return session.store.getState().isOffline ? undefined : await rejectAfterTimeout(fetch(), timeoutMs);
+  } catch (error) {
+    if (error instanceof ConnectionError) {
+      return undefined;
+    }
+    throw error;
+  }
+}
+
+/** Reads a page from Firestore and writes it through to the cache, which answers when Firestore does not. */
+export async function readPage<Collection extends CollectionName>(
+  session: Session,
+  query: RecordQuery<Collection>,
+  page: PageRequest,
+): Promise<RecordPage<Records[Collection]>> {
+  const {backend, database, member} = session;
+  const records = await tryFetch(session, () => backend.fetchPage(member.businessId, query, page));
+  if (!records) {
+    return {items: await queryRecords(database, query, page), isFromCache: true};
+  }
+  await database.transact(transaction => putRecords(transaction, query.collection, records));
+  return {items: await applyEffects(database, query.collection, records), isFromCache: false};
+}
+
+/** As `readPage`, for one record. Rejects with a `ConnectionError` when neither the server nor the cache answers. */
+export async function readRecord<Collection extends CollectionName>(session: Session, collection: Collection, id: string): Promise<Records[Collection] | null> {
+  const {backend, database, member} = session;
+  const fetchedRecord = await tryFetch(session, () => backend.fetchRecord(member.businessId, collection, id));
+  if (fetchedRecord) {
+    await database.transact(transaction => putRecords(transaction, collection, [fetchedRecord]));
+  }
+  const record = await findRecord(database, collection, id);
+  if (!record && fetchedRecord === undefined) {
+    throw new ConnectionError(`${collection}/${id} is not cached, and the server did not answer.`);
+  }
+  return record;
+}
