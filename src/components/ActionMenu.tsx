@@ -1,0 +1,87 @@
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {Modal, Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {common} from '../constants/strings/common';
+import {colors, radii, sizes, spacing} from '../constants/theme';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {IconButton, type IconButtonProps} from './IconButton';
+import {Touchable} from './Touchable';
+
+export interface MenuItem {
+  label: string;
+  icon: IconName;
+  onPress(): void;
+  isDestructive?: boolean;
+}
+
+interface MenuProps {
+  /** False entries are left out, so that an item can depend on a condition. */
+  items: readonly (MenuItem | false)[];
+  header?: ReactNode;
+  renderAnchor(open: () => void): ReactNode;
+}
+
+/** A menu that drops from its anchor, aligned to the anchor's right edge. */
+export function Menu({items, header, renderAnchor}: MenuProps): ReactElement {
+  const window = useWindowDimensions();
+  const anchorRef = useRef<View>(null);
+  const chosenItem = useRef<MenuItem | null>(null);
+  const [isOpen, setIsOpen] = useState(false);
+  const [position, setPosition] = useState<{top: number; right: number}>({top: sizes.header, right: spacing.gutter});
+
+  function open(): void {
+    anchorRef.current?.measureInWindow((x, y, width, height) => setPosition({top: y + height + spacing.xs, right: Math.max(window.width - x - width, spacing.sm)}));
+    setIsOpen(true);
+  }
+
+  function runChosenItem(): void {
+    const item = chosenItem.current;
+    chosenItem.current = null;
+    item?.onPress();
+  }
+
+  function choose(item: MenuItem): void {
+    chosenItem.current = item;
+    setIsOpen(false);
+    // iOS cannot present a dialog or share sheet until the menu is dismissed; Android has no `onDismiss`.
+    if (Platform.OS !== 'ios') {
+      runChosenItem();
+    }
+  }
+
+  return (
+    <View ref={anchorRef} collapsable={false}>
+      {renderAnchor(open)}
+      <Modal transparent statusBarTranslucent navigationBarTranslucent visible={isOpen} supportedOrientations={['portrait', 'landscape']} onRequestClose={() => setIsOpen(false)} onDismiss={runChosenItem}>
+        <Pressable role="button" aria-label={common.close} onPress={() => setIsOpen(false)} style={styles.scrim} />
+        <ScrollView role="menu" style={[styles.menu, position, {maxHeight: window.height - position.top - spacing.lg}]}>
+          {header}
+          {items.map(
+            item =>
+              item && (
+                <Touchable key={item.label} role="menuitem" aria-label={item.label} onPress={() => choose(item)} style={styles.item}>
+                  <Icon name={item.icon} color={item.isDestructive ? 'error' : 'primary'} />
+                  <AppText size="label" color={item.isDestructive ? 'error' : 'text'} style={styles.label}>
+                    {item.label}
+                  </AppText>
+                </Touchable>
+              ),
+          )}
+        </ScrollView>
+      </Modal>
+    </View>
+  );
+}
+
+/** The "more" button of a filter strip, or of the header with `variant="header"`. */
+export function ActionMenu({items, variant = 'outline', icon = 'dots-vertical', label = common.moreActions}: Pick<MenuProps, 'items'> & Partial<Omit<IconButtonProps, 'onPress'>>): ReactElement | null {
+  return items.some(Boolean) ? <Menu items={items} renderAnchor={open => <IconButton variant={variant} icon={icon} label={label} onPress={open} />} /> : null;
+}
+
+const styles = StyleSheet.create({
+  scrim: {flex: 1, backgroundColor: colors.scrim, opacity: 0.3},
+  menu: {position: 'absolute', minWidth: 220, maxWidth: 320, borderWidth: 1, borderColor: colors.primaryRule, borderRadius: radii.card, backgroundColor: colors.surface},
+  item: {minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.gutter},
+  label: {flexShrink: 1},
+});

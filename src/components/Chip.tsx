@@ -1,0 +1,61 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Chip as PaperChip} from 'react-native-paper';
+
+import {colors, fonts, radii, sizes, spacing, textSizes} from '../constants/theme';
+import {Icon, type IconName} from './Icon';
+
+const CHIP_HEIGHT = 36;
+const HIT_SLOP = (sizes.touchTarget - CHIP_HEIGHT) / 2;
+
+interface ChipProps {
+  label: string;
+  onPress(): void;
+  isSelected?: boolean;
+  icon?: IconName;
+}
+
+export function Chip({label, onPress, isSelected = false, icon}: ChipProps): ReactElement {
+  const color = isSelected ? 'onPrimary' : 'text';
+  return (
+    <PaperChip
+      mode="outlined"
+      selected={isSelected}
+      showSelectedCheck={false}
+      accessibilityLabel={label}
+      icon={icon && (() => <Icon name={icon} size={18} color={color} />)}
+      hitSlop={HIT_SLOP}
+      onPress={() => onPress()}
+      style={[styles.chip, isSelected && styles.selected]}
+      textStyle={[styles.label, {color: colors[color]}]}>
+      {label}
+    </PaperChip>
+  );
+}
+
+/** One line of chips that scrolls sideways, out to the edges of a parent with the gutter as padding. */
+export function ChipRow({children}: {children: ReactNode}): ReactElement {
+  return (
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.row} contentContainerStyle={styles.rowContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+}
+
+/** Chips of which exactly one is selected. Place them in a `ChipRow` or a `Row`. */
+export function ChoiceChips<Value>({choices, value, onChange}: {choices: readonly Choice<Value>[]; value: Value; onChange(value: Value): void}): ReactNode {
+  return choices.map(choice => <Chip key={String(choice.value)} label={choice.label} isSelected={choice.value === value} onPress={() => onChange(choice.value)} />);
+}
+
+const styles = StyleSheet.create({
+  chip: {maxWidth: 260, borderRadius: radii.pill, borderColor: colors.primaryRule, backgroundColor: colors.surface},
+  selected: {borderColor: colors.primary, backgroundColor: colors.primary},
+  label: {...textSizes.body, fontFamily: fonts.medium, letterSpacing: 0, minHeight: 0, marginVertical: 7},
+  row: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginVertical: -HIT_SLOP},
+  rowContent: {gap: spacing.sm, alignItems: 'center', paddingHorizontal: spacing.gutter, paddingVertical: HIT_SLOP},
+});

@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+
+import {common} from '../constants/strings/common';
+import {useOverlays} from '../store/overlays';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {DialogFrame} from './DialogFrame';
+
+/** Shows the pending confirmation. iOS presents a modal only from the top one, so each dialog has a host of its own. */
+export function ConfirmationHost({dialogId}: {dialogId?: string}): ReactElement | null {
+  const confirmation = useOverlays(state => (state.dialogIds[state.dialogIds.length - 1] === dialogId ? state.confirmation : null));
+  if (!confirmation) {
+    return null;
+  }
+  const {title, message, confirmLabel, cancelLabel = common.cancel, isDestructive, resolve} = confirmation;
+  return (
+    <DialogFrame
+      title={title}
+      onClose={() => resolve(false)}
+      actions={
+        <>
+          <Button isFlexible variant="outline" label={cancelLabel} onPress={() => resolve(false)} />
+          <Button isFlexible variant={isDestructive ? 'destructive' : 'primary'} label={confirmLabel} onPress={() => resolve(true)} />
+        </>
+      }>
+      <AppText color="textSecondary">{message}</AppText>
+    </DialogFrame>
+  );
+}

@@ -1,0 +1,103 @@
+import {FlashList} from '@shopify/flash-list';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {common, states} from '../constants/strings/common';
+import {useIsWide} from '../hooks/useIsWide';
+import type {ListState} from '../hooks/useLists';
+import {EmptyState, type EmptyStateProps} from './EmptyState';
+import {ListRow, type RowSummary} from './ListRow';
+import {Notice} from './Notice';
+import {LoadError} from './QueryView';
+import {Skeleton} from './Skeleton';
+import {TableHeader, TableRow, type TableColumn} from './Table';
+
+/** New rows at the top must show, rather than keep the old first row in position. */
+export const FOLLOW_TOP_OF_LIST = {disabled: true};
+
+export interface ListStatusProps {
+  list: ListState<unknown>;
+  empty: EmptyStateProps;
+  /** True when a search or filter is on, so that no rows means "nothing matches". */
+  isFiltered?: boolean;
+}
+
+/** What a list without rows shows: loading, an error, no results or its empty state. */
+export function ListStatus({list, empty, isFiltered = false}: ListStatusProps): ReactElement {
+  if (list.isLoading) {
+    return <Skeleton />;
+  }
+  if (list.error) {
+    return <LoadError error={list.error} onRetry={list.refresh} />;
+  }
+  if (list.isFromCache) {
+    return <EmptyState icon="cloud-off-outline" tone="warning" title={states.offlineTitle} message={states.offlineMessage} />;
+  }
+  return isFiltered ? <EmptyState icon="magnify" title={states.noResultsTitle} message={states.noResultsMessage} /> : <EmptyState {...empty} />;
+}
+
+export interface DataListProps<Item> extends ListStatusProps {
+  list: ListState<Item>;
+  getKey(item: Item, index: number): string;
+  /** The two-line row of a narrow window. */
+  getSummary(item: Item): RowSummary;
+  /** The table of a wide window. Without it, rows have two lines at every width. */
+  columns?: readonly TableColumn<Item>[];
+  onPress?(item: Item): void;
+  /** Scrolls with the rows, and stays above an empty state. */
+  header?: ReactElement | null;
+}
+
+/** Any list: a ruled table or two-line rows, with paging, pull to refresh and every state. It fills its parent. */
+export function DataList<Item>({list, getKey, getSummary, columns, onPress, header, ...statusProps}: DataListProps<Item>): ReactElement {
+  const tableColumns = useIsWide() ? columns : undefined;
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const hasRows = list.items.length > 0;
+
+  function refresh(): void {
+    setIsRefreshing(true);
+    void list.refresh().finally(() => setIsRefreshing(false));
+  }
+
+  function renderItem({item}: {item: Item}): ReactElement {
+    const pressItem = onPress && (() => onPress(item));
+    return tableColumns ? <TableRow columns={tableColumns} item={item} onPress={pressItem} /> : <ListRow {...getSummary(item)} onPress={pressItem} />;
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (!hasRows) {
+      return null;
+    }
+    if (list.error) {
+      return <Notice isBanner tone="error" message={states.loadFailedTitle} actions={[{label: common.retry, onPress: refresh}]} />;
+    }
+    return list.isLoadingMore ? <Skeleton rowCount={1} /> : list.isFromCache ? <Notice isBanner tone="neutral" icon="cloud-off-outline" message={states.cachedNotice} /> : null;
+  }
+
+  const status = <ListStatus list={list} {...statusProps} />;
+  if (!hasRows && !header) {
+    return status;
+  }
+  return (
+    <View style={styles.list}>
+      {tableColumns && hasRows && <TableHeader columns={tableColumns} />}
+      <FlashList
+        data={list.items}
+        keyExtractor={getKey}
+        renderItem={renderItem}
+        ListHeaderComponent={header}
+        ListEmptyComponent={status}
+        ListFooterComponent={renderFooter()}
+        onEndReached={list.loadMore}
+        refreshing={isRefreshing}
+        onRefresh={refresh}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={FOLLOW_TOP_OF_LIST}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {flex: 1},
+});

@@ -1,0 +1,64 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+
+import {spacing} from '../constants/theme';
+import {useIsWide} from '../hooks/useIsWide';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import {DataList, type DataListProps} from './DataList';
+import {ActionBar, Sheet, type SheetProps} from './Sheet';
+import {Column, Row} from './Stack';
+
+interface DetailSheetProps<Item> extends Pick<SheetProps, 'title' | 'actions'> {
+  /** Cards: on the left in a wide window, and above the rows otherwise. */
+  summary: ReactNode;
+  /** The main buttons, pinned at the bottom. Make them `isFlexible`. */
+  buttons?: ReactNode;
+  listTitle: string;
+  listAccessory?: ReactNode;
+  listProps: Omit<DataListProps<Item>, 'header'>;
+}
+
+/** Any detail sheet: a summary beside or above its lines or history. */
+export function DetailSheet<Item>({summary, buttons, listTitle, listAccessory, listProps, ...sheetProps}: DetailSheetProps<Item>): ReactElement {
+  if (useIsWide()) {
+    return (
+      <Sheet {...sheetProps}>
+        <Row gap="gutter" isFlexible style={styles.panes}>
+          <Column style={styles.summaryPane}>
+            <ScrollView contentContainerStyle={styles.summaryCards}>{summary}</ScrollView>
+            {buttons && <Row>{buttons}</Row>}
+          </Column>
+          <Card isFlush title={listTitle} accessory={listAccessory} style={styles.flexible}>
+            <DataList {...listProps} />
+          </Card>
+        </Row>
+      </Sheet>
+    );
+  }
+  const header = (
+    <Column style={styles.header}>
+      {summary}
+      <Row style={styles.listTitle}>
+        <AppText role="heading" size="label" weight="bold" color="primary" style={styles.flexible}>
+          {listTitle}
+        </AppText>
+        {listAccessory}
+      </Row>
+    </Column>
+  );
+  return (
+    <Sheet {...sheetProps} footer={buttons && <ActionBar>{buttons}</ActionBar>}>
+      <DataList {...listProps} header={header} />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: {alignItems: 'stretch', padding: spacing.gutter},
+  summaryPane: {width: 360},
+  summaryCards: {gap: spacing.md},
+  flexible: {flex: 1},
+  header: {padding: spacing.gutter, paddingBottom: spacing.sm},
+  listTitle: {minHeight: 36},
+});

@@ -1,0 +1,71 @@
+import {useState, type ReactElement} from 'react';
+import {ActivityIndicator} from 'react-native-paper';
+
+import {exporting} from '../constants/strings/common';
+import {colors} from '../constants/theme';
+import {buildSpreadsheet, renderTableDocument, type ExportTable} from '../documents/tableExport';
+import {useServices, useSession} from '../hooks/contexts';
+import {useAction} from '../hooks/useAction';
+import type {ListState} from '../hooks/useLists';
+import {useFormat} from '../hooks/useSessionState';
+import {showToast} from '../store/overlays';
+import {ActionMenu, type MenuItem} from './ActionMenu';
+import {AppText} from './AppText';
+import type {IconButtonProps} from './IconButton';
+import {Row} from './Stack';
+
+const MAX_PDF_ROW_COUNT = 5000;
+
+interface ExportMenuProps<Item> {
+  list: Pick<ListState<Item>, 'loadAll'>;
+  table: ExportTable<Item>;
+  /** The screen's other menu items, shown first. */
+  items?: readonly (MenuItem | false)[];
+  variant?: IconButtonProps['variant'];
+}
+
+/** The one export menu: every row that matches the filter, as a spreadsheet, a PDF or a printout. */
+export function ExportMenu<Item>({list, table, items = [], variant}: ExportMenuProps<Item>): ReactElement {
+  const {files, printer} = useServices();
+  const session = useSession();
+  const format = useFormat();
+  const [rowCount, setRowCount] = useState<number | null>(null);
+
+  const exportAction = useAction(exporting.action, async (target: 'spreadsheet' | 'sharePdf' | 'print') => {
+    setRowCount(0);
+    const rows = await list.loadAll(setRowCount).finally(() => setRowCount(null));
+    if (target === 'spreadsheet') {
+      await files.shareFile(buildSpreadsheet(table, rows, format));
+    } else if (rows.length > MAX_PDF_ROW_COUNT) {
+      showToast(exporting.tooLongForPdf(MAX_PDF_ROW_COUNT));
+    } else {
+      await printer[target](renderTableDocument(table, rows, session.business, format));
+    }
+  });
+
+  const hasOtherItems = items.some(Boolean);
+  const color = variant === 'header' ? 'onPrimary' : 'primary';
+  return (
+    <Row>
+      {rowCount !== null && (
+        <Row role="progressbar" aria-label={exporting.progress(rowCount)}>
+          <ActivityIndicator size={16} color={colors[color]} />
+          <AppText size="caption" color={color}>
+            {format.formatQty(rowCount)}
+          </AppText>
+        </Row>
+      )}
+      <ActionMenu
+        variant={variant}
+        icon={hasOtherItems ? undefined : 'tray-arrow-up'}
+        label={hasOtherItems ? undefined : exporting.export}
+        items={[
+          ...items,
+          {label: exporting.spreadsheet, icon: 'file-table-outline', onPress: () => exportAction.run('spreadsheet')},
+          {label: exporting.sharePdf, icon: 'share-variant-outline', onPress: () => exportAction.run('sharePdf')},
+          {label: exporting.print, icon: 'printer-outline', onPress: () => exportAction.run('print')},
+        ]}
+      />
+    </Row>
+  );
+}

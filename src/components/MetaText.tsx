@@ -1,0 +1,23 @@
+import {Fragment, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, Text} from 'react-native';
+
+import {colors} from '../constants/theme';
+import {AppText, type AppTextProps} from './AppText';
+
+/** Short facts on one line with a thin rule between them. Empty ones are left out. */
+export function MetaText({parts, ...props}: {parts: readonly ReactNode[]} & AppTextProps): ReactElement {
+  return (
+    <AppText size="caption" color="textSecondary" numberOfLines={1} {...props}>
+      {parts.filter(Boolean).map((part, index) => (
+        <Fragment key={index}>
+          {index > 0 && <Text style={styles.rule}>{'  |  '}</Text>}
+          {part}
+        </Fragment>
+      ))}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  rule: {color: colors.primaryRule},
+});

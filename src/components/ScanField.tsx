@@ -1,0 +1,110 @@
+import {Mutex} from 'async-mutex';
+import {useEffect, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {Keyboard, StyleSheet, TextInput, View} from 'react-native';
+
+import {common, scanning} from '../constants/strings/common';
+import {describeError} from '../format/describeError';
+import {useIsScreenFocused} from '../hooks/useIsScreenFocused';
+import {useFormat} from '../hooks/useSessionState';
+import {showToast, useOverlays} from '../store/overlays';
+import {CameraDialog} from './CameraDialog';
+import {IconButton} from './IconButton';
+import {ScanBuffer} from './ScanBuffer';
+import {SearchInput} from './SearchField';
+import {Row} from './Stack';
+
+/** Long enough for a tapped field to take the focus first. */
+const REFOCUS_DELAY_MS = 50;
+
+export interface ScanFieldHandle {
+  clear(): void;
+}
+
+interface ScanFieldProps {
+  placeholder: string;
+  /** Called on Enter, also with empty text, and for a camera scan. Calls run one at a time, in order. */
+  onSubmit(text: string): Promise<void>;
+  /** Called as the user types, for searching. */
+  onChange?(text: string): void;
+  /** Shown inside the empty field. */
+  hint?: ReactNode;
+  ref?: Ref<ScanFieldHandle>;
+}
+
+/** The field that a hardware scanner types into, with a camera button. It keeps the focus without opening the soft keyboard. */
+export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFieldProps): ReactElement {
+  const format = useFormat();
+  const inputRef = useRef<TextInput>(null);
+  const [{buffer, mutex}] = useState(() => ({buffer: new ScanBuffer(), mutex: new Mutex()}));
+  const [hasText, setHasText] = useState(false);
+  const [isKeyboardRequested, setIsKeyboardRequested] = useState(false);
+  const [isCameraOpen, setIsCameraOpen] = useState(false);
+  const [blurCount, setBlurCount] = useState(0);
+  const isScreenFocused = useIsScreenFocused();
+  const isCovered = useOverlays(state => state.dialogIds.length > 0 || state.confirmation !== null);
+  const latestOnSubmit = useRef(onSubmit);
+  latestOnSubmit.current = onSubmit;
+
+  useEffect(() => {
+    if (!isScreenFocused || isCovered) {
+      inputRef.current?.blur();
+      return undefined;
+    }
+    const timer = setTimeout(() => !TextInput.State.currentlyFocusedField() && inputRef.current?.focus(), blurCount > 0 ? REFOCUS_DELAY_MS : 0);
+    return () => clearTimeout(timer);
+  }, [isScreenFocused, isCovered, blurCount]);
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidHide', () => setIsKeyboardRequested(false));
+    return () => subscription.remove();
+  }, []);
+
+  function changeText(text: string): void {
+    setHasText(text !== '');
+    onChange?.(text);
+  }
+
+  function clear(): void {
+    inputRef.current?.clear();
+    changeText('');
+  }
+  useImperativeHandle(ref, () => ({clear}));
+
+  function submit(text: string): void {
+    mutex.runExclusive(() => latestOnSubmit.current(text.trim())).catch((error: unknown) => showToast(describeError(error, format)));
+  }
+
+  function requestKeyboard(): void {
+    // `showSoftInputOnFocus` applies at the next focus, which follows this blur.
+    setIsKeyboardRequested(true);
+    inputRef.current?.blur();
+  }
+
+  return (
+    <Row>
+      <View style={styles.field}>
+        <SearchInput
+          ref={inputRef}
+          placeholder={placeholder}
+          showSoftInputOnFocus={isKeyboardRequested}
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          onPress={isKeyboardRequested ? undefined : requestKeyboard}
+          onBlur={() => setBlurCount(count => count + 1)}
+          onChangeText={text => changeText(buffer.readPendingText(text))}
+          onSubmitEditing={({nativeEvent}) => {
+            submit(buffer.consumeText(nativeEvent.text));
+            clear();
+          }}
+          accessory={hasText ? <IconButton icon="close" label={common.clearSearch} onPress={clear} /> : hint}
+        />
+      </View>
+      <IconButton variant="outline" icon="camera-outline" label={scanning.camera} onPress={() => setIsCameraOpen(true)} />
+      {isCameraOpen && <CameraDialog onScan={submit} onClose={() => setIsCameraOpen(false)} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {flex: 1},
+});

@@ -1,0 +1,70 @@
+import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+
+import {common} from '../constants/strings/common';
+import {colors, fonts, radii, sizes, spacing, textSizes} from '../constants/theme';
+import {Icon} from './Icon';
+import {IconButton} from './IconButton';
+import {Row} from './Stack';
+
+interface SearchInputProps extends TextInputProps {
+  placeholder: string;
+  accessory?: ReactNode;
+  ref?: Ref<TextInput>;
+}
+
+/** The look that the search field and the scan field share. */
+export function SearchInput({accessory, onFocus, onBlur, ...inputProps}: SearchInputProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <Row gap="none" style={[styles.field, isFocused && styles.focused]}>
+      <Icon name="magnify" size={22} />
+      <TextInput
+        aria-label={inputProps.placeholder}
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        disableFullscreenUI
+        returnKeyType="search"
+        placeholderTextColor={colors.textSecondary}
+        {...inputProps}
+        onFocus={event => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
+        onBlur={event => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        style={styles.input}
+      />
+      {accessory}
+    </Row>
+  );
+}
+
+interface SearchFieldProps {
+  placeholder: string;
+  value: string;
+  onChange(text: string): void;
+  onSubmit?(text: string): void;
+  autoFocus?: boolean;
+}
+
+export function SearchField({value, onChange, onSubmit, ...inputProps}: SearchFieldProps): ReactElement {
+  return (
+    <SearchInput
+      {...inputProps}
+      value={value}
+      onChangeText={onChange}
+      onSubmitEditing={event => onSubmit?.(event.nativeEvent.text)}
+      accessory={value !== '' && <IconButton icon="close" label={common.clearSearch} onPress={() => onChange('')} />}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  field: {minHeight: sizes.control, padding: 1, paddingLeft: spacing.md, borderWidth: 1, borderColor: colors.inputBorder, borderRadius: radii.control, backgroundColor: colors.surface},
+  focused: {padding: 0, paddingLeft: spacing.md - 1, borderWidth: 2, borderColor: colors.primary},
+  input: {flex: 1, minWidth: 0, minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm, paddingVertical: 0, fontSize: textSizes.body.fontSize, fontFamily: fonts.regular, color: colors.text, outlineWidth: 0, outlineStyle: 'solid'},
+});

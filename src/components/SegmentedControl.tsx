@@ -1,0 +1,24 @@
+import type {ReactElement} from 'react';
+
+import {Button} from './Button';
+import type {Choice} from './Chip';
+import type {IconName} from './Icon';
+import {Row} from './Stack';
+
+interface SegmentedControlProps<Value> {
+  choices: readonly (Choice<Value> & {icon?: IconName})[];
+  value: Value;
+  onChange(value: Value): void;
+  isLarge?: boolean;
+}
+
+/** Two to four choices side by side, such as payment methods. */
+export function SegmentedControl<Value>({choices, value, onChange, isLarge}: SegmentedControlProps<Value>): ReactElement {
+  return (
+    <Row>
+      {choices.map(choice => (
+        <Button key={choice.label} isFlexible isLarge={isLarge} variant={choice.value === value ? 'primary' : 'outline'} label={choice.label} icon={choice.icon} onPress={() => onChange(choice.value)} />
+      ))}
+    </Row>
+  );
+}

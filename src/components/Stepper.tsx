@@ -1,0 +1,81 @@
+import {MAX_QTY, parseQty, roundQty} from '@cratewell/domain';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, TextInput} from 'react-native';
+
+import {common} from '../constants/strings/common';
+import {fieldErrors} from '../constants/strings/errors';
+import {colors, fonts, radii, sizes, textSizes} from '../constants/theme';
+import {useFormat} from '../hooks/useSessionState';
+import {showToast} from '../store/overlays';
+import {Icon} from './Icon';
+import {Row} from './Stack';
+import {Touchable} from './Touchable';
+
+const CHARACTER_WIDTH = 11;
+
+interface StepperProps {
+  /** What is counted, for the controls' labels. */
+  name: string;
+  value: number;
+  /** Receives 0 when the user steps or types down to it. */
+  onChange(qty: number): void;
+  max?: number;
+}
+
+/** A quantity with − and +, which can also be typed with up to three decimals. */
+export function Stepper({name, value, onChange, max = MAX_QTY}: StepperProps): ReactElement {
+  const format = useFormat();
+  const [draft, setDraft] = useState<string | null>(null);
+  const text = draft ?? format.formatInput(value);
+  const typedQty = draft === null ? value : parseQty(draft, format.decimalSeparator);
+
+  function changeDraft(newDraft: string): void {
+    setDraft(newDraft);
+    // Applied at once, so that a button pressed without leaving the field sees it. Zero waits, because "0.5" starts with it.
+    const qty = parseQty(newDraft, format.decimalSeparator);
+    if (qty && qty <= max) {
+      onChange(qty);
+    }
+  }
+
+  function endEditing(): void {
+    setDraft(null);
+    if (typedQty === 0 && value !== 0) {
+      onChange(0);
+    } else if (typedQty === null || typedQty > max) {
+      showToast(typedQty === null ? fieldErrors.invalidNumber : fieldErrors.tooMany(max));
+    }
+  }
+
+  function step(change: number): void {
+    setDraft(null);
+    onChange(Math.min(Math.max(roundQty(value + change), 0), max));
+  }
+
+  return (
+    <Row gap="none" style={styles.stepper}>
+      <Touchable aria-label={common.decrease(name)} onPress={() => step(-1)} style={styles.button}>
+        <Icon name="minus" color={value > 0 ? 'primary' : 'inputBorder'} />
+      </Touchable>
+      <TextInput
+        aria-label={common.quantityOf(name)}
+        inputMode="decimal"
+        returnKeyType="done"
+        selectTextOnFocus
+        value={text}
+        onChangeText={changeDraft}
+        onBlur={endEditing}
+        style={[styles.input, {width: Math.max(text.length * CHARACTER_WIDTH + 8, sizes.touchTarget)}]}
+      />
+      <Touchable aria-label={common.increase(name)} onPress={() => step(1)} style={styles.button}>
+        <Icon name="plus" color={value < max ? 'primary' : 'inputBorder'} />
+      </Touchable>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: {borderWidth: 1, borderColor: colors.primaryRule, borderRadius: radii.control, backgroundColor: colors.primaryTint},
+  button: {width: sizes.touchTarget, height: sizes.touchTarget, marginVertical: -1, alignItems: 'center', justifyContent: 'center'},
+  input: {height: sizes.touchTarget - 2, padding: 0, textAlign: 'center', fontSize: textSizes.label.fontSize, fontFamily: fonts.bold, color: colors.text},
+});

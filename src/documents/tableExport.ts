@@ -1,0 +1,78 @@
+import {BASIS_POINTS, countDaysBetween, getCurrencyDecimals, toMajorUnits, type Business} from '@cratewell/domain';
+import {utils, write, type CellObject} from 'xlsx';
+
+import type {Formatter} from '../format/Formatter';
+import type {FileService, PrintableDocument} from '../services/types';
+import {toFileName} from './fileName';
+import {renderPageDocument} from './pageDocument';
+
+/** Day 0 of spreadsheet date serial numbers. */
+const SPREADSHEET_EPOCH = '1899-12-30';
+const MAX_COLUMN_WIDTH = 50;
+const WIDTH_SAMPLE_ROW_COUNT = 200;
+
+/** `money` takes minor units, `percent` basis points and `date` `YYYY-MM-DD`. Codes are `text`. */
+export type ExportColumn<Row> = {header: string} & (
+  | {type: 'text' | 'date'; getValue(row: Row): string | null}
+  | {type: 'money' | 'number' | 'percent'; getValue(row: Row): number | null}
+);
+
+export interface ExportTable<Row> {
+  title: string;
+  /** The filter or period, shown on the PDF. */
+  subtitle?: string;
+  columns: readonly ExportColumn<Row>[];
+}
+
+/** Text goes into string cells, which a spreadsheet never evaluates as a formula. */
+function toCell<Row>(column: ExportColumn<Row>, row: Row, currency: string): CellObject | null {
+  const value = column.getValue(row);
+  if (typeof value !== 'number') {
+    if (value === null) {
+      return null;
+    }
+    return column.type === 'date' ? {t: 'n', v: countDaysBetween(SPREADSHEET_EPOCH, value), z: 'yyyy-mm-dd'} : {t: 's', v: value, z: '@'};
+  }
+  if (column.type === 'money') {
+    return {t: 'n', v: toMajorUnits(value, currency), z: `#,##${(0).toFixed(getCurrencyDecimals(currency))}`};
+  }
+  return column.type === 'percent' ? {t: 'n', v: value / BASIS_POINTS, z: '0.00%'} : {t: 'n', v: value};
+}
+
+function formatCell<Row>(column: ExportColumn<Row>, row: Row, format: Formatter): string {
+  const value = column.getValue(row);
+  if (typeof value !== 'number') {
+    return value !== null && column.type === 'date' ? format.formatFullDate(value) : (value ?? '');
+  }
+  if (column.type === 'money') {
+    return format.formatMoney(value);
+  }
+  return column.type === 'percent' ? format.formatPercent(value) : format.formatQty(value);
+}
+
+export function buildSpreadsheet<Row>({title, columns}: ExportTable<Row>, rows: readonly Row[], format: Formatter): Parameters<FileService['shareFile']>[0] {
+  const cells = rows.map(row => columns.map(column => toCell(column, row, format.currency)));
+  const sheet = utils.aoa_to_sheet([columns.map(column => column.header), ...cells], {dense: true});
+  const sampleRows = rows.slice(0, WIDTH_SAMPLE_ROW_COUNT);
+  sheet['!cols'] = columns.map(column => ({
+    wch: Math.min(Math.max(column.header.length, ...sampleRows.map(row => formatCell(column, row, format).length)) + 2, MAX_COLUMN_WIDTH),
+  }));
+  return {
+    fileName: `${toFileName(`${title} ${format.getToday()}`)}.xlsx`,
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    base64: write(utils.book_new(sheet), {type: 'base64', bookType: 'xlsx', compression: true}),
+  };
+}
+
+export function renderTableDocument<Row>({title, subtitle, columns}: ExportTable<Row>, rows: readonly Row[], business: Business, format: Formatter): PrintableDocument {
+  return renderPageDocument(business, {
+    title,
+    number: subtitle ?? format.formatFullDate(format.getToday()),
+    tables: [
+      {
+        columns: columns.map(({header, type}) => ({header, isNumeric: type !== 'text' && type !== 'date'})),
+        rows: rows.map(row => columns.map(column => formatCell(column, row, format))),
+      },
+    ],
+  });
+}

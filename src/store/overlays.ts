@@ -1,0 +1,49 @@
+import {create} from 'zustand';
+
+export interface Toast {
+  message: string;
+  action?: {label: string; onPress(): void};
+}
+
+export interface Confirmation {
+  title: string;
+  message: string;
+  confirmLabel: string;
+  cancelLabel?: string;
+  isDestructive?: boolean;
+}
+
+interface OverlayState {
+  toast: Toast | null;
+  confirmation: (Confirmation & {resolve(isConfirmed: boolean): void}) | null;
+  /** Open dialogs, outermost first. The last one shows toasts and confirmations, because it covers the screen. */
+  dialogIds: string[];
+}
+
+export const useOverlays = create<OverlayState>(() => ({toast: null, confirmation: null, dialogIds: []}));
+
+export function showToast(message: string, action?: Toast['action']): void {
+  useOverlays.setState({toast: {message, action}});
+}
+
+export function hideToast(): void {
+  useOverlays.setState({toast: null});
+}
+
+/** Asks before something irreversible. Resolves to true when the user goes on. */
+export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
+  useOverlays.getState().confirmation?.resolve(false);
+  return new Promise(resolvePromise => {
+    const resolve = (isConfirmed: boolean): void => {
+      useOverlays.setState({confirmation: null});
+      resolvePromise(isConfirmed);
+    };
+    useOverlays.setState({confirmation: {...confirmation, resolve}});
+  });
+}
+
+/** Registers an open dialog, and returns the function that removes it. */
+export function registerDialog(dialogId: string): () => void {
+  useOverlays.setState(({dialogIds}) => ({dialogIds: [...dialogIds, dialogId]}));
+  return () => useOverlays.setState(({dialogIds}) => ({dialogIds: dialogIds.filter(id => id !== dialogId)}));
+}
