@@ -1,4 +1,5 @@
 import {emulators} from '../../firebase.json';
+import type {FirebaseSettings} from '../../src/services/types';
 
 export const PROJECT_ID = 'demo-cratewell';
 export const EMULATOR_HOST = '127.0.0.1';
@@ -17,4 +18,11 @@ export const EMULATOR_ENVIRONMENT = {
   FIRESTORE_EMULATOR_HOST: `${EMULATOR_HOST}:${EMULATOR_PORTS.firestore}`,
   FIREBASE_AUTH_EMULATOR_HOST: `${EMULATOR_HOST}:${EMULATOR_PORTS.auth}`,
   METADATA_SERVER_DETECTION: 'none',
+};
+
+export const EMULATOR_FIREBASE_SETTINGS: FirebaseSettings = {
+  apiKey: 'emulator',
+  projectId: PROJECT_ID,
+  functionsRegion: FUNCTIONS_REGION,
+  emulator: {host: EMULATOR_HOST, ports: EMULATOR_PORTS},
 };

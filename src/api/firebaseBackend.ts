@@ -11,7 +11,7 @@ import type {FirebaseClients} from './firebaseClients';
 import {rejectAfterTimeout} from './timeout';
 
 const REQUEST_TIMEOUT_MS = 20_000;
-/** Above the functions' own 60 s limit, so that an abandoned call is no longer running. */
+/** Above the time that any call takes. An abandoned call is safe to repeat with its `clientOpId`. */
 const CALL_TIMEOUT_MS = 70_000;
 
 async function sendRequest<Result>(request: () => Promise<Result>, timeoutMs = REQUEST_TIMEOUT_MS): Promise<Result> {
@@ -88,7 +88,7 @@ export function createFirebaseBackend({app, auth, functions, firestore, listener
     async call(name, request) {
       // The SDK encodes undefined as null, which would clear a field; JSON omits it.
       const data: unknown = JSON.parse(JSON.stringify(request));
-      const response = await sendAsMember(() => httpsCallable(functions, name)(data), CALL_TIMEOUT_MS);
+      const response = await sendAsMember(() => httpsCallable(functions, name, {timeout: CALL_TIMEOUT_MS})(data), CALL_TIMEOUT_MS);
       return response.data as never;
     },
 

@@ -1,8 +1,9 @@
-import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {useEffect, useId, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {Modal, Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {common} from '../constants/strings/common';
 import {colors, radii, sizes, spacing} from '../constants/theme';
+import {registerDialog} from '../store/overlays';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconButton, type IconButtonProps} from './IconButton';
@@ -25,10 +26,13 @@ interface MenuProps {
 /** A menu that drops from its anchor, aligned to the anchor's right edge. */
 export function Menu({items, header, renderAnchor}: MenuProps): ReactElement {
   const window = useWindowDimensions();
+  const menuId = useId();
   const anchorRef = useRef<View>(null);
   const chosenItem = useRef<MenuItem | null>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [position, setPosition] = useState<{top: number; right: number}>({top: sizes.header, right: spacing.gutter});
+
+  useEffect(() => (isOpen ? registerDialog(menuId) : undefined), [isOpen, menuId]);
 
   function open(): void {
     anchorRef.current?.measureInWindow((x, y, width, height) => setPosition({top: y + height + spacing.xs, right: Math.max(window.width - x - width, spacing.sm)}));

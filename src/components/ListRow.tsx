@@ -18,12 +18,14 @@ export interface RowSummary {
   badge?: BadgeProps | null;
   amountDetail?: string;
   icon?: IconName;
-  /** A control at the right edge. */
+  /** A mark at the right edge, such as a chevron. */
   accessory?: ReactNode;
+  /** A control of its own beside the row, such as a stepper or a delete button. */
+  action?: ReactNode;
 }
 
 /** A ruled row of two lines, with the amount on the right. */
-export function ListRow({title, details, amount, amountColor, badge, amountDetail, icon, accessory, onPress}: RowSummary & {onPress?(): void}): ReactElement {
+export function ListRow({title, details, amount, amountColor, badge, amountDetail, icon, accessory, action, onPress}: RowSummary & {onPress?(): void}): ReactElement {
   const hasSecondLine = details?.some(Boolean) || Boolean(amountDetail) || (badge && amount !== undefined);
   const content = (
     <>
@@ -52,17 +54,24 @@ export function ListRow({title, details, amount, amountColor, badge, amountDetai
       {accessory}
     </>
   );
-  return onPress ? (
-    <Touchable onPress={() => onPress()} style={styles.row}>
-      {content}
-    </Touchable>
-  ) : (
-    <View style={styles.row}>{content}</View>
+  return (
+    <View style={[styles.row, Boolean(action) && styles.rowWithAction]}>
+      {onPress ? (
+        <Touchable onPress={() => onPress()} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md, borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface},
+  row: {flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface},
+  rowWithAction: {paddingRight: spacing.md},
+  content: {flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md},
   firstLine: {alignItems: 'flex-start'},
   flexible: {flex: 1},
 });

@@ -1,6 +1,6 @@
 import {Mutex} from 'async-mutex';
 import {useEffect, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref} from 'react';
-import {Keyboard, StyleSheet, TextInput, View} from 'react-native';
+import {Keyboard, StyleSheet, View, type TextInput} from 'react-native';
 
 import {common, scanning} from '../constants/strings/common';
 import {describeError} from '../format/describeError';
@@ -41,16 +41,18 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [blurCount, setBlurCount] = useState(0);
   const isScreenFocused = useIsScreenFocused();
-  const isCovered = useOverlays(state => state.dialogIds.length > 0 || state.confirmation !== null);
+  const isCovered = useOverlays(state => state.dialogIds.length > 0 || state.confirmation !== null || state.focusedFieldId !== null);
   const latestOnSubmit = useRef(onSubmit);
   latestOnSubmit.current = onSubmit;
 
   useEffect(() => {
-    if (!isScreenFocused || isCovered) {
+    if (!isScreenFocused) {
       inputRef.current?.blur();
+    }
+    if (!isScreenFocused || isCovered) {
       return undefined;
     }
-    const timer = setTimeout(() => !TextInput.State.currentlyFocusedField() && inputRef.current?.focus(), blurCount > 0 ? REFOCUS_DELAY_MS : 0);
+    const timer = setTimeout(() => inputRef.current?.focus(), blurCount > 0 ? REFOCUS_DELAY_MS : 0);
     return () => clearTimeout(timer);
   }, [isScreenFocused, isCovered, blurCount]);
 

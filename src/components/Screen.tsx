@@ -10,11 +10,13 @@ interface ScreenProps {
   /** Stays above the keyboard, and toasts appear above it. */
   footer?: ReactNode;
   background?: 'page' | 'surface';
+  /** For a screen that shows toasts in one of its panes. */
+  hasOwnToastHost?: boolean;
   children: ReactNode;
 }
 
 /** The body of a tab: clear of the safe-area insets, with a place for toasts. */
-export function Screen({header, footer, background = 'page', children}: ScreenProps): ReactElement {
+export function Screen({header, footer, background = 'page', hasOwnToastHost = false, children}: ScreenProps): ReactElement {
   const {left, right, bottom} = useSafeAreaInsets();
   return (
     <View style={[styles.fill, {backgroundColor: colors[background]}]}>
@@ -22,7 +24,7 @@ export function Screen({header, footer, background = 'page', children}: ScreenPr
       <View style={[styles.fill, {paddingLeft: left, paddingRight: right, paddingBottom: bottom}]}>
         <View style={styles.fill}>
           {children}
-          <ToastHost />
+          {!hasOwnToastHost && <ToastHost />}
         </View>
         {footer}
       </View>

@@ -54,10 +54,10 @@ export function QuerySheet<Data>({title, query, children}: QueryViewProps<Data> 
 }
 
 /** The buttons pinned at the bottom of a sheet. Make them `isFlexible`. */
-export function ActionBar({children}: {children: ReactNode}): ReactElement {
+export function ActionBar({maxWidth = sizes.formWidth, children}: {maxWidth?: number; children: ReactNode}): ReactElement {
   return (
     <View style={styles.actionBar}>
-      <Row style={[styles.centered, styles.actions]}>{children}</Row>
+      <Row style={[styles.centered, styles.actions, {maxWidth}]}>{children}</Row>
     </View>
   );
 }
@@ -75,7 +75,7 @@ const styles = StyleSheet.create({
   titleRow: {minHeight: sizes.header, paddingLeft: 6, paddingRight: spacing.sm},
   title: {flex: 1},
   actionBar: {borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface},
-  centered: {width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center'},
+  centered: {width: '100%', alignSelf: 'center'},
   actions: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.md},
   content: {gap: spacing.md, padding: spacing.gutter},
 });

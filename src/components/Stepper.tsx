@@ -5,6 +5,7 @@ import {StyleSheet, TextInput} from 'react-native';
 import {common} from '../constants/strings/common';
 import {fieldErrors} from '../constants/strings/errors';
 import {colors, fonts, radii, sizes, textSizes} from '../constants/theme';
+import {useFieldFocus} from '../hooks/useFieldFocus';
 import {useFormat} from '../hooks/useSessionState';
 import {showToast} from '../store/overlays';
 import {Icon} from './Icon';
@@ -26,6 +27,7 @@ interface StepperProps {
 export function Stepper({name, value, onChange, max = MAX_QTY}: StepperProps): ReactElement {
   const format = useFormat();
   const [draft, setDraft] = useState<string | null>(null);
+  const focusHandlers = useFieldFocus(endEditing);
   const text = draft ?? format.formatInput(value);
   const typedQty = draft === null ? value : parseQty(draft, format.decimalSeparator);
 
@@ -64,7 +66,7 @@ export function Stepper({name, value, onChange, max = MAX_QTY}: StepperProps): R
         selectTextOnFocus
         value={text}
         onChangeText={changeDraft}
-        onBlur={endEditing}
+        {...focusHandlers}
         style={[styles.input, {width: Math.max(text.length * CHARACTER_WIDTH + 8, sizes.touchTarget)}]}
       />
       <Touchable aria-label={common.increase(name)} onPress={() => step(1)} style={styles.button}>

@@ -39,3 +39,9 @@ export function describeIssue(issue: z.core.$ZodIssue, value: unknown): string {
       return fieldErrors.invalid;
   }
 }
+
+/** Words why `schema` rejects a field's value, or returns undefined when it is valid. */
+export function describeValue(schema: z.ZodType, value: unknown): string | undefined {
+  const issue = schema.safeParse(value).error?.issues[0];
+  return issue && describeIssue(issue, value);
+}

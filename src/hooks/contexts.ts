@@ -1,12 +1,14 @@
 import {createContext, use, type Context} from 'react';
 
 import type {Services} from '../services/types';
+import type {PosCart} from '../store/PosCart';
 import type {Session} from '../sync/Session';
 import type {SessionManager} from '../sync/SessionManager';
 
 export const ServicesContext = createContext<Services | null>(null);
 export const SessionManagerContext = createContext<SessionManager | null>(null);
 export const SessionContext = createContext<Session | null>(null);
+export const PosCartContext = createContext<PosCart | null>(null);
 
 function useRequiredContext<Value>(context: Context<Value | null>, name: string): Value {
   const value = use(context);
@@ -26,4 +28,8 @@ export function useSessionManager(): SessionManager {
 
 export function useSession(): Session {
   return useRequiredContext(SessionContext, 'SessionContext');
+}
+
+export function usePosCart(): PosCart {
+  return useRequiredContext(PosCartContext, 'PosCartContext');
 }

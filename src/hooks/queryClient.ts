@@ -15,7 +15,7 @@ declare module '@tanstack/react-query' {
 
 /** Results stay fresh until a topic invalidates them, and the cache answers without a network. */
 export function createQueryClient(): QueryClient {
-  return new QueryClient({defaultOptions: {queries: {staleTime: Infinity, gcTime: 60_000, retry: false, networkMode: 'always'}}});
+  return new QueryClient({defaultOptions: {queries: {staleTime: Infinity, gcTime: 60_000, retry: false, networkMode: 'always'}, mutations: {networkMode: 'always', gcTime: 0}}});
 }
 
 /** Invalidates each query when one of its topics fires. Returns the unsubscribe function. */

@@ -1,7 +1,7 @@
 import {RefusalError, type RefusalDetails} from '@cratewell/domain';
 import {isEqual, pickBy} from 'es-toolkit';
 import {useState} from 'react';
-import {get, useForm, type DefaultValues, type FieldPath, type FieldPathValue, type FieldValues} from 'react-hook-form';
+import {get, useForm, type DefaultValues, type FieldError, type FieldPath, type FieldPathValue, type FieldValues} from 'react-hook-form';
 import type {z} from 'zod';
 
 import {editing} from '../constants/strings/common';
@@ -108,7 +108,7 @@ export function useEditor<Values extends FieldValues, Schema extends z.ZodType, 
     values,
     bindField: path => ({
       value: get(values, path),
-      error: get(errors, path)?.message,
+      error: (get(errors, path) as FieldError | undefined)?.message,
       onChange: value => {
         form.clearErrors(path);
         form.setValue(path, value, {shouldDirty: true});

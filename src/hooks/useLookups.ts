@@ -1,4 +1,5 @@
-import {canActInWarehouse, type MemberProfile, type Warehouse} from '@cratewell/domain';
+import {canActInWarehouse, type MemberProfile, type Records, type Warehouse} from '@cratewell/domain';
+import type {UseQueryResult} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
 
 import {common} from '../constants/strings/common';
@@ -10,7 +11,7 @@ import {useMember} from './useSessionState';
 
 const NO_ITEMS: never[] = [];
 
-function useNamedRecords<Collection extends 'warehouses' | 'memberProfiles'>(collection: Collection) {
+function useNamedRecords<Collection extends 'warehouses' | 'memberProfiles'>(collection: Collection): UseQueryResult<Records[Collection][]> {
   return useLocalQuery(['all', collection], [collection], async sql => (await listRecords(sql, collection)).sort((a, b) => a.name.localeCompare(b.name)));
 }
 

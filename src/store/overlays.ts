@@ -18,9 +18,11 @@ interface OverlayState {
   confirmation: (Confirmation & {resolve(isConfirmed: boolean): void}) | null;
   /** Open dialogs, outermost first. The last one shows toasts and confirmations, because it covers the screen. */
   dialogIds: string[];
+  /** The form field that has the focus. A scan field takes the focus back only when there is none. */
+  focusedFieldId: string | null;
 }
 
-export const useOverlays = create<OverlayState>(() => ({toast: null, confirmation: null, dialogIds: []}));
+export const useOverlays = create<OverlayState>(() => ({toast: null, confirmation: null, dialogIds: [], focusedFieldId: null}));
 
 export function showToast(message: string, action?: Toast['action']): void {
   useOverlays.setState({toast: {message, action}});

@@ -140,7 +140,7 @@ export class Session implements SyncContext {
         await clearCollections(transaction, COLLECTION_NAMES);
         await deleteSetting(transaction, SETTING_KEYS.hasSyncedOnce);
       });
-      this.store.setState({hasSyncedOnce: false, progress: null, syncedChangeSeq: 0, business: null});
+      this.store.setState({hasSyncedOnce: false, progress: null, syncedChangeSeq: 0});
     });
   }
 

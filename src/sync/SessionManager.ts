@@ -12,6 +12,8 @@ import {Session} from './Session';
 
 const MEMBER_KEY = 'member';
 
+export type CreateBackend = (authStorage: KeyValueStorage) => Backend;
+
 export interface AuthState {
   session: Session | null;
   /** Why the last session ended, unless the user signed out. */
@@ -31,7 +33,7 @@ export class SessionManager {
     private readonly deviceDatabase: Database,
   ) {}
 
-  static async start(services: DataServices, createBackend: (storage: KeyValueStorage) => Backend): Promise<SessionManager> {
+  static async start(services: DataServices, createBackend: CreateBackend): Promise<SessionManager> {
     const database = await Database.open(services.sqlite, 'device', DEVICE_MIGRATIONS);
     const backend = createBackend({
       getItem: key => getSetting(database, key),

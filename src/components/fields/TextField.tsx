@@ -3,26 +3,29 @@ import {StyleSheet, type TextInput as NativeTextInput, type TextInputProps} from
 import {TextInput} from 'react-native-paper';
 
 import {colors, fonts, radii, sizes, spacing, textSizes} from '../../constants/theme';
+import {useFieldFocus} from '../../hooks/useFieldFocus';
 import type {IconName} from '../Icon';
 import {Field, type FieldProps} from './Field';
 import {useFocusNextField} from './FieldOrder';
 
-type InputOptions = Pick<TextInputProps, 'placeholder' | 'inputMode' | 'autoCapitalize' | 'autoComplete' | 'autoFocus' | 'secureTextEntry' | 'multiline' | 'maxLength' | 'selectTextOnFocus' | 'onBlur'>;
+type InputOptions = Pick<TextInputProps, 'placeholder' | 'inputMode' | 'autoCapitalize' | 'autoComplete' | 'autoFocus' | 'secureTextEntry' | 'multiline' | 'maxLength' | 'selectTextOnFocus'>;
 
 export interface TextFieldProps extends FieldProps, InputOptions {
   value: string | null;
   onChange(text: string): void;
   /** Replaces the move to the next field on the return key. */
   onSubmit?(): void;
+  onBlur?(): void;
   isDisabled?: boolean;
   prefix?: string;
   suffix?: string;
   button?: {icon: IconName; label: string; onPress(): void};
 }
 
-export function TextField({label, isOptional, hint, error, value, onChange, onSubmit, isDisabled, prefix, suffix, button, ...inputOptions}: TextFieldProps): ReactElement {
+export function TextField({label, isOptional, hint, error, value, onChange, onSubmit, onBlur, isDisabled, prefix, suffix, button, ...inputOptions}: TextFieldProps): ReactElement {
   const inputRef = useRef<NativeTextInput>(null);
   const focusNextField = useFocusNextField(inputRef);
+  const focusHandlers = useFieldFocus(onBlur);
   const {multiline} = inputOptions;
   const right = button ? (
     <TextInput.Icon icon={button.icon} accessibilityLabel={button.label} color={colors.primary} forceTextInputFocus={false} onPress={() => button.onPress()} />
@@ -33,6 +36,7 @@ export function TextField({label, isOptional, hint, error, value, onChange, onSu
     <Field label={label} isOptional={isOptional} hint={hint} error={error}>
       <TextInput
         {...inputOptions}
+        {...focusHandlers}
         ref={inputRef}
         mode="outlined"
         aria-label={label}

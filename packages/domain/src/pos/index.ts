@@ -1,2 +1,3 @@
 export * from './saleChecks';
 export * from './tenders';
+export * from './scanCommand';

@@ -1,0 +1,4 @@
+import {runCommand} from '../../scripts/command';
+import {buildPreview} from '../tooling/bundles';
+
+runCommand(buildPreview);

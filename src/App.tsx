@@ -1,0 +1,40 @@
+import {Roboto_400Regular} from '@expo-google-fonts/roboto/400Regular';
+import {Roboto_500Medium} from '@expo-google-fonts/roboto/500Medium';
+import {Roboto_700Bold} from '@expo-google-fonts/roboto/700Bold';
+import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import {useFonts} from 'expo-font';
+import {useEffect, useState, type ReactElement} from 'react';
+import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
+
+import {EmptyState} from './components/EmptyState';
+import {states} from './constants/strings/common';
+import {AppShell} from './navigation/AppShell';
+import type {Services} from './services/types';
+import {SessionManager, type CreateBackend} from './sync/SessionManager';
+
+const FONT_FILES = {Roboto_400Regular, Roboto_500Medium, Roboto_700Bold, MaterialDesignIcons: iconFont};
+
+interface AppProps {
+  services: Services;
+  /** May throw; its message is then shown to whoever set up the build. */
+  createBackend: CreateBackend;
+}
+
+export function App({services, createBackend}: AppProps): ReactElement {
+  const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const [startResult, setStartResult] = useState<SessionManager | Error | null>(null);
+
+  useEffect(() => {
+    const started = SessionManager.start(services, createBackend);
+    started.then(setStartResult, (error: unknown) => setStartResult(error instanceof Error ? error : new Error(String(error))));
+    return () => void started.then(manager => manager.stop(), () => undefined);
+  }, [services, createBackend]);
+
+  const isReady = areFontsLoaded || fontError !== null;
+  return (
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      {isReady && startResult instanceof SessionManager && <AppShell services={services} manager={startResult} />}
+      {isReady && startResult instanceof Error && <EmptyState icon="alert-circle-outline" tone="error" title={states.startFailedTitle} message={startResult.message} />}
+    </SafeAreaProvider>
+  );
+}

@@ -1,0 +1,60 @@
+import type {Business, SalesDoc} from '@cratewell/domain';
+
+import {common} from '../constants/strings/common';
+import {cartText, invoiceText, receipt} from '../constants/strings/pos';
+import type {Formatter} from '../format/Formatter';
+import {describeLine, describeLineUnit, listReceiptTotals} from '../format/lines';
+import type {PrintableDocument} from '../services/types';
+import {toFileName} from './fileName';
+import {html, Html} from './html';
+import {renderParagraphs} from './pageDocument';
+
+/** 80 mm, in points. */
+const ROLL_WIDTH = 227;
+const BASE_HEIGHT = 330;
+const LINE_HEIGHT = 36;
+/** The largest page that PDF readers accept. */
+const MAX_HEIGHT = 14_400;
+
+const STYLES = new Html(`
+  @page { margin: 4mm; }
+  body { margin: 0; font: 12px/1.35 Roboto, -apple-system, 'Noto Sans', sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
+  h1 { margin: 0; font-size: 16px; }
+  p { margin: 0; white-space: pre-line; }
+  header, footer { text-align: center; }
+  section, footer { margin-top: 8px; padding-top: 8px; border-top: 1px dashed; }
+  .row { display: flex; justify-content: space-between; gap: 8px; break-inside: avoid; }
+  .row span:last-child { white-space: nowrap; }
+  .detail { margin-bottom: 3px; font-size: 10px; }
+  .emphasized { font-size: 15px; font-weight: 700; }
+`);
+
+function renderRow(label: string, value: string, className = ''): Html {
+  return html`<div class="row ${className}"><span>${label}</span><span>${value}</span></div>`;
+}
+
+/** Renders an invoice for an 80 mm roll. */
+export function renderReceipt(invoice: SalesDoc, business: Business, format: Formatter): PrintableDocument {
+  const lines = invoice.lines.map(line => {
+    const price = cartText.priceEach(format.formatMoney(line.unitPrice), describeLineUnit(line, format));
+    const discount = line.discount > 0 && `, ${cartText.amountOff(format.formatMoney(line.discount))}`;
+    return html`${renderRow(describeLine(line, format), format.formatMoney(line.lineTotal))}<p class="detail">${price}${discount}</p>`;
+  });
+  const totals = listReceiptTotals(invoice, format).map(({label, value, isEmphasized}) => renderRow(label, value, isEmphasized ? 'emphasized' : ''));
+  const page = html`<!doctype html><html><head><meta charset="utf-8" /><title>${receipt.title}</title><style>${STYLES}</style></head><body>
+    <header><h1>${business.name}</h1>${renderParagraphs([business.address, business.phone, business.taxId && invoiceText.taxId(business.taxId)])}</header>
+    <section>
+      ${renderRow(invoice.number ?? common.pendingNumber, receipt.reference(invoice.shortReference))}
+      ${renderParagraphs([`${format.formatFullDate(invoice.date)}, ${format.formatTime(invoice.occurredAt)}`, invoice.customerName])}
+    </section>
+    <section>${lines}</section>
+    <section>${totals}</section>
+    ${business.receiptFooter && html`<footer>${renderParagraphs([business.receiptFooter])}</footer>`}
+  </body></html>`;
+  return {
+    fileName: toFileName(`${receipt.title} ${invoice.number ?? invoice.shortReference}`),
+    html: page.markup,
+    width: ROLL_WIDTH,
+    height: Math.min(BASE_HEIGHT + LINE_HEIGHT * lines.length, MAX_HEIGHT),
+  };
+}

@@ -1,0 +1,68 @@
+import type {DateRange} from '@cratewell/domain';
+import type {NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {ComponentType} from 'react';
+
+export type TabRoutes = {
+  Dashboard: undefined;
+  POS: undefined;
+  /** With `showsLowStock`, the list opens on low stock over all warehouses. */
+  Inventory: {showsLowStock?: boolean} | undefined;
+  /** With `invoiceRange`, the list opens on the invoices of those days. */
+  Sales: {invoiceRange?: DateRange} | undefined;
+  Purchases: undefined;
+  Customers: undefined;
+  More: undefined;
+};
+
+/** The full-screen sheets that open over the current tab. */
+export type SheetRoutes = {
+  Cart: undefined;
+  Payment: undefined;
+  Receipt: {salesDocId: string};
+  SyncQueue: undefined;
+
+  ProductDetail: {productId: string};
+  /** `barcode` prefills a new product. */
+  ProductEditor: {productId?: string; barcode?: string};
+  Reviews: undefined;
+  Warehouses: undefined;
+
+  SalesDocDetail: {salesDocId: string};
+  CreditNoteDetail: {creditNoteId: string};
+  CustomerDetail: {customerId: string};
+  CustomerEditor: {customerId?: string};
+  Receivables: undefined;
+
+  PurchaseOrderDetail: {purchaseOrderId: string};
+  /** A purchase order's quantities, which a clerk may see. */
+  Delivery: {purchaseOrderId: string};
+  Payables: undefined;
+
+  PriceLists: undefined;
+  Shifts: undefined;
+
+  Reports: undefined;
+  Expenses: {range?: DateRange} | undefined;
+  Activity: undefined;
+
+  Team: undefined;
+  Settings: undefined;
+  OverridePin: undefined;
+
+  Import: {type?: 'products' | 'customers' | 'suppliers' | 'prices'; priceListId?: string} | undefined;
+};
+
+export type RootRoutes = SheetRoutes & {Tabs: NavigatorScreenParams<TabRoutes> | undefined};
+
+export type SheetScreenProps<Name extends keyof SheetRoutes> = NativeStackScreenProps<RootRoutes, Name>;
+
+export type SheetScreens = {[Name in keyof SheetRoutes]?: ComponentType<SheetScreenProps<Name>>};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation declares its default route list here.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Merging needs an interface.
+    interface RootParamList extends RootRoutes {}
+  }
+}

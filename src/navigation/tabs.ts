@@ -1,0 +1,21 @@
+import type {Permission} from '@cratewell/domain';
+import type {ComponentType} from 'react';
+
+import type {IconName} from '../components/Icon';
+import {MoreScreen} from '../screens/more/MoreScreen';
+import {PosScreen} from '../screens/pos/PosScreen';
+import type {TabRoutes} from './routes';
+
+export interface TabDefinition {
+  name: keyof TabRoutes;
+  icon: IconName;
+  /** A role sees the tab when it has any of these. */
+  permissions: readonly Permission[];
+  component: ComponentType;
+}
+
+/** In display order. A member starts on the first tab that their role allows. */
+export const TABS: readonly TabDefinition[] = [
+  {name: 'POS', icon: 'barcode-scan', permissions: ['sell'], component: PosScreen},
+  {name: 'More', icon: 'dots-horizontal', permissions: ['sell'], component: MoreScreen},
+];

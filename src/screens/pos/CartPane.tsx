@@ -1,0 +1,74 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {useStore} from 'zustand';
+
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Icon} from '../../components/Icon';
+import {Column, Row} from '../../components/Stack';
+import {common} from '../../constants/strings/common';
+import {cartText, pos} from '../../constants/strings/pos';
+import {colors, spacing} from '../../constants/theme';
+import {usePosCart} from '../../hooks/contexts';
+import {useAction} from '../../hooks/useAction';
+import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
+import {requestConfirmation, showToast} from '../../store/overlays';
+import {CartLines, CartTotals} from '../../widgets/CartLines';
+import {CustomerStrip} from '../../widgets/CustomerStrip';
+
+/** The customer and the lines. */
+export function CartContent(): ReactElement {
+  const cart = usePosCart();
+  const lineCount = useStore(cart.store, state => state.lines.length);
+
+  async function clearCart(): Promise<void> {
+    if (await requestConfirmation({title: pos.clearTitle, message: pos.clearMessage(lineCount), confirmLabel: common.clear, isDestructive: true})) {
+      cart.clear();
+    }
+  }
+
+  return (
+    <>
+      <CustomerStrip cart={cart} />
+      <Row style={styles.titleRow}>
+        <Icon name="cart-outline" size={22} color="primary" />
+        <AppText role="heading" size="label" weight="bold" color="primary" style={styles.flexible}>
+          {cartText.titleWithCount(lineCount)}
+        </AppText>
+        {lineCount > 0 && <Button variant="text" label={common.clear} onPress={() => void clearCart()} />}
+      </Row>
+      <CartLines cart={cart} warehouseId={useWarehouseId()} empty={{icon: 'cart-outline', title: cartText.emptyTitle, message: cartText.emptyMessage}} />
+    </>
+  );
+}
+
+/** The totals, with Hold and Charge. */
+export function CartCheckout({onHeld}: {onHeld?(): void}): ReactElement {
+  const navigation = useNavigation();
+  const cart = usePosCart();
+  const format = useFormat();
+  const warehouseId = useWarehouseId();
+  const isEmpty = useStore(cart.store, state => state.lines.length === 0);
+  const total = useStore(cart.store, state => state.totals.total);
+  const hold = useAction(pos.holdAction, async () => {
+    await cart.hold(warehouseId);
+    showToast(pos.cartHeld);
+    onHeld?.();
+  });
+  return (
+    <Column style={styles.checkout}>
+      <CartTotals cart={cart} />
+      <Row>
+        <Button isLarge variant="dark" icon="pause" label={pos.hold} isDisabled={isEmpty} isBusy={hold.isRunning} onPress={hold.run} />
+        <Button isLarge isFlexible variant="commit" label={isEmpty ? pos.charge : pos.chargeAmount(format.formatMoney(total))} isDisabled={isEmpty} onPress={() => navigation.navigate('Payment')} />
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: {minHeight: 47, paddingLeft: spacing.gutter, paddingRight: spacing.sm, borderBottomWidth: 1, borderColor: colors.divider},
+  flexible: {flex: 1},
+  checkout: {padding: spacing.gutter, paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.primaryRule, backgroundColor: colors.surface},
+});

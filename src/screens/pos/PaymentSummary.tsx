@@ -1,0 +1,73 @@
+import type {Settlement, Tender, TenderMethod} from '@cratewell/domain';
+import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Icon} from '../../components/Icon';
+import {IconButton} from '../../components/IconButton';
+import {Column, Row} from '../../components/Stack';
+import {paymentMethodNames} from '../../constants/strings/common';
+import {payment} from '../../constants/strings/pos';
+import {colors, radii, sizes, spacing} from '../../constants/theme';
+import {useIsWide} from '../../hooks/useIsWide';
+import {useFormat} from '../../hooks/useSessionState';
+import type {TenderEntry} from './tenderEntry';
+import {TENDER_ICONS} from './TenderInput';
+
+export function TotalPanel({total, summary}: {total: number; summary: string}): ReactElement {
+  const format = useFormat();
+  const isWide = useIsWide();
+  return (
+    <Column gap="none" style={[styles.totalPanel, isWide && styles.wideTotalPanel]}>
+      {isWide && <AppText color="onPrimaryMuted">{payment.totalToPay}</AppText>}
+      <AppText size="display" weight="bold" color="onPrimary" style={isWide && styles.wideTotal}>
+        {format.formatMoney(total)}
+      </AppText>
+      <AppText color="onPrimaryMuted" numberOfLines={2}>
+        {summary}
+      </AppText>
+    </Column>
+  );
+}
+
+export function TenderRows({tenders, entry, onRemove}: {tenders: readonly Tender[]; entry: TenderEntry; onRemove(method: TenderMethod): void}): ReactNode {
+  const format = useFormat();
+  return tenders.map(({method, amount}) => (
+    <Row key={method} style={styles.tenderRow}>
+      <Icon name={TENDER_ICONS[method]} color="primary" />
+      <AppText style={styles.flexible}>{paymentMethodNames[method]}</AppText>
+      <AppText weight="medium" style={!entry.texts[method] && styles.untypedAmount}>
+        {format.formatMoney(amount)}
+      </AppText>
+      {Boolean(entry.texts[method]) && <IconButton icon="close" label={payment.removeTender(paymentMethodNames[method])} onPress={() => onRemove(method)} />}
+    </Row>
+  ));
+}
+
+/** What is left to pay, or else the change due. */
+export function BalancePanel({settlement: {remaining, change}}: {settlement: Settlement}): ReactElement {
+  const format = useFormat();
+  const isWide = useIsWide();
+  const color = remaining > 0 ? 'warning' : 'success';
+  return (
+    <Row style={[styles.balancePanel, isWide && styles.wideBalancePanel, {backgroundColor: colors[`${color}Container`]}]}>
+      <AppText size="title" weight="medium" color={color} style={styles.flexible}>
+        {remaining > 0 ? payment.leftToPay : payment.changeDue}
+      </AppText>
+      <AppText size={isWide ? 'display' : 'heading'} weight="bold" color={color}>
+        {format.formatMoney(remaining > 0 ? remaining : change)}
+      </AppText>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  totalPanel: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.md, borderRadius: radii.card, backgroundColor: colors.primary},
+  wideTotalPanel: {paddingHorizontal: spacing.lg, paddingVertical: spacing.lg},
+  wideTotal: {fontSize: 44, lineHeight: 58},
+  tenderRow: {minHeight: sizes.touchTarget},
+  flexible: {flex: 1},
+  untypedAmount: {marginRight: sizes.touchTarget + spacing.sm},
+  balancePanel: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.gutter, borderRadius: radii.control},
+  wideBalancePanel: {minHeight: 76},
+});

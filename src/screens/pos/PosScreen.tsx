@@ -1,0 +1,108 @@
+import {parseScanCommand, type Product} from '@cratewell/domain';
+import {useNavigation} from '@react-navigation/native';
+import {useCallback, useRef, useState, type ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {FilterStrip} from '../../components/FilterStrip';
+import {ScanField, type ScanFieldHandle} from '../../components/ScanField';
+import {Screen} from '../../components/Screen';
+import {ToastHost} from '../../components/ToastHost';
+import {cartText, pos} from '../../constants/strings/pos';
+import {colors, spacing} from '../../constants/theme';
+import {describeError} from '../../format/describeError';
+import {usePosCart} from '../../hooks/contexts';
+import {useIsWide} from '../../hooks/useIsWide';
+import {useScanHandler} from '../../hooks/useScanHandler';
+import {useFormat} from '../../hooks/useSessionState';
+import {showToast} from '../../store/overlays';
+import {CartBar} from './CartBar';
+import {CartCheckout, CartContent} from './CartPane';
+import {HeldCarts} from './HeldCarts';
+import {ProductGrid} from './ProductGrid';
+
+const CART_PANE_WIDTH = 420;
+
+function QuantityHint(): ReactElement {
+  return (
+    <View style={styles.hint}>
+      <AppText size="caption" color="textSecondary">
+        {pos.quantityHint}
+      </AppText>
+    </View>
+  );
+}
+
+/** The scan field and the product grid. Typing renders only this pane. */
+function CatalogPane({width}: {width: number}): ReactElement {
+  const navigation = useNavigation();
+  const cart = usePosCart();
+  const format = useFormat();
+  const isWide = useIsWide();
+  const scanFieldRef = useRef<ScanFieldHandle>(null);
+  const typedText = useRef('');
+  const [searchText, setSearchText] = useState('');
+  const addScannedProduct = useScanHandler((choice, qty) => cart.addProduct(choice, qty));
+
+  function changeText(text: string): void {
+    typedText.current = text;
+    setSearchText(parseScanCommand(text, format.decimalSeparator).code);
+  }
+
+  async function submitText(text: string): Promise<void> {
+    if (text !== '') {
+      await addScannedProduct(text);
+    } else if (cart.store.getState().lines.length > 0) {
+      navigation.navigate('Payment');
+    }
+  }
+
+  const addTappedProduct = useCallback(
+    (product: Product) => {
+      const {qty} = parseScanCommand(typedText.current, format.decimalSeparator);
+      if (qty === null) {
+        showToast(cartText.invalidQuantity(typedText.current));
+        return;
+      }
+      scanFieldRef.current?.clear();
+      cart.addProduct({product, packId: null}, qty).catch((error: unknown) => showToast(describeError(error, format)));
+    },
+    [cart, format],
+  );
+
+  return (
+    <View style={styles.flexible}>
+      <FilterStrip
+        search={<ScanField ref={scanFieldRef} placeholder={isWide ? pos.scanPlaceholder : pos.shortScanPlaceholder} hint={isWide && <QuantityHint />} onChange={changeText} onSubmit={submitText} />}
+        actions={<HeldCarts />}
+      />
+      <ProductGrid width={width} searchText={searchText} onPress={addTappedProduct} />
+      <ToastHost />
+    </View>
+  );
+}
+
+export function PosScreen(): ReactElement {
+  const isWide = useIsWide();
+  const {width} = useWindowDimensions();
+  return (
+    <Screen hasOwnToastHost footer={!isWide && <CartBar />}>
+      <View style={styles.panes}>
+        <CatalogPane width={isWide ? width - CART_PANE_WIDTH : width} />
+        {isWide && (
+          <View style={styles.cartPane}>
+            <CartContent />
+            <CartCheckout />
+          </View>
+        )}
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row'},
+  flexible: {flex: 1},
+  cartPane: {width: CART_PANE_WIDTH, borderLeftWidth: 1, borderColor: colors.primaryRule, backgroundColor: colors.surface},
+  hint: {marginRight: spacing.md, paddingHorizontal: 6, borderWidth: 1, borderColor: colors.primaryRule, borderRadius: 4, backgroundColor: colors.primaryTint},
+});

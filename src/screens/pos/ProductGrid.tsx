@@ -1,0 +1,79 @@
+import {sumUnitsByProduct, type Product} from '@cratewell/domain';
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {ChipRow, ChoiceChips} from '../../components/Chip';
+import {FOLLOW_TOP_OF_LIST, ListStatus} from '../../components/DataList';
+import {common} from '../../constants/strings/common';
+import {spacing} from '../../constants/theme';
+import {usePosCart} from '../../hooks/contexts';
+import {useCategories} from '../../hooks/useLookups';
+import {useProductSearch, type ProductWithStock} from '../../hooks/useProductSearch';
+import {useWarehouseId} from '../../hooks/useSessionState';
+import {useFirstProductState} from '../../widgets/useFirstProductState';
+import {ProductTile, TILE_GAP} from './ProductTile';
+
+const MIN_TILE_WIDTH = 190;
+const MIN_COLUMN_COUNT = 2;
+
+interface ProductGridProps {
+  width: number;
+  searchText: string;
+  onPress(product: Product): void;
+}
+
+function CategoryChips({category, onChange}: {category: string | null; onChange(category: string | null): void}): ReactElement | null {
+  const categories = useCategories();
+  return useMemo(() => {
+    const choices = [{value: null, label: common.all}, ...categories.map(name => ({value: name, label: name}))];
+    return categories.length === 0 ? null : (
+      <View style={styles.categories}>
+        <ChipRow>
+          <ChoiceChips choices={choices} value={category} onChange={onChange} />
+        </ChipRow>
+      </View>
+    );
+  }, [categories, category, onChange]);
+}
+
+export function ProductGrid({width, searchText, onPress}: ProductGridProps): ReactElement {
+  const {fontScale} = useWindowDimensions();
+  const listRef = useRef<FlashListRef<ProductWithStock>>(null);
+  const [chosenCategory, setChosenCategory] = useState<string | null>(null);
+  // A search covers every category.
+  const category = searchText === '' ? chosenCategory : null;
+  const list = useProductSearch(searchText, category, useWarehouseId());
+  const lines = useStore(usePosCart().store, state => state.lines);
+  const unitsByProductId = useMemo(() => sumUnitsByProduct(lines.map(line => line.salesLine)), [lines]);
+  const emptyState = useFirstProductState();
+
+  useEffect(() => listRef.current?.scrollToTop(), [searchText, category]);
+
+  return (
+    <>
+      <CategoryChips category={category} onChange={setChosenCategory} />
+      {list.items.length === 0 ? (
+        <ListStatus list={list} empty={emptyState} isFiltered={searchText !== '' || category !== null} />
+      ) : (
+        <FlashList
+          ref={listRef}
+          data={list.items}
+          numColumns={Math.max(Math.floor(width / (MIN_TILE_WIDTH * fontScale)), MIN_COLUMN_COUNT)}
+          keyExtractor={({product}) => product.id}
+          renderItem={({item}) => <ProductTile item={item} unitsInCart={unitsByProductId.get(item.product.id) ?? 0} onPress={onPress} />}
+          onEndReached={list.loadMore}
+          keyboardShouldPersistTaps="handled"
+          maintainVisibleContentPosition={FOLLOW_TOP_OF_LIST}
+          contentContainerStyle={styles.tiles}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  categories: {paddingHorizontal: spacing.gutter, paddingTop: spacing.md},
+  tiles: {paddingHorizontal: spacing.gutter - TILE_GAP / 2, paddingVertical: TILE_GAP / 2},
+});

@@ -1,0 +1,83 @@
+import {getQuickCashAmounts} from '@cratewell/domain';
+import {useEffect, useRef, type ReactElement} from 'react';
+import {StyleSheet, TextInput} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {SegmentedControl} from '../../components/SegmentedControl';
+import {Row} from '../../components/Stack';
+import {paymentMethodNames} from '../../constants/strings/common';
+import {payment} from '../../constants/strings/pos';
+import {colors, fonts, radii, spacing, textSizes} from '../../constants/theme';
+import {useIsWide} from '../../hooks/useIsWide';
+import {useFormat} from '../../hooks/useSessionState';
+import {useOverlays} from '../../store/overlays';
+import {Keypad} from './Keypad';
+import type {TenderEntry} from './tenderEntry';
+
+export const TENDER_ICONS = {cash: 'cash', card: 'credit-card-outline', account: 'book-account-outline'} as const;
+
+interface TenderInputProps {
+  entry: TenderEntry;
+  amountDue: number;
+  onChange(entry: TenderEntry): void;
+  onSubmit(): void;
+}
+
+/** The method, its amount, quick cash amounts and the keypad. A hardware keyboard types into the amount. */
+export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputProps): ReactElement {
+  const format = useFormat();
+  const isWide = useIsWide();
+  const inputRef = useRef<TextInput>(null);
+  const isCovered = useOverlays(state => state.dialogIds.length > 0);
+  const {method} = entry;
+  const text = entry.texts[method] ?? '';
+  const changeText = (newText: string): void => onChange({method, texts: {...entry.texts, [method]: newText}});
+  const cashAmounts = method === 'cash' ? getQuickCashAmounts(amountDue, format.currency).slice(0, isWide ? 3 : 2) : [];
+
+  useEffect(() => {
+    if (!isCovered) {
+      inputRef.current?.focus();
+    }
+  }, [entry, isCovered]);
+
+  return (
+    <>
+      <SegmentedControl
+        isLarge={isWide}
+        choices={(['cash', 'card', 'account'] as const).map(value => ({value, label: paymentMethodNames[value], icon: isWide ? TENDER_ICONS[value] : undefined}))}
+        value={method}
+        onChange={newMethod => onChange({...entry, method: newMethod})}
+      />
+      <Row style={styles.amountBox}>
+        <AppText color="textSecondary">{payment.amountLabels[method]}</AppText>
+        <TextInput
+          ref={inputRef}
+          aria-label={payment.amountLabels[method]}
+          showSoftInputOnFocus={false}
+          submitBehavior="submit"
+          blurOnSubmit={false}
+          placeholder={format.formatMoneyInput(amountDue)}
+          placeholderTextColor={colors.inputBorder}
+          value={text}
+          onChangeText={changeText}
+          onSubmitEditing={onSubmit}
+          style={[styles.amount, isWide && styles.largeAmount]}
+        />
+      </Row>
+      <Row>
+        <Button isFlexible variant="tonal" label={cashAmounts.length > 0 ? payment.shortExact : payment.exact(format.formatMoney(amountDue))} onPress={() => changeText('')} />
+        {cashAmounts.map(amount => (
+          <Button key={amount} isFlexible variant="tonal" label={format.formatMoney(amount)} onPress={() => changeText(format.formatMoneyInput(amount))} />
+        ))}
+      </Row>
+      <Keypad text={text} onChange={changeText} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  amountBox: {paddingHorizontal: spacing.gutter, borderWidth: 2, borderColor: colors.primary, borderRadius: radii.control, backgroundColor: colors.surface},
+  amount: {flex: 1, minWidth: 0, minHeight: 52, padding: 0, textAlign: 'right', fontSize: textSizes.figure.fontSize, fontFamily: fonts.bold, color: colors.text, outlineWidth: 0, outlineStyle: 'solid'},
+  largeAmount: {minHeight: 68, fontSize: textSizes.display.fontSize},
+});

@@ -1,0 +1,66 @@
+import {RefusalError, type PayloadInput, type Tender} from '@cratewell/domain';
+import {useState} from 'react';
+import {useStore} from 'zustand';
+
+import {payment} from '../../constants/strings/pos';
+import {describeRefusal} from '../../format/describeError';
+import {usePosCart, useSession} from '../../hooks/contexts';
+import {useAction, useNewId} from '../../hooks/useAction';
+import {useLocalQuery} from '../../hooks/useQueries';
+import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
+import {checkOverridableRules, loadCachedCart} from '../../sync/plans/pos';
+
+const OVERRIDABLE_REASONS = ['insufficientStock', 'priceChanged', 'discountLimitExceeded'];
+
+type SalePayload = PayloadInput<'postSale'>;
+
+export interface Checkout {
+  /** What needs a manager's approval, by the cached figures. */
+  overrideCauses: string[];
+  /** Set while the sale waits for that approval. */
+  pendingOverride: {payload: SalePayload; causes: string[]} | null;
+  cancelOverride(): void;
+  completeSale(tenders: Tender[]): void;
+  completeApprovedSale(payload: SalePayload, clientOpId: string): void;
+  isCompleting: boolean;
+}
+
+/** Turns the POS cart into an invoice, by way of an override when a rule needs one. */
+export function useCheckout(onCompleted: (salesDocId: string) => void): Checkout {
+  const session = useSession();
+  const cart = usePosCart();
+  const format = useFormat();
+  const saleId = useNewId();
+  const warehouseId = useWarehouseId();
+  const [pendingOverride, setPendingOverride] = useState<Checkout['pendingOverride']>(null);
+  useStore(cart.store, state => state.lines);
+  const cartPayload = cart.buildPayload(saleId, warehouseId);
+
+  const {data: overrideCauses = []} = useLocalQuery(['overrideCauses', cartPayload], ['stockLevels'], async sql => {
+    const context = session.createPlanContext(sql, saleId);
+    const violations = await checkOverridableRules(await loadCachedCart(cartPayload, context), context);
+    return violations.map(violation => describeRefusal(violation.error.details, format));
+  });
+
+  const complete = useAction(payment.action, async (payload: SalePayload, clientOpId?: string) => {
+    try {
+      await cart.submit('postSale', payload, clientOpId);
+    } catch (error) {
+      if (!(error instanceof RefusalError) || !OVERRIDABLE_REASONS.includes(error.details.reason)) {
+        throw error;
+      }
+      setPendingOverride({payload, causes: [...new Set([describeRefusal(error.details, format), ...overrideCauses])]});
+      return;
+    }
+    onCompleted(saleId);
+  });
+
+  return {
+    overrideCauses: complete.isRunning ? [] : overrideCauses,
+    pendingOverride,
+    cancelOverride: () => setPendingOverride(null),
+    completeSale: tenders => complete.run({...cartPayload, tenders}),
+    completeApprovedSale: complete.run,
+    isCompleting: complete.isRunning,
+  };
+}

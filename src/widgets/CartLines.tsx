@@ -1,0 +1,74 @@
+import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {FOLLOW_TOP_OF_LIST} from '../components/DataList';
+import {EmptyState, type EmptyStateProps} from '../components/EmptyState';
+import {Column} from '../components/Stack';
+import {ValueRow} from '../components/ValueRow';
+import {common} from '../constants/strings/common';
+import {useFormat} from '../hooks/useSessionState';
+import type {Cart} from '../store/Cart';
+import type {CartLine} from '../store/cartLines';
+import {CartLineDialog} from './CartLineDialog';
+import {CartLineRow} from './CartLineRow';
+import {useCartWarnings} from './useCartWarnings';
+
+interface CartLinesProps {
+  cart: Cart;
+  warehouseId: string;
+  empty: EmptyStateProps;
+  /** An extra line of text under a line's price. */
+  getNote?(line: CartLine): string | undefined;
+}
+
+/** The editable lines of a sale or an order. The line just scanned is highlighted and scrolled into view. */
+export function CartLines({cart, warehouseId, empty, getNote}: CartLinesProps): ReactElement {
+  const lines = useStore(cart.store, state => state.lines);
+  const latestLineKey = useStore(cart.store, state => state.latestLineKey);
+  const listRef = useRef<FlashListRef<CartLine>>(null);
+  const [editedLineKey, setEditedLineKey] = useState<string | null>(null);
+  const getWarning = useCartWarnings(lines, warehouseId);
+  const editedLine = lines.find(line => line.input.key === editedLineKey);
+
+  useEffect(() => {
+    const index = cart.store.getState().lines.findIndex(line => line.input.key === latestLineKey);
+    if (index >= 0) {
+      void listRef.current?.scrollToIndex({index, viewPosition: 0.5});
+    }
+  }, [cart, latestLineKey]);
+
+  if (lines.length === 0) {
+    return <EmptyState {...empty} />;
+  }
+  return (
+    <View style={styles.list}>
+      <FlashList
+        ref={listRef}
+        data={lines}
+        keyExtractor={line => line.input.key}
+        renderItem={({item}) => <CartLineRow cart={cart} line={item} isLatest={item.input.key === latestLineKey} warning={getWarning(item)} note={getNote?.(item)} onEdit={setEditedLineKey} />}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={FOLLOW_TOP_OF_LIST}
+      />
+      {editedLine && <CartLineDialog line={editedLine} onApply={changes => cart.updateLine(editedLine.input.key, changes)} onClose={() => setEditedLineKey(null)} />}
+    </View>
+  );
+}
+
+export function CartTotals({cart}: {cart: Cart}): ReactElement {
+  const format = useFormat();
+  const {subtotal, taxTotal, total} = useStore(cart.store, state => state.totals);
+  return (
+    <Column gap="xs">
+      <ValueRow label={common.subtotal} value={format.formatMoney(subtotal)} />
+      <ValueRow label={common.tax} value={format.formatMoney(taxTotal)} />
+      <ValueRow emphasis="grand" label={common.total} value={format.formatMoney(total)} />
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: {flex: 1},
+});
