@@ -72,7 +72,7 @@ module.exports = defineConfig(
     ['packages/domain/**'],
     [
       {
-        regex: '^(?!\\.|(zod|big\\.js|date-fns|es-toolkit|xlsx)(/|$))',
+        regex: '^(?!\\.|(zod|big\\.js|date-fns|es-toolkit|xlsx|@exodus/bytes)(/|$))',
         message: 'The domain package imports no React, Firebase or Node module.',
       },
       NON_SHIPPING,

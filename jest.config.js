@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'gifted-charts-core',
   '@?firebase',
+  '@exodus/bytes',
 ];
 
 function defineNodeProject(displayName, testMatch, setupFiles = []) {
@@ -16,6 +17,7 @@ function defineNodeProject(displayName, testMatch, setupFiles = []) {
     testMatch,
     setupFiles,
     testEnvironment: 'node',
+    transformIgnorePatterns: ['node_modules/(?!@exodus/bytes/)'],
     roots: ['src', 'packages', 'functions', 'scripts', 'dev', 'test'],
   };
 }

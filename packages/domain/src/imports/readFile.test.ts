@@ -20,6 +20,8 @@ describe('a file as people save it', () => {
     ['semicolons and a decimal comma', 'SKU;Name;Price\r\n007;Crème น้ำ;1.234,50\r\n'],
     ['tabs', 'SKU\tName\tPrice\n007\tCrème น้ำ\t1234.5'],
     ['a byte-order mark', '\ufeffSKU,Name,Price\n007,Crème น้ำ,1234.50'],
+    ['UTF-16LE', Buffer.from('\ufeffSKU\tName\tPrice\n007\tCrème น้ำ\t1234.5', 'utf16le')],
+    ['UTF-16BE', Buffer.from('\ufeffSKU,Name,Price\n007,Crème น้ำ,1234.5', 'utf16le').swap16()],
     ['a currency sign', 'SKU,Name,Price\n007,Crème น้ำ,"$1,234.50"'],
     ['other header spellings', ' item_code ,PRODUCT NAME,Unit-Price (USD)\n007,Crème น้ำ,1234.50'],
     ['a title and empty rows', 'Product\n\nSKU,Name,Price\n,,\n007,Crème น้ำ,1234.50\n\n'],

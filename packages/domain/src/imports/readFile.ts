@@ -1,3 +1,4 @@
+import {legacyHookDecode} from '@exodus/bytes/encoding-lite.js';
 import {read, utils, type CellObject, type WorkBook, type WorkSheet} from 'xlsx';
 
 import {ImportFileError} from './errors';
@@ -61,7 +62,7 @@ function parseWorkbook(bytes: Uint8Array, isDelimited: boolean, separator?: stri
   const options = {dense: true, raw: true, sheetRows: ROW_READ_LIMIT, cellFormula: false, cellHTML: false};
   try {
     return isDelimited
-      ? read(new TextDecoder().decode(bytes), {...options, type: 'string', FS: separator})
+      ? read(legacyHookDecode(bytes), {...options, type: 'string', FS: separator})
       : read(bytes, {...options, type: 'array', cellDates: true});
   } catch {
     throw new ImportFileError(

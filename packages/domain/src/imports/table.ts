@@ -62,7 +62,10 @@ export function findImportTable(type: ImportType, sheets: readonly ImportSheet[]
   const {sheet, rowIndex} = header;
   const headers = listHeaders(header.cells);
   if (headers.some(hasUnreadableText)) {
-    throw new ImportFileError('unreadable', 'The file is not UTF-8 text. Save it again as CSV UTF-8 or XLSX.');
+    throw new ImportFileError(
+      'unreadable',
+      'The file has an unknown text encoding. Save it again as CSV UTF-8 or XLSX.',
+    );
   }
   if (sheet.isDelimited && sheet.rows[sheet.rows.length - 1]?.some(isUnclosedQuote)) {
     const message = `Row ${sheet.rows.length} opens a quotation mark that is never closed. Close or remove it.`;
