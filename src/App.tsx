@@ -26,15 +26,28 @@ export function App({services, createBackend}: AppProps): ReactElement {
 
   useEffect(() => {
     const started = SessionManager.start(services, createBackend);
-    started.then(setStartResult, (error: unknown) => setStartResult(error instanceof Error ? error : new Error(String(error))));
-    return () => void started.then(manager => manager.stop(), () => undefined);
+    started.then(setStartResult, (error: unknown) =>
+      setStartResult(error instanceof Error ? error : new Error(String(error))),
+    );
+    return () =>
+      void started.then(
+        manager => manager.stop(),
+        () => undefined,
+      );
   }, [services, createBackend]);
 
   const isReady = areFontsLoaded || fontError !== null;
   return (
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       {isReady && startResult instanceof SessionManager && <AppShell services={services} manager={startResult} />}
-      {isReady && startResult instanceof Error && <EmptyState icon="alert-circle-outline" tone="error" title={states.startFailedTitle} message={startResult.message} />}
+      {isReady && startResult instanceof Error && (
+        <EmptyState
+          icon="alert-circle-outline"
+          tone="error"
+          title={states.startFailedTitle}
+          message={startResult.message}
+        />
+      )}
     </SafeAreaProvider>
   );
 }

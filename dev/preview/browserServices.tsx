@@ -24,8 +24,17 @@ function BrowserCameraScanner({onUnavailable}: CameraScannerProps): null {
 function BrowserDatePicker({label, value, onSelect, onCancel}: DatePickerProps): ReactElement {
   const [date, setDate] = useState(toDateString(value));
   return (
-    <Dialog title={label} onClose={onCancel} actions={<Button isFlexible label="OK" isDisabled={date === ''} onPress={() => onSelect(parseISO(date))} />}>
-      <input type="date" aria-label={common.chooseDate} value={date} onChange={event => setDate(event.target.value)} style={{padding: 12, fontSize: 16}} />
+    <Dialog
+      title={label}
+      onClose={onCancel}
+      actions={<Button isFlexible label="OK" isDisabled={date === ''} onPress={() => onSelect(parseISO(date))} />}>
+      <input
+        type="date"
+        aria-label={common.chooseDate}
+        value={date}
+        onChange={event => setDate(event.target.value)}
+        style={{padding: 12, fontSize: 16}}
+      />
     </Dialog>
   );
 }
@@ -37,9 +46,10 @@ export const browserServices: Services = {
     subscribe(listener) {
       const subscription = new AbortController();
       for (const eventName of ['online', 'offline']) {
-        window.addEventListener(eventName, () => listener(navigator.onLine), {signal: subscription.signal});
+        window.addEventListener(eventName, () => listener(eventName === 'online'), {signal: subscription.signal});
       }
-      listener(navigator.onLine);
+      // `navigator.onLine` is false on a machine with only loopback, where the emulators are still reachable.
+      listener(true);
       return () => subscription.abort();
     },
   },
@@ -54,7 +64,10 @@ export const browserServices: Services = {
     },
     // A page cannot write a PDF, so the preview downloads the HTML that a device converts.
     async sharePdf(printable) {
-      downloadFile(`${printable.fileName}.html`, URL.createObjectURL(new Blob([addPageSize(printable)], {type: 'text/html'})));
+      downloadFile(
+        `${printable.fileName}.html`,
+        URL.createObjectURL(new Blob([addPageSize(printable)], {type: 'text/html'})),
+      );
     },
   },
   files: {
@@ -67,7 +80,11 @@ export const browserServices: Services = {
         input.oncancel = () => resolve(null);
         input.onchange = () => {
           const file = input.files?.[0];
-          resolve(file ? {name: file.name, sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer())} : null);
+          resolve(
+            file
+              ? {name: file.name, sizeBytes: file.size, readBytes: async () => new Uint8Array(await file.arrayBuffer())}
+              : null,
+          );
         };
         input.click();
       }),

@@ -10,14 +10,37 @@ export const PREVIEW_PAGE_PATH = 'dev/preview/public/preview.html';
 export const EXPO_ENVIRONMENT = {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1'};
 
 /** Writes a release bundle, `index.js`, with its assets into `outputDirectory`. */
-export async function buildBundle(platform: string, entryFile: string, outputDirectory: string, extraArgs: readonly string[] = []): Promise<void> {
+export async function buildBundle(
+  platform: string,
+  entryFile: string,
+  outputDirectory: string,
+  extraArgs: readonly string[] = [],
+): Promise<void> {
   mkdirSync(outputDirectory, {recursive: true});
   const outputArgs = ['--bundle-output', join(outputDirectory, 'index.js'), '--assets-dest', outputDirectory];
-  await runProgram('npx', ['expo', 'export:embed', '--platform', platform, '--dev', 'false', '--entry-file', entryFile, ...outputArgs, ...extraArgs], EXPO_ENVIRONMENT);
+  await runProgram(
+    'npx',
+    [
+      'expo',
+      'export:embed',
+      '--platform',
+      platform,
+      '--dev',
+      'false',
+      '--entry-file',
+      entryFile,
+      ...outputArgs,
+      ...extraArgs,
+    ],
+    EXPO_ENVIRONMENT,
+  );
 }
 
 /** Builds the static preview that the end-to-end tests, the screenshots and the benchmarks load. */
 export async function buildPreview(): Promise<void> {
   await buildBundle('web', 'dev/preview/main.tsx', PREVIEW_DIRECTORY);
-  writeFileSync(join(PREVIEW_DIRECTORY, 'index.html'), readFileSync(PREVIEW_PAGE_PATH, 'utf8').replace(/<script src="[^"]*"/, '<script src="/index.js"'));
+  writeFileSync(
+    join(PREVIEW_DIRECTORY, 'index.html'),
+    readFileSync(PREVIEW_PAGE_PATH, 'utf8').replace(/<script src="[^"]*"/, '<script src="/index.js"'),
+  );
 }

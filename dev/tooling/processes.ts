@@ -5,7 +5,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 import which from 'which';
 
-const POLL_INTERVAL_MS = 250;
+const POLL_INTERVAL_MS = 50;
 
 /** Returns the path of a program on PATH, or fails with one line that names it. */
 export function requireProgram(name: string, description: string): string {

@@ -1,4 +1,13 @@
-import type {Business, CallableName, Callables, CollectionName, Member, PageRequest, RecordQuery, Records} from '@cratewell/domain';
+import type {
+  Business,
+  CallableName,
+  Callables,
+  CollectionName,
+  Member,
+  PageRequest,
+  RecordQuery,
+  Records,
+} from '@cratewell/domain';
 
 /** Where Firebase Authentication keeps the signed-in user across restarts. */
 export interface KeyValueStorage {
@@ -17,12 +26,23 @@ export interface Backend {
   /** Returns the signed-in user's active membership, or rejects with `AccessError`. */
   fetchMembership(): Promise<Member>;
 
-  call<Name extends CallableName>(name: Name, request: Callables[Name]['request']): Promise<Callables[Name]['response']>;
+  call<Name extends CallableName>(
+    name: Name,
+    request: Callables[Name]['request'],
+  ): Promise<Callables[Name]['response']>;
   fetchBusiness(businessId: string): Promise<Business>;
   /** The app's only listener. It ends after an error. */
   watchBusiness(businessId: string, onChange: (business: Business) => void, onError: () => void): () => void;
-  fetchRecord<Collection extends CollectionName>(businessId: string, collection: Collection, id: string): Promise<Records[Collection] | null>;
-  fetchPage<Collection extends CollectionName>(businessId: string, query: RecordQuery<Collection>, page: PageRequest): Promise<Records[Collection][]>;
+  fetchRecord<Collection extends CollectionName>(
+    businessId: string,
+    collection: Collection,
+    id: string,
+  ): Promise<Records[Collection] | null>;
+  fetchPage<Collection extends CollectionName>(
+    businessId: string,
+    query: RecordQuery<Collection>,
+    page: PageRequest,
+  ): Promise<Records[Collection][]>;
   countRecords(businessId: string, query: RecordQuery): Promise<number>;
   fetchLastWarehouseId(member: Member): Promise<string | null>;
   saveLastWarehouseId(member: Member, warehouseId: string): Promise<void>;

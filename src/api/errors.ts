@@ -41,7 +41,7 @@ export function translateError(error: unknown): unknown {
   if (details?.reason) {
     return new RefusalError(details.reason, error.message, details);
   }
-  if (error.code === 'permission-denied' || error.code === 'unauthenticated') {
+  if (/(^|\/)(permission-denied|unauthenticated)$/.test(error.code)) {
     return new RefusalError('forbidden', error.message);
   }
   // The SDK also reports a network failure as `functions/internal`; only a function's own answer says "INTERNAL".

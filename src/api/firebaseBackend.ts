@@ -2,7 +2,21 @@ import {getConditions, type Business, type Member, type PageRequest, type Record
 import {deleteApp} from 'firebase/app';
 import {onIdTokenChanged, sendPasswordResetEmail, signInWithEmailAndPassword, signOut, type User} from 'firebase/auth';
 import {doc as listenerDoc, onSnapshot} from 'firebase/firestore';
-import {collection, doc, documentId, getCount, getDoc, getDocs, limit, orderBy, query, setDoc, startAfter, where, type Query} from 'firebase/firestore/lite';
+import {
+  collection,
+  doc,
+  documentId,
+  getCount,
+  getDoc,
+  getDocs,
+  limit,
+  orderBy,
+  query,
+  setDoc,
+  startAfter,
+  where,
+  type Query,
+} from 'firebase/firestore/lite';
 import {httpsCallable} from 'firebase/functions';
 
 import type {Backend} from './Backend';
@@ -73,7 +87,8 @@ export function createFirebaseBackend({app, auth, functions, firestore, listener
       const user = await sendRequest(getUser);
       const {businessId} = (await sendRequest(() => user.getIdTokenResult())).claims;
       try {
-        const member = typeof businessId === 'string' ? await fetchDocument<Member>(`${businessId}/members/${user.uid}`) : null;
+        const member =
+          typeof businessId === 'string' ? await fetchDocument<Member>(`${businessId}/members/${user.uid}`) : null;
         if (member?.active) {
           return member;
         }
@@ -88,7 +103,10 @@ export function createFirebaseBackend({app, auth, functions, firestore, listener
     async call(name, request) {
       // The SDK encodes undefined as null, which would clear a field; JSON omits it.
       const data: unknown = JSON.parse(JSON.stringify(request));
-      const response = await sendAsMember(() => httpsCallable(functions, name, {timeout: CALL_TIMEOUT_MS})(data), CALL_TIMEOUT_MS);
+      const response = await sendAsMember(
+        () => httpsCallable(functions, name, {timeout: CALL_TIMEOUT_MS})(data),
+        CALL_TIMEOUT_MS,
+      );
       return response.data as never;
     },
 

@@ -16,7 +16,11 @@ export interface FirebaseClients {
   listenerFirestore: listenerSdk.Firestore;
 }
 
-export function createFirebaseClients({apiKey, projectId, functionsRegion, emulator}: FirebaseSettings, persistence: Persistence, appName?: string): FirebaseClients {
+export function createFirebaseClients(
+  {apiKey, projectId, functionsRegion, emulator}: FirebaseSettings,
+  persistence: Persistence,
+  appName?: string,
+): FirebaseClients {
   const app = initializeApp({apiKey, projectId}, appName);
   const auth = initializeAuth(app, {persistence});
   const functions = getFunctions(app, functionsRegion);
@@ -29,7 +33,8 @@ export function createFirebaseClients({apiKey, projectId, functionsRegion, emula
     liteSdk.connectFirestoreEmulator(firestore, host, ports.firestore);
     listenerSdk.connectFirestoreEmulator(listenerFirestore, host, ports.firestore);
   }
-  // The sync banner reports lost connections; the SDK would also log each one as an error.
+  // The app reports lost connections and refusals itself; the SDKs would also log each one.
+  liteSdk.setLogLevel('silent');
   listenerSdk.setLogLevel('silent');
   return {app, auth, functions, firestore, listenerFirestore};
 }

@@ -35,7 +35,9 @@ export function Menu({items, header, renderAnchor}: MenuProps): ReactElement {
   useEffect(() => (isOpen ? registerDialog(menuId) : undefined), [isOpen, menuId]);
 
   function open(): void {
-    anchorRef.current?.measureInWindow((x, y, width, height) => setPosition({top: y + height + spacing.xs, right: Math.max(window.width - x - width, spacing.sm)}));
+    anchorRef.current?.measureInWindow((x, y, width, height) =>
+      setPosition({top: y + height + spacing.xs, right: Math.max(window.width - x - width, spacing.sm)}),
+    );
     setIsOpen(true);
   }
 
@@ -57,14 +59,26 @@ export function Menu({items, header, renderAnchor}: MenuProps): ReactElement {
   return (
     <View ref={anchorRef} collapsable={false}>
       {renderAnchor(open)}
-      <Modal transparent statusBarTranslucent navigationBarTranslucent visible={isOpen} supportedOrientations={['portrait', 'landscape']} onRequestClose={() => setIsOpen(false)} onDismiss={runChosenItem}>
+      <Modal
+        transparent
+        statusBarTranslucent
+        navigationBarTranslucent
+        visible={isOpen}
+        supportedOrientations={['portrait', 'landscape']}
+        onRequestClose={() => setIsOpen(false)}
+        onDismiss={runChosenItem}>
         <Pressable role="button" aria-label={common.close} onPress={() => setIsOpen(false)} style={styles.scrim} />
         <ScrollView role="menu" style={[styles.menu, position, {maxHeight: window.height - position.top - spacing.lg}]}>
           {header}
           {items.map(
             item =>
               item && (
-                <Touchable key={item.label} role="menuitem" aria-label={item.label} onPress={() => choose(item)} style={styles.item}>
+                <Touchable
+                  key={item.label}
+                  role="menuitem"
+                  aria-label={item.label}
+                  onPress={() => choose(item)}
+                  style={styles.item}>
                   <Icon name={item.icon} color={item.isDestructive ? 'error' : 'primary'} />
                   <AppText size="label" color={item.isDestructive ? 'error' : 'text'} style={styles.label}>
                     {item.label}
@@ -79,13 +93,37 @@ export function Menu({items, header, renderAnchor}: MenuProps): ReactElement {
 }
 
 /** The "more" button of a filter strip, or of the header with `variant="header"`. */
-export function ActionMenu({items, variant = 'outline', icon = 'dots-vertical', label = common.moreActions}: Pick<MenuProps, 'items'> & Partial<Omit<IconButtonProps, 'onPress'>>): ReactElement | null {
-  return items.some(Boolean) ? <Menu items={items} renderAnchor={open => <IconButton variant={variant} icon={icon} label={label} onPress={open} />} /> : null;
+export function ActionMenu({
+  items,
+  variant = 'outline',
+  icon = 'dots-vertical',
+  label = common.moreActions,
+}: Pick<MenuProps, 'items'> & Partial<Omit<IconButtonProps, 'onPress'>>): ReactElement | null {
+  return items.some(Boolean) ? (
+    <Menu
+      items={items}
+      renderAnchor={open => <IconButton variant={variant} icon={icon} label={label} onPress={open} />}
+    />
+  ) : null;
 }
 
 const styles = StyleSheet.create({
   scrim: {flex: 1, backgroundColor: colors.scrim, opacity: 0.3},
-  menu: {position: 'absolute', minWidth: 220, maxWidth: 320, borderWidth: 1, borderColor: colors.primaryRule, borderRadius: radii.card, backgroundColor: colors.surface},
-  item: {minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.gutter},
+  menu: {
+    position: 'absolute',
+    minWidth: 220,
+    maxWidth: 320,
+    borderWidth: 1,
+    borderColor: colors.primaryRule,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  item: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+  },
   label: {flexShrink: 1},
 });

@@ -10,8 +10,20 @@ export interface AppTextProps extends TextProps {
   align?: 'left' | 'center' | 'right';
 }
 
-export function AppText({size = 'body', weight = 'regular', color = 'text', align, style, ...props}: AppTextProps): ReactElement {
-  return <Text {...props} style={[styles.text, textSizes[size], {fontFamily: fonts[weight], color: colors[color], textAlign: align}, style]} />;
+export function AppText({
+  size = 'body',
+  weight = 'regular',
+  color = 'text',
+  align,
+  style,
+  ...props
+}: AppTextProps): ReactElement {
+  return (
+    <Text
+      {...props}
+      style={[styles.text, textSizes[size], {fontFamily: fonts[weight], color: colors[color], textAlign: align}, style]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

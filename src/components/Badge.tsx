@@ -33,6 +33,13 @@ export function CountBadge({label, isAccent = false}: {label: string; isAccent?:
 
 const styles = StyleSheet.create({
   badge: {paddingHorizontal: spacing.sm, paddingVertical: 2, borderRadius: radii.pill},
-  count: {minWidth: 24, paddingHorizontal: 6, paddingVertical: 3, alignItems: 'center', borderRadius: radii.pill, backgroundColor: colors.primary},
+  count: {
+    minWidth: 24,
+    paddingHorizontal: 6,
+    paddingVertical: 3,
+    alignItems: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.primary,
+  },
   accent: {minWidth: 20, paddingVertical: 1, backgroundColor: colors.accent},
 });

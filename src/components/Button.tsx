@@ -29,7 +29,17 @@ export interface ButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function Button({label, onPress, variant = 'primary', icon, isLarge, isFlexible, isBusy, isDisabled, style}: ButtonProps): ReactElement {
+export function Button({
+  label,
+  onPress,
+  variant = 'primary',
+  icon,
+  isLarge,
+  isFlexible,
+  isBusy,
+  isDisabled,
+  style,
+}: ButtonProps): ReactElement {
   const {background, text} = VARIANTS[variant];
   const height = variant === 'text' ? sizes.touchTarget : isLarge ? sizes.largeControl : sizes.control;
   return (
@@ -44,7 +54,10 @@ export function Button({label, onPress, variant = 'primary', icon, isLarge, isFl
       disabled={isDisabled}
       onPress={() => !isBusy && onPress()}
       style={[styles.button, variant === 'outline' && styles.outline, isFlexible && styles.flexible, style]}
-      contentStyle={{minHeight: variant === 'outline' ? height - 2 : height, paddingHorizontal: variant === 'text' || isFlexible ? 0 : spacing.sm}}
+      contentStyle={{
+        minHeight: variant === 'outline' ? height - 2 : height,
+        paddingHorizontal: variant === 'text' || isFlexible ? 0 : spacing.sm,
+      }}
       labelStyle={[styles.label, textSizes[isLarge ? 'title' : variant === 'text' ? 'body' : 'label']]}>
       {label}
     </PaperButton>
@@ -55,5 +68,11 @@ const styles = StyleSheet.create({
   button: {borderRadius: radii.control},
   outline: {borderWidth: 1, borderColor: colors.primaryRule},
   flexible: {flex: 1},
-  label: {fontFamily: fonts.medium, letterSpacing: 0, marginVertical: 0, marginHorizontal: spacing.sm, fontVariant: ['tabular-nums']},
+  label: {
+    fontFamily: fonts.medium,
+    letterSpacing: 0,
+    marginVertical: 0,
+    marginHorizontal: spacing.sm,
+    fontVariant: ['tabular-nums'],
+  },
 });

@@ -25,7 +25,9 @@ export function CameraDialog({onScan, onClose}: {onScan(code: string): void; onC
 
   return (
     <Dialog hasList title={scanning.cameraTitle} onClose={onClose}>
-      {problem === 'noCamera' && <EmptyState icon="camera-off-outline" title={scanning.noCameraTitle} message={scanning.noCameraMessage} />}
+      {problem === 'noCamera' && (
+        <EmptyState icon="camera-off-outline" title={scanning.noCameraTitle} message={scanning.noCameraMessage} />
+      )}
       {problem === 'permissionDenied' && (
         <EmptyState
           icon="camera-lock-outline"
@@ -50,6 +52,12 @@ export function CameraDialog({onScan, onClose}: {onScan(code: string): void; onC
 }
 
 const styles = StyleSheet.create({
-  viewfinder: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.gutter, backgroundColor: colors.text},
+  viewfinder: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.gutter,
+    backgroundColor: colors.text,
+  },
   frame: {width: '75%', height: '35%', borderWidth: 3, borderColor: colors.accent, borderRadius: radii.card},
 });

@@ -32,7 +32,13 @@ export function Card({title, accessory, isFlush = false, style, children}: CardP
 }
 
 const styles = StyleSheet.create({
-  card: {borderWidth: 1, borderColor: colors.divider, borderRadius: radii.card, backgroundColor: colors.surface, overflow: 'hidden'},
+  card: {
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
   padded: {padding: spacing.gutter, gap: spacing.sm},
   flushHeader: {minHeight: 56, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm},
   title: {flex: 1},

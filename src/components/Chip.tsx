@@ -36,7 +36,12 @@ export function Chip({label, onPress, isSelected = false, icon}: ChipProps): Rea
 /** One line of chips that scrolls sideways, out to the edges of a parent with the gutter as padding. */
 export function ChipRow({children}: {children: ReactNode}): ReactElement {
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={styles.row} contentContainerStyle={styles.rowContent}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.row}
+      contentContainerStyle={styles.rowContent}>
       {children}
     </ScrollView>
   );
@@ -48,8 +53,23 @@ export interface Choice<Value> {
 }
 
 /** Chips of which exactly one is selected. Place them in a `ChipRow` or a `Row`. */
-export function ChoiceChips<Value>({choices, value, onChange}: {choices: readonly Choice<Value>[]; value: Value; onChange(value: Value): void}): ReactNode {
-  return choices.map(choice => <Chip key={String(choice.value)} label={choice.label} isSelected={choice.value === value} onPress={() => onChange(choice.value)} />);
+export function ChoiceChips<Value>({
+  choices,
+  value,
+  onChange,
+}: {
+  choices: readonly Choice<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}): ReactNode {
+  return choices.map(choice => (
+    <Chip
+      key={String(choice.value)}
+      label={choice.label}
+      isSelected={choice.value === value}
+      onPress={() => onChange(choice.value)}
+    />
+  ));
 }
 
 const styles = StyleSheet.create({

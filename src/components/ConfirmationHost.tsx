@@ -8,7 +8,9 @@ import {DialogFrame} from './DialogFrame';
 
 /** Shows the pending confirmation. iOS presents a modal only from the top one, so each dialog has a host of its own. */
 export function ConfirmationHost({dialogId}: {dialogId?: string}): ReactElement | null {
-  const confirmation = useOverlays(state => (state.dialogIds[state.dialogIds.length - 1] === dialogId ? state.confirmation : null));
+  const confirmation = useOverlays(state =>
+    state.dialogIds[state.dialogIds.length - 1] === dialogId ? state.confirmation : null,
+  );
   if (!confirmation) {
     return null;
   }
@@ -20,7 +22,12 @@ export function ConfirmationHost({dialogId}: {dialogId?: string}): ReactElement 
       actions={
         <>
           <Button isFlexible variant="outline" label={cancelLabel} onPress={() => resolve(false)} />
-          <Button isFlexible variant={isDestructive ? 'destructive' : 'primary'} label={confirmLabel} onPress={() => resolve(true)} />
+          <Button
+            isFlexible
+            variant={isDestructive ? 'destructive' : 'primary'}
+            label={confirmLabel}
+            onPress={() => resolve(true)}
+          />
         </>
       }>
       <AppText color="textSecondary">{message}</AppText>

@@ -1,4 +1,3 @@
-import {FlashList} from '@shopify/flash-list';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
@@ -11,9 +10,7 @@ import {Notice} from './Notice';
 import {LoadError} from './QueryView';
 import {Skeleton} from './Skeleton';
 import {TableHeader, TableRow, type TableColumn} from './Table';
-
-/** New rows at the top must show, rather than keep the old first row in position. */
-export const FOLLOW_TOP_OF_LIST = {disabled: true};
+import {VirtualList} from './VirtualList';
 
 export interface ListStatusProps {
   list: ListState<unknown>;
@@ -31,9 +28,15 @@ export function ListStatus({list, empty, isFiltered = false}: ListStatusProps): 
     return <LoadError error={list.error} onRetry={list.refresh} />;
   }
   if (list.isFromCache) {
-    return <EmptyState icon="cloud-off-outline" tone="warning" title={states.offlineTitle} message={states.offlineMessage} />;
+    return (
+      <EmptyState icon="cloud-off-outline" tone="warning" title={states.offlineTitle} message={states.offlineMessage} />
+    );
   }
-  return isFiltered ? <EmptyState icon="magnify" title={states.noResultsTitle} message={states.noResultsMessage} /> : <EmptyState {...empty} />;
+  return isFiltered ? (
+    <EmptyState icon="magnify" title={states.noResultsTitle} message={states.noResultsMessage} />
+  ) : (
+    <EmptyState {...empty} />
+  );
 }
 
 export interface DataListProps<Item> extends ListStatusProps {
@@ -49,7 +52,15 @@ export interface DataListProps<Item> extends ListStatusProps {
 }
 
 /** Any list: a ruled table or two-line rows, with paging, pull to refresh and every state. It fills its parent. */
-export function DataList<Item>({list, getKey, getSummary, columns, onPress, header, ...statusProps}: DataListProps<Item>): ReactElement {
+export function DataList<Item>({
+  list,
+  getKey,
+  getSummary,
+  columns,
+  onPress,
+  header,
+  ...statusProps
+}: DataListProps<Item>): ReactElement {
   const tableColumns = useIsWide() ? columns : undefined;
   const [isRefreshing, setIsRefreshing] = useState(false);
   const hasRows = list.items.length > 0;
@@ -61,7 +72,11 @@ export function DataList<Item>({list, getKey, getSummary, columns, onPress, head
 
   function renderItem({item}: {item: Item}): ReactElement {
     const pressItem = onPress && (() => onPress(item));
-    return tableColumns ? <TableRow columns={tableColumns} item={item} onPress={pressItem} /> : <ListRow {...getSummary(item)} onPress={pressItem} />;
+    return tableColumns ? (
+      <TableRow columns={tableColumns} item={item} onPress={pressItem} />
+    ) : (
+      <ListRow {...getSummary(item)} onPress={pressItem} />
+    );
   }
 
   function renderFooter(): ReactElement | null {
@@ -69,9 +84,20 @@ export function DataList<Item>({list, getKey, getSummary, columns, onPress, head
       return null;
     }
     if (list.error) {
-      return <Notice isBanner tone="error" message={states.loadFailedTitle} actions={[{label: common.retry, onPress: refresh}]} />;
+      return (
+        <Notice
+          isBanner
+          tone="error"
+          message={states.loadFailedTitle}
+          actions={[{label: common.retry, onPress: refresh}]}
+        />
+      );
     }
-    return list.isLoadingMore ? <Skeleton rowCount={1} /> : list.isFromCache ? <Notice isBanner tone="neutral" icon="cloud-off-outline" message={states.cachedNotice} /> : null;
+    return list.isLoadingMore ? (
+      <Skeleton rowCount={1} />
+    ) : list.isFromCache ? (
+      <Notice isBanner tone="neutral" icon="cloud-off-outline" message={states.cachedNotice} />
+    ) : null;
   }
 
   const status = <ListStatus list={list} {...statusProps} />;
@@ -81,7 +107,7 @@ export function DataList<Item>({list, getKey, getSummary, columns, onPress, head
   return (
     <View style={styles.list}>
       {tableColumns && hasRows && <TableHeader columns={tableColumns} />}
-      <FlashList
+      <VirtualList
         data={list.items}
         keyExtractor={getKey}
         renderItem={renderItem}
@@ -91,8 +117,6 @@ export function DataList<Item>({list, getKey, getSummary, columns, onPress, head
         onEndReached={list.loadMore}
         refreshing={isRefreshing}
         onRefresh={refresh}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={FOLLOW_TOP_OF_LIST}
       />
     </View>
   );

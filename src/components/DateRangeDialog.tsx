@@ -13,10 +13,16 @@ interface DateRangeDialogProps {
   onClose(): void;
 }
 
-export function DateRangeDialog({initialRange, maxDayCount = Infinity, onSelect, onClose}: DateRangeDialogProps): ReactElement {
+export function DateRangeDialog({
+  initialRange,
+  maxDayCount = Infinity,
+  onSelect,
+  onClose,
+}: DateRangeDialogProps): ReactElement {
   const [range, setRange] = useState(initialRange);
   const dayCount = countDaysBetween(range.from, range.to) + 1;
-  const error = dayCount < 1 ? dateRanges.reversed : dayCount > maxDayCount ? dateRanges.tooLong(maxDayCount) : undefined;
+  const error =
+    dayCount < 1 ? dateRanges.reversed : dayCount > maxDayCount ? dateRanges.tooLong(maxDayCount) : undefined;
 
   function apply(): void {
     onClose();
@@ -24,7 +30,10 @@ export function DateRangeDialog({initialRange, maxDayCount = Infinity, onSelect,
   }
 
   return (
-    <Dialog title={dateRanges.title} onClose={onClose} actions={<Button isFlexible label={common.done} isDisabled={error !== undefined} onPress={apply} />}>
+    <Dialog
+      title={dateRanges.title}
+      onClose={onClose}
+      actions={<Button isFlexible label={common.done} isDisabled={error !== undefined} onPress={apply} />}>
       <DateField label={dateRanges.from} value={range.from} onChange={from => from && setRange({...range, from})} />
       <DateField label={dateRanges.to} value={range.to} onChange={to => to && setRange({...range, to})} error={error} />
     </Dialog>

@@ -20,7 +20,14 @@ interface DetailSheetProps<Item> extends Pick<SheetProps, 'title' | 'actions'> {
 }
 
 /** Any detail sheet: a summary beside or above its lines or history. */
-export function DetailSheet<Item>({summary, buttons, listTitle, listAccessory, listProps, ...sheetProps}: DetailSheetProps<Item>): ReactElement {
+export function DetailSheet<Item>({
+  summary,
+  buttons,
+  listTitle,
+  listAccessory,
+  listProps,
+  ...sheetProps
+}: DetailSheetProps<Item>): ReactElement {
   if (useIsWide()) {
     return (
       <Sheet {...sheetProps}>

@@ -19,10 +19,23 @@ export interface DialogProps {
 }
 
 /** The look of a dialog. Screens use `Dialog`, which also shows toasts and confirmations above it. */
-export function DialogFrame({title, onClose, actions, hasList = false, children, overlay}: DialogProps & {overlay?: ReactNode}): ReactElement {
+export function DialogFrame({
+  title,
+  onClose,
+  actions,
+  hasList = false,
+  children,
+  overlay,
+}: DialogProps & {overlay?: ReactNode}): ReactElement {
   const insets = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent supportedOrientations={['portrait', 'landscape']} aria-label={title} onRequestClose={onClose}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
+      aria-label={title}
+      onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.stage, {marginTop: insets.top, marginBottom: insets.bottom}]}>
           <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -52,7 +65,14 @@ export function DialogFrame({title, onClose, actions, hasList = false, children,
 const styles = StyleSheet.create({
   scrim: {flex: 1, backgroundColor: colors.scrim},
   stage: {flex: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.gutter},
-  dialog: {width: '100%', maxWidth: sizes.dialogWidth, maxHeight: '100%', borderRadius: radii.card, backgroundColor: colors.surface, overflow: 'hidden'},
+  dialog: {
+    width: '100%',
+    maxWidth: sizes.dialogWidth,
+    maxHeight: '100%',
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
   listDialog: {maxWidth: 520, height: 620},
   header: {minHeight: sizes.header, paddingLeft: spacing.gutter, paddingRight: spacing.xs},
   title: {flex: 1},

@@ -15,7 +15,16 @@ interface EditorSheetProps extends Pick<SheetProps, 'title' | 'actions' | 'child
 
 /** Offers the user's own changes again after a version conflict. */
 export function ConflictNotice({conflict}: Pick<Editor<never>, 'conflict'>): ReactElement | null {
-  return conflict && <Notice isBanner tone="warning" message={editing.conflictMessage(conflict.changeCount)} actions={[{label: editing.reapply, onPress: conflict.reapply}]} />;
+  return (
+    conflict && (
+      <Notice
+        isBanner
+        tone="warning"
+        message={editing.conflictMessage(conflict.changeCount)}
+        actions={[{label: editing.reapply, onPress: conflict.reapply}]}
+      />
+    )
+  );
 }
 
 /** A form with Cancel and Save pinned at the bottom. */

@@ -16,6 +16,14 @@ export class ErrorBoundary extends Component<{children: ReactNode}, {hasFailed: 
       return this.props.children;
     }
     const actions = [{label: states.tryAgain, onPress: () => this.setState({hasFailed: false})}];
-    return <EmptyState icon="alert-circle-outline" tone="error" title={states.crashTitle} message={states.crashMessage} actions={actions} />;
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        tone="error"
+        title={states.crashTitle}
+        message={states.crashMessage}
+        actions={actions}
+      />
+    );
   }
 }

@@ -22,7 +22,11 @@ export function FilterStrip({search, filters, hasFilterLine = false, actions}: F
   return (
     <Column gap="sm" style={styles.strip}>
       <Row>
-        {search ? <View style={styles.flexible}>{search}</View> : <View style={[styles.flexible, Boolean(actions) && styles.beforeActions]}>{chipRow}</View>}
+        {search ? (
+          <View style={styles.flexible}>{search}</View>
+        ) : (
+          <View style={[styles.flexible, Boolean(actions) && styles.beforeActions]}>{chipRow}</View>
+        )}
         {search && areFiltersInline && filters}
         {actions}
       </Row>
@@ -32,7 +36,13 @@ export function FilterStrip({search, filters, hasFilterLine = false, actions}: F
 }
 
 const styles = StyleSheet.create({
-  strip: {paddingHorizontal: spacing.gutter, paddingVertical: 10, borderBottomWidth: 1, borderColor: colors.primaryRule, backgroundColor: colors.primaryContainer},
+  strip: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderColor: colors.primaryRule,
+    backgroundColor: colors.primaryContainer,
+  },
   flexible: {flex: 1},
   beforeActions: {marginRight: spacing.gutter},
 });

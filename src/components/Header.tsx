@@ -22,7 +22,12 @@ interface HeaderActionProps {
   onPress(): void;
 }
 
-export function HeaderPill({label, icon, onPress, trailingIcon}: HeaderActionProps & {trailingIcon?: IconName}): ReactElement {
+export function HeaderPill({
+  label,
+  icon,
+  onPress,
+  trailingIcon,
+}: HeaderActionProps & {trailingIcon?: IconName}): ReactElement {
   return (
     <Touchable aria-label={label} onPress={() => onPress()} style={styles.pillTarget}>
       <Row style={styles.pill}>
@@ -44,6 +49,12 @@ export function HeaderAction(props: HeaderActionProps): ReactElement {
 const styles = StyleSheet.create({
   header: {backgroundColor: colors.primary},
   pillTarget: {minHeight: sizes.touchTarget, justifyContent: 'center', flexShrink: 1, marginHorizontal: spacing.xs},
-  pill: {minHeight: 36, maxWidth: 220, paddingHorizontal: spacing.md, borderRadius: radii.pill, backgroundColor: colors.onPrimaryFill},
+  pill: {
+    minHeight: 36,
+    maxWidth: 220,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.pill,
+    backgroundColor: colors.onPrimaryFill,
+  },
   pillLabel: {flexShrink: 1},
 });

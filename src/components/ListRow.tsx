@@ -25,7 +25,18 @@ export interface RowSummary {
 }
 
 /** A ruled row of two lines, with the amount on the right. */
-export function ListRow({title, details, amount, amountColor, badge, amountDetail, icon, accessory, action, onPress}: RowSummary & {onPress?(): void}): ReactElement {
+export function ListRow({
+  title,
+  details,
+  amount,
+  amountColor,
+  badge,
+  amountDetail,
+  icon,
+  accessory,
+  action,
+  onPress,
+}: RowSummary & {onPress?(): void}): ReactElement {
   const hasSecondLine = details?.some(Boolean) || Boolean(amountDetail) || (badge && amount !== undefined);
   const content = (
     <>
@@ -69,9 +80,23 @@ export function ListRow({title, details, amount, amountColor, badge, amountDetai
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', alignItems: 'center', borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface},
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   rowWithAction: {paddingRight: spacing.md},
-  content: {flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.gutter, paddingVertical: spacing.md},
+  content: {
+    flex: 1,
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+  },
   firstLine: {alignItems: 'flex-start'},
   flexible: {flex: 1},
 });

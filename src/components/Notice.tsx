@@ -24,10 +24,18 @@ interface NoticeProps {
   isBanner?: boolean;
 }
 
-export function Notice({tone, message, icon = TONE_ICONS[tone], actions = [], isBanner = false}: NoticeProps): ReactElement {
+export function Notice({
+  tone,
+  message,
+  icon = TONE_ICONS[tone],
+  actions = [],
+  isBanner = false,
+}: NoticeProps): ReactElement {
   const {color, background} = tones[tone];
   return (
-    <Row role="alert" style={[styles.notice, isBanner ? styles.banner : styles.rounded, {backgroundColor: colors[background]}]}>
+    <Row
+      role="alert"
+      style={[styles.notice, isBanner ? styles.banner : styles.rounded, {backgroundColor: colors[background]}]}>
       <Icon name={icon} color={color} />
       <AppText weight="medium" color={color} style={styles.message}>
         {message}

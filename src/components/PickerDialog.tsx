@@ -17,19 +17,38 @@ import {SearchField} from './SearchField';
 /** A longer list of choices gets a search field. */
 const MAX_UNSEARCHED_CHOICES = 8;
 
-interface SearchDialogProps<Item> extends Pick<DialogProps, 'title' | 'onClose' | 'actions'>, Omit<DataListProps<Item>, 'columns' | 'isFiltered'> {
+interface SearchDialogProps<Item>
+  extends Pick<DialogProps, 'title' | 'onClose' | 'actions'>, Omit<DataListProps<Item>, 'columns' | 'isFiltered'> {
   placeholder: string;
   text: string;
   onChangeText(text: string): void;
 }
 
 /** A searchable list in a dialog. Enter picks the first row. */
-export function SearchDialog<Item>({title, onClose, actions, placeholder, text, onChangeText, ...listProps}: SearchDialogProps<Item>): ReactElement {
+export function SearchDialog<Item>({
+  title,
+  onClose,
+  actions,
+  placeholder,
+  text,
+  onChangeText,
+  ...listProps
+}: SearchDialogProps<Item>): ReactElement {
   const [firstItem] = listProps.list.items;
   const pickFirstItem = (): void => firstItem && listProps.onPress?.(firstItem);
   return (
     <Dialog hasList title={title} onClose={onClose} actions={actions}>
-      <FilterStrip search={<SearchField autoFocus placeholder={placeholder} value={text} onChange={onChangeText} onSubmit={pickFirstItem} />} />
+      <FilterStrip
+        search={
+          <SearchField
+            autoFocus
+            placeholder={placeholder}
+            value={text}
+            onChange={onChangeText}
+            onSubmit={pickFirstItem}
+          />
+        }
+      />
       <DataList {...listProps} isFiltered={text !== ''} />
     </Dialog>
   );
@@ -49,7 +68,14 @@ export interface PickerProps<Value> {
 }
 
 /** Picks one of a few choices that are in memory. */
-export function PickerDialog<Value>({title, choices, value, onChange, createValue, onClose}: PickerProps<Value> & {onClose(): void}): ReactElement {
+export function PickerDialog<Value>({
+  title,
+  choices,
+  value,
+  onChange,
+  createValue,
+  onClose,
+}: PickerProps<Value> & {onClose(): void}): ReactElement {
   const [text, setText] = useState('');
   const pick = (choice: PickerChoice<Value>): void => {
     onClose();
@@ -82,7 +108,11 @@ export function PickerDialog<Value>({title, choices, value, onChange, createValu
       placeholder={createValue ? common.searchOrType : common.search}
       text={text}
       onChangeText={setText}
-      list={toListState(createValue && isNew ? [...matches, {value: createValue(typedText), label: common.useTypedText(typedText)}] : matches)}
+      list={toListState(
+        createValue && isNew
+          ? [...matches, {value: createValue(typedText), label: common.useTypedText(typedText)}]
+          : matches,
+      )}
       getKey={(_, index) => String(index)}
       getSummary={getSummary}
       onPress={pick}
@@ -92,7 +122,11 @@ export function PickerDialog<Value>({title, choices, value, onChange, createValu
 }
 
 /** A filter chip that shows its choice and opens the picker. */
-export function PickerChip<Value>({icon = 'chevron-down', isSelected, ...pickerProps}: PickerProps<Value> & {icon?: IconName; isSelected?: boolean}): ReactElement {
+export function PickerChip<Value>({
+  icon = 'chevron-down',
+  isSelected,
+  ...pickerProps
+}: PickerProps<Value> & {icon?: IconName; isSelected?: boolean}): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const label = pickerProps.choices.find(choice => choice.value === pickerProps.value)?.label ?? pickerProps.title;
   return (
@@ -104,5 +138,10 @@ export function PickerChip<Value>({icon = 'chevron-down', isSelected, ...pickerP
 }
 
 const styles = StyleSheet.create({
-  rows: {marginHorizontal: -spacing.gutter, marginBottom: -spacing.gutter, borderTopWidth: 1, borderColor: colors.divider},
+  rows: {
+    marginHorizontal: -spacing.gutter,
+    marginBottom: -spacing.gutter,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+  },
 });

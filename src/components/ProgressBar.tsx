@@ -4,10 +4,24 @@ import {StyleSheet, View} from 'react-native';
 
 import {colors, radii, type ColorName} from '../constants/theme';
 
-export function ProgressBar({fraction, label, color = 'primary'}: {fraction: number; label: string; color?: ColorName}): ReactElement {
+export function ProgressBar({
+  fraction,
+  label,
+  color = 'primary',
+}: {
+  fraction: number;
+  label: string;
+  color?: ColorName;
+}): ReactElement {
   const percent = Math.round(clamp(fraction || 0, 0, 1) * 100);
   return (
-    <View role="progressbar" aria-label={label} aria-valuemin={0} aria-valuemax={100} aria-valuenow={percent} style={styles.track}>
+    <View
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+      style={styles.track}>
       <View style={[styles.fill, {width: `${percent}%`, backgroundColor: colors[color]}]} />
     </View>
   );

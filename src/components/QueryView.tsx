@@ -18,9 +18,21 @@ export function LoadError({error, onRetry}: {error: unknown; onRetry(): unknown}
   };
   const actions = [{label: common.retry, onPress: retry}];
   return error instanceof ConnectionError ? (
-    <EmptyState icon="cloud-off-outline" tone="warning" title={states.offlineTitle} message={states.offlineMessage} actions={actions} />
+    <EmptyState
+      icon="cloud-off-outline"
+      tone="warning"
+      title={states.offlineTitle}
+      message={states.offlineMessage}
+      actions={actions}
+    />
   ) : (
-    <EmptyState icon="alert-circle-outline" tone="error" title={states.loadFailedTitle} message={describeError(error, format)} actions={actions} />
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="error"
+      title={states.loadFailedTitle}
+      message={describeError(error, format)}
+      actions={actions}
+    />
   );
 }
 

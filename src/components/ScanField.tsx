@@ -41,7 +41,9 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [blurCount, setBlurCount] = useState(0);
   const isScreenFocused = useIsScreenFocused();
-  const isCovered = useOverlays(state => state.dialogIds.length > 0 || state.confirmation !== null || state.focusedFieldId !== null);
+  const isCovered = useOverlays(
+    state => state.dialogIds.length > 0 || state.confirmation !== null || state.focusedFieldId !== null,
+  );
   const latestOnSubmit = useRef(onSubmit);
   latestOnSubmit.current = onSubmit;
 
@@ -73,7 +75,9 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
   useImperativeHandle(ref, () => ({clear}));
 
   function submit(text: string): void {
-    mutex.runExclusive(() => latestOnSubmit.current(text.trim())).catch((error: unknown) => showToast(describeError(error, format)));
+    mutex
+      .runExclusive(() => latestOnSubmit.current(text.trim()))
+      .catch((error: unknown) => showToast(describeError(error, format)));
   }
 
   function requestKeyboard(): void {
@@ -101,7 +105,12 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
           accessory={hasText ? <IconButton icon="close" label={common.clearSearch} onPress={clear} /> : hint}
         />
       </View>
-      <IconButton variant="outline" icon="camera-outline" label={scanning.camera} onPress={() => setIsCameraOpen(true)} />
+      <IconButton
+        variant="outline"
+        icon="camera-outline"
+        label={scanning.camera}
+        onPress={() => setIsCameraOpen(true)}
+      />
       {isCameraOpen && <CameraDialog onScan={submit} onClose={() => setIsCameraOpen(false)} />}
     </Row>
   );

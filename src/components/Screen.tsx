@@ -16,7 +16,13 @@ interface ScreenProps {
 }
 
 /** The body of a tab: clear of the safe-area insets, with a place for toasts. */
-export function Screen({header, footer, background = 'page', hasOwnToastHost = false, children}: ScreenProps): ReactElement {
+export function Screen({
+  header,
+  footer,
+  background = 'page',
+  hasOwnToastHost = false,
+  children,
+}: ScreenProps): ReactElement {
   const {left, right, bottom} = useSafeAreaInsets();
   return (
     <View style={[styles.fill, {backgroundColor: colors[background]}]}>

@@ -64,7 +64,26 @@ export function SearchField({value, onChange, onSubmit, ...inputProps}: SearchFi
 }
 
 const styles = StyleSheet.create({
-  field: {minHeight: sizes.control, padding: 1, paddingLeft: spacing.md, borderWidth: 1, borderColor: colors.inputBorder, borderRadius: radii.control, backgroundColor: colors.surface},
+  field: {
+    minHeight: sizes.control,
+    padding: 1,
+    paddingLeft: spacing.md,
+    borderWidth: 1,
+    borderColor: colors.inputBorder,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
   focused: {padding: 0, paddingLeft: spacing.md - 1, borderWidth: 2, borderColor: colors.primary},
-  input: {flex: 1, minWidth: 0, minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm, paddingVertical: 0, fontSize: textSizes.body.fontSize, fontFamily: fonts.regular, color: colors.text, outlineWidth: 0, outlineStyle: 'solid'},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 0,
+    fontSize: textSizes.body.fontSize,
+    fontFamily: fonts.regular,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
 });

@@ -13,11 +13,24 @@ interface SegmentedControlProps<Value> {
 }
 
 /** Two to four choices side by side, such as payment methods. */
-export function SegmentedControl<Value>({choices, value, onChange, isLarge}: SegmentedControlProps<Value>): ReactElement {
+export function SegmentedControl<Value>({
+  choices,
+  value,
+  onChange,
+  isLarge,
+}: SegmentedControlProps<Value>): ReactElement {
   return (
     <Row>
       {choices.map(choice => (
-        <Button key={choice.label} isFlexible isLarge={isLarge} variant={choice.value === value ? 'primary' : 'outline'} label={choice.label} icon={choice.icon} onPress={() => onChange(choice.value)} />
+        <Button
+          key={choice.label}
+          isFlexible
+          isLarge={isLarge}
+          variant={choice.value === value ? 'primary' : 'outline'}
+          label={choice.label}
+          icon={choice.icon}
+          onPress={() => onChange(choice.value)}
+        />
       ))}
     </Row>
   );

@@ -31,7 +31,13 @@ export function Sheet({title, actions, ...screenProps}: SheetProps): ReactElemen
         <Header>
           <Row gap="none" style={styles.titleRow}>
             <IconButton variant="header" icon="arrow-left" label={common.back} onPress={navigation.goBack} />
-            <AppText role="heading" size="title" weight="medium" color="onPrimary" numberOfLines={1} style={styles.title}>
+            <AppText
+              role="heading"
+              size="title"
+              weight="medium"
+              color="onPrimary"
+              numberOfLines={1}
+              style={styles.title}>
               {title}
             </AppText>
             {actions}
@@ -54,7 +60,13 @@ export function QuerySheet<Data>({title, query, children}: QueryViewProps<Data> 
 }
 
 /** The buttons pinned at the bottom of a sheet. Make them `isFlexible`. */
-export function ActionBar({maxWidth = sizes.formWidth, children}: {maxWidth?: number; children: ReactNode}): ReactElement {
+export function ActionBar({
+  maxWidth = sizes.formWidth,
+  children,
+}: {
+  maxWidth?: number;
+  children: ReactNode;
+}): ReactElement {
   return (
     <View style={styles.actionBar}>
       <Row style={[styles.centered, styles.actions, {maxWidth}]}>{children}</Row>
@@ -63,9 +75,17 @@ export function ActionBar({maxWidth = sizes.formWidth, children}: {maxWidth?: nu
 }
 
 /** Scrolling content in a centred column of readable width. */
-export function ScrollContent({maxWidth = sizes.formWidth, children}: {maxWidth?: number; children: ReactNode}): ReactElement {
+export function ScrollContent({
+  maxWidth = sizes.formWidth,
+  children,
+}: {
+  maxWidth?: number;
+  children: ReactNode;
+}): ReactElement {
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.centered, styles.content, {maxWidth}]}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.centered, styles.content, {maxWidth}]}>
       {children}
     </ScrollView>
   );

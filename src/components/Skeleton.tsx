@@ -26,7 +26,13 @@ export function Skeleton({rowCount = TITLE_WIDTHS.length}: {rowCount?: number}):
 
 const styles = StyleSheet.create({
   skeleton: {flexGrow: 1, flexShrink: 1, overflow: 'hidden'},
-  row: {alignItems: 'flex-start', padding: spacing.gutter, borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface},
+  row: {
+    alignItems: 'flex-start',
+    padding: spacing.gutter,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   bar: {height: 14, borderRadius: radii.pill, backgroundColor: colors.primaryContainer},
   detailBar: {width: 110},
   amountBar: {width: 70},

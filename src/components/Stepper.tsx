@@ -77,7 +77,25 @@ export function Stepper({name, value, onChange, max = MAX_QTY}: StepperProps): R
 }
 
 const styles = StyleSheet.create({
-  stepper: {borderWidth: 1, borderColor: colors.primaryRule, borderRadius: radii.control, backgroundColor: colors.primaryTint},
-  button: {width: sizes.touchTarget, height: sizes.touchTarget, marginVertical: -1, alignItems: 'center', justifyContent: 'center'},
-  input: {height: sizes.touchTarget - 2, padding: 0, textAlign: 'center', fontSize: textSizes.label.fontSize, fontFamily: fonts.bold, color: colors.text},
+  stepper: {
+    borderWidth: 1,
+    borderColor: colors.primaryRule,
+    borderRadius: radii.control,
+    backgroundColor: colors.primaryTint,
+  },
+  button: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    marginVertical: -1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  input: {
+    height: sizes.touchTarget - 2,
+    padding: 0,
+    textAlign: 'center',
+    fontSize: textSizes.label.fontSize,
+    fontFamily: fonts.bold,
+    color: colors.text,
+  },
 });

@@ -14,9 +14,24 @@ export interface TableColumn<Item> extends Pick<AppTextProps, 'weight' | 'color'
   render(item: Item): ReactNode;
 }
 
-function Cell({column, children}: {column: Pick<TableColumn<never>, 'width' | 'isNumeric'>; children: ReactNode}): ReactElement {
+function Cell({
+  column,
+  children,
+}: {
+  column: Pick<TableColumn<never>, 'width' | 'isNumeric'>;
+  children: ReactNode;
+}): ReactElement {
   const {fontScale} = useWindowDimensions();
-  return <View style={[styles.cell, column.width ? {width: column.width * fontScale} : styles.flexible, column.isNumeric && styles.numeric]}>{children}</View>;
+  return (
+    <View
+      style={[
+        styles.cell,
+        column.width ? {width: column.width * fontScale} : styles.flexible,
+        column.isNumeric && styles.numeric,
+      ]}>
+      {children}
+    </View>
+  );
 }
 
 export function TableHeader<Item>({columns}: {columns: readonly TableColumn<Item>[]}): ReactElement {
@@ -33,7 +48,15 @@ export function TableHeader<Item>({columns}: {columns: readonly TableColumn<Item
   );
 }
 
-export function TableRow<Item>({columns, item, onPress}: {columns: readonly TableColumn<Item>[]; item: Item; onPress?(): void}): ReactElement {
+export function TableRow<Item>({
+  columns,
+  item,
+  onPress,
+}: {
+  columns: readonly TableColumn<Item>[];
+  item: Item;
+  onPress?(): void;
+}): ReactElement {
   const cells = columns.map((column, index) => {
     const content = column.render(item);
     return (
@@ -58,7 +81,17 @@ export function TableRow<Item>({columns, item, onPress}: {columns: readonly Tabl
 }
 
 const styles = StyleSheet.create({
-  row: {minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.gutter, paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs, borderBottomWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface},
+  row: {
+    minHeight: 52,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.gutter,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xs,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
   header: {minHeight: 40, backgroundColor: colors.primaryTint},
   cell: {alignItems: 'flex-start'},
   flexible: {flex: 1},

@@ -16,10 +16,14 @@ const ACTION_TOAST_DURATION_MS = 12_000;
 /** Shows the toast at the bottom of its parent, if that is the front screen or the top dialog. */
 export function ToastHost({dialogId}: {dialogId?: string}): ReactElement | null {
   const isScreenFocused = useIsScreenFocused();
-  const toast = useOverlays(state => (isScreenFocused && state.dialogIds[state.dialogIds.length - 1] === dialogId ? state.toast : null));
+  const toast = useOverlays(state =>
+    isScreenFocused && state.dialogIds[state.dialogIds.length - 1] === dialogId ? state.toast : null,
+  );
 
   useEffect(() => {
-    const timer = toast ? setTimeout(hideToast, toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS) : undefined;
+    const timer = toast
+      ? setTimeout(hideToast, toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS)
+      : undefined;
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -51,8 +55,21 @@ export function ToastHost({dialogId}: {dialogId?: string}): ReactElement | null 
 }
 
 const styles = StyleSheet.create({
-  host: {position: 'absolute', left: spacing.gutter, right: spacing.gutter, bottom: spacing.sm, alignItems: 'center', pointerEvents: 'box-none'},
-  toast: {width: '100%', maxWidth: 560, paddingLeft: spacing.gutter, borderRadius: radii.control, backgroundColor: colors.text},
+  host: {
+    position: 'absolute',
+    left: spacing.gutter,
+    right: spacing.gutter,
+    bottom: spacing.sm,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 560,
+    paddingLeft: spacing.gutter,
+    borderRadius: radii.control,
+    backgroundColor: colors.text,
+  },
   message: {flex: 1, paddingVertical: 14},
   action: {minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.sm},
 });

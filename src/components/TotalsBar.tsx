@@ -10,7 +10,9 @@ import {Row} from './Stack';
 export function TotalsBar({summary, label, amount}: {summary: string; label?: string; amount?: string}): ReactElement {
   const {bottom} = useSafeAreaInsets();
   return (
-    <Row gap="md" style={[styles.bar, {marginBottom: -bottom, paddingBottom: bottom, minHeight: sizes.control + bottom}]}>
+    <Row
+      gap="md"
+      style={[styles.bar, {marginBottom: -bottom, paddingBottom: bottom, minHeight: sizes.control + bottom}]}>
       <AppText weight="medium" color="onPrimary" numberOfLines={1} style={styles.summary}>
         {summary}
       </AppText>

@@ -4,7 +4,10 @@ import {Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewSty
 import {PRESSED_OPACITY} from '../constants/theme';
 
 /** A pressable area that has a role and shows that it was pressed. */
-export function Touchable({style, ...props}: Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>}): ReactElement {
+export function Touchable({
+  style,
+  ...props
+}: Omit<PressableProps, 'style'> & {style?: StyleProp<ViewStyle>}): ReactElement {
   return <Pressable role="button" {...props} style={({pressed}) => [style, pressed && styles.pressed]} />;
 }
 

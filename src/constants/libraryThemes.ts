@@ -31,7 +31,14 @@ export const paperTheme: MD3Theme = {
 
 export const navigationTheme: Theme = {
   dark: false,
-  colors: {primary: colors.primary, background: colors.page, card: colors.primary, text: colors.text, border: colors.divider, notification: colors.accent},
+  colors: {
+    primary: colors.primary,
+    background: colors.page,
+    card: colors.primary,
+    text: colors.text,
+    border: colors.divider,
+    notification: colors.accent,
+  },
   fonts: {
     regular: {fontFamily: fonts.regular, fontWeight: 'normal'},
     medium: {fontFamily: fonts.medium, fontWeight: 'normal'},

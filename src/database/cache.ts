@@ -19,12 +19,24 @@ export interface SyncCursor {
 }
 
 export async function getSyncCursors(sql: SqlReader): Promise<Map<CollectionName, SyncCursor>> {
-  const rows = await sql.query<{collection: CollectionName; position: string; completed_seq: number}>('SELECT * FROM sync_cursors');
-  return new Map(rows.map(row => [row.collection, {position: JSON.parse(row.position), completedSeq: row.completed_seq}]));
+  const rows = await sql.query<{collection: CollectionName; position: string; completed_seq: number}>(
+    'SELECT * FROM sync_cursors',
+  );
+  return new Map(
+    rows.map(row => [row.collection, {position: JSON.parse(row.position), completedSeq: row.completed_seq}]),
+  );
 }
 
-export async function putSyncCursor(transaction: SqlTransaction, collection: CollectionName, cursor: SyncCursor): Promise<void> {
-  await transaction.query('INSERT OR REPLACE INTO sync_cursors VALUES (?, ?, ?)', [collection, JSON.stringify(cursor.position), cursor.completedSeq]);
+export async function putSyncCursor(
+  transaction: SqlTransaction,
+  collection: CollectionName,
+  cursor: SyncCursor,
+): Promise<void> {
+  await transaction.query('INSERT OR REPLACE INTO sync_cursors VALUES (?, ?, ?)', [
+    collection,
+    JSON.stringify(cursor.position),
+    cursor.completedSeq,
+  ]);
 }
 
 export async function countCachedRecords(sql: SqlReader, collections: readonly CollectionName[]): Promise<number> {
@@ -34,7 +46,10 @@ export async function countCachedRecords(sql: SqlReader, collections: readonly C
 }
 
 /** Deletes cached records with their cursors. The queue and the provisional records of its entries stay. */
-export async function clearCollections(transaction: SqlTransaction, collections: readonly CollectionName[]): Promise<void> {
+export async function clearCollections(
+  transaction: SqlTransaction,
+  collections: readonly CollectionName[],
+): Promise<void> {
   const inCollections = 'collection IN (SELECT value FROM json_each(?))';
   const parameters = [JSON.stringify(collections)];
   await transaction.query(
@@ -47,8 +62,13 @@ export async function clearCollections(transaction: SqlTransaction, collections:
 
 /** Deletes what `role` may not read. Paged collections go too, because their rules can depend on the user. */
 export async function restrictCache(transaction: SqlTransaction, role: Role): Promise<void> {
-  await clearCollections(transaction, COLLECTION_NAMES.filter(collection => !canReadCollection(role, collection) || !COLLECTIONS[collection].sync));
-  const rows = await transaction.query<{permission: Permission}>('SELECT DISTINCT permission FROM settings WHERE permission IS NOT NULL');
+  await clearCollections(
+    transaction,
+    COLLECTION_NAMES.filter(collection => !canReadCollection(role, collection) || !COLLECTIONS[collection].sync),
+  );
+  const rows = await transaction.query<{permission: Permission}>(
+    'SELECT DISTINCT permission FROM settings WHERE permission IS NOT NULL',
+  );
   for (const {permission} of rows.filter(row => !hasPermission(role, row.permission))) {
     await transaction.query('DELETE FROM settings WHERE permission = ?', [permission]);
   }

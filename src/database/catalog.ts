@@ -33,7 +33,9 @@ async function findProductByTag(sql: SqlReader, tag: string): Promise<Product | 
 export async function findProductByCode(sql: SqlReader, code: string): Promise<ProductChoice | null> {
   const scannedProduct = await findProductByTag(sql, tags.barcode(code));
   if (scannedProduct) {
-    const pack = scannedProduct.packs.find(({barcode}) => barcode !== null && normalizeBarcode(barcode) === normalizeBarcode(code));
+    const pack = scannedProduct.packs.find(
+      ({barcode}) => barcode !== null && normalizeBarcode(barcode) === normalizeBarcode(code),
+    );
     return {product: scannedProduct, packId: pack?.id ?? null};
   }
   const product = await findProductByTag(sql, tags.sku(code));
@@ -45,16 +47,45 @@ export async function listCategories(sql: SqlReader): Promise<string[]> {
 }
 
 /** Returns each product's stock in one warehouse, with the queue's effects. */
-export async function getStockByProduct(sql: SqlReader, productIds: readonly string[], warehouseId: string): Promise<Map<string, StockFigures>> {
-  const emptyLevels = productIds.map(productId => ({...NO_STOCK, productId, id: getStockLevelId(productId, warehouseId), changeSeq: 0}));
-  const cachedLevels = await getRecords(sql, 'stockLevels', emptyLevels.map(level => level.id));
-  const uncachedLevels = await applyEffects(sql, 'stockLevels', emptyLevels.filter(level => !cachedLevels.has(level.id)));
+export async function getStockByProduct(
+  sql: SqlReader,
+  productIds: readonly string[],
+  warehouseId: string,
+): Promise<Map<string, StockFigures>> {
+  const emptyLevels = productIds.map(productId => ({
+    ...NO_STOCK,
+    productId,
+    id: getStockLevelId(productId, warehouseId),
+    changeSeq: 0,
+  }));
+  const cachedLevels = await getRecords(
+    sql,
+    'stockLevels',
+    emptyLevels.map(level => level.id),
+  );
+  const uncachedLevels = await applyEffects(
+    sql,
+    'stockLevels',
+    emptyLevels.filter(level => !cachedLevels.has(level.id)),
+  );
   return new Map([...cachedLevels.values(), ...uncachedLevels].map(level => [level.productId, level]));
 }
 
-export async function getCustomerPricing(sql: SqlReader, customer: Customer | null, productIds: readonly string[]): Promise<CustomerPricing> {
+export async function getCustomerPricing(
+  sql: SqlReader,
+  customer: Customer | null,
+  productIds: readonly string[],
+): Promise<CustomerPricing> {
   const priceList = await findRecord(sql, 'priceLists', customer?.priceListId);
-  const prices = priceList ? (await getRecords(sql, 'prices', productIds.map(productId => getPricesId(priceList.id, productId)))).values() : [];
+  const prices = priceList
+    ? (
+        await getRecords(
+          sql,
+          'prices',
+          productIds.map(productId => getPricesId(priceList.id, productId)),
+        )
+      ).values()
+    : [];
   return {
     priceList,
     priceBreaksByProductId: new Map([...prices].map(({productId, priceBreaks}) => [productId, priceBreaks])),

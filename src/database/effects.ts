@@ -14,7 +14,11 @@ interface EffectRow {
   change_seq: number | null;
 }
 
-export async function insertEffects(transaction: SqlTransaction, clientOpId: string, effects: readonly Effect[]): Promise<void> {
+export async function insertEffects(
+  transaction: SqlTransaction,
+  clientOpId: string,
+  effects: readonly Effect[],
+): Promise<void> {
   await transaction.query(
     `INSERT INTO pending_effects (client_op_id, collection, record_id, field, delta, value)
      SELECT ?, e.value ->> 'collection', e.value ->> 'id', e.value ->> 'field', e.value ->> 'delta', e.value -> 'value'

@@ -1,4 +1,10 @@
-import {MAX_BATCH_OPERATIONS, type CollectionName, type OperationName, type OperationResult, type SerializedError} from '@cratewell/domain';
+import {
+  MAX_BATCH_OPERATIONS,
+  type CollectionName,
+  type OperationName,
+  type OperationResult,
+  type SerializedError,
+} from '@cratewell/domain';
 
 import type {SqlValue} from '../services/types';
 import type {SqlReader, SqlTransaction} from './Database';
@@ -51,28 +57,54 @@ export function getReferencedIds(payload: Record<string, unknown>): string[] {
     .filter(value => typeof value === 'string');
 }
 
-async function selectEntries(sql: SqlReader, statement: string, parameters: readonly SqlValue[]): Promise<QueueEntry[]> {
+async function selectEntries(
+  sql: SqlReader,
+  statement: string,
+  parameters: readonly SqlValue[],
+): Promise<QueueEntry[]> {
   const rows = await sql.query<QueueRow>(statement, parameters);
   return rows.map(row => ({...row, payload: JSON.parse(row.payload), lastError: JSON.parse(row.lastError ?? 'null')}));
 }
 
-async function updateQueue(transaction: SqlTransaction, statement: string, parameters: readonly SqlValue[]): Promise<void> {
+async function updateQueue(
+  transaction: SqlTransaction,
+  statement: string,
+  parameters: readonly SqlValue[],
+): Promise<void> {
   await transaction.query(statement, parameters);
   transaction.markChanged('queue');
 }
 
 /** Runs a statement that returns the `collection` of each changed row, and marks those collections. */
-async function changeCollections(transaction: SqlTransaction, statement: string, parameters: readonly SqlValue[]): Promise<void> {
+async function changeCollections(
+  transaction: SqlTransaction,
+  statement: string,
+  parameters: readonly SqlValue[],
+): Promise<void> {
   const rows = await transaction.query<{collection: CollectionName}>(`${statement} RETURNING collection`, parameters);
   rows.forEach(row => transaction.markChanged(row.collection));
 }
 
-export function insertEntry(transaction: SqlTransaction, {clientOpId, userId, op, payload, occurredAt, subject, amount}: NewQueueEntry): Promise<void> {
+export function insertEntry(
+  transaction: SqlTransaction,
+  {clientOpId, userId, op, payload, occurredAt, subject, amount}: NewQueueEntry,
+): Promise<void> {
   return updateQueue(
     transaction,
     `INSERT INTO queue (client_op_id, user_id, sender_id, op, record_id, referenced_ids, occurred_at, subject, amount, payload)
      VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?)`,
-    [clientOpId, userId, userId, op, String(payload.id), JSON.stringify(getReferencedIds(payload)), occurredAt, subject, amount, JSON.stringify(payload)],
+    [
+      clientOpId,
+      userId,
+      userId,
+      op,
+      String(payload.id),
+      JSON.stringify(getReferencedIds(payload)),
+      occurredAt,
+      subject,
+      amount,
+      JSON.stringify(payload),
+    ],
   );
 }
 
@@ -100,17 +132,29 @@ export async function countEntries(sql: SqlReader): Promise<QueueCounts> {
   return counts ?? {pendingCount: 0, refusedCount: 0};
 }
 
-export function recordFailedAttempt(transaction: SqlTransaction, clientOpIds: readonly string[], error: SerializedError): Promise<void> {
-  const statement = 'UPDATE queue SET attempts = attempts + 1, last_error = ? WHERE client_op_id IN (SELECT value FROM json_each(?))';
+export function recordFailedAttempt(
+  transaction: SqlTransaction,
+  clientOpIds: readonly string[],
+  error: SerializedError,
+): Promise<void> {
+  const statement =
+    'UPDATE queue SET attempts = attempts + 1, last_error = ? WHERE client_op_id IN (SELECT value FROM json_each(?))';
   return updateQueue(transaction, statement, [JSON.stringify(error), JSON.stringify(clientOpIds)]);
 }
 
 export function refuseEntry(transaction: SqlTransaction, clientOpId: string, error: SerializedError): Promise<void> {
-  return updateQueue(transaction, `UPDATE queue SET status = 'refused', last_error = ? WHERE client_op_id = ?`, [JSON.stringify(error), clientOpId]);
+  return updateQueue(transaction, `UPDATE queue SET status = 'refused', last_error = ? WHERE client_op_id = ?`, [
+    JSON.stringify(error),
+    clientOpId,
+  ]);
 }
 
 export function requeueEntry(transaction: SqlTransaction, clientOpId: string): Promise<void> {
-  return updateQueue(transaction, `UPDATE queue SET status = 'pending', last_error = NULL WHERE client_op_id = ? AND status = 'refused'`, [clientOpId]);
+  return updateQueue(
+    transaction,
+    `UPDATE queue SET status = 'pending', last_error = NULL WHERE client_op_id = ? AND status = 'refused'`,
+    [clientOpId],
+  );
 }
 
 /** Lets `senderId`, a manager, send the entries that `userId` left on the device. */
@@ -118,11 +162,25 @@ export function reassignEntries(transaction: SqlTransaction, userId: string, sen
   return updateQueue(transaction, 'UPDATE queue SET sender_id = ? WHERE user_id = ?', [senderId, userId]);
 }
 
-export async function acknowledgeEntry(transaction: SqlTransaction, clientOpId: string, {id, number, changeSeq}: OperationResult): Promise<void> {
-  await updateQueue(transaction, `UPDATE queue SET status = 'acknowledged', change_seq = ? WHERE client_op_id = ?`, [changeSeq, clientOpId]);
-  await changeCollections(transaction, 'UPDATE pending_effects SET change_seq = ? WHERE client_op_id = ?', [changeSeq, clientOpId]);
+export async function acknowledgeEntry(
+  transaction: SqlTransaction,
+  clientOpId: string,
+  {id, number, changeSeq}: OperationResult,
+): Promise<void> {
+  await updateQueue(transaction, `UPDATE queue SET status = 'acknowledged', change_seq = ? WHERE client_op_id = ?`, [
+    changeSeq,
+    clientOpId,
+  ]);
+  await changeCollections(transaction, 'UPDATE pending_effects SET change_seq = ? WHERE client_op_id = ?', [
+    changeSeq,
+    clientOpId,
+  ]);
   if (number) {
-    await changeCollections(transaction, `UPDATE records SET data = json_set(data, '$.number', ?) WHERE client_op_id = ? AND id = ?`, [number, clientOpId, id]);
+    await changeCollections(
+      transaction,
+      `UPDATE records SET data = json_set(data, '$.number', ?) WHERE client_op_id = ? AND id = ?`,
+      [number, clientOpId, id],
+    );
   }
 }
 
@@ -136,6 +194,10 @@ export async function deleteEntry(transaction: SqlTransaction, clientOpId: strin
 /** Removes the acknowledged entries whose writes the cache now holds. */
 export async function deleteSyncedEntries(transaction: SqlTransaction, syncedChangeSeq: number): Promise<void> {
   const syncedEntries = `FROM queue WHERE status = 'acknowledged' AND change_seq <= ?`;
-  await changeCollections(transaction, `DELETE FROM pending_effects WHERE client_op_id IN (SELECT client_op_id ${syncedEntries})`, [syncedChangeSeq]);
+  await changeCollections(
+    transaction,
+    `DELETE FROM pending_effects WHERE client_op_id IN (SELECT client_op_id ${syncedEntries})`,
+    [syncedChangeSeq],
+  );
   await transaction.query(`DELETE ${syncedEntries}`, [syncedChangeSeq]);
 }

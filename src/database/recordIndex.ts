@@ -1,4 +1,11 @@
-import {foldText, getSearchTerms, normalizeBarcode, normalizeSku, type CollectionName, type Records} from '@cratewell/domain';
+import {
+  foldText,
+  getSearchTerms,
+  normalizeBarcode,
+  normalizeSku,
+  type CollectionName,
+  type Records,
+} from '@cratewell/domain';
 
 /** Terms that match exactly. They start with `#`, which no search word does. */
 export const tags = {
@@ -15,7 +22,15 @@ interface IndexedValues {
   tags?: (string | false | null)[];
 }
 
-function getContactValues({name, phone, email}: {name: string; phone: string | null; email: string | null}): IndexedValues {
+function getContactValues({
+  name,
+  phone,
+  email,
+}: {
+  name: string;
+  phone: string | null;
+  email: string | null;
+}): IndexedValues {
   return {name, texts: [email, phone, phone?.replace(/\D/g, '') ?? null]};
 }
 
@@ -25,7 +40,12 @@ const INDEXERS: {[Collection in CollectionName]?: (record: Records[Collection]) 
     return {
       name,
       texts: [sku, ...barcodes],
-      tags: [active && tags.active, category && tags.category(category), tags.sku(sku), ...barcodes.map(code => code && tags.barcode(code))],
+      tags: [
+        active && tags.active,
+        category && tags.category(category),
+        tags.sku(sku),
+        ...barcodes.map(code => code && tags.barcode(code)),
+      ],
     };
   },
   customers: getContactValues,
@@ -33,11 +53,17 @@ const INDEXERS: {[Collection in CollectionName]?: (record: Records[Collection]) 
 };
 
 /** Returns how a record sorts and which terms find it. Changing this needs a migration that rebuilds the cache. */
-export function getIndexEntry<Collection extends CollectionName>(collection: Collection, record: Records[Collection]): {sortKey: string; terms: string[]} {
+export function getIndexEntry<Collection extends CollectionName>(
+  collection: Collection,
+  record: Records[Collection],
+): {sortKey: string; terms: string[]} {
   const values = INDEXERS[collection]?.(record);
   if (!values) {
     return {sortKey: '', terms: []};
   }
   const exactTerms = (values.tags ?? []).filter((tag): tag is string => Boolean(tag));
-  return {sortKey: foldText(values.name), terms: [...new Set([tags.all, ...exactTerms, ...getSearchTerms([values.name, ...values.texts])])]};
+  return {
+    sortKey: foldText(values.name),
+    terms: [...new Set([tags.all, ...exactTerms, ...getSearchTerms([values.name, ...values.texts])])],
+  };
 }

@@ -1,4 +1,11 @@
-import {getConditions, type CollectionName, type FieldValue, type PageRequest, type RecordQuery, type Records} from '@cratewell/domain';
+import {
+  getConditions,
+  type CollectionName,
+  type FieldValue,
+  type PageRequest,
+  type RecordQuery,
+  type Records,
+} from '@cratewell/domain';
 
 import type {SqlValue} from '../services/types';
 import type {SqlReader, SqlTransaction} from './Database';
@@ -39,7 +46,11 @@ export async function selectRecords<Collection extends CollectionName>(
   parameters: readonly SqlValue[],
 ): Promise<Records[Collection][]> {
   const rows = await sql.query<{data: string}>(statement, parameters);
-  return applyEffects(sql, collection, rows.map(row => JSON.parse(row.data) as Records[Collection]));
+  return applyEffects(
+    sql,
+    collection,
+    rows.map(row => JSON.parse(row.data) as Records[Collection]),
+  );
 }
 
 /** Returns the cached records among `ids`. */
@@ -62,12 +73,18 @@ export async function findRecord<Collection extends CollectionName>(
 }
 
 /** Returns a whole cached collection. For short ones, such as warehouses. */
-export function listRecords<Collection extends CollectionName>(sql: SqlReader, collection: Collection): Promise<Records[Collection][]> {
+export function listRecords<Collection extends CollectionName>(
+  sql: SqlReader,
+  collection: Collection,
+): Promise<Records[Collection][]> {
   return selectRecords(sql, collection, 'SELECT data FROM records WHERE collection = ?', [collection]);
 }
 
 /** Returns the provisional records whose operations the server has not acknowledged, newest first. */
-export function listPendingRecords<Collection extends CollectionName>(sql: SqlReader, collection: Collection): Promise<Records[Collection][]> {
+export function listPendingRecords<Collection extends CollectionName>(
+  sql: SqlReader,
+  collection: Collection,
+): Promise<Records[Collection][]> {
   const statement = `SELECT data FROM queue CROSS JOIN records USING (client_op_id)
     WHERE status IN ('pending', 'refused') AND +collection = ? ORDER BY sequence DESC`;
   return selectRecords(sql, collection, statement, [collection]);
@@ -100,7 +117,9 @@ export function queryRecords<Collection extends CollectionName>(
   }
   const sortColumns = [...query.orderBy.map(toColumn), 'id'];
   if (page.after) {
-    clauses.push(`(${sortColumns.join(', ')}) ${query.direction === 'asc' ? '>' : '<'} (${sortColumns.map(() => '?').join(', ')})`);
+    clauses.push(
+      `(${sortColumns.join(', ')}) ${query.direction === 'asc' ? '>' : '<'} (${sortColumns.map(() => '?').join(', ')})`,
+    );
     parameters.push(...page.after.map(toSqlValue));
   }
   const order = sortColumns.map(column => `${column} ${query.direction}`).join(', ');

@@ -37,7 +37,11 @@ function getTermRanges(filter: SearchFilter): TermRange[] {
   ];
 }
 
-async function findRarestRange(sql: SqlReader, collection: CollectionName, ranges: readonly TermRange[]): Promise<TermRange> {
+async function findRarestRange(
+  sql: SqlReader,
+  collection: CollectionName,
+  ranges: readonly TermRange[],
+): Promise<TermRange> {
   let rarest = {range: ranges[0] ?? {from: tags.all, to: tags.all, needle: ''}, entryCount: SELECTIVITY_PROBE_LIMIT};
   for (const range of ranges.length > 1 ? ranges : []) {
     const [row] = await sql.query<{entryCount: number}>(
@@ -78,7 +82,11 @@ export async function searchRecords<Collection extends CollectionName>(
 ): Promise<Records[Collection][]> {
   const {statement, parameters} = await buildSearchStatement(sql, collection, filter);
   const rows = await sql.query<{id: string}>(`${statement} LIMIT ? OFFSET ?`, [...parameters, limit, offset]);
-  const recordsById = await getRecords(sql, collection, rows.map(row => row.id));
+  const recordsById = await getRecords(
+    sql,
+    collection,
+    rows.map(row => row.id),
+  );
   return rows.flatMap(row => recordsById.get(row.id) ?? []);
 }
 

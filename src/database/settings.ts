@@ -8,8 +8,17 @@ export async function getSetting<Value>(sql: SqlReader, key: string): Promise<Va
 }
 
 /** Stores `value` as JSON. With `permission`, it is deleted before a role without that permission uses the device. */
-export async function putSetting(transaction: SqlTransaction, key: string, value: unknown, permission?: Permission): Promise<void> {
-  await transaction.query('INSERT OR REPLACE INTO settings VALUES (?, ?, ?)', [key, JSON.stringify(value), permission ?? null]);
+export async function putSetting(
+  transaction: SqlTransaction,
+  key: string,
+  value: unknown,
+  permission?: Permission,
+): Promise<void> {
+  await transaction.query('INSERT OR REPLACE INTO settings VALUES (?, ?, ?)', [
+    key,
+    JSON.stringify(value),
+    permission ?? null,
+  ]);
   transaction.markChanged('settings');
 }
 

@@ -1,25 +1,50 @@
-import {getOutstandingAmount, summarizeTax, type Business, type DocumentTotals, type SalesDoc, type SalesLine} from '@cratewell/domain';
+import {
+  getOutstandingAmount,
+  summarizeTax,
+  type Business,
+  type DocumentTotals,
+  type SalesDoc,
+  type SalesLine,
+} from '@cratewell/domain';
 
 import {common} from '../constants/strings/common';
 import {invoiceText} from '../constants/strings/pos';
 import type {Formatter} from '../format/Formatter';
 import {describeLineUnit} from '../format/lines';
 import type {PrintableDocument} from '../services/types';
-import {renderPageDocument, renderTwoLineCell, type LabelledValue, type PageContent, type PageTable} from './pageDocument';
+import {
+  renderPageDocument,
+  renderTwoLineCell,
+  type LabelledValue,
+  type PageContent,
+  type PageTable,
+} from './pageDocument';
 
 /** Leaves out the labels that have no value. */
 export function listPresentValues(values: Record<string, string | null | false>): LabelledValue[] {
   return Object.entries(values).flatMap(([label, value]) => (value ? [{label, value}] : []));
 }
 
-export function getCustomerParty(document: Pick<SalesDoc, 'customerName' | 'customerAddress' | 'customerTaxId'>, label = invoiceText.billTo): PageContent['party'] {
+export function getCustomerParty(
+  document: Pick<SalesDoc, 'customerName' | 'customerAddress' | 'customerTaxId'>,
+  label = invoiceText.billTo,
+): PageContent['party'] {
   const {customerName, customerAddress, customerTaxId} = document;
-  return {label, lines: [customerName ?? common.walkInCustomer, customerAddress, customerTaxId && invoiceText.taxId(customerTaxId)]};
+  return {
+    label,
+    lines: [customerName ?? common.walkInCustomer, customerAddress, customerTaxId && invoiceText.taxId(customerTaxId)],
+  };
 }
 
 export function buildPricedTable(lines: readonly SalesLine[], format: Formatter): PageTable {
   const hasDiscounts = lines.some(line => line.discount > 0);
-  const numericHeaders = [invoiceText.quantity, invoiceText.price, ...(hasDiscounts ? [invoiceText.discount] : []), invoiceText.taxRate, invoiceText.amount];
+  const numericHeaders = [
+    invoiceText.quantity,
+    invoiceText.price,
+    ...(hasDiscounts ? [invoiceText.discount] : []),
+    invoiceText.taxRate,
+    invoiceText.amount,
+  ];
   return {
     columns: [{header: invoiceText.item}, ...numericHeaders.map(header => ({header, isNumeric: true}))],
     rows: lines.map(line => [
@@ -34,7 +59,10 @@ export function buildPricedTable(lines: readonly SalesLine[], format: Formatter)
 }
 
 /** Returns the subtotal, the tax by rate and the total. */
-export function listDocumentTotals(document: DocumentTotals & {lines: Parameters<typeof summarizeTax>[0]}, format: Formatter): LabelledValue[] {
+export function listDocumentTotals(
+  document: DocumentTotals & {lines: Parameters<typeof summarizeTax>[0]},
+  format: Formatter,
+): LabelledValue[] {
   return [
     {label: common.subtotal, value: format.formatMoney(document.subtotal)},
     ...summarizeTax(document.lines).map(({taxRateBp, net, tax}) => ({
@@ -61,7 +89,10 @@ export function renderInvoice(invoice: SalesDoc, business: Business, format: For
     tables: [buildPricedTable(invoice.lines, format)],
     totals: [
       ...listDocumentTotals(invoice, format),
-      ...listPresentValues({[invoiceText.paid]: paid !== 0 && format.formatMoney(-paid), [invoiceText.credited]: credited !== 0 && format.formatMoney(-credited)}),
+      ...listPresentValues({
+        [invoiceText.paid]: paid !== 0 && format.formatMoney(-paid),
+        [invoiceText.credited]: credited !== 0 && format.formatMoney(-credited),
+      }),
       {label: invoiceText.amountDue, value: format.formatMoney(getOutstandingAmount(invoice)), isEmphasized: true},
     ],
     notes: [invoice.note, business.receiptFooter],

@@ -63,15 +63,38 @@ const STYLES = new Html(`
 `);
 
 function renderValues(values: readonly LabelledValue[], className = ''): Html {
-  const rows = values.map(({label, value, isEmphasized}) => html`<tr class="${isEmphasized && 'emphasized'}"><td class="muted">${label}</td><td class="numeric">${value}</td></tr>`);
-  return html`<table class="values ${className}">${rows}</table>`;
+  const rows = values.map(
+    ({label, value, isEmphasized}) =>
+      html`<tr class="${isEmphasized && 'emphasized'}">
+        <td class="muted">${label}</td>
+        <td class="numeric">${value}</td>
+      </tr>`,
+  );
+  return html`<table class="values ${className}">
+    ${rows}
+  </table>`;
 }
 
 function renderTable({title, columns, rows}: PageTable): Html {
   const getClassName = (columnIndex: number): string => (columns[columnIndex]?.isNumeric ? 'numeric' : '');
   const headers = columns.map(({header}, index) => html`<th class="${getClassName(index)}">${header}</th>`);
-  const bodyRows = rows.map(row => html`<tr>${row.map((cell, index) => html`<td class="${getClassName(index)}">${cell}</td>`)}</tr>`);
-  return html`${title && html`<h3>${title}</h3>`}<table class="lines"><thead><tr>${headers}</tr></thead><tbody>${bodyRows}</tbody></table>`;
+  const bodyRows = rows.map(
+    row =>
+      html`<tr>
+        ${row.map((cell, index) => html`<td class="${getClassName(index)}">${cell}</td>`)}
+      </tr>`,
+  );
+  return html`${title && html`<h3>${title}</h3>`}
+    <table class="lines">
+      <thead>
+        <tr>
+          ${headers}
+        </tr>
+      </thead>
+      <tbody>
+        ${bodyRows}
+      </tbody>
+    </table>`;
 }
 
 export function renderParagraphs(lines: readonly (string | null)[], className = ''): Html[] {
@@ -83,18 +106,47 @@ export function renderTwoLineCell(text: string, detail: string | null): Html {
   return html`<bdi>${text}</bdi>${renderParagraphs([detail], 'muted')}`;
 }
 
-export function renderPageDocument(business: Business, {title, number, details = [], party, tables, totals = [], notes = [], signatures = []}: PageContent): PrintableDocument {
-  const page = html`<!doctype html><html><head><meta charset="utf-8" /><title>${title}</title><style>${STYLES}</style></head><body>
-    <header>
-      <div><h2>${business.name}</h2>${renderParagraphs([business.address, business.phone, business.email, business.taxId], 'muted')}</div>
-      <div class="numeric"><h1>${title}</h1><h2>${number}</h2></div>
-    </header>
-    <div class="summary">
-      <div>${party && html`<p class="muted">${party.label}</p>${renderParagraphs(party.lines)}`}</div>
-      <div>${renderValues(details)}</div>
-    </div>
-    ${tables.map(renderTable)} ${renderValues(totals, 'totals')} ${renderParagraphs(notes, 'note')}
-    <div class="signatures">${renderParagraphs(signatures, 'muted')}</div>
-  </body></html>`;
-  return {fileName: toFileName(`${title} ${number ?? ''}`), html: page.markup, ...(LETTER_CURRENCIES.includes(business.currency) ? LETTER : A4)};
+export function renderPageDocument(
+  business: Business,
+  {title, number, details = [], party, tables, totals = [], notes = [], signatures = []}: PageContent,
+): PrintableDocument {
+  const page = html`<!doctype html>
+    <html>
+      <head>
+        <meta charset="utf-8" />
+        <title>${title}</title>
+        <style>
+          ${STYLES}
+        </style>
+      </head>
+      <body>
+        <header>
+          <div>
+            <h2>${business.name}</h2>
+            ${renderParagraphs([business.address, business.phone, business.email, business.taxId], 'muted')}
+          </div>
+          <div class="numeric">
+            <h1>${title}</h1>
+            <h2>${number}</h2>
+          </div>
+        </header>
+        <div class="summary">
+          <div>
+            ${
+              party &&
+              html`<p class="muted">${party.label}</p>
+                ${renderParagraphs(party.lines)}`
+            }
+          </div>
+          <div>${renderValues(details)}</div>
+        </div>
+        ${tables.map(renderTable)} ${renderValues(totals, 'totals')} ${renderParagraphs(notes, 'note')}
+        <div class="signatures">${renderParagraphs(signatures, 'muted')}</div>
+      </body>
+    </html>`;
+  return {
+    fileName: toFileName(`${title} ${number ?? ''}`),
+    html: page.markup,
+    ...(LETTER_CURRENCIES.includes(business.currency) ? LETTER : A4),
+  };
 }

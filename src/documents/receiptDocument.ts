@@ -38,19 +38,35 @@ export function renderReceipt(invoice: SalesDoc, business: Business, format: For
   const lines = invoice.lines.map(line => {
     const price = cartText.priceEach(format.formatMoney(line.unitPrice), describeLineUnit(line, format));
     const discount = line.discount > 0 && `, ${cartText.amountOff(format.formatMoney(line.discount))}`;
-    return html`${renderRow(describeLine(line, format), format.formatMoney(line.lineTotal))}<p class="detail">${price}${discount}</p>`;
+    return html`${renderRow(describeLine(line, format), format.formatMoney(line.lineTotal))}
+      <p class="detail">${price}${discount}</p>`;
   });
-  const totals = listReceiptTotals(invoice, format).map(({label, value, isEmphasized}) => renderRow(label, value, isEmphasized ? 'emphasized' : ''));
-  const page = html`<!doctype html><html><head><meta charset="utf-8" /><title>${receipt.title}</title><style>${STYLES}</style></head><body>
-    <header><h1>${business.name}</h1>${renderParagraphs([business.address, business.phone, business.taxId && invoiceText.taxId(business.taxId)])}</header>
-    <section>
-      ${renderRow(invoice.number ?? common.pendingNumber, receipt.reference(invoice.shortReference))}
-      ${renderParagraphs([`${format.formatFullDate(invoice.date)}, ${format.formatTime(invoice.occurredAt)}`, invoice.customerName])}
-    </section>
-    <section>${lines}</section>
-    <section>${totals}</section>
-    ${business.receiptFooter && html`<footer>${renderParagraphs([business.receiptFooter])}</footer>`}
-  </body></html>`;
+  const totals = listReceiptTotals(invoice, format).map(({label, value, isEmphasized}) =>
+    renderRow(label, value, isEmphasized ? 'emphasized' : ''),
+  );
+  const page = html`<!doctype html>
+    <html>
+      <head>
+        <meta charset="utf-8" />
+        <title>${receipt.title}</title>
+        <style>
+          ${STYLES}
+        </style>
+      </head>
+      <body>
+        <header>
+          <h1>${business.name}</h1>
+          ${renderParagraphs([business.address, business.phone, business.taxId && invoiceText.taxId(business.taxId)])}
+        </header>
+        <section>
+          ${renderRow(invoice.number ?? common.pendingNumber, receipt.reference(invoice.shortReference))}
+          ${renderParagraphs([`${format.formatFullDate(invoice.date)}, ${format.formatTime(invoice.occurredAt)}`, invoice.customerName])}
+        </section>
+        <section>${lines}</section>
+        <section>${totals}</section>
+        ${business.receiptFooter && html`<footer>${renderParagraphs([business.receiptFooter])}</footer>`}
+      </body>
+    </html>`;
   return {
     fileName: toFileName(`${receipt.title} ${invoice.number ?? invoice.shortReference}`),
     html: page.markup,

@@ -31,7 +31,9 @@ function toCell<Row>(column: ExportColumn<Row>, row: Row, currency: string): Cel
     if (value === null) {
       return null;
     }
-    return column.type === 'date' ? {t: 'n', v: countDaysBetween(SPREADSHEET_EPOCH, value), z: 'yyyy-mm-dd'} : {t: 's', v: value, z: '@'};
+    return column.type === 'date'
+      ? {t: 'n', v: countDaysBetween(SPREADSHEET_EPOCH, value), z: 'yyyy-mm-dd'}
+      : {t: 's', v: value, z: '@'};
   }
   if (column.type === 'money') {
     return {t: 'n', v: toMajorUnits(value, currency), z: `#,##${(0).toFixed(getCurrencyDecimals(currency))}`};
@@ -50,12 +52,19 @@ function formatCell<Row>(column: ExportColumn<Row>, row: Row, format: Formatter)
   return column.type === 'percent' ? format.formatPercent(value) : format.formatQty(value);
 }
 
-export function buildSpreadsheet<Row>({title, columns}: ExportTable<Row>, rows: readonly Row[], format: Formatter): Parameters<FileService['shareFile']>[0] {
+export function buildSpreadsheet<Row>(
+  {title, columns}: ExportTable<Row>,
+  rows: readonly Row[],
+  format: Formatter,
+): Parameters<FileService['shareFile']>[0] {
   const cells = rows.map(row => columns.map(column => toCell(column, row, format.currency)));
   const sheet = utils.aoa_to_sheet([columns.map(column => column.header), ...cells], {dense: true});
   const sampleRows = rows.slice(0, WIDTH_SAMPLE_ROW_COUNT);
   sheet['!cols'] = columns.map(column => ({
-    wch: Math.min(Math.max(column.header.length, ...sampleRows.map(row => formatCell(column, row, format).length)) + 2, MAX_COLUMN_WIDTH),
+    wch: Math.min(
+      Math.max(column.header.length, ...sampleRows.map(row => formatCell(column, row, format).length)) + 2,
+      MAX_COLUMN_WIDTH,
+    ),
   }));
   return {
     fileName: `${toFileName(`${title} ${format.getToday()}`)}.xlsx`,
@@ -64,7 +73,12 @@ export function buildSpreadsheet<Row>({title, columns}: ExportTable<Row>, rows: 
   };
 }
 
-export function renderTableDocument<Row>({title, subtitle, columns}: ExportTable<Row>, rows: readonly Row[], business: Business, format: Formatter): PrintableDocument {
+export function renderTableDocument<Row>(
+  {title, subtitle, columns}: ExportTable<Row>,
+  rows: readonly Row[],
+  business: Business,
+  format: Formatter,
+): PrintableDocument {
   return renderPageDocument(business, {
     title,
     number: subtitle ?? format.formatFullDate(format.getToday()),

@@ -1,4 +1,12 @@
-import {addDaysToDate, getBusinessDate, getCurrencyDecimals, QTY_DECIMALS, toMajorUnits, type DateRange, type DecimalSeparator} from '@cratewell/domain';
+import {
+  addDaysToDate,
+  getBusinessDate,
+  getCurrencyDecimals,
+  QTY_DECIMALS,
+  toMajorUnits,
+  type DateRange,
+  type DecimalSeparator,
+} from '@cratewell/domain';
 
 import {common} from '../constants/strings/common';
 
@@ -19,15 +27,31 @@ export class Formatter {
     locale?: string,
   ) {
     const decimals = getCurrencyDecimals(currency);
-    this.moneyFormat = new Intl.NumberFormat(locale, {style: 'currency', currency, minimumFractionDigits: decimals, maximumFractionDigits: decimals});
-    this.amountFormat = new Intl.NumberFormat(locale, {minimumFractionDigits: decimals, maximumFractionDigits: decimals});
+    this.moneyFormat = new Intl.NumberFormat(locale, {
+      style: 'currency',
+      currency,
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    });
+    this.amountFormat = new Intl.NumberFormat(locale, {
+      minimumFractionDigits: decimals,
+      maximumFractionDigits: decimals,
+    });
     this.numberFormat = new Intl.NumberFormat(locale, {maximumFractionDigits: QTY_DECIMALS});
     this.dayFormat = new Intl.DateTimeFormat(locale, {timeZone: 'UTC', day: 'numeric', month: 'short'});
-    this.fullDateFormat = new Intl.DateTimeFormat(locale, {timeZone: 'UTC', day: 'numeric', month: 'short', year: 'numeric'});
+    this.fullDateFormat = new Intl.DateTimeFormat(locale, {
+      timeZone: 'UTC',
+      day: 'numeric',
+      month: 'short',
+      year: 'numeric',
+    });
     this.timeFormat = new Intl.DateTimeFormat(locale, {timeZone, hour: 'numeric', minute: '2-digit'});
     // Hermes on iOS has no `formatToParts`, so both are read from formatted text.
     this.decimalSeparator = this.numberFormat.format(1.5).includes(',') ? ',' : '.';
-    this.currencySymbol = this.moneyFormat.format(0).replace(/\p{Nd}(.?\p{Nd})*/u, '').trim();
+    this.currencySymbol = this.moneyFormat
+      .format(0)
+      .replace(/\p{Nd}(.?\p{Nd})*/u, '')
+      .trim();
   }
 
   formatMoney(amount: number): string {
@@ -72,7 +96,9 @@ export class Formatter {
 
   /** Formats a `YYYY-MM-DD` date, without the year when it is the current one. */
   formatDate(date: string): string {
-    return date.slice(0, 4) === this.getToday().slice(0, 4) ? this.dayFormat.format(new Date(date)) : this.formatFullDate(date);
+    return date.slice(0, 4) === this.getToday().slice(0, 4)
+      ? this.dayFormat.format(new Date(date))
+      : this.formatFullDate(date);
   }
 
   /** As `formatDate`, with "Today" and "Yesterday". */

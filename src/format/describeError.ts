@@ -30,9 +30,17 @@ export function describeIssue(issue: z.core.$ZodIssue, value: unknown): string {
   }
   switch (issue.code) {
     case 'too_small':
-      return issue.origin === 'array' ? fieldErrors.addLine : value === 0 ? fieldErrors.aboveZero : fieldErrors.tooSmall;
+      return issue.origin === 'array'
+        ? fieldErrors.addLine
+        : value === 0
+          ? fieldErrors.aboveZero
+          : fieldErrors.tooSmall;
     case 'too_big':
-      return issue.origin === 'string' ? fieldErrors.tooLong(Number(issue.maximum)) : issue.origin === 'array' ? fieldErrors.tooMany(Number(issue.maximum)) : fieldErrors.tooLarge;
+      return issue.origin === 'string'
+        ? fieldErrors.tooLong(Number(issue.maximum))
+        : issue.origin === 'array'
+          ? fieldErrors.tooMany(Number(issue.maximum))
+          : fieldErrors.tooLarge;
     case 'invalid_format':
       return issue.format === 'email' ? fieldErrors.invalidEmail : fieldErrors.invalid;
     default:

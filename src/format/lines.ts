@@ -5,7 +5,10 @@ import {cartText, receipt} from '../constants/strings/pos';
 import type {Formatter} from './Formatter';
 
 /** Returns what one of a line's quantity is: "case of 24", or the product's unit. */
-export function describeLineUnit({packName, unitCount, unit}: Pick<ProductSnapshot, 'packName' | 'unitCount' | 'unit'>, format: Formatter): string {
+export function describeLineUnit(
+  {packName, unitCount, unit}: Pick<ProductSnapshot, 'packName' | 'unitCount' | 'unit'>,
+  format: Formatter,
+): string {
   return packName ? cartText.packOf(packName, format.formatQty(unitCount)) : unit;
 }
 
@@ -26,9 +29,15 @@ export function listReceiptTotals(invoice: SalesDoc, format: Formatter): Receipt
   const taxRows = summarizeTax(invoice.lines).filter(({taxRateBp}) => taxRateBp > 0);
   return [
     {label: common.subtotal, value: format.formatMoney(invoice.subtotal)},
-    ...taxRows.map(({taxRateBp, tax}) => ({label: receipt.taxAtRate(format.formatPercent(taxRateBp)), value: format.formatMoney(tax)})),
+    ...taxRows.map(({taxRateBp, tax}) => ({
+      label: receipt.taxAtRate(format.formatPercent(taxRateBp)),
+      value: format.formatMoney(tax),
+    })),
     {label: common.total, value: format.formatMoney(invoice.total), isEmphasized: true},
-    ...invoice.tenders.map(({method, amount}) => ({label: paymentMethodNames[method], value: format.formatMoney(amount)})),
+    ...invoice.tenders.map(({method, amount}) => ({
+      label: paymentMethodNames[method],
+      value: format.formatMoney(amount),
+    })),
     ...(change > 0 ? [{label: receipt.changeLabel, value: format.formatMoney(change)}] : []),
   ];
 }

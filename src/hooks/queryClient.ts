@@ -15,17 +15,27 @@ declare module '@tanstack/react-query' {
 
 /** Results stay fresh until a topic invalidates them, and the cache answers without a network. */
 export function createQueryClient(): QueryClient {
-  return new QueryClient({defaultOptions: {queries: {staleTime: Infinity, gcTime: 60_000, retry: false, networkMode: 'always'}, mutations: {networkMode: 'always', gcTime: 0}}});
+  return new QueryClient({
+    defaultOptions: {
+      queries: {staleTime: Infinity, gcTime: 60_000, retry: false, networkMode: 'always'},
+      mutations: {networkMode: 'always', gcTime: 0},
+    },
+  });
 }
 
 /** Invalidates each query when one of its topics fires. Returns the unsubscribe function. */
 export function watchTopics(session: Session, queryClient: QueryClient): () => void {
   const invalidate = (topics: ReadonlySet<QueryTopic>): void => {
-    const affectedQueries = queryClient.getQueryCache().findAll({predicate: query => query.meta?.topics.some(topic => topics.has(topic)) ?? false});
+    const affectedQueries = queryClient
+      .getQueryCache()
+      .findAll({predicate: query => query.meta?.topics.some(topic => topics.has(topic)) ?? false});
     for (const query of affectedQueries) {
-      const invalidateQuery = (): Promise<void> => queryClient.invalidateQueries({queryKey: query.queryKey, exact: true}, {cancelRefetch: false});
+      const invalidateQuery = (): Promise<void> =>
+        queryClient.invalidateQueries({queryKey: query.queryKey, exact: true}, {cancelRefetch: false});
       // A fetch in flight may have read before the change. It finishes first, so that steady changes cannot starve it.
-      void (query.state.fetchStatus === 'fetching' && query.promise ? query.promise.then(invalidateQuery, invalidateQuery) : invalidateQuery());
+      void (query.state.fetchStatus === 'fetching' && query.promise
+        ? query.promise.then(invalidateQuery, invalidateQuery)
+        : invalidateQuery());
     }
   };
   const stopWatchingDatabase = session.database.subscribe(invalidate);

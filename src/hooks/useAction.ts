@@ -20,7 +20,10 @@ export interface Action<Arguments extends unknown[]> {
  * Runs something that the user asked for. A failure shows a toast with `actionName`, such as
  * "save the product", and offers Retry unless the server refused it.
  */
-export function useAction<Arguments extends unknown[]>(actionName: string, perform: (...args: Arguments) => Promise<unknown>): Action<Arguments> {
+export function useAction<Arguments extends unknown[]>(
+  actionName: string,
+  perform: (...args: Arguments) => Promise<unknown>,
+): Action<Arguments> {
   const format = useFormat();
   const [isRunning, setIsRunning] = useState(false);
   const isRunningRef = useRef(false);
@@ -37,7 +40,8 @@ export function useAction<Arguments extends unknown[]>(actionName: string, perfo
       latestPerform
         .current(...args)
         .catch((error: unknown) => {
-          const retry = error instanceof RefusalError ? undefined : {label: common.retry, onPress: () => runAction(...args)};
+          const retry =
+            error instanceof RefusalError ? undefined : {label: common.retry, onPress: () => runAction(...args)};
           showToast(`${errors.actionFailed(actionName)} ${describeError(error, format)}`, retry);
         })
         .finally(() => {
@@ -50,7 +54,11 @@ export function useAction<Arguments extends unknown[]>(actionName: string, perfo
   return {run, isRunning};
 }
 
-export type SubmitOperation = <Name extends OperationName>(op: Name, payload: PayloadInput<Name>, options?: SubmitOptions) => Promise<OperationResult | null>;
+export type SubmitOperation = <Name extends OperationName>(
+  op: Name,
+  payload: PayloadInput<Name>,
+  options?: SubmitOptions,
+) => Promise<OperationResult | null>;
 
 /**
  * Returns `Session.submitOperation`. Repeating a failed submission with the same payload reuses

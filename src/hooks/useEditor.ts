@@ -1,7 +1,15 @@
 import {RefusalError, type RefusalDetails} from '@cratewell/domain';
 import {isEqual, pickBy} from 'es-toolkit';
 import {useState} from 'react';
-import {get, useForm, type DefaultValues, type FieldError, type FieldPath, type FieldPathValue, type FieldValues} from 'react-hook-form';
+import {
+  get,
+  useForm,
+  type DefaultValues,
+  type FieldError,
+  type FieldPath,
+  type FieldPathValue,
+  type FieldValues,
+} from 'react-hook-form';
 import type {z} from 'zod';
 
 import {editing} from '../constants/strings/common';
@@ -47,7 +55,9 @@ export interface Editor<Values extends FieldValues> {
 }
 
 /** The behaviour of every form: validation, field errors, saving, version conflicts and the question before leaving. */
-export function useEditor<Values extends FieldValues, Schema extends z.ZodType, Result>(options: EditorOptions<Values, Schema, Result>): Editor<Values> {
+export function useEditor<Values extends FieldValues, Schema extends z.ZodType, Result>(
+  options: EditorOptions<Values, Schema, Result>,
+): Editor<Values> {
   const format = useFormat();
   const form = useForm<Values>({defaultValues: options.initialValues as DefaultValues<Values>});
   const [saved, setSaved] = useState({version: options.initialVersion ?? 0, savedValues: options.initialValues});
@@ -66,7 +76,12 @@ export function useEditor<Values extends FieldValues, Schema extends z.ZodType, 
       showFieldError(refusedField, describeRefusal(error.details, format));
     } else if (reason === 'versionConflict' && options.toValues && currentRecord && 'version' in currentRecord) {
       const freshValues = options.toValues(currentRecord as never);
-      setOwnChanges(pickBy(form.getValues(), (value, key) => !isEqual(value, saved.savedValues[key]) && !isEqual(value, freshValues[key])));
+      setOwnChanges(
+        pickBy(
+          form.getValues(),
+          (value, key) => !isEqual(value, saved.savedValues[key]) && !isEqual(value, freshValues[key]),
+        ),
+      );
       setSaved({version: Number(currentRecord.version), savedValues: freshValues});
       form.reset(freshValues);
       showToast(editing.conflictToast);

@@ -9,7 +9,13 @@ export function useLeaveGuard(hasUnsavedInput: boolean): () => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
   usePreventRemove(hasUnsavedInput, async ({data}) => {
-    const question = {title: editing.discardTitle, message: editing.discardMessage, confirmLabel: common.discard, cancelLabel: editing.keepEditing, isDestructive: true};
+    const question = {
+      title: editing.discardTitle,
+      message: editing.discardMessage,
+      confirmLabel: common.discard,
+      cancelLabel: editing.keepEditing,
+      isDestructive: true,
+    };
     if (isSaved.current || (await requestConfirmation(question))) {
       navigation.dispatch(data.action);
     }

@@ -1,4 +1,11 @@
-import {getCursor, PAGE_SIZE, type CollectionName, type FieldValue, type RecordQuery, type Records} from '@cratewell/domain';
+import {
+  getCursor,
+  PAGE_SIZE,
+  type CollectionName,
+  type FieldValue,
+  type RecordQuery,
+  type Records,
+} from '@cratewell/domain';
 import {keepPreviousData, useInfiniteQuery, type QueryKey, type UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 
@@ -79,7 +86,11 @@ export function usePagedList<Item, Cursor>(
 }
 
 /** Pages through SQLite. The previous rows stay on screen while a new filter loads. */
-export function useLocalList<Item>(key: QueryKey, topics: readonly QueryTopic[], read: (sql: SqlReader, page: OffsetPage) => Promise<Item[]>): ListState<Item> {
+export function useLocalList<Item>(
+  key: QueryKey,
+  topics: readonly QueryTopic[],
+  read: (sql: SqlReader, page: OffsetPage) => Promise<Item[]>,
+): ListState<Item> {
   return usePagedList<Item, number>(
     key,
     topics,
@@ -104,14 +115,21 @@ export async function readQueryPage<Collection extends CollectionName>(
 }
 
 /** Pages through a declared Firestore query, and through the cache when the server does not answer. */
-export function useRemoteList<Collection extends CollectionName>(query: RecordQuery<Collection>): ListState<Records[Collection]> {
-  return usePagedList<Records[Collection], FieldValue[]>(['remoteList', query], getServerTopics(query.collection), (session, after, limit) =>
-    readQueryPage(session, query, after, limit),
+export function useRemoteList<Collection extends CollectionName>(
+  query: RecordQuery<Collection>,
+): ListState<Records[Collection]> {
+  return usePagedList<Records[Collection], FieldValue[]>(
+    ['remoteList', query],
+    getServerTopics(query.collection),
+    (session, after, limit) => readQueryPage(session, query, after, limit),
   );
 }
 
 /** Presents rows that are already in memory, or that `query` is loading, as a list. */
-export function toListState<Item>(items: readonly Item[] | undefined, query?: Pick<UseQueryResult, 'error' | 'refetch'>): ListState<Item> {
+export function toListState<Item>(
+  items: readonly Item[] | undefined,
+  query?: Pick<UseQueryResult, 'error' | 'refetch'>,
+): ListState<Item> {
   return {
     items: items ?? [],
     isLoading: !items && !query?.error,

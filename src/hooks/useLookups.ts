@@ -11,8 +11,12 @@ import {useMember} from './useSessionState';
 
 const NO_ITEMS: never[] = [];
 
-function useNamedRecords<Collection extends 'warehouses' | 'memberProfiles'>(collection: Collection): UseQueryResult<Records[Collection][]> {
-  return useLocalQuery(['all', collection], [collection], async sql => (await listRecords(sql, collection)).sort((a, b) => a.name.localeCompare(b.name)));
+function useNamedRecords<Collection extends 'warehouses' | 'memberProfiles'>(
+  collection: Collection,
+): UseQueryResult<Records[Collection][]> {
+  return useLocalQuery(['all', collection], [collection], async sql =>
+    (await listRecords(sql, collection)).sort((a, b) => a.name.localeCompare(b.name)),
+  );
 }
 
 /** Every warehouse by name, inactive ones included. */
@@ -24,7 +28,10 @@ export function useWarehouses(): Warehouse[] {
 export function useAssignedWarehouses(): Warehouse[] | undefined {
   const member = useMember();
   const {data: warehouses} = useNamedRecords('warehouses');
-  return useMemo(() => warehouses?.filter(warehouse => warehouse.active && canActInWarehouse(member, warehouse.id)), [warehouses, member]);
+  return useMemo(
+    () => warehouses?.filter(warehouse => warehouse.active && canActInWarehouse(member, warehouse.id)),
+    [warehouses, member],
+  );
 }
 
 export function useWarehouseName(): (warehouseId: string) => string {
@@ -38,7 +45,10 @@ export function useMemberProfiles(): MemberProfile[] {
 
 export function useMemberName(): (userId: string) => string {
   const {data: profiles} = useNamedRecords('memberProfiles');
-  return useCallback(userId => (profiles ? (profiles.find(({id}) => id === userId)?.name ?? common.unknownMember) : ''), [profiles]);
+  return useCallback(
+    userId => (profiles ? (profiles.find(({id}) => id === userId)?.name ?? common.unknownMember) : ''),
+    [profiles],
+  );
 }
 
 export function useCategories(): string[] {

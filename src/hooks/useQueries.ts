@@ -1,4 +1,11 @@
-import {COLLECTIONS, type CallableName, type Callables, type CollectionName, type Permission, type Records} from '@cratewell/domain';
+import {
+  COLLECTIONS,
+  type CallableName,
+  type Callables,
+  type CollectionName,
+  type Permission,
+  type Records,
+} from '@cratewell/domain';
 import {keepPreviousData, useQuery, type QueryKey, type UseQueryResult} from '@tanstack/react-query';
 
 import {ConnectionError} from '../api/errors';
@@ -38,7 +45,12 @@ export function useSessionQuery<Data>(
 }
 
 /** A `useSessionQuery` that reads SQLite only. */
-export function useLocalQuery<Data>(key: QueryKey, topics: readonly QueryTopic[], read: (sql: SqlReader) => Promise<Data>, options?: QueryOptions): UseQueryResult<Data> {
+export function useLocalQuery<Data>(
+  key: QueryKey,
+  topics: readonly QueryTopic[],
+  read: (sql: SqlReader) => Promise<Data>,
+  options?: QueryOptions,
+): UseQueryResult<Data> {
   return useSessionQuery(key, topics, session => read(session.database), options);
 }
 
@@ -48,11 +60,17 @@ export function getServerTopics(...collections: CollectionName[]): QueryTopic[] 
 }
 
 /** Keeps one record current: from the cache if its collection is synced whole, else through Firestore. Null when there is none. */
-export function useRecord<Collection extends CollectionName>(collection: Collection, id: string | null | undefined): UseQueryResult<Records[Collection] | null> {
+export function useRecord<Collection extends CollectionName>(
+  collection: Collection,
+  id: string | null | undefined,
+): UseQueryResult<Records[Collection] | null> {
   const {sync} = COLLECTIONS[collection];
   const isCachedWhole = sync !== undefined && !sync.where;
-  return useSessionQuery(['record', collection, id], isCachedWhole ? [collection] : getServerTopics(collection), session =>
-    id && !isCachedWhole ? readRecord(session, collection, id) : findRecord(session.database, collection, id),
+  return useSessionQuery(
+    ['record', collection, id],
+    isCachedWhole ? [collection] : getServerTopics(collection),
+    session =>
+      id && !isCachedWhole ? readRecord(session, collection, id) : findRecord(session.database, collection, id),
   );
 }
 

@@ -10,7 +10,10 @@ export function useReviewCount(): number {
     ['reviewCount'],
     ['stockAdjustments', 'reviewItems'],
     async sql => {
-      const adjustments = await queryRecords(sql, {...getCollectionQuery('stockAdjustments'), where: {status: OPEN_ADJUSTMENT_STATUSES}});
+      const adjustments = await queryRecords(sql, {
+        ...getCollectionQuery('stockAdjustments'),
+        where: {status: OPEN_ADJUSTMENT_STATUSES},
+      });
       const reviewItems = await queryRecords(sql, {...getCollectionQuery('reviewItems'), where: {status: 'open'}});
       return groupAdjustments(adjustments).length + reviewItems.length;
     },

@@ -29,7 +29,10 @@ export function useScanHandler(
     if (qty === null || code === '') {
       showToast(cartText.invalidQuantity(text));
     } else if (!choice) {
-      const addProduct = {label: cartText.addProduct, onPress: () => navigation.navigate('ProductEditor', {barcode: code})};
+      const addProduct = {
+        label: cartText.addProduct,
+        onPress: () => navigation.navigate('ProductEditor', {barcode: code}),
+      };
       showToast(scanning.unknownCode(code), can('editProducts') ? addProduct : undefined);
     } else if (!choice.product.active && !allowsInactive) {
       showToast(cartText.inactiveProduct(choice.product.name));

@@ -19,7 +19,11 @@ import {useBusiness, useIsOffline, useMember, useWarehouseId} from '../hooks/use
 import {requestConfirmation} from '../store/overlays';
 
 function getInitials(name: string): string {
-  return name.split(/[\s._-]+/, 2).map(word => [...word][0] ?? '').join('').toUpperCase();
+  return name
+    .split(/[\s._-]+/, 2)
+    .map(word => [...word][0] ?? '')
+    .join('')
+    .toUpperCase();
 }
 
 /** The warehouse switch and the account menu, which every role has. */
@@ -37,15 +41,28 @@ export function AccountControls(): ReactElement {
   const [isSwitching, setIsSwitching] = useState(false);
   const selectWarehouse = useAction(account.switchWarehouseAction, (id: string) => session.selectWarehouse(id));
   const signOut = useAction(account.signOutAction, async () => {
-    const message = [isOffline && account.signOutOfflineMessage, pendingCount > 0 && account.signOutMessage(pendingCount)].filter(Boolean).join(' ');
-    if (message === '' || (await requestConfirmation({title: account.signOutTitle, message, confirmLabel: account.signOut}))) {
+    const message = [
+      isOffline && account.signOutOfflineMessage,
+      pendingCount > 0 && account.signOutMessage(pendingCount),
+    ]
+      .filter(Boolean)
+      .join(' ');
+    if (
+      message === '' ||
+      (await requestConfirmation({title: account.signOutTitle, message, confirmLabel: account.signOut}))
+    ) {
       await manager.signOut();
     }
   });
 
   return (
     <>
-      <HeaderPill icon="warehouse" trailingIcon="chevron-down" label={warehouseName} onPress={() => setIsSwitching(true)} />
+      <HeaderPill
+        icon="warehouse"
+        trailingIcon="chevron-down"
+        label={warehouseName}
+        onPress={() => setIsSwitching(true)}
+      />
       <Menu
         header={
           <Column gap="none" style={styles.identity}>
@@ -57,7 +74,11 @@ export function AccountControls(): ReactElement {
           </Column>
         }
         items={[
-          warehouses.length > 1 && {label: account.switchWarehouse, icon: 'warehouse', onPress: () => setIsSwitching(true)},
+          warehouses.length > 1 && {
+            label: account.switchWarehouse,
+            icon: 'warehouse',
+            onPress: () => setIsSwitching(true),
+          },
           {label: sync.queueTitle, icon: 'cloud-sync-outline', onPress: () => navigation.navigate('SyncQueue')},
           {label: account.signOut, icon: 'logout', onPress: signOut.run},
         ]}
@@ -72,7 +93,13 @@ export function AccountControls(): ReactElement {
         )}
       />
       {isSwitching && (
-        <PickerDialog title={account.switchWarehouse} choices={warehouses.map(({id, name}) => ({value: id, label: name}))} value={warehouseId} onChange={selectWarehouse.run} onClose={() => setIsSwitching(false)} />
+        <PickerDialog
+          title={account.switchWarehouse}
+          choices={warehouses.map(({id, name}) => ({value: id, label: name}))}
+          value={warehouseId}
+          onChange={selectWarehouse.run}
+          onClose={() => setIsSwitching(false)}
+        />
       )}
     </>
   );
@@ -81,5 +108,12 @@ export function AccountControls(): ReactElement {
 const styles = StyleSheet.create({
   identity: {padding: spacing.gutter, borderBottomWidth: 1, borderColor: colors.divider},
   avatarTarget: {width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center'},
-  avatar: {width: 36, height: 36, alignItems: 'center', justifyContent: 'center', borderRadius: radii.pill, backgroundColor: colors.accent},
+  avatar: {
+    width: 36,
+    height: 36,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    backgroundColor: colors.accent,
+  },
 });

@@ -18,7 +18,9 @@ const Stack = createNativeStackNavigator<RootRoutes>();
 function TabNavigator(): ReactElement {
   const can = useAccess();
   return (
-    <Tab.Navigator tabBar={props => <TopTabBar {...props} />} screenOptions={{headerShown: false, tabBarPosition: 'top'}}>
+    <Tab.Navigator
+      tabBar={props => <TopTabBar {...props} />}
+      screenOptions={{headerShown: false, tabBarPosition: 'top'}}>
       {TABS.filter(tab => tab.permissions.some(can)).map(({name, component}) => (
         <Tab.Screen key={name} name={name} component={component} />
       ))}

@@ -19,7 +19,11 @@ function WarehouseGate(): ReactElement | null {
   if (!warehouses) {
     return null;
   }
-  return warehouses.some(({id}) => id === warehouseId) ? <MainNavigator /> : <WarehousePickerScreen warehouses={warehouses} />;
+  return warehouses.some(({id}) => id === warehouseId) ? (
+    <MainNavigator />
+  ) : (
+    <WarehousePickerScreen warehouses={warehouses} />
+  );
 }
 
 function FirstSyncGate(): ReactElement {

@@ -30,9 +30,21 @@ export function SyncBanner(): ReactElement | null {
   const offlineMessage = pendingCount > 0 ? `${sync.offline} ${sync.waiting(pendingCount)}` : sync.offlineIdle;
   return (
     <>
-      {isOffline && <Notice isBanner tone="warning" icon="cloud-off-outline" message={offlineMessage} actions={[retryAction]} />}
-      {!isOffline && hasBacklog && <Notice isBanner tone="info" icon="cloud-sync-outline" message={sync.waiting(pendingCount)} actions={[viewAction, retryAction]} />}
-      {refusedCount > 0 && <Notice isBanner tone="error" message={sync.needsAttention(refusedCount)} actions={[viewAction]} />}
+      {isOffline && (
+        <Notice isBanner tone="warning" icon="cloud-off-outline" message={offlineMessage} actions={[retryAction]} />
+      )}
+      {!isOffline && hasBacklog && (
+        <Notice
+          isBanner
+          tone="info"
+          icon="cloud-sync-outline"
+          message={sync.waiting(pendingCount)}
+          actions={[viewAction, retryAction]}
+        />
+      )}
+      {refusedCount > 0 && (
+        <Notice isBanner tone="error" message={sync.needsAttention(refusedCount)} actions={[viewAction]} />
+      )}
     </>
   );
 }

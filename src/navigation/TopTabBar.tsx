@@ -29,10 +29,19 @@ function TabRow({state, navigation, isInline}: BottomTabBarProps & {isInline: bo
   const reviewCount = useReviewCount();
   const activeName = state.routeNames[state.index] ?? '';
 
-  useEffect(() => scrollRef.current?.scrollTo({x: (offsetsByName.get(activeName) ?? 0) - SCROLL_MARGIN}), [activeName, offsetsByName]);
+  useEffect(
+    () => scrollRef.current?.scrollTo({x: (offsetsByName.get(activeName) ?? 0) - SCROLL_MARGIN}),
+    [activeName, offsetsByName],
+  );
 
   return (
-    <ScrollView ref={scrollRef} horizontal role="tablist" showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps="handled" style={isInline && styles.flexible}>
+    <ScrollView
+      ref={scrollRef}
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={isInline && styles.flexible}>
       {TABS.filter(tab => state.routeNames.includes(tab.name)).map(({name, icon}) => {
         const isActive = name === activeName;
         const color = isActive ? 'onPrimary' : 'onPrimaryMuted';
@@ -83,7 +92,16 @@ const styles = StyleSheet.create({
   brandRow: {minHeight: sizes.header, paddingLeft: spacing.gutter, paddingRight: spacing.md},
   brand: {marginLeft: spacing.sm, marginRight: spacing.gutter},
   flexible: {flex: 1},
-  tab: {minHeight: sizes.touchTarget, flexDirection: 'row', alignItems: 'center', gap: 6, paddingHorizontal: spacing.gutter, paddingTop: 3, borderBottomWidth: 3, borderColor: colors.transparent},
+  tab: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: 3,
+    borderBottomWidth: 3,
+    borderColor: colors.transparent,
+  },
   inlineTab: {minHeight: sizes.header, paddingHorizontal: 14},
   activeTab: {borderColor: colors.accent},
 });

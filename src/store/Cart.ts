@@ -41,7 +41,13 @@ export interface CartState {
 }
 
 export const EMPTY_DRAFT: CartDraft = {lines: [], customerId: null, heldSaleId: null};
-const EMPTY_STATE: CartState = {lines: [], totals: calculateTotals([]), customer: null, heldSaleId: null, latestLineKey: null};
+const EMPTY_STATE: CartState = {
+  lines: [],
+  totals: calculateTotals([]),
+  customer: null,
+  heldSaleId: null,
+  latestLineKey: null,
+};
 
 /** The lines and customer of a sale or an order that is being written, priced from the cache. */
 export class Cart {
@@ -78,13 +84,23 @@ export class Cart {
   /** Loads a document's lines. With `keepsPrices`, a price other than today's becomes an override, and discounts stay. */
   loadDocument(document: SalesDoc, {keepsPrices}: {keepsPrices: boolean}): Promise<void> {
     const lines = document.lines.map(({productId, packId, qty, unitPrice, discount}): CartLineInput => {
-      const prices = keepsPrices ? {priceOverride: unitPrice, discount: {kind: 'money', value: discount} as const} : {priceOverride: null, discount: NO_DISCOUNT};
+      const prices = keepsPrices
+        ? {priceOverride: unitPrice, discount: {kind: 'money', value: discount} as const}
+        : {priceOverride: null, discount: NO_DISCOUNT};
       return {key: createId(), productId, packId, qty, ...prices};
     });
     return this.mutex.runExclusive(async () => {
-      await this.applyDraft({lines, customerId: document.customerId, heldSaleId: document.kind === 'heldSale' ? document.id : null});
+      await this.applyDraft({
+        lines,
+        customerId: document.customerId,
+        heldSaleId: document.kind === 'heldSale' ? document.id : null,
+      });
       this.changeLines(current =>
-        current.map(line => (line.input.priceOverride === line.quote.unitPrice ? {...line, input: {...line.input, priceOverride: null}} : line)),
+        current.map(line =>
+          line.input.priceOverride === line.quote.unitPrice
+            ? {...line, input: {...line.input, priceOverride: null}}
+            : line,
+        ),
       );
     });
   }
@@ -97,7 +113,9 @@ export class Cart {
   addProduct({product, packId}: ProductChoice, qty = 1): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const {lines, customer} = this.store.getState();
-      const line = lines.find(({input}) => input.productId === product.id && input.packId === packId && input.priceOverride === null);
+      const line = lines.find(
+        ({input}) => input.productId === product.id && input.packId === packId && input.priceOverride === null,
+      );
       if (line) {
         this.changeLine(line.input.key, {qty: roundQty(line.input.qty + qty)}, line.input.key);
       } else if (lines.length >= MAX_DOCUMENT_LINES) {
@@ -128,11 +146,17 @@ export class Cart {
       }
       return isSold ? [buildCartLine(input, product, pricing)] : [];
     });
-    this.store.setState({customer, heldSaleId, lines: cartLines, totals: calculateTotals(cartLines.map(line => line.salesLine))});
+    this.store.setState({
+      customer,
+      heldSaleId,
+      lines: cartLines,
+      totals: calculateTotals(cartLines.map(line => line.salesLine)),
+    });
   }
 
   private changeLine(key: string, changes: Partial<CartLineInput>, latestLineKey?: string): void {
-    const change = (line: CartLine): CartLine[] => (changes.qty === 0 ? [] : [buildCartLine({...line.input, ...changes}, line.product, line.pricing)]);
+    const change = (line: CartLine): CartLine[] =>
+      changes.qty === 0 ? [] : [buildCartLine({...line.input, ...changes}, line.product, line.pricing)];
     if ((changes.qty ?? 0) > MAX_QTY) {
       showToast(cartText.tooLarge);
     } else {
@@ -141,7 +165,10 @@ export class Cart {
   }
 
   /** Applies `change`, unless an amount would pass its limit. */
-  private changeLines(change: (lines: readonly CartLine[]) => CartLine[], latestLineKey = this.store.getState().latestLineKey): void {
+  private changeLines(
+    change: (lines: readonly CartLine[]) => CartLine[],
+    latestLineKey = this.store.getState().latestLineKey,
+  ): void {
     try {
       const lines = change(this.store.getState().lines);
       this.store.setState({lines, latestLineKey, totals: calculateTotals(lines.map(line => line.salesLine))});

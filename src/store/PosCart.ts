@@ -43,7 +43,11 @@ export class PosCart extends Cart {
    * Queues the operation and clears the stored cart in one transaction, so that a crash leaves
    * either the cart or the sale, never both. A prompt refusal restores it in the same way.
    */
-  submit<Name extends 'postSale' | 'holdSale'>(op: Name, payload: PayloadInput<Name>, clientOpId?: string): Promise<void> {
+  submit<Name extends 'postSale' | 'holdSale'>(
+    op: Name,
+    payload: PayloadInput<Name>,
+    clientOpId?: string,
+  ): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const draft = this.getDraft();
       await this.session.submitOperation(op, payload, {
@@ -61,7 +65,9 @@ export class PosCart extends Cart {
     const json = JSON.stringify(draft);
     if (json !== this.storedJson) {
       this.storedJson = json;
-      this.database.transact(transaction => putSetting(transaction, this.settingKey, draft)).catch(() => showToast(cartText.notSaved));
+      this.database
+        .transact(transaction => putSetting(transaction, this.settingKey, draft))
+        .catch(() => showToast(cartText.notSaved));
     }
   }
 }

@@ -39,7 +39,19 @@ export function buildCartLine(input: CartLineInput, product: Product, pricing: C
   const quote = getPriceQuote(product, input, pricing);
   const unitPrice = priceOverride ?? quote.unitPrice;
   const grossAmount = calculateGrossAmount({qty, unitPrice});
-  const discount = input.discount.kind === 'percent' ? applyRateBp(grossAmount, input.discount.value) : input.discount.value;
-  const pricedLine = {qty, unitPrice, discount: Math.min(discount, grossAmount), taxRateBp: getTaxRateBp(product, pricing)};
-  return {input, product, pricing, quote, salesLine: {...createProductSnapshot(product, packId), ...pricedLine, ...calculateLineAmounts(pricedLine)}};
+  const discount =
+    input.discount.kind === 'percent' ? applyRateBp(grossAmount, input.discount.value) : input.discount.value;
+  const pricedLine = {
+    qty,
+    unitPrice,
+    discount: Math.min(discount, grossAmount),
+    taxRateBp: getTaxRateBp(product, pricing),
+  };
+  return {
+    input,
+    product,
+    pricing,
+    quote,
+    salesLine: {...createProductSnapshot(product, packId), ...pricedLine, ...calculateLineAmounts(pricedLine)},
+  };
 }

@@ -22,7 +22,12 @@ interface OverlayState {
   focusedFieldId: string | null;
 }
 
-export const useOverlays = create<OverlayState>(() => ({toast: null, confirmation: null, dialogIds: [], focusedFieldId: null}));
+export const useOverlays = create<OverlayState>(() => ({
+  toast: null,
+  confirmation: null,
+  dialogIds: [],
+  focusedFieldId: null,
+}));
 
 export function showToast(message: string, action?: Toast['action']): void {
   useOverlays.setState({toast: {message, action}});

@@ -21,7 +21,9 @@ export class DeltaSync {
     if (syncedChangeSeq >= business.changeSeq) {
       return false;
     }
-    const collections = getSyncedCollections(member.role).filter(collection => business.changeSeqByCollection[collection]);
+    const collections = getSyncedCollections(member.role).filter(
+      collection => business.changeSeqByCollection[collection],
+    );
     if (!hasSyncedOnce && !progress) {
       await this.measureProgress(business, collections);
     }
@@ -45,14 +47,26 @@ export class DeltaSync {
 
   private async measureProgress(business: Business, collections: readonly CollectionName[]): Promise<void> {
     const {backend, database, store} = this.context;
-    const counts = await Promise.all(collections.map(collection => backend.countRecords(business.id, getSyncQuery(collection))));
-    store.setState({progress: {completedCount: await countCachedRecords(database, collections), totalCount: sum(counts)}});
+    const counts = await Promise.all(
+      collections.map(collection => backend.countRecords(business.id, getSyncQuery(collection))),
+    );
+    store.setState({
+      progress: {completedCount: await countCachedRecords(database, collections), totalCount: sum(counts)},
+    });
   }
 
-  private async fetchPage(business: Business, collection: CollectionName, cursor: SyncCursor, targetSeq: number): Promise<void> {
+  private async fetchPage(
+    business: Business,
+    collection: CollectionName,
+    cursor: SyncCursor,
+    targetSeq: number,
+  ): Promise<void> {
     const {backend, database, store} = this.context;
     const query = getSyncQuery(collection);
-    const records = await backend.fetchPage(business.id, query, {limit: SYNC_PAGE_SIZE, after: cursor.position ?? undefined});
+    const records = await backend.fetchPage(business.id, query, {
+      limit: SYNC_PAGE_SIZE,
+      after: cursor.position ?? undefined,
+    });
     const lastRecord = records[records.length - 1];
     await database.transact(async transaction => {
       await putRecords(transaction, collection, records);
@@ -61,6 +75,8 @@ export class DeltaSync {
         completedSeq: records.length < SYNC_PAGE_SIZE ? targetSeq : cursor.completedSeq,
       });
     });
-    store.setState(({progress}) => ({progress: progress && {...progress, completedCount: progress.completedCount + records.length}}));
+    store.setState(({progress}) => ({
+      progress: progress && {...progress, completedCount: progress.completedCount + records.length},
+    }));
   }
 }

@@ -1,8 +1,23 @@
-import {RefusalError, takeBatch, type OperationOutcome, type OperationRequest, type OperationResult, type SerializedError} from '@cratewell/domain';
+import {
+  RefusalError,
+  takeBatch,
+  type OperationOutcome,
+  type OperationRequest,
+  type OperationResult,
+  type SerializedError,
+} from '@cratewell/domain';
 
 import {ServerFaultError} from '../api/errors';
 import type {SqlTransaction} from '../database/Database';
-import {acknowledgeEntry, deleteEntry, getReferencedIds, listSendableEntries, recordFailedAttempt, refuseEntry, type QueueEntry} from '../database/queue';
+import {
+  acknowledgeEntry,
+  deleteEntry,
+  getReferencedIds,
+  listSendableEntries,
+  recordFailedAttempt,
+  refuseEntry,
+  type QueueEntry,
+} from '../database/queue';
 import type {SyncContext} from './syncState';
 
 /** How long a new operation waits for the server's answer before it counts as done offline. */
@@ -54,7 +69,9 @@ export class QueueSender {
       return false;
     }
     const requests = entries.map(entry => this.toRequest(entry));
-    const response = await backend.call('postOps', {ops: requests}).catch((error: unknown) => this.handleFailure(entries, error));
+    const response = await backend
+      .call('postOps', {ops: requests})
+      .catch((error: unknown) => this.handleFailure(entries, error));
     this.serverFaultCount = 0;
     if (response) {
       await this.recordOutcomes(entries, requests, response.results);
@@ -93,7 +110,11 @@ export class QueueSender {
     return null;
   }
 
-  private async recordOutcomes(entries: readonly QueueEntry[], requests: readonly OperationRequest[], outcomes: readonly OperationOutcome[]): Promise<void> {
+  private async recordOutcomes(
+    entries: readonly QueueEntry[],
+    requests: readonly OperationRequest[],
+    outcomes: readonly OperationOutcome[],
+  ): Promise<void> {
     const answers = entries.map((entry, index) => ({
       entry,
       outcome: outcomes[index],
@@ -128,7 +149,13 @@ export class QueueSender {
         attempt?.resolve(outcome.result);
       } else {
         const details = outcome?.error.details;
-        attempt?.reject(new RefusalError(details?.reason ?? 'validation', outcome?.error.message ?? 'postOps returned no result.', details));
+        attempt?.reject(
+          new RefusalError(
+            details?.reason ?? 'validation',
+            outcome?.error.message ?? 'postOps returned no result.',
+            details,
+          ),
+        );
       }
     }
   }

@@ -57,7 +57,12 @@ export class Session implements SyncContext {
   }
 
   /** Opens the business's database without the network, and starts syncing. */
-  static async open(backend: Backend, services: DataServices, member: Member, verifyMembership: (cause?: AccessError) => Promise<void>): Promise<Session> {
+  static async open(
+    backend: Backend,
+    services: DataServices,
+    member: Member,
+    verifyMembership: (cause?: AccessError) => Promise<void>,
+  ): Promise<Session> {
     const database = await Database.open(services.sqlite, `business-${member.businessId}`, BUSINESS_MIGRATIONS);
     const reader = `${member.userId}/${member.role}`;
     if ((await getSetting(database, SETTING_KEYS.lastReader)) !== reader) {
@@ -75,7 +80,13 @@ export class Session implements SyncContext {
       progress: null,
       syncedChangeSeq: 0,
     };
-    return new Session(backend, database, createStore(() => state), services, verifyMembership);
+    return new Session(
+      backend,
+      database,
+      createStore(() => state),
+      services,
+      verifyMembership,
+    );
   }
 
   get member(): Member {
@@ -94,16 +105,28 @@ export class Session implements SyncContext {
    * The route of every write. Resolves to the server's result, or to null when the operation is
    * safely queued. Rejects with a `RefusalError`, or a `ConnectionError` if it cannot be queued.
    */
-  async submitOperation<Name extends OperationName>(op: Name, input: PayloadInput<Name>, options: SubmitOptions = {}): Promise<OperationResult | null> {
+  async submitOperation<Name extends OperationName>(
+    op: Name,
+    input: PayloadInput<Name>,
+    options: SubmitOptions = {},
+  ): Promise<OperationResult | null> {
     const payload = parseInput(OPERATIONS[op].schema, input) as Payload<Name>;
     const clientOpId = options.clientOpId ?? createId();
-    return isQueueable(op, payload) ? this.queueOperation(op, payload, clientOpId, options) : this.postOperation(op, payload, clientOpId);
+    return isQueueable(op, payload)
+      ? this.queueOperation(op, payload, clientOpId, options)
+      : this.postOperation(op, payload, clientOpId);
   }
 
   createPlanContext(sql: SqlReader, clientOpId: string): PlanContext {
     const {business, member} = this;
     const occurredAt = new Date().toISOString();
-    return {sql, business, member, clientOpId, time: {occurredAt, date: getBusinessDate(occurredAt, business.timeZone)}};
+    return {
+      sql,
+      business,
+      member,
+      clientOpId,
+      time: {occurredAt, date: getBusinessDate(occurredAt, business.timeZone)},
+    };
   }
 
   /** Waits, for a few seconds at most, until the cache holds `changeSeq`. */
@@ -163,15 +186,34 @@ export class Session implements SyncContext {
     await this.database.close();
   }
 
-  private async queueOperation<Name extends OperationName>(op: Name, payload: Payload<Name>, clientOpId: string, options: SubmitOptions): Promise<OperationResult | null> {
+  private async queueOperation<Name extends OperationName>(
+    op: Name,
+    payload: Payload<Name>,
+    clientOpId: string,
+    options: SubmitOptions,
+  ): Promise<OperationResult | null> {
     let onlineAttempt: Promise<OperationResult | null> | null = null;
     await this.database.transact(async transaction => {
       const context = this.createPlanContext(transaction, clientOpId);
-      const {violations: [violation] = [], effects = [], records = [], subject = null, amount = null} = await planOperation(op, payload, context);
+      const {
+        violations: [violation] = [],
+        effects = [],
+        records = [],
+        subject = null,
+        amount = null,
+      } = await planOperation(op, payload, context);
       if (violation) {
         throw violation.error;
       }
-      await insertEntry(transaction, {clientOpId, userId: this.member.userId, op, payload, occurredAt: context.time.occurredAt, subject, amount});
+      await insertEntry(transaction, {
+        clientOpId,
+        userId: this.member.userId,
+        op,
+        payload,
+        occurredAt: context.time.occurredAt,
+        subject,
+        amount,
+      });
       await insertEffects(transaction, clientOpId, effects);
       for (const record of records) {
         await putRecords(transaction, record.collection, [toRecord(record, context)], clientOpId);
@@ -190,7 +232,8 @@ export class Session implements SyncContext {
 
   private async postOperation(op: OperationName, payload: unknown, clientOpId: string): Promise<OperationResult> {
     // The operation may refer to something that is still queued, so the queue goes first.
-    const isQueueSent = async (): Promise<boolean> => (await listSendableEntries(this.database, this.member.userId)).length === 0;
+    const isQueueSent = async (): Promise<boolean> =>
+      (await listSendableEntries(this.database, this.member.userId)).length === 0;
     if (!(await isQueueSent())) {
       this.retrySync();
       await this.waitUntil(this.database, isQueueSent);
@@ -208,7 +251,10 @@ export class Session implements SyncContext {
   }
 
   /** Resolves when `isSatisfied` holds after a change of `source`, or after `SYNC_WAIT_TIMEOUT_MS`. */
-  private waitUntil(source: {subscribe(listener: () => void): () => void}, isSatisfied: () => boolean | Promise<boolean>): Promise<void> {
+  private waitUntil(
+    source: {subscribe(listener: () => void): () => void},
+    isSatisfied: () => boolean | Promise<boolean>,
+  ): Promise<void> {
     return new Promise(resolve => {
       const finish = (): void => {
         clearTimeout(timer);

@@ -105,13 +105,15 @@ export class SessionManager {
       return;
     }
     await session?.close({isSignOut: false});
-    this.store.setState({session: await Session.open(this.backend, this.services, member, cause => this.verifyMembership(cause))});
+    this.store.setState({
+      session: await Session.open(this.backend, this.services, member, cause => this.verifyMembership(cause)),
+    });
   }
 
   private endSession(signOutCause: AccessProblem | null): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const {session} = this.store.getState();
-      // Firebase drops a disabled user before the request reports why, so a later `noAccess` replaces the cause.
+      // `noAccess` can arrive just after the session ended as expired, and is the better explanation.
       if (session || signOutCause === 'noAccess') {
         this.store.setState({session: null, signOutCause});
       }

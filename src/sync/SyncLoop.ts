@@ -116,7 +116,11 @@ export class SyncLoop {
     }
     const {backend, store} = this.context;
     const {business, member} = store.getState();
-    if (!business || this.isBusinessStale || business.changeSeq < Math.max(this.requiredChangeSeq, this.sender.acknowledgedChangeSeq)) {
+    if (
+      !business ||
+      this.isBusinessStale ||
+      business.changeSeq < Math.max(this.requiredChangeSeq, this.sender.acknowledgedChangeSeq)
+    ) {
       this.acceptBusiness(await backend.fetchBusiness(member.businessId));
       this.isBusinessStale = false;
       this.openListener(member.businessId);
@@ -133,7 +137,8 @@ export class SyncLoop {
 
   private async handleFailure(error: unknown): Promise<void> {
     this.sender.endOnlineAttempts();
-    if (this.isStopped) {
+    // Firebase drops a disabled user, which stops the loop, before the request reports why.
+    if (this.isStopped && !(error instanceof AccessError && error.problem === 'noAccess')) {
       return;
     }
     if (error instanceof ConnectionError) {

@@ -16,7 +16,11 @@ export interface RecordPage<Item> {
 }
 
 /** Returns undefined when the server is unreachable or slower than `timeoutMs`. */
-export async function tryFetch<Result>(session: Session, fetch: () => Promise<Result>, timeoutMs = SLOW_READ_TIMEOUT_MS): Promise<Result | undefined> {
+export async function tryFetch<Result>(
+  session: Session,
+  fetch: () => Promise<Result>,
+  timeoutMs = SLOW_READ_TIMEOUT_MS,
+): Promise<Result | undefined> {
   try {
     return session.store.getState().isOffline ? undefined : await rejectAfterTimeout(fetch(), timeoutMs);
   } catch (error) {
@@ -43,7 +47,11 @@ export async function readPage<Collection extends CollectionName>(
 }
 
 /** As `readPage`, for one record. Rejects with a `ConnectionError` when neither the server nor the cache answers. */
-export async function readRecord<Collection extends CollectionName>(session: Session, collection: Collection, id: string): Promise<Records[Collection] | null> {
+export async function readRecord<Collection extends CollectionName>(
+  session: Session,
+  collection: Collection,
+  id: string,
+): Promise<Records[Collection] | null> {
   const {backend, database, member} = session;
   const fetchedRecord = await tryFetch(session, () => backend.fetchRecord(member.businessId, collection, id));
   if (fetchedRecord) {

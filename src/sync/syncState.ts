@@ -26,4 +26,9 @@ export interface SyncContext {
   store: StoreApi<SyncState>;
 }
 
-export const SETTING_KEYS = {business: 'business', hasSyncedOnce: 'hasSyncedOnce', lastReader: 'lastReader', warehouseId: 'warehouseId'};
+export const SETTING_KEYS = {
+  business: 'business',
+  hasSyncedOnce: 'hasSyncedOnce',
+  lastReader: 'lastReader',
+  warehouseId: 'warehouseId',
+};

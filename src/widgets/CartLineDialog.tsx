@@ -40,10 +40,15 @@ export function CartLineDialog({line: {input, product, pricing}, onApply, onClos
   const usualPrice = buildCartLine({...input, packId, qty: 1, discount: NO_DISCOUNT}, product, pricing).quote.unitPrice;
   const qtyError = describeValue(qtySchema, qty);
   const unitPrice = priceOverride ?? usualPrice;
-  const priceError = describeValue(priceSchema, unitPrice) ?? ((qty ?? 0) * unitPrice > MAX_TOTAL ? fieldErrors.tooLarge : undefined);
+  const priceError =
+    describeValue(priceSchema, unitPrice) ?? ((qty ?? 0) * unitPrice > MAX_TOTAL ? fieldErrors.tooLarge : undefined);
   const changes = {packId, qty: qty ?? 0, priceOverride, discount: {kind: discountKind, value: discountValue ?? 0}};
-  const preview = qtyError || priceError || Number.isNaN(discountValue) ? null : buildCartLine({...input, ...changes}, product, pricing);
-  const maxDiscount = discountKind === 'percent' ? BASIS_POINTS : preview ? calculateGrossAmount(preview.salesLine) : Infinity;
+  const preview =
+    qtyError || priceError || Number.isNaN(discountValue)
+      ? null
+      : buildCartLine({...input, ...changes}, product, pricing);
+  const maxDiscount =
+    discountKind === 'percent' ? BASIS_POINTS : preview ? calculateGrossAmount(preview.salesLine) : Infinity;
   const discountError = (discountValue ?? 0) > maxDiscount ? cartText.discountTooLarge : undefined;
   const isValid = preview !== null && !discountError;
   const quotedPrice = preview?.quote.unitPrice ?? usualPrice;
@@ -58,20 +63,37 @@ export function CartLineDialog({line: {input, product, pricing}, onApply, onClos
     setPriceOverride(null);
   }
 
-  const applyIfValid = (): void => void (isValid && apply({...changes, priceOverride: priceOverride === quotedPrice ? null : priceOverride}));
-  const packChoices = product.packs.map(pack => ({value: pack.id, label: `${pack.name} (${format.formatQty(pack.unitCount)})`}));
+  const applyIfValid = (): void =>
+    void (isValid && apply({...changes, priceOverride: priceOverride === quotedPrice ? null : priceOverride}));
+  const packChoices = product.packs.map(pack => ({
+    value: pack.id,
+    label: `${pack.name} (${format.formatQty(pack.unitCount)})`,
+  }));
   return (
     <Dialog
       title={product.name}
       onClose={onClose}
       actions={
         <>
-          <Button isFlexible variant="outline" icon="trash-can-outline" label={common.remove} onPress={() => apply({qty: 0})} />
+          <Button
+            isFlexible
+            variant="outline"
+            icon="trash-can-outline"
+            label={common.remove}
+            onPress={() => apply({qty: 0})}
+          />
           <Button isFlexible label={cartText.apply} isDisabled={!isValid} onPress={applyIfValid} />
         </>
       }>
       <FieldOrder>
-        {packChoices.length > 0 && <SelectField label={cartText.soldAs} choices={[{value: null, label: cartText.singleUnit(product.unit)}, ...packChoices]} value={packId} onChange={changePack} />}
+        {packChoices.length > 0 && (
+          <SelectField
+            label={cartText.soldAs}
+            choices={[{value: null, label: cartText.singleUnit(product.unit)}, ...packChoices]}
+            value={packId}
+            onChange={changePack}
+          />
+        )}
         <FieldRow isCompact>
           <NumberField kind="qty" label={cartText.quantity} value={qty} onChange={setQty} error={qtyError} />
           <NumberField
@@ -81,7 +103,13 @@ export function CartLineDialog({line: {input, product, pricing}, onApply, onClos
             value={priceOverride}
             onChange={setPriceOverride}
             error={priceError}
-            hint={priceOverride === null ? undefined : can('override') ? cartText.usualPrice(format.formatMoney(quotedPrice)) : cartText.priceNeedsApproval}
+            hint={
+              priceOverride === null
+                ? undefined
+                : can('override')
+                  ? cartText.usualPrice(format.formatMoney(quotedPrice))
+                  : cartText.priceNeedsApproval
+            }
           />
         </FieldRow>
         <SegmentedControl
@@ -92,9 +120,20 @@ export function CartLineDialog({line: {input, product, pricing}, onApply, onClos
             setDiscountValue(null);
           }}
         />
-        <NumberField kind={discountKind} label={cartText.discount} value={discountValue} onChange={setDiscountValue} onSubmit={applyIfValid} error={discountError} />
+        <NumberField
+          kind={discountKind}
+          label={cartText.discount}
+          value={discountValue}
+          onChange={setDiscountValue}
+          onSubmit={applyIfValid}
+          error={discountError}
+        />
       </FieldOrder>
-      <ValueRow emphasis="strong" label={cartText.lineTotal} value={preview ? format.formatMoney(preview.salesLine.lineTotal) : common.emptyValue} />
+      <ValueRow
+        emphasis="strong"
+        label={cartText.lineTotal}
+        value={preview ? format.formatMoney(preview.salesLine.lineTotal) : common.emptyValue}
+      />
     </Dialog>
   );
 }

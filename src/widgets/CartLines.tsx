@@ -1,12 +1,12 @@
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {FOLLOW_TOP_OF_LIST} from '../components/DataList';
 import {EmptyState, type EmptyStateProps} from '../components/EmptyState';
 import {Column} from '../components/Stack';
 import {ValueRow} from '../components/ValueRow';
+import {VirtualList} from '../components/VirtualList';
 import {common} from '../constants/strings/common';
 import {useFormat} from '../hooks/useSessionState';
 import type {Cart} from '../store/Cart';
@@ -44,15 +44,28 @@ export function CartLines({cart, warehouseId, empty, getNote}: CartLinesProps): 
   }
   return (
     <View style={styles.list}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={lines}
         keyExtractor={line => line.input.key}
-        renderItem={({item}) => <CartLineRow cart={cart} line={item} isLatest={item.input.key === latestLineKey} warning={getWarning(item)} note={getNote?.(item)} onEdit={setEditedLineKey} />}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={FOLLOW_TOP_OF_LIST}
+        renderItem={({item}) => (
+          <CartLineRow
+            cart={cart}
+            line={item}
+            isLatest={item.input.key === latestLineKey}
+            warning={getWarning(item)}
+            note={getNote?.(item)}
+            onEdit={setEditedLineKey}
+          />
+        )}
       />
-      {editedLine && <CartLineDialog line={editedLine} onApply={changes => cart.updateLine(editedLine.input.key, changes)} onClose={() => setEditedLineKey(null)} />}
+      {editedLine && (
+        <CartLineDialog
+          line={editedLine}
+          onApply={changes => cart.updateLine(editedLine.input.key, changes)}
+          onClose={() => setEditedLineKey(null)}
+        />
+      )}
     </View>
   );
 }

@@ -21,7 +21,15 @@ interface CustomerPickerDialogProps {
   onClose(): void;
 }
 
-function QuickAddDialog({initialName, onAdded, onClose}: {initialName: string; onAdded(customerId: string): void; onClose(): void}): ReactElement {
+function QuickAddDialog({
+  initialName,
+  onAdded,
+  onClose,
+}: {
+  initialName: string;
+  onAdded(customerId: string): void;
+  onClose(): void;
+}): ReactElement {
   const id = useNewId();
   const submitOperation = useSubmitOperation();
   const editor = useEditor({
@@ -33,20 +41,36 @@ function QuickAddDialog({initialName, onAdded, onClose}: {initialName: string; o
     onSaved: () => onAdded(id),
   });
   return (
-    <Dialog title={customerStrip.add} onClose={onClose} actions={<Button isFlexible label={customerStrip.addButton} isBusy={editor.isSaving} onPress={editor.save} />}>
+    <Dialog
+      title={customerStrip.add}
+      onClose={onClose}
+      actions={<Button isFlexible label={customerStrip.addButton} isBusy={editor.isSaving} onPress={editor.save} />}>
       <FieldOrder>
         <TextField autoFocus label={customerStrip.name} autoCapitalize="words" {...editor.bindField('name')} />
-        <TextField isOptional label={customerStrip.phone} inputMode="tel" onSubmit={editor.save} {...editor.bindField('phone')} />
+        <TextField
+          isOptional
+          label={customerStrip.phone}
+          inputMode="tel"
+          onSubmit={editor.save}
+          {...editor.bindField('phone')}
+        />
       </FieldOrder>
     </Dialog>
   );
 }
 
-export function CustomerPickerDialog({noCustomerLabel, allowsNewCustomer = true, onSelect, onClose}: CustomerPickerDialogProps): ReactElement {
+export function CustomerPickerDialog({
+  noCustomerLabel,
+  allowsNewCustomer = true,
+  onSelect,
+  onClose,
+}: CustomerPickerDialogProps): ReactElement {
   const format = useFormat();
   const [text, setText] = useState('');
   const [isAdding, setIsAdding] = useState(false);
-  const list = useLocalList(['customerSearch', text], ['customers'], (sql, page) => searchRecords(sql, 'customers', {text}, page));
+  const list = useLocalList(['customerSearch', text], ['customers'], (sql, page) =>
+    searchRecords(sql, 'customers', {text}, page),
+  );
 
   function select(customerId: string | null): void {
     onClose();
@@ -62,13 +86,21 @@ export function CustomerPickerDialog({noCustomerLabel, allowsNewCustomer = true,
       onChangeText={setText}
       list={list}
       getKey={customer => customer.id}
-      getSummary={({name, phone, email, balance}) => ({title: name, details: [phone ?? email], amount: balance === 0 ? undefined : format.formatMoney(balance)})}
+      getSummary={({name, phone, email, balance}) => ({
+        title: name,
+        details: [phone ?? email],
+        amount: balance === 0 ? undefined : format.formatMoney(balance),
+      })}
       onPress={customer => select(customer.id)}
       empty={{icon: 'account-group-outline', title: customerStrip.emptyTitle}}
       actions={
         <>
-          {noCustomerLabel !== undefined && <Button isFlexible variant="outline" label={noCustomerLabel} onPress={() => select(null)} />}
-          {allowsNewCustomer && <Button isFlexible icon="plus" label={customerStrip.add} onPress={() => setIsAdding(true)} />}
+          {noCustomerLabel !== undefined && (
+            <Button isFlexible variant="outline" label={noCustomerLabel} onPress={() => select(null)} />
+          )}
+          {allowsNewCustomer && (
+            <Button isFlexible icon="plus" label={customerStrip.add} onPress={() => setIsAdding(true)} />
+          )}
           {isAdding && <QuickAddDialog initialName={text} onAdded={select} onClose={() => setIsAdding(false)} />}
         </>
       }

@@ -1,4 +1,11 @@
-import {hasPermission, nameSchema, PIN_LENGTH, RefusalError, type OperationName, type PayloadInput} from '@cratewell/domain';
+import {
+  hasPermission,
+  nameSchema,
+  PIN_LENGTH,
+  RefusalError,
+  type OperationName,
+  type PayloadInput,
+} from '@cratewell/domain';
 import {useState, type ReactElement} from 'react';
 
 import {Button, type ButtonProps} from '../components/Button';
@@ -32,13 +39,22 @@ interface OverrideDialogProps<Name extends OperationName> {
 }
 
 /** Takes the reason for an override and, from a cashier, a manager's PIN. The PIN is only ever held in memory. */
-export function OverrideDialog<Name extends OperationName>({op, payload, causes, onApproved, alternative, onClose}: OverrideDialogProps<Name>): ReactElement {
+export function OverrideDialog<Name extends OperationName>({
+  op,
+  payload,
+  causes,
+  onApproved,
+  alternative,
+  onClose,
+}: OverrideDialogProps<Name>): ReactElement {
   const {backend} = useSession();
   const format = useFormat();
   const clientOpId = useNewId();
   const isOffline = useIsOffline();
   const needsPin = !useAccess()('override');
-  const managers = useMemberProfiles().filter(profile => profile.active && profile.hasPin && hasPermission(profile.role, 'override'));
+  const managers = useMemberProfiles().filter(
+    profile => profile.active && profile.hasPin && hasPermission(profile.role, 'override'),
+  );
   const [reason, setReason] = useState('');
   const [chosenManagerId, setChosenManagerId] = useState<string | null>(null);
   const [pin, setPin] = useState('');
@@ -74,7 +90,9 @@ export function OverrideDialog<Name extends OperationName>({op, payload, causes,
   });
 
   const unlistedCount = causes.length - MAX_LISTED_CAUSES;
-  const mainButton = obstacle ? alternative : {label: overrideText.approve, isBusy: approve.isRunning, onPress: approve.run};
+  const mainButton = obstacle
+    ? alternative
+    : {label: overrideText.approve, isBusy: approve.isRunning, onPress: approve.run};
   return (
     <Dialog
       title={overrideText.title}
@@ -85,16 +103,46 @@ export function OverrideDialog<Name extends OperationName>({op, payload, causes,
           {mainButton && <Button isFlexible {...mainButton} />}
         </>
       }>
-      <Notice tone="warning" message={[...causes.slice(0, MAX_LISTED_CAUSES), ...(unlistedCount > 0 ? [overrideText.andMore(unlistedCount)] : [])].join('\n')} />
+      <Notice
+        tone="warning"
+        message={[
+          ...causes.slice(0, MAX_LISTED_CAUSES),
+          ...(unlistedCount > 0 ? [overrideText.andMore(unlistedCount)] : []),
+        ].join('\n')}
+      />
       {obstacle ? (
         <Notice tone="neutral" message={obstacle} />
       ) : (
         <FieldOrder>
-          <TextField autoFocus label={overrideText.reason} placeholder={overrideText.reasonPlaceholder} value={reason} onChange={setReason} onSubmit={needsPin ? undefined : approve.run} error={errors.reason} />
+          <TextField
+            autoFocus
+            label={overrideText.reason}
+            placeholder={overrideText.reasonPlaceholder}
+            value={reason}
+            onChange={setReason}
+            onSubmit={needsPin ? undefined : approve.run}
+            error={errors.reason}
+          />
           {needsPin && (
             <>
-              <SelectField label={overrideText.manager} choices={managers.map(({id, name}) => ({value: id, label: name}))} value={managerId} onChange={setChosenManagerId} error={errors.manager} />
-              <TextField secureTextEntry label={overrideText.pin} inputMode="numeric" autoComplete="off" maxLength={PIN_LENGTH} value={pin} onChange={setPin} onSubmit={approve.run} error={errors.pin} />
+              <SelectField
+                label={overrideText.manager}
+                choices={managers.map(({id, name}) => ({value: id, label: name}))}
+                value={managerId}
+                onChange={setChosenManagerId}
+                error={errors.manager}
+              />
+              <TextField
+                secureTextEntry
+                label={overrideText.pin}
+                inputMode="numeric"
+                autoComplete="off"
+                maxLength={PIN_LENGTH}
+                value={pin}
+                onChange={setPin}
+                onSubmit={approve.run}
+                error={errors.pin}
+              />
             </>
           )}
         </FieldOrder>

@@ -27,7 +27,10 @@ export function ProductPickerDialog({warehouseId, onSelect, onClose}: ProductPic
       getKey={({product}) => product.id}
       getSummary={({product, stock}) => ({
         title: product.name,
-        details: [product.sku, warehouseId && product.tracksStock && pos.inStock(format.formatQty(getAvailableQty(stock)))],
+        details: [
+          product.sku,
+          warehouseId && product.tracksStock && pos.inStock(format.formatQty(getAvailableQty(stock))),
+        ],
         amount: format.formatMoney(product.salePrice),
       })}
       onPress={({product}) => {

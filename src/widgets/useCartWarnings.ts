@@ -9,14 +9,20 @@ import {useFormat} from '../hooks/useSessionState';
 import type {CartLine} from '../store/cartLines';
 
 /** Returns a line's warning: too little stock or, for those whose device holds costs, a price below cost. */
-export function useCartWarnings(lines: readonly CartLine[], warehouseId: string): (line: CartLine) => string | undefined {
+export function useCartWarnings(
+  lines: readonly CartLine[],
+  warehouseId: string,
+): (line: CartLine) => string | undefined {
   const format = useFormat();
   const unitsByProductId = useMemo(() => sumUnitsByProduct(lines.map(line => line.salesLine)), [lines]);
   const productIds = [...unitsByProductId.keys()];
   const {data} = useLocalQuery(
     ['cartWarnings', warehouseId, productIds.join()],
     ['stockLevels', 'productCosts'],
-    async sql => ({stock: await getStockByProduct(sql, productIds, warehouseId), costs: await getRecords(sql, 'productCosts', productIds)}),
+    async sql => ({
+      stock: await getStockByProduct(sql, productIds, warehouseId),
+      costs: await getRecords(sql, 'productCosts', productIds),
+    }),
     {keepsPreviousData: true},
   );
 
@@ -27,6 +33,8 @@ export function useCartWarnings(lines: readonly CartLine[], warehouseId: string)
       return availableQty > 0 ? cartText.onlyAvailable(format.formatQty(availableQty)) : cartText.outOfStock;
     }
     const cost = data?.costs.get(salesLine.productId);
-    return cost && salesLine.lineTotal < calculateCost(toUnits(salesLine), cost.avgCostScaled) ? cartText.belowCost : undefined;
+    return cost && salesLine.lineTotal < calculateCost(toUnits(salesLine), cost.avgCostScaled)
+      ? cartText.belowCost
+      : undefined;
   };
 }

@@ -16,7 +16,11 @@ export function useFirstProductState(): EmptyStateProps {
     message: pos.firstProductMessage,
     actions: [
       {label: cartText.addProduct, icon: 'plus', onPress: () => navigation.navigate('ProductEditor', {})},
-      {label: pos.importProducts, icon: 'file-table-outline', onPress: () => navigation.navigate('Import', {type: 'products'})},
+      {
+        label: pos.importProducts,
+        icon: 'file-table-outline',
+        onPress: () => navigation.navigate('Import', {type: 'products'}),
+      },
     ],
   };
 }

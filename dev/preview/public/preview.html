@@ -6,8 +6,16 @@
     <link rel="icon" href="data:," />
     <title>Cratewell preview</title>
     <style>
-      html, body, #root { height: 100%; margin: 0; overflow: hidden; }
-      #root { display: flex; }
+      html,
+      body,
+      #root {
+        height: 100%;
+        margin: 0;
+        overflow: hidden;
+      }
+      #root {
+        display: flex;
+      }
     </style>
   </head>
   <body>

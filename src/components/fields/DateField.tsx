@@ -33,7 +33,14 @@ export function DateField({value, onChange, ...fieldProps}: DateFieldProps): Rea
         onPress={() => setIsOpen(true)}
         onClear={fieldProps.isOptional ? () => onChange(null) : undefined}
       />
-      {isOpen && <DatePicker label={fieldProps.label} value={parseISO(value ?? format.getToday())} onSelect={selectDate} onCancel={() => setIsOpen(false)} />}
+      {isOpen && (
+        <DatePicker
+          label={fieldProps.label}
+          value={parseISO(value ?? format.getToday())}
+          onSelect={selectDate}
+          onCancel={() => setIsOpen(false)}
+        />
+      )}
     </>
   );
 }

@@ -13,10 +13,19 @@ interface NumberKind {
 
 const KINDS = {
   /** Minor units. */
-  money: {parse: (text, format) => parseAmount(text, format.currency, format.decimalSeparator), toText: (value, format) => format.formatMoneyInput(value)},
-  qty: {parse: (text, format) => parseQty(text, format.decimalSeparator), toText: (value, format) => format.formatInput(value)},
+  money: {
+    parse: (text, format) => parseAmount(text, format.currency, format.decimalSeparator),
+    toText: (value, format) => format.formatMoneyInput(value),
+  },
+  qty: {
+    parse: (text, format) => parseQty(text, format.decimalSeparator),
+    toText: (value, format) => format.formatInput(value),
+  },
   /** Basis points. */
-  percent: {parse: (text, format) => parsePercent(text, format.decimalSeparator), toText: (value, format) => format.formatInput(value / 100)},
+  percent: {
+    parse: (text, format) => parsePercent(text, format.decimalSeparator),
+    toText: (value, format) => format.formatInput(value / 100),
+  },
   integer: {parse: (text, format) => parseDecimal(text, 0, format.decimalSeparator), toText: value => String(value)},
 } satisfies Record<string, NumberKind>;
 

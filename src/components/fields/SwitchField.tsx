@@ -9,10 +9,21 @@ import {Touchable} from '../Touchable';
 import type {FieldProps} from './Field';
 
 /** The whole row is the switch's touch target. */
-export function SwitchField({label, hint, error, value, onChange}: FieldProps & {value: boolean; onChange(value: boolean): void}): ReactElement {
+export function SwitchField({
+  label,
+  hint,
+  error,
+  value,
+  onChange,
+}: FieldProps & {value: boolean; onChange(value: boolean): void}): ReactElement {
   const message = error ?? hint;
   return (
-    <Touchable role="switch" aria-label={label} aria-checked={value} onPress={() => onChange(!value)} style={styles.row}>
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      onPress={() => onChange(!value)}
+      style={styles.row}>
       <Column gap="none" isFlexible>
         <AppText weight="medium">{label}</AppText>
         {message !== undefined && (

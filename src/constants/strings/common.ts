@@ -43,9 +43,20 @@ export const common = {
   useTypedText: (text: string): string => `Use “${text}”`,
 };
 
-export const roleNames: Record<Role, string> = {admin: 'Admin', manager: 'Manager', cashier: 'Cashier', clerk: 'Warehouse clerk', purchaser: 'Purchaser'};
+export const roleNames: Record<Role, string> = {
+  admin: 'Admin',
+  manager: 'Manager',
+  cashier: 'Cashier',
+  clerk: 'Warehouse clerk',
+  purchaser: 'Purchaser',
+};
 
-export const paymentMethodNames: Record<PaymentMethod, string> = {cash: 'Cash', card: 'Card', account: 'On account', bank: 'Bank transfer'};
+export const paymentMethodNames: Record<PaymentMethod, string> = {
+  cash: 'Cash',
+  card: 'Card',
+  account: 'On account',
+  bank: 'Bank transfer',
+};
 
 export const states = {
   noResultsTitle: 'Nothing matches',
@@ -68,7 +79,8 @@ export const editing = {
   discardMessage: 'What you entered has not been saved.',
   keepEditing: 'Keep editing',
   conflictToast: 'Someone else changed this. You now see their version.',
-  conflictMessage: (changeCount: number): string => `Someone else saved first. Your ${formatCount(changeCount, 'change')} can be applied on top.`,
+  conflictMessage: (changeCount: number): string =>
+    `Someone else saved first. Your ${formatCount(changeCount, 'change')} can be applied on top.`,
   reapply: 'Apply my changes',
   checkFields: 'Check the fields marked in red.',
 };
@@ -94,7 +106,8 @@ export const exporting = {
   print: 'Print',
   printAction: 'print',
   progress: (rowCount: number): string => `${formatCount(rowCount, 'row')} so far`,
-  tooLongForPdf: (maxRowCount: number): string => `A PDF holds up to ${formatCount(maxRowCount, 'row')}. Narrow the list or export a spreadsheet.`,
+  tooLongForPdf: (maxRowCount: number): string =>
+    `A PDF holds up to ${formatCount(maxRowCount, 'row')}. Narrow the list or export a spreadsheet.`,
 };
 
 export const dateRanges = {

@@ -8,21 +8,25 @@ export const refusalMessages: Record<RefusalReason, Describe> = {
   validation: () => 'Something entered isn’t valid. Check the amounts and quantities.',
   forbidden: () => 'Your role isn’t allowed to do this.',
   invalidPin: () => 'That PIN isn’t right.',
-  pinLocked: ({lockedUntil}, format) => `Too many wrong tries. The PIN is locked${lockedUntil ? ` until ${format.formatTime(lockedUntil)}` : ''}.`,
+  pinLocked: ({lockedUntil}, format) =>
+    `Too many wrong tries. The PIN is locked${lockedUntil ? ` until ${format.formatTime(lockedUntil)}` : ''}.`,
   notFound: ({name}) => (name ? `${name} is no longer sold that way.` : 'Something it refers to doesn’t exist.'),
   versionConflict: () => 'Someone else changed this first. Check it and try again.',
   insufficientStock: ({name, availableQty = 0}, format) =>
     availableQty > 0 ? `Only ${format.formatQty(availableQty)} of ${name} in stock.` : `${name} is out of stock.`,
   creditLimitExceeded: ({excessAmount = 0}, format) => `Credit limit exceeded by ${format.formatAmount(excessAmount)}`,
-  priceChanged: ({name, currentPrice = 0}, format) => `The current price of ${name} is ${format.formatMoney(currentPrice)}.`,
-  discountLimitExceeded: ({name, maxDiscountBp = 0}, format) => `The discount on ${name} is above ${format.formatPercent(maxDiscountBp)}.`,
+  priceChanged: ({name, currentPrice = 0}, format) =>
+    `The current price of ${name} is ${format.formatMoney(currentPrice)}.`,
+  discountLimitExceeded: ({name, maxDiscountBp = 0}, format) =>
+    `The discount on ${name} is above ${format.formatPercent(maxDiscountBp)}.`,
   inactiveRecord: ({name}) => `${name ?? 'Something it refers to'} is no longer active.`,
   duplicateSku: ({name}) => `${name} already uses this SKU`,
   duplicateBarcode: ({name}) => `${name} already uses this barcode`,
   duplicateReference: () => 'This supplier already has a bill with this reference.',
   duplicateId: () => 'This has already been saved.',
   invalidStatus: () => 'Someone has already completed or cancelled this.',
-  overpayment: ({excessAmount}, format) => (excessAmount ? `That is ${format.formatMoney(excessAmount)} more than is owed.` : 'That is more than is owed.'),
+  overpayment: ({excessAmount}, format) =>
+    excessAmount ? `That is ${format.formatMoney(excessAmount)} more than is owed.` : 'That is more than is owed.',
   overReturn: ({name}) => `That is more${name ? ` ${name}` : ''} than is left to return.`,
   overReceipt: ({name}) => `That is more${name ? ` ${name}` : ''} than is still on order.`,
   lastAdmin: () => 'The business needs at least one active admin.',

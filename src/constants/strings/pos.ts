@@ -6,7 +6,8 @@ export const cartText = {
   emptyTitle: 'The cart is empty',
   emptyMessage: 'Scan a barcode or tap a product.',
   changeAction: 'change the cart',
-  tooManyLines: (maxLineCount: number): string => `A document holds up to ${maxLineCount} lines. Finish this one and start another.`,
+  tooManyLines: (maxLineCount: number): string =>
+    `A document holds up to ${maxLineCount} lines. Finish this one and start another.`,
   tooLarge: 'That quantity or amount is too large.',
   invalidQuantity: (text: string): string => `“${text}” needs a quantity and a code, like 12*code.`,
   inactiveProduct: (name: string): string => `${name} is no longer sold.`,

@@ -2,7 +2,15 @@ import type {OperationName} from '@cratewell/domain';
 
 import {formatCount} from './common';
 
-export const tabNames = {Dashboard: 'Dashboard', POS: 'POS', Inventory: 'Inventory', Sales: 'Sales', Purchases: 'Purchases', Customers: 'Customers', More: 'More'};
+export const tabNames = {
+  Dashboard: 'Dashboard',
+  POS: 'POS',
+  Inventory: 'Inventory',
+  Sales: 'Sales',
+  Purchases: 'Purchases',
+  Customers: 'Customers',
+  More: 'More',
+};
 
 export const auth = {
   tagline: 'Sales, stock and accounts',
@@ -36,7 +44,8 @@ export const account = {
   signOut: 'Sign out',
   signOutAction: 'sign out',
   signOutTitle: 'Sign out now?',
-  signOutMessage: (changeCount: number): string => `${formatCount(changeCount, 'change')} will stay on this device until you or a manager sign in again.`,
+  signOutMessage: (changeCount: number): string =>
+    `${formatCount(changeCount, 'change')} will stay on this device until you or a manager sign in again.`,
   signOutOfflineMessage: 'You’re offline, and signing in again needs a connection.',
   pickWarehouseTitle: 'Where are you working?',
   pickWarehouseMessage: 'Sales and stock come from this warehouse. You can switch at any time.',
@@ -48,13 +57,15 @@ export const account = {
 export const sync = {
   firstSyncTitle: 'Getting this device ready',
   firstSyncMessage: 'Products, stock and customers are downloaded once, so that you can work without a network.',
-  firstSyncProgress: (completedCount: number, totalCount: number): string => `${completedCount.toLocaleString()} of ${formatCount(totalCount, 'record')}`,
+  firstSyncProgress: (completedCount: number, totalCount: number): string =>
+    `${completedCount.toLocaleString()} of ${formatCount(totalCount, 'record')}`,
   connecting: 'Connecting…',
   firstSyncOffline: 'Offline. The download goes on when you’re connected.',
   offline: 'Offline.',
   offlineIdle: 'Offline. You can keep working.',
   waiting: (changeCount: number): string => `${formatCount(changeCount, 'change')} waiting.`,
-  needsAttention: (changeCount: number): string => `${formatCount(changeCount, 'change needs', 'changes need')} attention.`,
+  needsAttention: (changeCount: number): string =>
+    `${formatCount(changeCount, 'change needs', 'changes need')} attention.`,
   view: 'View',
   queueTitle: 'Sync queue',
   needsAttentionBadge: 'Needs attention',
@@ -68,8 +79,10 @@ export const sync = {
   amount: 'Amount',
   reference: 'Reference',
   attempts: 'Failed tries',
-  waitsForNetwork: 'It is sent as soon as the server can be reached and earlier changes that it depends on have posted.',
-  waitsForMember: (name: string): string => `It is sent when ${name} signs in on this device, or when a manager sends it.`,
+  waitsForNetwork:
+    'It is sent as soon as the server can be reached and earlier changes that it depends on have posted.',
+  waitsForMember: (name: string): string =>
+    `It is sent when ${name} signs in on this device, or when a manager sends it.`,
   sendForMember: 'Send their changes',
   tryAgain: 'Try again',
   updateQueueAction: 'update the queue',
@@ -77,7 +90,8 @@ export const sync = {
   discardMessage: 'It will never reach the books. If goods or money changed hands, enter it again.',
   rebuildCache: 'Download data again',
   rebuildCacheAction: 'download the data again',
-  rebuildCacheMessage: 'Products, stock and customers are replaced with the server’s copy. Waiting changes and the open cart are kept.',
+  rebuildCacheMessage:
+    'Products, stock and customers are replaced with the server’s copy. Waiting changes and the open cart are kept.',
   download: 'Download',
   otherChange: 'Change',
 };

@@ -22,11 +22,18 @@ export function AuthLayout({title, message, isBrandTitle = false, footer, childr
   return (
     <Screen background="surface">
       <StatusBar barStyle="dark-content" />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[styles.content, {paddingTop: top + spacing.lg}]}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, {paddingTop: top + spacing.lg}]}>
         <Column gap="gutter" style={styles.main}>
           <Column gap="xs" style={styles.heading}>
             <Logo size={72} />
-            <AppText role="heading" size={isBrandTitle ? 'display' : 'heading'} weight="medium" color="primary" align="center">
+            <AppText
+              role="heading"
+              size={isBrandTitle ? 'display' : 'heading'}
+              weight="medium"
+              color="primary"
+              align="center">
               {title}
             </AppText>
             <AppText color="textSecondary" align="center">

@@ -17,12 +17,22 @@ export function FirstSyncScreen(): ReactElement {
   const isOffline = useIsOffline();
   const {completedCount = 0, totalCount = 0} = progress ?? {};
   return (
-    <AuthLayout title={sync.firstSyncTitle} message={sync.firstSyncMessage} footer={<Button variant="text" label={account.signOut} onPress={() => void manager.signOut()} />}>
+    <AuthLayout
+      title={sync.firstSyncTitle}
+      message={sync.firstSyncMessage}
+      footer={<Button variant="text" label={account.signOut} onPress={() => void manager.signOut()} />}>
       <ProgressBar label={sync.firstSyncTitle} fraction={completedCount / totalCount} />
       <AppText color="textSecondary" align="center">
         {progress ? sync.firstSyncProgress(Math.min(completedCount, totalCount), totalCount) : sync.connecting}
       </AppText>
-      {isOffline && <Notice tone="warning" icon="cloud-off-outline" message={sync.firstSyncOffline} actions={[{label: common.retry, onPress: () => session.retrySync()}]} />}
+      {isOffline && (
+        <Notice
+          tone="warning"
+          icon="cloud-off-outline"
+          message={sync.firstSyncOffline}
+          actions={[{label: common.retry, onPress: () => session.retrySync()}]}
+        />
+      )}
     </AuthLayout>
   );
 }

@@ -30,7 +30,9 @@ export function ResetPasswordDialog({initialEmail, onClose}: {initialEmail: stri
     }
   }
 
-  const button = isSent ? {label: common.done, onPress: onClose} : {label: auth.sendLink, isBusy: reset.isPending, onPress: sendLink};
+  const button = isSent
+    ? {label: common.done, onPress: onClose}
+    : {label: auth.sendLink, isBusy: reset.isPending, onPress: sendLink};
   return (
     <Dialog title={auth.resetTitle} onClose={onClose} actions={<Button isFlexible {...button} />}>
       {isSent ? (
@@ -38,7 +40,17 @@ export function ResetPasswordDialog({initialEmail, onClose}: {initialEmail: stri
       ) : (
         <>
           <AppText color="textSecondary">{auth.resetMessage}</AppText>
-          <TextField autoFocus label={auth.email} inputMode="email" autoCapitalize="none" autoComplete="email" value={email} onChange={setEmail} onSubmit={sendLink} error={emailError} />
+          <TextField
+            autoFocus
+            label={auth.email}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="email"
+            value={email}
+            onChange={setEmail}
+            onSubmit={sendLink}
+            error={emailError}
+          />
           {reset.isError && <Notice tone="error" message={problem ? auth.tooManyResets : auth.resetUnreachable} />}
         </>
       )}

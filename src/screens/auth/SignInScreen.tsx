@@ -38,7 +38,10 @@ export function SignInScreen(): ReactElement {
   });
 
   function submit(): void {
-    const inputErrors = {email: describeValue(emailSchema, email), password: password === '' ? auth.passwordRequired : undefined};
+    const inputErrors = {
+      email: describeValue(emailSchema, email),
+      password: password === '' ? auth.passwordRequired : undefined,
+    };
     setErrors(inputErrors);
     if (!inputErrors.email && !inputErrors.password && !signIn.isPending) {
       hideToast();
@@ -57,9 +60,19 @@ export function SignInScreen(): ReactElement {
           {auth.footer}
         </AppText>
       }>
-      {problem && problem !== 'invalidCredentials' && <Notice tone={problem === 'sessionExpired' ? 'warning' : 'error'} message={auth.problems[problem]} />}
+      {problem && problem !== 'invalidCredentials' && (
+        <Notice tone={problem === 'sessionExpired' ? 'warning' : 'error'} message={auth.problems[problem]} />
+      )}
       <FieldOrder>
-        <TextField label={auth.email} inputMode="email" autoCapitalize="none" autoComplete="email" value={email} onChange={setEmail} error={errors.email} />
+        <TextField
+          label={auth.email}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="email"
+          value={email}
+          onChange={setEmail}
+          error={errors.email}
+        />
         <TextField
           label={auth.password}
           secureTextEntry={!isPasswordShown}
@@ -69,7 +82,11 @@ export function SignInScreen(): ReactElement {
           onChange={setPassword}
           onSubmit={submit}
           error={errors.password}
-          button={{icon: isPasswordShown ? 'eye-off-outline' : 'eye-outline', label: isPasswordShown ? auth.hidePassword : auth.showPassword, onPress: () => setIsPasswordShown(!isPasswordShown)}}
+          button={{
+            icon: isPasswordShown ? 'eye-off-outline' : 'eye-outline',
+            label: isPasswordShown ? auth.hidePassword : auth.showPassword,
+            onPress: () => setIsPasswordShown(!isPasswordShown),
+          }}
         />
       </FieldOrder>
       <Button label={auth.signIn} isBusy={signIn.isPending} onPress={submit} />

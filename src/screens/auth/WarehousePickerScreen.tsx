@@ -15,9 +15,16 @@ import {AuthLayout} from './AuthLayout';
 export function WarehousePickerScreen({warehouses}: {warehouses: readonly Warehouse[]}): ReactElement | null {
   const session = useSession();
   const manager = useSessionManager();
-  const {run: selectWarehouse} = useAction(account.switchWarehouseAction, (warehouseId: string) => session.selectWarehouse(warehouseId));
+  const {run: selectWarehouse} = useAction(account.switchWarehouseAction, (warehouseId: string) =>
+    session.selectWarehouse(warehouseId),
+  );
   const onlyWarehouseId = warehouses.length === 1 ? warehouses[0]?.id : undefined;
-  const {data: lastWarehouseId} = useSessionQuery(['lastWarehouseId'], [], ({backend, member}) => backend.fetchLastWarehouseId(member), {isEnabled: warehouses.length > 1});
+  const {data: lastWarehouseId} = useSessionQuery(
+    ['lastWarehouseId'],
+    [],
+    ({backend, member}) => backend.fetchLastWarehouseId(member),
+    {isEnabled: warehouses.length > 1},
+  );
 
   useEffect(() => {
     if (onlyWarehouseId) {

@@ -56,8 +56,14 @@ export function MoreScreen(): ReactElement {
   const can = useAccess();
   const isWide = useIsWide();
   const {pendingCount, refusedCount} = useQueueCounts();
-  const counts: Partial<Record<MoreRoute, number>> = {Reviews: useReviewCount(), SyncQueue: pendingCount + refusedCount};
-  const sections = SECTIONS.map(section => ({...section, items: section.items.filter(item => can(item.permission))})).filter(({items}) => items.length > 0);
+  const counts: Partial<Record<MoreRoute, number>> = {
+    Reviews: useReviewCount(),
+    SyncQueue: pendingCount + refusedCount,
+  };
+  const sections = SECTIONS.map(section => ({
+    ...section,
+    items: section.items.filter(item => can(item.permission)),
+  })).filter(({items}) => items.length > 0);
   return (
     <Screen>
       <ScrollContent maxWidth={1280}>
@@ -71,7 +77,13 @@ export function MoreScreen(): ReactElement {
                     icon={icon}
                     title={more.items[route].title}
                     details={[more.items[route].detail]}
-                    accessory={counts[route] ? <CountBadge label={String(counts[route])} /> : <Icon name="chevron-right" color="textSecondary" />}
+                    accessory={
+                      counts[route] ? (
+                        <CountBadge label={String(counts[route])} />
+                      ) : (
+                        <Icon name="chevron-right" color="textSecondary" />
+                      )
+                    }
                     onPress={() => navigation.navigate(route)}
                   />
                 ))}

@@ -49,7 +49,14 @@ function EntryDialog({entry, onClose}: {entry: QueueEntry; onClose(): void}): Re
   });
 
   async function discardEntry(): Promise<void> {
-    if (await requestConfirmation({title: sync.discardTitle, message: sync.discardMessage, confirmLabel: common.discard, isDestructive: true})) {
+    if (
+      await requestConfirmation({
+        title: sync.discardTitle,
+        message: sync.discardMessage,
+        confirmLabel: common.discard,
+        isDestructive: true,
+      })
+    ) {
       await session.discardEntry(entry.clientOpId);
     }
   }
@@ -60,10 +67,20 @@ function EntryDialog({entry, onClose}: {entry: QueueEntry; onClose(): void}): Re
       <Button isFlexible label={sync.tryAgain} onPress={() => update.run(() => session.retryEntry(entry.clientOpId))} />
     </>
   );
-  const managerActions = isManager && <Button isFlexible label={sync.sendForMember} onPress={() => update.run(() => session.takeOverEntries(entry.userId))} />;
+  const managerActions = isManager && (
+    <Button
+      isFlexible
+      label={sync.sendForMember}
+      onPress={() => update.run(() => session.takeOverEntries(entry.userId))}
+    />
+  );
   return (
     <Dialog title={getTitle(entry)} onClose={onClose} actions={isOwn ? ownActions : managerActions}>
-      {isRefused ? <Notice tone="error" message={describeLastError(entry, format)} /> : <Notice tone="info" message={isOwn ? sync.waitsForNetwork : sync.waitsForMember(authorName)} />}
+      {isRefused ? (
+        <Notice tone="error" message={describeLastError(entry, format)} />
+      ) : (
+        <Notice tone="info" message={isOwn ? sync.waitsForNetwork : sync.waitsForMember(authorName)} />
+      )}
       {entry.amount !== null && <ValueRow label={sync.amount} value={format.formatMoney(entry.amount)} />}
       <ValueRow label={sync.madeBy} value={authorName} />
       <ValueRow label={sync.madeAt} value={format.formatDateTime(entry.occurredAt)} />
@@ -80,10 +97,18 @@ export function SyncQueueSheet(): ReactElement {
   const getMemberName = useMemberName();
   const toVisibleEntry = useVisibleEntry();
   const [openEntryId, setOpenEntryId] = useState<string | null>(null);
-  const list = useLocalList(['queue'], ['queue'], async (sql, page) => (await listUnsentEntries(sql, page)).map(toVisibleEntry));
+  const list = useLocalList(['queue'], ['queue'], async (sql, page) =>
+    (await listUnsentEntries(sql, page)).map(toVisibleEntry),
+  );
   const openEntry = list.items.find(entry => entry.clientOpId === openEntryId);
   const rebuildCache = useAction(sync.rebuildCacheAction, async () => {
-    if (await requestConfirmation({title: sync.rebuildCache, message: sync.rebuildCacheMessage, confirmLabel: sync.download})) {
+    if (
+      await requestConfirmation({
+        title: sync.rebuildCache,
+        message: sync.rebuildCacheMessage,
+        confirmLabel: sync.download,
+      })
+    ) {
       await session.rebuildCache();
     }
   });
@@ -94,7 +119,12 @@ export function SyncQueueSheet(): ReactElement {
       actions={
         <>
           <HeaderAction icon="sync" label={sync.syncNow} onPress={() => session.retrySync()} />
-          <ActionMenu variant="header" items={[!isOffline && {label: sync.rebuildCache, icon: 'cloud-download-outline', onPress: rebuildCache.run}]} />
+          <ActionMenu
+            variant="header"
+            items={[
+              !isOffline && {label: sync.rebuildCache, icon: 'cloud-download-outline', onPress: rebuildCache.run},
+            ]}
+          />
         </>
       }>
       {isOffline && <Notice isBanner tone="warning" icon="cloud-off-outline" message={sync.offlineIdle} />}
@@ -103,12 +133,23 @@ export function SyncQueueSheet(): ReactElement {
         getKey={entry => entry.clientOpId}
         getSummary={entry => ({
           title: getTitle(entry),
-          details: entry.status === 'refused' ? [describeLastError(entry, format)] : [format.formatDateTime(entry.occurredAt), getMemberName(entry.userId)],
+          details:
+            entry.status === 'refused'
+              ? [describeLastError(entry, format)]
+              : [format.formatDateTime(entry.occurredAt), getMemberName(entry.userId)],
           amount: entry.amount === null ? undefined : format.formatMoney(entry.amount),
-          badge: entry.status === 'refused' ? {tone: 'error', label: sync.needsAttentionBadge} : {tone: 'warning', label: sync.waitingBadge},
+          badge:
+            entry.status === 'refused'
+              ? {tone: 'error', label: sync.needsAttentionBadge}
+              : {tone: 'warning', label: sync.waitingBadge},
         })}
         onPress={entry => setOpenEntryId(entry.clientOpId)}
-        empty={{icon: 'cloud-check-outline', tone: 'success', title: sync.allSyncedTitle, message: sync.allSyncedMessage}}
+        empty={{
+          icon: 'cloud-check-outline',
+          tone: 'success',
+          title: sync.allSyncedTitle,
+          message: sync.allSyncedMessage,
+        }}
       />
       {openEntry && <EntryDialog entry={openEntry} onClose={() => setOpenEntryId(null)} />}
     </Sheet>

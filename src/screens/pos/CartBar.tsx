@@ -26,7 +26,9 @@ export function CartBar(): ReactElement {
   const latestLine = lines.find(line => line.input.key === latestLineKey);
   const detail = latestLine ? describeLine(latestLine.salesLine, format) : customer?.name;
   return (
-    <Touchable onPress={() => navigation.navigate('Cart')} style={[styles.bar, {minHeight: BAR_HEIGHT + bottom, paddingBottom: bottom, marginBottom: -bottom}]}>
+    <Touchable
+      onPress={() => navigation.navigate('Cart')}
+      style={[styles.bar, {minHeight: BAR_HEIGHT + bottom, paddingBottom: bottom, marginBottom: -bottom}]}>
       <Icon name="cart-outline" size={22} color="onPrimary" />
       <Column gap="none" isFlexible>
         <AppText size="label" weight="medium" color="onPrimary">
@@ -43,5 +45,11 @@ export function CartBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  bar: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingHorizontal: spacing.gutter, backgroundColor: colors.primary},
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gutter,
+    backgroundColor: colors.primary,
+  },
 });

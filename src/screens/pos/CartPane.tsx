@@ -23,7 +23,14 @@ export function CartContent(): ReactElement {
   const lineCount = useStore(cart.store, state => state.lines.length);
 
   async function clearCart(): Promise<void> {
-    if (await requestConfirmation({title: pos.clearTitle, message: pos.clearMessage(lineCount), confirmLabel: common.clear, isDestructive: true})) {
+    if (
+      await requestConfirmation({
+        title: pos.clearTitle,
+        message: pos.clearMessage(lineCount),
+        confirmLabel: common.clear,
+        isDestructive: true,
+      })
+    ) {
       cart.clear();
     }
   }
@@ -38,7 +45,11 @@ export function CartContent(): ReactElement {
         </AppText>
         {lineCount > 0 && <Button variant="text" label={common.clear} onPress={() => void clearCart()} />}
       </Row>
-      <CartLines cart={cart} warehouseId={useWarehouseId()} empty={{icon: 'cart-outline', title: cartText.emptyTitle, message: cartText.emptyMessage}} />
+      <CartLines
+        cart={cart}
+        warehouseId={useWarehouseId()}
+        empty={{icon: 'cart-outline', title: cartText.emptyTitle, message: cartText.emptyMessage}}
+      />
     </>
   );
 }
@@ -60,15 +71,42 @@ export function CartCheckout({onHeld}: {onHeld?(): void}): ReactElement {
     <Column style={styles.checkout}>
       <CartTotals cart={cart} />
       <Row>
-        <Button isLarge variant="dark" icon="pause" label={pos.hold} isDisabled={isEmpty} isBusy={hold.isRunning} onPress={hold.run} />
-        <Button isLarge isFlexible variant="commit" label={isEmpty ? pos.charge : pos.chargeAmount(format.formatMoney(total))} isDisabled={isEmpty} onPress={() => navigation.navigate('Payment')} />
+        <Button
+          isLarge
+          variant="dark"
+          icon="pause"
+          label={pos.hold}
+          isDisabled={isEmpty}
+          isBusy={hold.isRunning}
+          onPress={hold.run}
+        />
+        <Button
+          isLarge
+          isFlexible
+          variant="commit"
+          label={isEmpty ? pos.charge : pos.chargeAmount(format.formatMoney(total))}
+          isDisabled={isEmpty}
+          onPress={() => navigation.navigate('Payment')}
+        />
       </Row>
     </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  titleRow: {minHeight: 47, paddingLeft: spacing.gutter, paddingRight: spacing.sm, borderBottomWidth: 1, borderColor: colors.divider},
+  titleRow: {
+    minHeight: 47,
+    paddingLeft: spacing.gutter,
+    paddingRight: spacing.sm,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+  },
   flexible: {flex: 1},
-  checkout: {padding: spacing.gutter, paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.primaryRule, backgroundColor: colors.surface},
+  checkout: {
+    padding: spacing.gutter,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.primaryRule,
+    backgroundColor: colors.surface,
+  },
 });

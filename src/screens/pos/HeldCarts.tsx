@@ -40,7 +40,14 @@ function HeldCartsDialog({heldSales, onClose}: {heldSales: SalesDoc[]; onClose()
   });
 
   const discard = useAction(pos.discardHeldAction, async ({id}: SalesDoc) => {
-    if (await requestConfirmation({title: pos.discardHeldTitle, message: pos.discardHeldMessage, confirmLabel: common.discard, isDestructive: true})) {
+    if (
+      await requestConfirmation({
+        title: pos.discardHeldTitle,
+        message: pos.discardHeldMessage,
+        confirmLabel: common.discard,
+        isDestructive: true,
+      })
+    ) {
       await submitOperation('discardHeldSale', {id});
     }
   });
@@ -55,9 +62,19 @@ function HeldCartsDialog({heldSales, onClose}: {heldSales: SalesDoc[]; onClose()
           const name = heldSale.customerName ?? common.walkInCustomer;
           return {
             title: name,
-            details: [formatCount(heldSale.lines.length, 'line'), format.formatDateTime(heldSale.occurredAt), getMemberName(heldSale.createdBy)],
+            details: [
+              formatCount(heldSale.lines.length, 'line'),
+              format.formatDateTime(heldSale.occurredAt),
+              getMemberName(heldSale.createdBy),
+            ],
             amount: format.formatMoney(heldSale.total),
-            action: <IconButton icon="trash-can-outline" label={pos.discardHeld(name)} onPress={() => discard.run(heldSale)} />,
+            action: (
+              <IconButton
+                icon="trash-can-outline"
+                label={pos.discardHeld(name)}
+                onPress={() => discard.run(heldSale)}
+              />
+            ),
           };
         }}
         onPress={resume.run}
@@ -78,7 +95,12 @@ export function HeldCarts(): ReactElement {
   );
   // A queued sale or discard changes the status only after the query has filtered.
   const heldSales = data.filter(heldSale => heldSale.status === 'held' && heldSale.id !== resumedId);
-  const button = {icon: 'pause-circle-outline', variant: 'outline', label: pos.held(heldSales.length), onPress: () => setIsOpen(true)} as const;
+  const button = {
+    icon: 'pause-circle-outline',
+    variant: 'outline',
+    label: pos.held(heldSales.length),
+    onPress: () => setIsOpen(true),
+  } as const;
   return (
     <View>
       {isWide ? <Button {...button} /> : <IconButton {...button} />}

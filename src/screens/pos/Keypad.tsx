@@ -16,7 +16,12 @@ const DELETE_KEY = 'delete';
 export function Keypad({text, onChange}: {text: string; onChange(text: string): void}): ReactElement {
   const {currency, decimalSeparator} = useFormat();
   const decimals = getCurrencyDecimals(currency);
-  const keyRows = [['1', '2', '3'], ['4', '5', '6'], ['7', '8', '9'], [decimals > 0 ? decimalSeparator : '00', '0', DELETE_KEY]];
+  const keyRows = [
+    ['1', '2', '3'],
+    ['4', '5', '6'],
+    ['7', '8', '9'],
+    [decimals > 0 ? decimalSeparator : '00', '0', DELETE_KEY],
+  ];
 
   function pressKey(key: string): void {
     const fraction = text.split(decimalSeparator)[1];
@@ -32,8 +37,16 @@ export function Keypad({text, onChange}: {text: string; onChange(text: string): 
       {keyRows.map(keys => (
         <Row key={keys[0]} style={styles.keyRow}>
           {keys.map(key => (
-            <Touchable key={key} aria-label={key === DELETE_KEY ? payment.deleteDigit : key} onPress={() => pressKey(key)} style={styles.key}>
-              {key === DELETE_KEY ? <Icon name="backspace-outline" size={26} /> : <AppText size="figure">{key}</AppText>}
+            <Touchable
+              key={key}
+              aria-label={key === DELETE_KEY ? payment.deleteDigit : key}
+              onPress={() => pressKey(key)}
+              style={styles.key}>
+              {key === DELETE_KEY ? (
+                <Icon name="backspace-outline" size={26} />
+              ) : (
+                <AppText size="figure">{key}</AppText>
+              )}
             </Touchable>
           ))}
         </Row>
@@ -45,5 +58,14 @@ export function Keypad({text, onChange}: {text: string; onChange(text: string): 
 const styles = StyleSheet.create({
   keypad: {flexGrow: 1, maxHeight: 460},
   keyRow: {flexGrow: 1, alignItems: 'stretch'},
-  key: {flex: 1, minHeight: sizes.touchTarget, alignItems: 'center', justifyContent: 'center', borderWidth: 1, borderColor: colors.divider, borderRadius: radii.card, backgroundColor: colors.surface},
+  key: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
 });

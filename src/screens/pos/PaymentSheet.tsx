@@ -35,7 +35,9 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
   const [isPickingCustomer, setIsPickingCustomer] = useState(false);
   const {tenders, settlement, amountDue, problem} = summarizeTenders(entry, totals.total, customer, format);
   const checkout = useCheckout(salesDocId =>
-    navigation.reset({routes: [...navigation.getState().routes.slice(0, 1), {name: 'Receipt', params: {salesDocId}}]} as Parameters<typeof navigation.reset>[0]),
+    navigation.reset({
+      routes: [...navigation.getState().routes.slice(0, 1), {name: 'Receipt', params: {salesDocId}}],
+    } as Parameters<typeof navigation.reset>[0]),
   );
   const setCustomer = useAction(cartText.changeAction, (customerId: string | null) => cart.setCustomer(customerId));
   const hold = useAction(pos.holdAction, async () => {
@@ -60,11 +62,29 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
   const [overrideCause] = checkout.overrideCauses;
   // An amount that is too small is normal while it is being typed.
   const isProblemShown = problem !== null && (hasTriedToComplete || settlement.remaining === 0);
-  const problemActions = problem === payment.needsCustomer ? [{label: common.choose, onPress: () => setIsPickingCustomer(true)}] : [];
-  const notice = isProblemShown ? <Notice tone="error" message={problem} actions={problemActions} /> : overrideCause && <Notice tone="warning" message={payment.needsApproval(overrideCause)} />;
-  const totalPanel = <TotalPanel total={totals.total} summary={payment.summary(customer?.name ?? common.walkInCustomer, lines.length)} />;
-  const tenderInput = <TenderInput entry={entry} amountDue={amountDue} onChange={changeEntry} onSubmit={completeSale} />;
-  const completeButton = <Button isLarge variant="commit" icon="check" label={payment.complete} isBusy={checkout.isCompleting} onPress={completeSale} />;
+  const problemActions =
+    problem === payment.needsCustomer ? [{label: common.choose, onPress: () => setIsPickingCustomer(true)}] : [];
+  const notice = isProblemShown ? (
+    <Notice tone="error" message={problem} actions={problemActions} />
+  ) : (
+    overrideCause && <Notice tone="warning" message={payment.needsApproval(overrideCause)} />
+  );
+  const totalPanel = (
+    <TotalPanel total={totals.total} summary={payment.summary(customer?.name ?? common.walkInCustomer, lines.length)} />
+  );
+  const tenderInput = (
+    <TenderInput entry={entry} amountDue={amountDue} onChange={changeEntry} onSubmit={completeSale} />
+  );
+  const completeButton = (
+    <Button
+      isLarge
+      variant="commit"
+      icon="check"
+      label={payment.complete}
+      isBusy={checkout.isCompleting}
+      onPress={completeSale}
+    />
+  );
 
   return (
     <Sheet
@@ -98,23 +118,54 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
       ) : (
         <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.column}>
           {totalPanel}
-          <TenderRows tenders={tenders.filter(tender => tender.method !== entry.method)} entry={entry} onRemove={removeTender} />
+          <TenderRows
+            tenders={tenders.filter(tender => tender.method !== entry.method)}
+            entry={entry}
+            onRemove={removeTender}
+          />
           {tenderInput}
         </ScrollView>
       )}
-      {isPickingCustomer && <CustomerPickerDialog noCustomerLabel={customerStrip.walkIn} onSelect={setCustomer.run} onClose={() => setIsPickingCustomer(false)} />}
+      {isPickingCustomer && (
+        <CustomerPickerDialog
+          noCustomerLabel={customerStrip.walkIn}
+          onSelect={setCustomer.run}
+          onClose={() => setIsPickingCustomer(false)}
+        />
+      )}
       {checkout.pendingOverride && (
-        <OverrideDialog op="postSale" {...checkout.pendingOverride} alternative={{label: pos.holdCart, onPress: hold.run}} onApproved={checkout.completeApprovedSale} onClose={checkout.cancelOverride} />
+        <OverrideDialog
+          op="postSale"
+          {...checkout.pendingOverride}
+          alternative={{label: pos.holdCart, onPress: hold.run}}
+          onApproved={checkout.completeApprovedSale}
+          onClose={checkout.cancelOverride}
+        />
       )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  panes: {flexGrow: 1, width: '100%', maxWidth: 1088, maxHeight: 860, alignSelf: 'center', flexDirection: 'row', gap: spacing.lg, padding: spacing.lg},
+  panes: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 1088,
+    maxHeight: 860,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: spacing.lg,
+    padding: spacing.lg,
+  },
   summaryPane: {flex: 7},
   entryPane: {flex: 10},
   flexible: {flexGrow: 1},
   column: {flexGrow: 1, gap: spacing.sm, padding: spacing.gutter, paddingBottom: spacing.sm},
-  footer: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.md, borderTopWidth: 1, borderColor: colors.divider, backgroundColor: colors.surface},
+  footer: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderTopWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
 });

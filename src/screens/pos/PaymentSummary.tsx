@@ -30,7 +30,15 @@ export function TotalPanel({total, summary}: {total: number; summary: string}): 
   );
 }
 
-export function TenderRows({tenders, entry, onRemove}: {tenders: readonly Tender[]; entry: TenderEntry; onRemove(method: TenderMethod): void}): ReactNode {
+export function TenderRows({
+  tenders,
+  entry,
+  onRemove,
+}: {
+  tenders: readonly Tender[];
+  entry: TenderEntry;
+  onRemove(method: TenderMethod): void;
+}): ReactNode {
   const format = useFormat();
   return tenders.map(({method, amount}) => (
     <Row key={method} style={styles.tenderRow}>
@@ -39,7 +47,13 @@ export function TenderRows({tenders, entry, onRemove}: {tenders: readonly Tender
       <AppText weight="medium" style={!entry.texts[method] && styles.untypedAmount}>
         {format.formatMoney(amount)}
       </AppText>
-      {Boolean(entry.texts[method]) && <IconButton icon="close" label={payment.removeTender(paymentMethodNames[method])} onPress={() => onRemove(method)} />}
+      {Boolean(entry.texts[method]) && (
+        <IconButton
+          icon="close"
+          label={payment.removeTender(paymentMethodNames[method])}
+          onPress={() => onRemove(method)}
+        />
+      )}
     </Row>
   ));
 }
@@ -50,7 +64,8 @@ export function BalancePanel({settlement: {remaining, change}}: {settlement: Set
   const isWide = useIsWide();
   const color = remaining > 0 ? 'warning' : 'success';
   return (
-    <Row style={[styles.balancePanel, isWide && styles.wideBalancePanel, {backgroundColor: colors[`${color}Container`]}]}>
+    <Row
+      style={[styles.balancePanel, isWide && styles.wideBalancePanel, {backgroundColor: colors[`${color}Container`]}]}>
       <AppText size="title" weight="medium" color={color} style={styles.flexible}>
         {remaining > 0 ? payment.leftToPay : payment.changeDue}
       </AppText>
@@ -62,7 +77,12 @@ export function BalancePanel({settlement: {remaining, change}}: {settlement: Set
 }
 
 const styles = StyleSheet.create({
-  totalPanel: {paddingHorizontal: spacing.gutter, paddingVertical: spacing.md, borderRadius: radii.card, backgroundColor: colors.primary},
+  totalPanel: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.primary,
+  },
   wideTotalPanel: {paddingHorizontal: spacing.lg, paddingVertical: spacing.lg},
   wideTotal: {fontSize: 44, lineHeight: 58},
   tenderRow: {minHeight: sizes.touchTarget},

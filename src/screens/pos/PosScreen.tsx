@@ -73,7 +73,15 @@ function CatalogPane({width}: {width: number}): ReactElement {
   return (
     <View style={styles.flexible}>
       <FilterStrip
-        search={<ScanField ref={scanFieldRef} placeholder={isWide ? pos.scanPlaceholder : pos.shortScanPlaceholder} hint={isWide && <QuantityHint />} onChange={changeText} onSubmit={submitText} />}
+        search={
+          <ScanField
+            ref={scanFieldRef}
+            placeholder={isWide ? pos.scanPlaceholder : pos.shortScanPlaceholder}
+            hint={isWide && <QuantityHint />}
+            onChange={changeText}
+            onSubmit={submitText}
+          />
+        }
         actions={<HeldCarts />}
       />
       <ProductGrid width={width} searchText={searchText} onPress={addTappedProduct} />
@@ -103,6 +111,18 @@ export function PosScreen(): ReactElement {
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
   flexible: {flex: 1},
-  cartPane: {width: CART_PANE_WIDTH, borderLeftWidth: 1, borderColor: colors.primaryRule, backgroundColor: colors.surface},
-  hint: {marginRight: spacing.md, paddingHorizontal: 6, borderWidth: 1, borderColor: colors.primaryRule, borderRadius: 4, backgroundColor: colors.primaryTint},
+  cartPane: {
+    width: CART_PANE_WIDTH,
+    borderLeftWidth: 1,
+    borderColor: colors.primaryRule,
+    backgroundColor: colors.surface,
+  },
+  hint: {
+    marginRight: spacing.md,
+    paddingHorizontal: 6,
+    borderWidth: 1,
+    borderColor: colors.primaryRule,
+    borderRadius: 4,
+    backgroundColor: colors.primaryTint,
+  },
 });

@@ -1,11 +1,12 @@
 import {sumUnitsByProduct, type Product} from '@cratewell/domain';
-import {FlashList, type FlashListRef} from '@shopify/flash-list';
+import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {ChipRow, ChoiceChips} from '../../components/Chip';
-import {FOLLOW_TOP_OF_LIST, ListStatus} from '../../components/DataList';
+import {ListStatus} from '../../components/DataList';
+import {VirtualList} from '../../components/VirtualList';
 import {common} from '../../constants/strings/common';
 import {spacing} from '../../constants/theme';
 import {usePosCart} from '../../hooks/contexts';
@@ -24,7 +25,13 @@ interface ProductGridProps {
   onPress(product: Product): void;
 }
 
-function CategoryChips({category, onChange}: {category: string | null; onChange(category: string | null): void}): ReactElement | null {
+function CategoryChips({
+  category,
+  onChange,
+}: {
+  category: string | null;
+  onChange(category: string | null): void;
+}): ReactElement | null {
   const categories = useCategories();
   return useMemo(() => {
     const choices = [{value: null, label: common.all}, ...categories.map(name => ({value: name, label: name}))];
@@ -57,15 +64,15 @@ export function ProductGrid({width, searchText, onPress}: ProductGridProps): Rea
       {list.items.length === 0 ? (
         <ListStatus list={list} empty={emptyState} isFiltered={searchText !== '' || category !== null} />
       ) : (
-        <FlashList
+        <VirtualList
           ref={listRef}
           data={list.items}
           numColumns={Math.max(Math.floor(width / (MIN_TILE_WIDTH * fontScale)), MIN_COLUMN_COUNT)}
           keyExtractor={({product}) => product.id}
-          renderItem={({item}) => <ProductTile item={item} unitsInCart={unitsByProductId.get(item.product.id) ?? 0} onPress={onPress} />}
+          renderItem={({item}) => (
+            <ProductTile item={item} unitsInCart={unitsByProductId.get(item.product.id) ?? 0} onPress={onPress} />
+          )}
           onEndReached={list.loadMore}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={FOLLOW_TOP_OF_LIST}
           contentContainerStyle={styles.tiles}
         />
       )}

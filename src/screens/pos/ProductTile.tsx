@@ -42,7 +42,10 @@ export const ProductTile = memo(function ProductTile({item, unitsInCart, onPress
   const {product} = item;
   const price = format.formatMoney(product.salePrice);
   return (
-    <Touchable aria-label={pos.tileLabel(product.name, price)} onPress={() => onPress(product)} style={[styles.tile, unitsInCart > 0 && styles.inCart]}>
+    <Touchable
+      aria-label={pos.tileLabel(product.name, price)}
+      onPress={() => onPress(product)}
+      style={[styles.tile, unitsInCart > 0 && styles.inCart]}>
       <Row style={styles.codeRow}>
         <AppText size="caption" color="textSecondary" numberOfLines={1} style={styles.flexible}>
           {product.sku}
@@ -65,7 +68,17 @@ export const ProductTile = memo(function ProductTile({item, unitsInCart, onPress
 });
 
 const styles = StyleSheet.create({
-  tile: {flexGrow: 1, minHeight: 132, margin: TILE_GAP / 2, paddingHorizontal: spacing.md, paddingVertical: 10, borderWidth: 1, borderColor: colors.divider, borderRadius: radii.card, backgroundColor: colors.surface},
+  tile: {
+    flexGrow: 1,
+    minHeight: 132,
+    margin: TILE_GAP / 2,
+    paddingHorizontal: spacing.md,
+    paddingVertical: 10,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
   inCart: {paddingHorizontal: spacing.md - 1, paddingVertical: 9, borderWidth: 2, borderColor: colors.primary},
   codeRow: {minHeight: 24},
   flexible: {flex: 1},

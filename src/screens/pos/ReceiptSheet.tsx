@@ -42,7 +42,14 @@ function ReceiptCard({invoice}: {invoice: SalesDoc}): ReactElement {
         </AppText>
         <Badge tone={invoice.number ? 'info' : 'warning'} label={invoice.number ?? common.pendingNumber} />
       </Row>
-      <MetaText numberOfLines={2} parts={[format.formatDateTime(invoice.occurredAt), getWarehouseName(invoice.warehouseId), receipt.reference(invoice.shortReference)]} />
+      <MetaText
+        numberOfLines={2}
+        parts={[
+          format.formatDateTime(invoice.occurredAt),
+          getWarehouseName(invoice.warehouseId),
+          receipt.reference(invoice.shortReference),
+        ]}
+      />
       <View style={styles.rule} />
       {invoice.lines.map((line, index) => (
         <Row key={index} gap="md" style={styles.line}>
@@ -63,7 +70,10 @@ function NextSaleListener({onNextSale}: {onNextSale(): void}): ReactElement {
   const cart = usePosCart();
   const inputRef = useRef<TextInput>(null);
   const isCovered = useOverlays(state => state.dialogIds.length > 0);
-  const addScannedProduct = useAction(receipt.nextSaleAction, useScanHandler((choice, qty) => cart.addProduct(choice, qty)));
+  const addScannedProduct = useAction(
+    receipt.nextSaleAction,
+    useScanHandler((choice, qty) => cart.addProduct(choice, qty)),
+  );
 
   useEffect(() => {
     if (!isCovered) {
@@ -91,7 +101,9 @@ export function ReceiptSheet({navigation, route: {params}}: SheetScreenProps<'Re
   const session = useSession();
   const format = useFormat();
   const {sharePdf, print} = useDocumentActions();
-  const query = useLocalQuery(['receipt', params.salesDocId], ['salesDocs'], sql => findRecord(sql, 'salesDocs', params.salesDocId));
+  const query = useLocalQuery(['receipt', params.salesDocId], ['salesDocs'], sql =>
+    findRecord(sql, 'salesDocs', params.salesDocId),
+  );
 
   return (
     <QuerySheet title={receipt.title} query={query}>
@@ -116,7 +128,15 @@ export function ReceiptSheet({navigation, route: {params}}: SheetScreenProps<'Re
             }
             footer={
               <ActionBar maxWidth={RECEIPT_WIDTH}>
-                <Button isLarge isFlexible variant="outline" icon="share-variant-outline" label={exporting.sharePdf} isBusy={sharePdf.isRunning} onPress={() => sharePdf.run(asInvoice)} />
+                <Button
+                  isLarge
+                  isFlexible
+                  variant="outline"
+                  icon="share-variant-outline"
+                  label={exporting.sharePdf}
+                  isBusy={sharePdf.isRunning}
+                  onPress={() => sharePdf.run(asInvoice)}
+                />
                 <Button isLarge isFlexible variant="commit" label={receipt.newSale} onPress={navigation.goBack} />
               </ActionBar>
             }>

@@ -45,7 +45,11 @@ export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputP
     <>
       <SegmentedControl
         isLarge={isWide}
-        choices={(['cash', 'card', 'account'] as const).map(value => ({value, label: paymentMethodNames[value], icon: isWide ? TENDER_ICONS[value] : undefined}))}
+        choices={(['cash', 'card', 'account'] as const).map(value => ({
+          value,
+          label: paymentMethodNames[value],
+          icon: isWide ? TENDER_ICONS[value] : undefined,
+        }))}
         value={method}
         onChange={newMethod => onChange({...entry, method: newMethod})}
       />
@@ -66,9 +70,20 @@ export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputP
         />
       </Row>
       <Row>
-        <Button isFlexible variant="tonal" label={cashAmounts.length > 0 ? payment.shortExact : payment.exact(format.formatMoney(amountDue))} onPress={() => changeText('')} />
+        <Button
+          isFlexible
+          variant="tonal"
+          label={cashAmounts.length > 0 ? payment.shortExact : payment.exact(format.formatMoney(amountDue))}
+          onPress={() => changeText('')}
+        />
         {cashAmounts.map(amount => (
-          <Button key={amount} isFlexible variant="tonal" label={format.formatMoney(amount)} onPress={() => changeText(format.formatMoneyInput(amount))} />
+          <Button
+            key={amount}
+            isFlexible
+            variant="tonal"
+            label={format.formatMoney(amount)}
+            onPress={() => changeText(format.formatMoneyInput(amount))}
+          />
         ))}
       </Row>
       <Keypad text={text} onChange={changeText} />
@@ -77,7 +92,24 @@ export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputP
 }
 
 const styles = StyleSheet.create({
-  amountBox: {paddingHorizontal: spacing.gutter, borderWidth: 2, borderColor: colors.primary, borderRadius: radii.control, backgroundColor: colors.surface},
-  amount: {flex: 1, minWidth: 0, minHeight: 52, padding: 0, textAlign: 'right', fontSize: textSizes.figure.fontSize, fontFamily: fonts.bold, color: colors.text, outlineWidth: 0, outlineStyle: 'solid'},
+  amountBox: {
+    paddingHorizontal: spacing.gutter,
+    borderWidth: 2,
+    borderColor: colors.primary,
+    borderRadius: radii.control,
+    backgroundColor: colors.surface,
+  },
+  amount: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 52,
+    padding: 0,
+    textAlign: 'right',
+    fontSize: textSizes.figure.fontSize,
+    fontFamily: fonts.bold,
+    color: colors.text,
+    outlineWidth: 0,
+    outlineStyle: 'solid',
+  },
   largeAmount: {minHeight: 68, fontSize: textSizes.display.fontSize},
 });

@@ -1,4 +1,13 @@
-import {checkCreditLimit, parseAmount, settleTenders, toMajorUnits, type Customer, type Settlement, type Tender, type TenderMethod} from '@cratewell/domain';
+import {
+  checkCreditLimit,
+  parseAmount,
+  settleTenders,
+  toMajorUnits,
+  type Customer,
+  type Settlement,
+  type Tender,
+  type TenderMethod,
+} from '@cratewell/domain';
 
 import {payment} from '../../constants/strings/pos';
 import {describeRefusal} from '../../format/describeError';
@@ -39,14 +48,27 @@ function findProblem(settlement: Settlement, customer: Customer | null, format: 
   return settlement.remaining > 0 ? payment.notCovered(format.formatMoney(settlement.remaining)) : null;
 }
 
-export function summarizeTenders({method, texts}: TenderEntry, total: number, customer: Customer | null, format: Formatter): TenderSummary {
+export function summarizeTenders(
+  {method, texts}: TenderEntry,
+  total: number,
+  customer: Customer | null,
+  format: Formatter,
+): TenderSummary {
   const typedAmounts = (Object.entries(texts) as [TenderMethod, string][])
     .filter(([, text]) => text !== '')
-    .map(([typedMethod, text]) => ({method: typedMethod, amount: parseAmount(text, format.currency, format.decimalSeparator)}));
+    .map(([typedMethod, text]) => ({
+      method: typedMethod,
+      amount: parseAmount(text, format.currency, format.decimalSeparator),
+    }));
   const typedTenders = typedAmounts.filter((tender): tender is Tender => Boolean(tender.amount));
-  const amountDue = settleTenders(total, typedTenders.filter(tender => tender.method !== method)).remaining;
+  const amountDue = settleTenders(
+    total,
+    typedTenders.filter(tender => tender.method !== method),
+  ).remaining;
   const tenders = texts[method] || amountDue === 0 ? typedTenders : [...typedTenders, {method, amount: amountDue}];
   const settlement = settleTenders(total, tenders);
-  const problem = typedAmounts.some(({amount}) => amount === null) ? payment.invalidAmount : findProblem(settlement, customer, format);
+  const problem = typedAmounts.some(({amount}) => amount === null)
+    ? payment.invalidAmount
+    : findProblem(settlement, customer, format);
   return {tenders, settlement, amountDue, problem};
 }

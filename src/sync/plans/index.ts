@@ -8,8 +8,19 @@ import {PURCHASING_PLANNERS} from './purchasing';
 import {SALES_PLANNERS} from './sales';
 import {WHOLESALE_PLANNERS} from './wholesale';
 
-const PLANNERS: Planners = {...BUSINESS_PLANNERS, ...INVENTORY_PLANNERS, ...POS_PLANNERS, ...PURCHASING_PLANNERS, ...SALES_PLANNERS, ...WHOLESALE_PLANNERS};
+const PLANNERS: Planners = {
+  ...BUSINESS_PLANNERS,
+  ...INVENTORY_PLANNERS,
+  ...POS_PLANNERS,
+  ...PURCHASING_PLANNERS,
+  ...SALES_PLANNERS,
+  ...WHOLESALE_PLANNERS,
+};
 
-export async function planOperation<Name extends OperationName>(op: Name, payload: Payload<Name>, context: PlanContext): Promise<OperationPlan> {
+export async function planOperation<Name extends OperationName>(
+  op: Name,
+  payload: Payload<Name>,
+  context: PlanContext,
+): Promise<OperationPlan> {
   return (await PLANNERS[op]?.(payload, context)) ?? {};
 }

@@ -39,10 +39,23 @@ export interface OperationPlan {
   amount?: number;
 }
 
-export type Planners = {[Name in OperationName]?: (payload: Payload<Name>, context: PlanContext) => Promise<OperationPlan>};
+export type Planners = {
+  [Name in OperationName]?: (payload: Payload<Name>, context: PlanContext) => Promise<OperationPlan>;
+};
 
-export function toRecord({id, fields}: ProvisionalRecord, {business, member, time}: PlanContext): Records[CollectionName] {
-  const stamp: BaseRecord = {id, businessId: business.id, createdAt: time.occurredAt, updatedAt: time.occurredAt, updatedBy: member.userId, version: 1, changeSeq: 0};
+export function toRecord(
+  {id, fields}: ProvisionalRecord,
+  {business, member, time}: PlanContext,
+): Records[CollectionName] {
+  const stamp: BaseRecord = {
+    id,
+    businessId: business.id,
+    createdAt: time.occurredAt,
+    updatedAt: time.occurredAt,
+    updatedBy: member.userId,
+    version: 1,
+    changeSeq: 0,
+  };
   return {...fields, ...stamp} as Records[CollectionName];
 }
 

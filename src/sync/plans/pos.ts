@@ -33,8 +33,15 @@ interface LoadedCart {
 }
 
 /** Resolves a cart's references in the cache, and builds it as a new held sale. */
-export async function loadCachedCart({id, warehouseId, customerId, lines}: CartPayload, {sql, member, clientOpId, time}: PlanContext): Promise<LoadedCart> {
-  const productsById = await getRecords(sql, 'products', lines.map(line => line.productId));
+export async function loadCachedCart(
+  {id, warehouseId, customerId, lines}: CartPayload,
+  {sql, member, clientOpId, time}: PlanContext,
+): Promise<LoadedCart> {
+  const productsById = await getRecords(
+    sql,
+    'products',
+    lines.map(line => line.productId),
+  );
   const customer = await findRecord(sql, 'customers', customerId);
   const fields = buildSalesDocFields({
     id,
@@ -59,8 +66,18 @@ export async function checkOverridableRules(
   const stockByProductId = await getStockByProduct(sql, productIds, fields.warehouseId);
   const priceViolations = hasPermission(member.role, 'override')
     ? []
-    : checkCashierPrices(fields.lines, productsById, await getCustomerPricing(sql, customer, productIds), business.maxCashierDiscountBp);
-  return [...priceViolations, ...checkLineStock(fields.lines, productsById, productId => getAvailableQty(stockByProductId.get(productId) ?? NO_STOCK))];
+    : checkCashierPrices(
+        fields.lines,
+        productsById,
+        await getCustomerPricing(sql, customer, productIds),
+        business.maxCashierDiscountBp,
+      );
+  return [
+    ...priceViolations,
+    ...checkLineStock(fields.lines, productsById, productId =>
+      getAvailableQty(stockByProductId.get(productId) ?? NO_STOCK),
+    ),
+  ];
 }
 
 function createCancelEffects(heldSaleId: string | null | undefined): Effect[] {
@@ -86,10 +103,18 @@ export const POS_PLANNERS: Planners = {
       ],
       effects: [
         ...[...unitsByProductId].map(([productId, units]) => createStockEffect(productId, warehouseId, -units)),
-        ...(customer && account > 0 ? [{collection: 'customers', id: customer.id, field: 'balance', delta: account} as const] : []),
+        ...(customer && account > 0
+          ? [{collection: 'customers', id: customer.id, field: 'balance', delta: account} as const]
+          : []),
         ...createCancelEffects(payload.heldSaleId),
       ],
-      records: [{collection: 'salesDocs', id, fields: {...fields, kind: 'invoice', status: getInvoiceStatus({...fields, paid}), paid, tenders, dueDate}}],
+      records: [
+        {
+          collection: 'salesDocs',
+          id,
+          fields: {...fields, kind: 'invoice', status: getInvoiceStatus({...fields, paid}), paid, tenders, dueDate},
+        },
+      ],
     };
   },
 

@@ -50,7 +50,7 @@ export function validateTenders(total: number, tenders: readonly Tender[], hasCu
   return settlement;
 }
 
-const NOTE_VALUES = [1, 5, 10, 20, 50, 100, 500, 1000];
+const NOTE_VALUES = [1, 5, 10, 20, 50, 100];
 const QUICK_CASH_COUNT = 3;
 
 /** Returns the round amounts above `amountDue` that a customer is likely to hand over. */

@@ -1,0 +1,77 @@
+import {SAMPLE_LOGINS} from '../../dev/sample/logins';
+import {expect, test} from '../support/app';
+
+test('sign-in', async ({app}) => {
+  await app.submitSignIn(SAMPLE_LOGINS.manager.email, 'wrong-password');
+  await expect(app.getText('Email or password incorrect')).toBeVisible();
+  await app.takeScreenshot('auth-sign-in-error');
+  await app.pressButton('Forgot password?');
+  await app.takeScreenshot('auth-reset-password');
+  await app.pressButton('Close');
+  await app.page.route('**/*:runQuery*', route => setTimeout(() => route.continue().catch(() => undefined), 400));
+  await app.submitSignIn(SAMPLE_LOGINS.manager.email);
+  await expect(app.getText(/ of .* records/)).toBeVisible();
+  await app.takeScreenshot('auth-first-sync');
+  await expect(app.getText('Where are you working?')).toBeVisible();
+  await app.takeScreenshot('auth-warehouse-picker');
+  await app.getRow('Main depot').click();
+  await app.getTab('More').click();
+  await app.takeScreenshot('more');
+  await app.pressButton('Account');
+  await app.takeScreenshot('account-menu');
+});
+
+test('a sale', async ({app}) => {
+  await app.signInToSample('cashier');
+  await app.takeScreenshot('pos-empty');
+  await app.getButton(/^Held/).click();
+  await app.takeScreenshot('pos-held-carts');
+  await app.pressButton('Close');
+  await app.pressButton('Scan with the camera');
+  await app.takeScreenshot('pos-no-camera');
+  await app.pressButton('Close');
+  await app.setOffline(true);
+  for (const code of ['2*OIL-1001', '4*DRY-1003', '2*2000000010465', '3*DRK-1010']) {
+    await app.scanCode(code);
+  }
+  await app.takeScreenshot('pos-offline');
+  await app.page.keyboard.type('rice');
+  await app.takeScreenshot('pos-search');
+  await app.page.keyboard.type('zzz');
+  await app.takeScreenshot('pos-no-results');
+  await app.page.keyboard.press('Enter');
+  await app.takeScreenshot('pos-unknown-code');
+  await app.pressButton('Close');
+  await app.openCart();
+  await app.pressButton('Choose customer');
+  await app.takeScreenshot('pos-customer-picker');
+  await app.getField('Name, phone or email').fill('harb');
+  await app.getRow('Harbour Street Café').click();
+  await app.getButton(/^Edit Arborio/).click({position: {x: 20, y: 20}});
+  await app.getField('Discount').fill('4');
+  await app.takeScreenshot('pos-line-editor');
+  await app.pressButton('Apply');
+  await app.takeScreenshot('pos-cart');
+  await app.getButton(/^Charge/).click();
+  await app.pressButton('Card');
+  await app.getField('Card amount').fill('100');
+  await app.pressButton('Cash');
+  await app.getField('Cash received').fill('120');
+  await app.takeScreenshot('pos-payment');
+  await app.pressButton('Complete sale');
+  await expect(app.getText('Pending number')).toBeVisible();
+  await app.takeScreenshot('pos-receipt');
+  await app.pressButton('New sale');
+  await app.chooseMenuItem('Account', 'Sync queue');
+  await app.takeScreenshot('sync-queue');
+});
+
+test('an override', async ({app}) => {
+  await app.signInToSample('cashier');
+  await app.scanCode('9000*SPC-1013');
+  await expect(app.getText(/Cart \(1\)/i)).toBeVisible();
+  await app.scanCode('');
+  await app.pressButton('Complete sale');
+  await expect(app.getField('Reason')).toBeVisible();
+  await app.takeScreenshot('pos-override');
+});

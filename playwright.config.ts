@@ -1,0 +1,41 @@
+import {defineConfig} from '@playwright/test';
+
+import {EMULATOR_ENVIRONMENT} from './dev/support/emulatorSettings';
+import {getChromiumOptions, PREVIEW_URL} from './dev/tooling/previewServer';
+
+Object.assign(process.env, EMULATOR_ENVIRONMENT);
+
+const SIZES = {
+  tablet: {width: 1280, height: 800},
+  phone: {width: 390, height: 844},
+  'tablet-portrait': {width: 800, height: 1280},
+  'phone-small': {width: 360, height: 740},
+  'phone-landscape': {width: 844, height: 390},
+};
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './e2e/support/globalSetup.ts',
+  workers: 2,
+  timeout: 120_000,
+  expect: {timeout: 20_000},
+  reporter: 'list',
+  forbidOnly: true,
+  use: {
+    baseURL: PREVIEW_URL,
+    locale: 'en-US',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    launchOptions: getChromiumOptions(),
+  },
+  projects: [
+    ...['tablet', 'phone'].map(name => ({name, testMatch: '*.spec.ts', use: {viewport: SIZES[name]}})),
+    {name: 'sample', testMatch: 'screenshots/sample.setup.ts'},
+    ...Object.entries(SIZES).map(([name, viewport]) => ({
+      name: `screenshots-${name}`,
+      testMatch: '*.screenshots.ts',
+      dependencies: ['sample'],
+      use: {viewport},
+    })),
+  ],
+});
