@@ -26,7 +26,7 @@ function listCompositeIndexes({collection, filterFields, orderBy, direction}: Qu
 export function buildIndexConfiguration(): IndexConfiguration {
   const definitions: QueryDefinition[] = [
     ...Object.values(QUERIES).map(query => query.definition),
-    ...COLLECTION_NAMES.map(getSyncQuery),
+    ...COLLECTION_NAMES.map(collection => getSyncQuery(collection)),
   ];
   return {
     indexes: uniqBy(definitions.flatMap(listCompositeIndexes), index => JSON.stringify(index)),

@@ -5,8 +5,8 @@ import {
   hasPermission,
   type CollectionName,
   type FieldValue,
+  type Member,
   type Permission,
-  type Role,
 } from '@cratewell/domain';
 
 import type {SqlReader, SqlTransaction} from './Database';
@@ -45,6 +45,9 @@ export async function countCachedRecords(sql: SqlReader, collections: readonly C
   return row?.recordCount ?? 0;
 }
 
+/** Matches every record except the provisional ones of entries in the queue. */
+const IS_NOT_QUEUED = '(client_op_id IS NULL OR client_op_id NOT IN (SELECT client_op_id FROM queue))';
+
 /** Deletes cached records with their cursors. The queue and the provisional records of its entries stay. */
 export async function clearCollections(
   transaction: SqlTransaction,
@@ -52,16 +55,30 @@ export async function clearCollections(
 ): Promise<void> {
   const inCollections = 'collection IN (SELECT value FROM json_each(?))';
   const parameters = [JSON.stringify(collections)];
-  await transaction.query(
-    `DELETE FROM records WHERE ${inCollections} AND (client_op_id IS NULL OR client_op_id NOT IN (SELECT client_op_id FROM queue))`,
-    parameters,
-  );
+  await transaction.query(`DELETE FROM records WHERE ${inCollections} AND ${IS_NOT_QUEUED}`, parameters);
   await transaction.query(`DELETE FROM sync_cursors WHERE ${inCollections}`, parameters);
   transaction.markChanged(...collections);
 }
 
-/** Deletes what `role` may not read. Paged collections go too, because their rules can depend on the user. */
-export async function restrictCache(transaction: SqlTransaction, role: Role): Promise<void> {
+/** Keeps only the records of `userId` in collections with an `ownerField`, and makes delta sync fetch those again. */
+async function restrictOwnedRecords(transaction: SqlTransaction, userId: string): Promise<void> {
+  for (const collection of COLLECTION_NAMES) {
+    const {ownerField} = COLLECTIONS[collection];
+    if (ownerField) {
+      const statement = `DELETE FROM records WHERE collection = ? AND data ->> ? != ? AND ${IS_NOT_QUEUED}`;
+      await transaction.query(statement, [collection, ownerField, userId]);
+      await transaction.query('DELETE FROM sync_cursors WHERE collection = ?', [collection]);
+      transaction.markChanged(collection);
+    }
+  }
+}
+
+/** Deletes what the member may not read. Paged collections go too, because their rules can depend on the user. */
+export async function restrictCache(
+  transaction: SqlTransaction,
+  {userId, role}: Pick<Member, 'userId' | 'role'>,
+): Promise<void> {
+  await restrictOwnedRecords(transaction, userId);
   await clearCollections(
     transaction,
     COLLECTION_NAMES.filter(collection => !canReadCollection(role, collection) || !COLLECTIONS[collection].sync),

@@ -48,7 +48,9 @@ export class DeltaSync {
   private async measureProgress(business: Business, collections: readonly CollectionName[]): Promise<void> {
     const {backend, database, store} = this.context;
     const counts = await Promise.all(
-      collections.map(collection => backend.countRecords(business.id, getSyncQuery(collection))),
+      collections.map(collection =>
+        backend.countRecords(business.id, getSyncQuery(collection, store.getState().member)),
+      ),
     );
     store.setState({
       progress: {completedCount: await countCachedRecords(database, collections), totalCount: sum(counts)},
@@ -62,7 +64,7 @@ export class DeltaSync {
     targetSeq: number,
   ): Promise<void> {
     const {backend, database, store} = this.context;
-    const query = getSyncQuery(collection);
+    const query = getSyncQuery(collection, store.getState().member);
     const records = await backend.fetchPage(business.id, query, {
       limit: SYNC_PAGE_SIZE,
       after: cursor.position ?? undefined,

@@ -67,7 +67,7 @@ export class Session implements SyncContext {
     const reader = `${member.userId}/${member.role}`;
     if ((await getSetting(database, SETTING_KEYS.lastReader)) !== reader) {
       await database.transact(async transaction => {
-        await restrictCache(transaction, member.role);
+        await restrictCache(transaction, member);
         await putSetting(transaction, SETTING_KEYS.lastReader, reader);
       });
     }
@@ -179,7 +179,7 @@ export class Session implements SyncContext {
     this.loop.stop();
     if (isSignOut) {
       await this.database.transact(async transaction => {
-        await restrictCache(transaction, 'cashier');
+        await restrictCache(transaction, {userId: this.member.userId, role: 'cashier'});
         await deleteSetting(transaction, SETTING_KEYS.warehouseId);
       });
     }

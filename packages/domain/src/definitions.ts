@@ -16,6 +16,8 @@ export interface CollectionDefinition {
   reader: Permission | null;
   /** Present when delta sync keeps the collection on devices. `where` narrows it by equality. */
   sync?: {where?: Record<string, string | boolean>};
+  /** The field naming a record's user. A role without the `review` permission reads only that user's own records. */
+  ownerField?: string;
   /** Large fields that no query uses; they are exempt from indexing. */
   unindexedFields?: readonly string[];
 }

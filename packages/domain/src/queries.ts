@@ -1,6 +1,7 @@
 import {BUSINESS_QUERIES} from './business/queries';
 import {COLLECTIONS, type CollectionName} from './collections';
 import {INVENTORY_QUERIES} from './inventory/queries';
+import {hasPermission, type Role} from './permissions';
 import {PURCHASING_QUERIES} from './purchasing/queries';
 import type {RecordQuery} from './query';
 import {SALES_QUERIES} from './sales/queries';
@@ -15,9 +16,14 @@ export const QUERIES = {
   ...WHOLESALE_QUERIES,
 };
 
-/** Returns the delta sync query of `collection`: its records in commit order. */
-export function getSyncQuery<Collection extends CollectionName>(collection: Collection): RecordQuery<Collection> {
-  const where = COLLECTIONS[collection].sync?.where ?? {};
+/** Returns the delta sync query of `collection`: in commit order, its records, or those that `reader` may read. */
+export function getSyncQuery<Collection extends CollectionName>(
+  collection: Collection,
+  reader?: {userId: string; role: Role},
+): RecordQuery<Collection> {
+  const {sync, ownerField} = COLLECTIONS[collection];
+  const ownerId = reader && !hasPermission(reader.role, 'review') ? reader.userId : undefined;
+  const where = {...sync?.where, ...(ownerField && {[ownerField]: ownerId})};
   return {collection, filterFields: Object.keys(where), orderBy: ['changeSeq'], direction: 'asc', where};
 }
 

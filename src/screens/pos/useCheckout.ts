@@ -6,6 +6,7 @@ import {payment} from '../../constants/strings/pos';
 import {describeRefusal} from '../../format/describeError';
 import {usePosCart, useSession} from '../../hooks/contexts';
 import {useAction, useNewId} from '../../hooks/useAction';
+import {useOpenShiftId} from '../../hooks/useOpenShiftId';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
 import {checkOverridableRules, loadCachedCart} from '../../sync/plans/pos';
@@ -32,6 +33,7 @@ export function useCheckout(onCompleted: (salesDocId: string) => void): Checkout
   const format = useFormat();
   const saleId = useNewId();
   const warehouseId = useWarehouseId();
+  const shiftId = useOpenShiftId();
   const [pendingOverride, setPendingOverride] = useState<Checkout['pendingOverride']>(null);
   useStore(cart.store, state => state.lines);
   const cartPayload = cart.buildPayload(saleId, warehouseId);
@@ -59,7 +61,7 @@ export function useCheckout(onCompleted: (salesDocId: string) => void): Checkout
     overrideCauses: complete.isRunning ? [] : overrideCauses,
     pendingOverride,
     cancelOverride: () => setPendingOverride(null),
-    completeSale: tenders => complete.run({...cartPayload, tenders}),
+    completeSale: tenders => complete.run({...cartPayload, tenders, shiftId}),
     completeApprovedSale: complete.run,
     isCompleting: complete.isRunning,
   };

@@ -70,6 +70,5 @@ export interface WholesaleRecords {
 export const WHOLESALE_COLLECTIONS = {
   priceLists: {reader: 'sell', sync: {}},
   prices: {reader: 'sell', sync: {}, unindexedFields: ['priceBreaks']},
-  // A cashier reads only their own shifts, and delta sync cannot filter by user.
-  shifts: {reader: 'sell', unindexedFields: ['totals', 'cashMovements', 'closing']},
+  shifts: {reader: 'sell', sync: {}, ownerField: 'userId', unindexedFields: ['totals', 'cashMovements', 'closing']},
 } as const satisfies Record<keyof WholesaleRecords, CollectionDefinition>;
