@@ -32,3 +32,22 @@ export function calculateAgeing(amountsByDueDate: Readonly<Record<string, number
   }
   return {...buckets, overdue: total - buckets.notDue, total};
 }
+
+export interface Account {
+  balance: number;
+  outstandingByDueDate: Readonly<Record<string, number>>;
+}
+
+/**
+ * Ages what an account owes, so that `total` is its positive `balance`. A queued operation changes
+ * only `balance`: an increase is not yet due, and a decrease settles the oldest amounts.
+ */
+export function calculateAccountAgeing({balance, outstandingByDueDate}: Account, today: string): Ageing {
+  const amountsByDueDate: Record<string, number> = {};
+  let unallocatedAmount = Math.max(balance, 0);
+  for (const [dueDate, amount] of Object.entries(outstandingByDueDate).sort(([a], [b]) => b.localeCompare(a))) {
+    amountsByDueDate[dueDate] = Math.min(amount, unallocatedAmount);
+    unallocatedAmount -= amountsByDueDate[dueDate];
+  }
+  return calculateAgeing({...amountsByDueDate, [today]: (amountsByDueDate[today] ?? 0) + unallocatedAmount}, today);
+}
