@@ -124,3 +124,40 @@ describe('savePrices', () => {
 test('savePriceList audits the percentage', async () => {
   expect(await listAuditedChanges(priceListId)).toEqual([{field: 'discountBp', before: 0, after: 1000}]);
 });
+
+describe('repriceProducts', () => {
+  function repriceProduct(changeBp, client = business.admin) {
+    return client.post('repriceProducts', {changeBp, lines: [{productId: product.id, version: product.version}]});
+  }
+
+  test('changes the prices of the unit and its packs', async () => {
+    await repriceProduct(250);
+    expect(await business.getRecord('products', product.id)).toMatchObject({
+      salePrice: 103,
+      packs: [{salePrice: 1025}],
+    });
+  });
+
+  test('audits each price', async () => {
+    await repriceProduct(-1000);
+    expect(await listAuditedChanges(product.id)).toEqual([
+      {field: 'salePrice', before: 100, after: 90},
+      {field: 'packs.Case', before: 1000, after: 900},
+    ]);
+  });
+
+  test('skips and reports a product that changed since the preview', async () => {
+    await repriceProduct(1000);
+    const {lineErrors} = await repriceProduct(1000);
+    expect(lineErrors).toMatchObject([{lineIndex: 0, reason: 'versionConflict'}]);
+    expect((await business.getRecord('products', product.id)).salePrice).toBe(110);
+  });
+
+  test('refuses a reduction of 100%', async () => {
+    await expect(repriceProduct(-10_000)).rejects.toMatchObject(buildRefusal('validation'));
+  });
+
+  test('refuses a cashier', async () => {
+    await expect(repriceProduct(1000, cashier)).rejects.toMatchObject(buildRefusal('forbidden'));
+  });
+});

@@ -46,7 +46,7 @@ export interface OperationResult {
   number?: string;
   flags: Flag[];
   changeSeq: number;
-  /** Only `importRecords` returns it. */
+  /** The lines that a bulk operation skipped. */
   lineErrors?: LineError[];
 }
 export type OperationOutcome = {result: OperationResult} | {error: SerializedError};

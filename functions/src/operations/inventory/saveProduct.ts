@@ -11,6 +11,7 @@ import {
 
 import {getAvgCostScaled, setAvgCostScaled} from '../../posting/costs';
 import {moveStock} from '../../posting/movements';
+import {auditPrices} from '../../posting/priceAudit';
 import {getStockLevel, listStockReads} from '../../posting/stockLevels';
 import {requireUnusedId, requireVersion} from '../../runner/guards';
 import type {OperationHandler} from '../../runner/handler';
@@ -41,20 +42,6 @@ async function postOpeningStock(
     const reference = {collection: 'products', id: product.id} as const;
     await moveStock(context, {productId: product.id, warehouseId, qty, type: 'adjust', reason: 'opening', reference});
   }
-}
-
-function auditPrices(context: OperationContext, before: Product, after: Product): void {
-  const packChanges = after.packs.map(pack => ({
-    field: `packs.${pack.name}`,
-    before: before.packs.find(({id}) => id === pack.id)?.salePrice ?? null,
-    after: pack.salePrice,
-  }));
-  const changes = (['salePrice', 'taxRateBp'] as const).map(field => ({
-    field,
-    before: before[field],
-    after: after[field],
-  }));
-  context.audit({type: 'price', subjectId: after.id, subjectName: after.name, changes: [...changes, ...packChanges]});
 }
 
 export const saveProduct: OperationHandler<'saveProduct'> = {

@@ -1,12 +1,15 @@
-import {getPack, getPricesId, type AuditChange, type PriceBreak, type Product} from '@cratewell/domain';
+import {
+  getPack,
+  getPriceBreakKey,
+  getPricesId,
+  type AuditChange,
+  type PriceBreak,
+  type Product,
+} from '@cratewell/domain';
 import {uniqBy} from 'es-toolkit';
 
 import {loadForSave} from '../../runner/guards';
 import type {OperationHandler} from '../../runner/handler';
-
-function getBreakKey({packId, minQty}: PriceBreak): string {
-  return `${packId ?? ''}_${minQty}`;
-}
 
 /** Lists each break's price before and after, under the field `priceBreaks.<pack name or unit>.<minQty>`. */
 function listPriceChanges(
@@ -14,11 +17,11 @@ function listPriceChanges(
   before: readonly PriceBreak[],
   after: readonly PriceBreak[],
 ): AuditChange[] {
-  return uniqBy([...after, ...before], getBreakKey).map(priceBreak => {
+  return uniqBy([...after, ...before], getPriceBreakKey).map(priceBreak => {
     const {packId, minQty} = priceBreak;
     const label = product.packs.find(pack => pack.id === packId)?.name ?? packId ?? product.unit;
     const findPrice = (priceBreaks: readonly PriceBreak[]): number | null =>
-      priceBreaks.find(candidate => getBreakKey(candidate) === getBreakKey(priceBreak))?.unitPrice ?? null;
+      priceBreaks.find(candidate => getPriceBreakKey(candidate) === getPriceBreakKey(priceBreak))?.unitPrice ?? null;
     return {field: `priceBreaks.${label}.${minQty}`, before: findPrice(before), after: findPrice(after)};
   });
 }

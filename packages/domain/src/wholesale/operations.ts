@@ -3,6 +3,7 @@ import {z} from 'zod';
 import type {OperationDefinition} from '../definitions';
 import {
   amountSchema,
+  createLinesSchema,
   createListSchema,
   idSchema,
   nameSchema,
@@ -13,8 +14,7 @@ import {
   rateBpSchema,
   versionSchema,
 } from '../schemas';
-
-const MAX_PRICE_BREAKS = 50;
+import {getPriceBreakKey, MAX_PRICE_BREAKS, priceChangeBpSchema} from './pricing';
 
 const priceBreakSchema = z.strictObject({
   minQty: nonNegativeQtySchema,
@@ -34,10 +34,17 @@ export const WHOLESALE_OPERATIONS = {
       productId: idSchema,
       version: versionSchema,
       priceBreaks: createListSchema(priceBreakSchema, 0, MAX_PRICE_BREAKS).refine(
-        priceBreaks =>
-          new Set(priceBreaks.map(({packId, minQty}) => `${packId ?? ''}_${minQty}`)).size === priceBreaks.length,
+        priceBreaks => new Set(priceBreaks.map(getPriceBreakKey)).size === priceBreaks.length,
         'must have distinct minQty values for each packId',
       ),
+    }),
+    permission: 'editProducts',
+    offline: 'never',
+  },
+  repriceProducts: {
+    schema: z.strictObject({
+      changeBp: priceChangeBpSchema,
+      lines: createLinesSchema(z.strictObject({productId: idSchema, version: versionSchema})),
     }),
     permission: 'editProducts',
     offline: 'never',

@@ -1,7 +1,15 @@
+import {z} from 'zod';
+
 import type {Product} from '../inventory/records';
 import {getPack} from '../inventory/stock';
+import {MAX_UNIT_PRICE} from '../limits';
 import {applyRateBp, BASIS_POINTS} from '../money';
 import type {PriceBreak, PriceList} from './records';
+
+export const MAX_PRICE_BREAKS = 50;
+
+/** A rise of up to 100%, or when negative, a reduction of less than 100%. */
+export const priceChangeBpSchema = z.int().gt(-BASIS_POINTS).max(BASIS_POINTS);
 
 /** What decides one customer's prices. */
 export interface CustomerPricing {
@@ -21,6 +29,16 @@ export interface PriceQuote {
 
 export function getPricesId(priceListId: string, productId: string): string {
   return `${priceListId}_${productId}`;
+}
+
+/** Identifies a break among those of one product and price list. */
+export function getPriceBreakKey({packId, minQty}: {packId: string | null; minQty: number | null}): string {
+  return `${packId ?? ''}_${minQty}`;
+}
+
+/** Returns `price` raised by `changeBp`, or lowered when it is negative. */
+export function calculateChangedPrice(price: number, changeBp: number): number {
+  return Math.min(applyRateBp(price, BASIS_POINTS + changeBp), MAX_UNIT_PRICE);
 }
 
 /** Prices a line: the highest break that `qty` reaches, else the list's percentage off, else the standard price. */
@@ -45,7 +63,7 @@ export function getPriceQuote(
   }
   const standardPrice = (pack ?? product).salePrice;
   if (priceList && priceList.discountBp > 0) {
-    return createQuote(applyRateBp(standardPrice, BASIS_POINTS - priceList.discountBp), 'listDiscount');
+    return createQuote(calculateChangedPrice(standardPrice, -priceList.discountBp), 'listDiscount');
   }
   return createQuote(standardPrice, 'standard');
 }

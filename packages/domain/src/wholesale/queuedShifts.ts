@@ -1,27 +1,13 @@
 import type {OperationName, Payload} from '../operations';
 import {settleTenders} from '../pos/tenders';
-import type {PostingTime} from '../records';
 import {calculateLineAmounts, calculateTotals} from '../sales/totals';
-import {
-  addCashMovement,
-  addShiftPayment,
-  addShiftSale,
-  buildClosedShift,
-  buildOpenShift,
-  type ShiftFields,
-} from './shifts';
+import type {Shift} from './records';
+import {addCashMovement, addShiftPayment, addShiftSale, buildClosedShift, type ShiftFields} from './shifts';
 
-/** An operation of a device's queue that the cached shift does not include yet. */
+/** An operation of a device's queue that belongs to a shift. */
 export type ShiftOperation = {
-  [Name in OperationName]: PostingTime & {op: Name; payload: Payload<Name>; userId: string};
+  [Name in OperationName]: {op: Name; payload: Payload<Name>; userId: string; occurredAt: string};
 }[OperationName];
-
-function getShiftId(operation: ShiftOperation): string | null {
-  if (operation.op === 'openShift' || operation.op === 'closeShift') {
-    return operation.payload.id;
-  }
-  return 'shiftId' in operation.payload ? (operation.payload.shiftId ?? null) : null;
-}
 
 function applyOperation(shift: ShiftFields, {op, payload, userId, occurredAt}: ShiftOperation): ShiftFields {
   switch (op) {
@@ -35,29 +21,14 @@ function applyOperation(shift: ShiftFields, {op, payload, userId, occurredAt}: S
     case 'recordCashMovement':
       return addCashMovement(shift, payload, occurredAt);
     case 'closeShift':
-      return buildClosedShift(shift, payload, userId, occurredAt);
+      // The server keeps the first count of a shift that two devices closed.
+      return shift.closing ? shift : buildClosedShift(shift, payload, userId, occurredAt);
     default:
       return shift;
   }
 }
 
-/**
- * Returns shift `shiftId` as the server will hold it once `operations` have posted in order.
- * `cachedShift` is null when the server has not seen the shift; so is the result if no operation opens it.
- */
-export function applyQueuedShiftOperations(
-  shiftId: string,
-  cachedShift: ShiftFields | null,
-  operations: readonly ShiftOperation[],
-): ShiftFields | null {
-  let shift = cachedShift;
-  for (const operation of operations.filter(candidate => getShiftId(candidate) === shiftId)) {
-    if (operation.op === 'openShift') {
-      const {payload, userId, occurredAt, date} = operation;
-      shift ??= buildOpenShift(payload, userId, {occurredAt, date});
-    } else if (shift) {
-      shift = applyOperation(shift, operation);
-    }
-  }
-  return shift;
+/** Returns `shift` as the server will hold it once `operations`, which it does not include yet, have posted in order. */
+export function applyQueuedShiftOperations(shift: Shift, operations: readonly ShiftOperation[]): Shift {
+  return {...shift, ...operations.reduce<ShiftFields>(applyOperation, shift)};
 }

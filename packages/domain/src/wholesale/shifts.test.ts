@@ -6,6 +6,7 @@ import {
   buildOpenShift,
   getCashVariance,
   getExpectedCash,
+  validateCashMovement,
 } from './shifts';
 
 const TIME = {occurredAt: '2030-01-01T09:00:00.000Z', date: '2030-01-01'};
@@ -31,7 +32,7 @@ test.each([
 
 test('a cash movement id is used once', () => {
   const shift = addCashMovement(SHIFT, CASH_MOVEMENT, TIME.occurredAt);
-  expect(() => addCashMovement(shift, CASH_MOVEMENT, TIME.occurredAt)).toThrow('already exists');
+  expect(() => validateCashMovement(shift, CASH_MOVEMENT.id)).toThrow('already exists');
 });
 
 test('an open shift has no variance', () => {
@@ -44,12 +45,8 @@ test('a short drawer has a negative variance', () => {
   );
 });
 
-test('queued operations of another shift change nothing', () => {
-  const operation = {
-    ...TIME,
-    op: 'recordCashMovement',
-    payload: {...CASH_MOVEMENT, shiftId: 'other'},
-    userId: 'cashier',
-  };
-  expect(applyQueuedShiftOperations('shift', SHIFT, [operation])).toEqual(SHIFT);
+test('a queued closing does not replace the count of a closed shift', () => {
+  const shift = buildClosedShift(SHIFT, {id: 'shift', countedCash: 4950}, 'manager', TIME.occurredAt);
+  const operation = {...TIME, op: 'closeShift', payload: {id: 'shift', countedCash: 5000}, userId: 'cashier'};
+  expect(applyQueuedShiftOperations(shift, [operation])).toEqual(shift);
 });

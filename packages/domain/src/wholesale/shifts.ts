@@ -7,7 +7,7 @@ import type {Shift, ShiftTotals} from './records';
 // The server applies these to the stored shift, and the device applies them to its queued operations.
 
 /** Bounds the size of a shift's document. */
-const MAX_CASH_MOVEMENTS = 200;
+export const MAX_CASH_MOVEMENTS = 200;
 
 export type ShiftFields = RecordFields<Shift>;
 
@@ -61,17 +61,21 @@ export function addShiftPayment(
     : changeTotals(shift, {collections: {...collections, [method]: collections[method] + amount}});
 }
 
-export function addCashMovement(
-  shift: ShiftFields,
-  {id, direction, amount, reason}: Payload<'recordCashMovement'>,
-  occurredAt: string,
-): ShiftFields {
+/** Refuses a cash movement whose `id` the shift already holds, or for which it has no room. */
+export function validateCashMovement(shift: ShiftFields, id: string): void {
   if (shift.cashMovements.some(movement => movement.id === id)) {
     throw new RefusalError('duplicateId', `Cash movement ${id} already exists.`, {recordId: id});
   }
   if (shift.cashMovements.length >= MAX_CASH_MOVEMENTS) {
     throw createValidationError('shiftId', `the shift already has ${MAX_CASH_MOVEMENTS} cash movements`);
   }
+}
+
+export function addCashMovement(
+  shift: ShiftFields,
+  {id, direction, amount, reason}: Payload<'recordCashMovement'>,
+  occurredAt: string,
+): ShiftFields {
   const field = direction === 'in' ? 'cashIn' : 'cashOut';
   return {
     ...changeTotals(shift, {[field]: shift.totals[field] + amount}),
