@@ -48,7 +48,7 @@ function restrictLayer(directories, layerIndex) {
 module.exports = defineConfig(
   {ignores: ['android', 'ios', 'build', '.cache', '.expo', 'functions/lib', 'test-results']},
   js.configs.recommended,
-  {files: ['**/*.js'], languageOptions: {globals: globals.node}},
+  {files: ['**/*.js'], languageOptions: {globals: {...globals.node, __DEV__: 'readonly'}}},
   {files: ['**/*.{ts,tsx}'], extends: [tseslint.configs.recommended], rules: {eqeqeq: 'error', curly: 'error'}},
   {
     files: ['**/*.{ts,tsx}'],
@@ -67,6 +67,8 @@ module.exports = defineConfig(
   },
   restrictImports(['src/*.{ts,tsx}'], [NON_SHIPPING, SERVER_CODE, NATIVE_ADAPTERS]),
   APP_LAYERS.map(restrictLayer),
+  // Native adapters are composed by the entry point, like the preview's, and may use the shared components.
+  restrictImports(['src/services/native/**'], [NON_SHIPPING, SERVER_CODE]),
   restrictImports(['index.js', 'functions/src/**', 'scripts/**'], [NON_SHIPPING]),
   restrictImports(
     ['packages/domain/**'],

@@ -1,5 +1,5 @@
 import {emulators} from '../../firebase.json';
-import type {FirebaseSettings} from '../../src/services/types';
+import {parseFirebaseSettings} from '../../src/api/firebaseSettings';
 
 export const PROJECT_ID = 'demo-cratewell';
 export const EMULATOR_HOST = '127.0.0.1';
@@ -20,9 +20,8 @@ export const EMULATOR_ENVIRONMENT = {
   METADATA_SERVER_DETECTION: 'none',
 };
 
-export const EMULATOR_FIREBASE_SETTINGS: FirebaseSettings = {
+export const EMULATOR_FIREBASE_SETTINGS = parseFirebaseSettings({
   apiKey: 'emulator',
   projectId: PROJECT_ID,
-  functionsRegion: FUNCTIONS_REGION,
-  emulator: {host: EMULATOR_HOST, ports: EMULATOR_PORTS},
-};
+  emulatorHost: EMULATOR_HOST,
+});

@@ -5,6 +5,8 @@ import {runProgram} from './processes';
 
 export const PREVIEW_DIRECTORY = 'build/preview';
 export const PREVIEW_PAGE_PATH = 'dev/preview/public/preview.html';
+/** The script that the page loads from Metro. */
+export const PREVIEW_BUNDLE_PATH = '/dev/preview/main.bundle?platform=web&dev=true';
 
 /** Keeps Expo from contacting anything but this machine. */
 export const EXPO_ENVIRONMENT = {EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1'};
@@ -41,6 +43,6 @@ export async function buildPreview(): Promise<void> {
   await buildBundle('web', 'dev/preview/main.tsx', PREVIEW_DIRECTORY);
   writeFileSync(
     join(PREVIEW_DIRECTORY, 'index.html'),
-    readFileSync(PREVIEW_PAGE_PATH, 'utf8').replace(/<script src="[^"]*"/, '<script src="/index.js"'),
+    readFileSync(PREVIEW_PAGE_PATH, 'utf8').replace(PREVIEW_BUNDLE_PATH, '/index.js'),
   );
 }

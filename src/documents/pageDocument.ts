@@ -5,8 +5,9 @@ import type {PrintableDocument} from '../services/types';
 import {toFileName} from './fileName';
 import {html, Html, type HtmlValue} from './html';
 
-const A4 = {width: 595, height: 842};
-const LETTER = {width: 612, height: 792};
+const MARGIN = 36;
+const A4 = {width: 595, height: 842, margin: MARGIN};
+const LETTER = {width: 612, height: 792, margin: MARGIN};
 const LETTER_CURRENCIES = ['USD', 'CAD', 'MXN', 'PHP', 'CLP', 'COP'];
 
 export interface LabelledValue {
@@ -35,7 +36,7 @@ export interface PageContent {
 }
 
 const STYLES = new Html(`
-  @page { margin: 14mm 12mm; }
+  @page { margin: ${MARGIN}pt; }
   * { box-sizing: border-box; }
   body { margin: 0; font: 12px/1.45 Roboto, -apple-system, 'Noto Sans', sans-serif; color: ${colors.text}; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; -webkit-print-color-adjust: exact; }
   header, .summary, .signatures { display: flex; justify-content: space-between; gap: 32px; }

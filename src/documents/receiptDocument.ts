@@ -11,13 +11,14 @@ import {renderParagraphs} from './pageDocument';
 
 /** 80 mm, in points. */
 const ROLL_WIDTH = 227;
+const MARGIN = 11;
 const BASE_HEIGHT = 330;
 const LINE_HEIGHT = 36;
 /** The largest page that PDF readers accept. */
 const MAX_HEIGHT = 14_400;
 
 const STYLES = new Html(`
-  @page { margin: 4mm; }
+  @page { margin: ${MARGIN}pt; }
   body { margin: 0; font: 12px/1.35 Roboto, -apple-system, 'Noto Sans', sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
   h1 { margin: 0; font-size: 16px; }
   p { margin: 0; white-space: pre-line; }
@@ -71,6 +72,7 @@ export function renderReceipt(invoice: SalesDoc, business: Business, format: For
     fileName: toFileName(`${receipt.title} ${invoice.number ?? invoice.shortReference}`),
     html: page.markup,
     width: ROLL_WIDTH,
+    margin: MARGIN,
     height: Math.min(BASE_HEIGHT + LINE_HEIGHT * lines.length, MAX_HEIGHT),
   };
 }

@@ -22,9 +22,10 @@ export interface PrintableDocument {
   /** Without an extension. */
   fileName: string;
   html: string;
-  /** The page size in points. */
+  /** The page size and its margin, in points. */
   width: number;
   height: number;
+  margin: number;
 }
 
 /** A share sheet or print dialog that the user cancels resolves normally. */

@@ -1,0 +1,4 @@
+<layer-list xmlns:android="http://schemas.android.com/apk/res/android">
+  <item android:drawable="@color/colorPrimary"/>
+  <item android:drawable="@drawable/crate_mark" android:width="216dp" android:height="216dp" android:gravity="center"/>
+</layer-list>

@@ -1,0 +1,3 @@
+<resources>
+  <color name="colorPrimary">#1F3A89</color>
+</resources>
