@@ -1,4 +1,4 @@
-import {getReactNativePersistence} from 'firebase/auth';
+import {getReactNativePersistence, type Persistence} from 'firebase/auth';
 
 import type {Backend, KeyValueStorage} from '../../api/Backend';
 import {createFirebaseBackend} from '../../api/firebaseBackend';
