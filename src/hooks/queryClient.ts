@@ -1,5 +1,5 @@
 import {COLLECTION_NAMES, type CollectionName} from '@cratewell/domain';
-import {QueryClient} from '@tanstack/react-query';
+import {QueryClient, type Query} from '@tanstack/react-query';
 
 import type {Topic} from '../database/Database';
 import type {Session} from '../sync/Session';
@@ -9,7 +9,7 @@ export type QueryTopic = Topic | `server:${CollectionName}` | 'connection';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    queryMeta: {topics: readonly QueryTopic[]};
+    queryMeta: {topics: readonly QueryTopic[]; minIntervalMs?: number};
   }
 }
 
@@ -23,19 +23,42 @@ export function createQueryClient(): QueryClient {
   });
 }
 
+/** Returns how long a query on screen must wait to keep its `minIntervalMs` between two fetches. */
+function getInvalidationDelayMs(query: Query): number {
+  const minIntervalMs = query.meta?.minIntervalMs ?? 0;
+  const lastFetchTime = Math.max(query.state.dataUpdatedAt, query.state.errorUpdatedAt);
+  return query.isActive() ? Math.min(lastFetchTime + minIntervalMs - Date.now(), minIntervalMs) : 0;
+}
+
 /** Invalidates each query when one of its topics fires. Returns the unsubscribe function. */
 export function watchTopics(session: Session, queryClient: QueryClient): () => void {
+  const timersByQuery = new Map<Query, ReturnType<typeof setTimeout>>();
+  const invalidateQuery = (query: Query): void => {
+    timersByQuery.delete(query);
+    void queryClient.invalidateQueries({queryKey: query.queryKey, exact: true}, {cancelRefetch: false});
+  };
+  const scheduleInvalidation = (query: Query): void => {
+    clearTimeout(timersByQuery.get(query));
+    const delayMs = getInvalidationDelayMs(query);
+    if (delayMs > 0) {
+      timersByQuery.set(
+        query,
+        setTimeout(() => invalidateQuery(query), delayMs),
+      );
+    } else {
+      invalidateQuery(query);
+    }
+  };
   const invalidate = (topics: ReadonlySet<QueryTopic>): void => {
     const affectedQueries = queryClient
       .getQueryCache()
       .findAll({predicate: query => query.meta?.topics.some(topic => topics.has(topic)) ?? false});
     for (const query of affectedQueries) {
-      const invalidateQuery = (): Promise<void> =>
-        queryClient.invalidateQueries({queryKey: query.queryKey, exact: true}, {cancelRefetch: false});
+      const schedule = (): void => scheduleInvalidation(query);
       // A fetch in flight may have read before the change. It finishes first, so that steady changes cannot starve it.
       void (query.state.fetchStatus === 'fetching' && query.promise
-        ? query.promise.then(invalidateQuery, invalidateQuery)
-        : invalidateQuery());
+        ? query.promise.then(schedule, schedule)
+        : schedule());
     }
   };
   const stopWatchingDatabase = session.database.subscribe(invalidate);
@@ -53,5 +76,6 @@ export function watchTopics(session: Session, queryClient: QueryClient): () => v
   return () => {
     stopWatchingDatabase();
     stopWatchingStore();
+    timersByQuery.forEach(timer => clearTimeout(timer));
   };
 }

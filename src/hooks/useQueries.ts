@@ -17,6 +17,7 @@ import type {Session} from '../sync/Session';
 import {useSession} from './contexts';
 import type {QueryTopic} from './queryClient';
 import {useIsScreenFocused} from './useIsScreenFocused';
+import {useFormat} from './useSessionState';
 
 const CALLABLE_TIMEOUT_MS = 60_000;
 
@@ -24,6 +25,8 @@ interface QueryOptions {
   isEnabled?: boolean;
   /** Shows the previous key's data while the new key loads, as a search does. */
   keepsPreviousData?: boolean;
+  /** The shortest time between two reads that topics cause. */
+  minIntervalMs?: number;
 }
 
 /** Runs `read`, and again whenever one of `topics` fires while the screen is in front. `key` holds every input of `read`. */
@@ -31,13 +34,13 @@ export function useSessionQuery<Data>(
   key: QueryKey,
   topics: readonly QueryTopic[],
   read: (session: Session) => Promise<Data>,
-  {isEnabled = true, keepsPreviousData = false}: QueryOptions = {},
+  {isEnabled = true, keepsPreviousData = false, minIntervalMs}: QueryOptions = {},
 ): UseQueryResult<Data> {
   const session = useSession();
   return useQuery({
     queryKey: key,
     queryFn: () => read(session),
-    meta: {topics},
+    meta: {topics, minIntervalMs},
     enabled: isEnabled,
     subscribed: useIsScreenFocused(),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
@@ -80,6 +83,11 @@ export interface CallableSnapshot<Name extends CallableName> {
   isFromCache: boolean;
 }
 
+export interface CallableQueryOptions extends Pick<QueryOptions, 'minIntervalMs'> {
+  collections: CollectionName[];
+  keepOfflineFor?: Permission;
+}
+
 /**
  * Calls a read-only function again whenever one of `collections` changes. With `keepOfflineFor`,
  * the last response is stored for offline use, until a role without that permission uses the device.
@@ -87,11 +95,11 @@ export interface CallableSnapshot<Name extends CallableName> {
 export function useCallableQuery<Name extends CallableName>(
   name: Name,
   request: Callables[Name]['request'],
-  {collections, keepOfflineFor}: {collections: CollectionName[]; keepOfflineFor?: Permission},
+  {collections, keepOfflineFor, minIntervalMs}: CallableQueryOptions,
 ): UseQueryResult<CallableSnapshot<Name>> {
   const settingKey = `response:${name}:${JSON.stringify(request)}`;
   const topics = getServerTopics(...collections).filter(topic => topic !== 'queue');
-  return useSessionQuery([settingKey], topics, async session => {
+  const read = async (session: Session): Promise<CallableSnapshot<Name>> => {
     const response = await tryFetch(session, () => session.backend.call(name, request), CALLABLE_TIMEOUT_MS);
     if (response) {
       const snapshot = {response, fetchedAt: new Date().toISOString(), isFromCache: false};
@@ -105,5 +113,7 @@ export function useCallableQuery<Name extends CallableName>(
       throw new ConnectionError(`${name} did not answer, and no earlier response is stored.`);
     }
     return {...storedSnapshot, isFromCache: true};
-  });
+  };
+  // A response can depend on the date, as that of the period `today` does.
+  return useSessionQuery([settingKey, useFormat().getToday()], topics, read, {minIntervalMs});
 }

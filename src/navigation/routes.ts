@@ -1,4 +1,4 @@
-import type {DateRange} from '@cratewell/domain';
+import type {DateRange, Period, ReportType} from '@cratewell/domain';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
@@ -43,7 +43,10 @@ export type SheetRoutes = {
   Shifts: undefined;
 
   Reports: undefined;
+  Report: {type: ReportType; period?: Period};
+  StockValuation: undefined;
   Expenses: {range?: DateRange} | undefined;
+  ExpenseEditor: {expenseId?: string};
   Activity: undefined;
 
   Team: undefined;

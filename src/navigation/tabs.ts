@@ -2,6 +2,7 @@ import type {Permission} from '@cratewell/domain';
 import type {ComponentType} from 'react';
 
 import type {IconName} from '../components/Icon';
+import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';
 import {PosScreen} from '../screens/pos/PosScreen';
 import type {TabRoutes} from './routes';
@@ -16,6 +17,7 @@ export interface TabDefinition {
 
 /** In display order. A member starts on the first tab that their role allows. */
 export const TABS: readonly TabDefinition[] = [
+  {name: 'Dashboard', icon: 'view-dashboard-outline', permissions: ['viewCost'], component: DashboardScreen},
   {name: 'POS', icon: 'barcode-scan', permissions: ['sell'], component: PosScreen},
   {name: 'More', icon: 'dots-horizontal', permissions: ['sell'], component: MoreScreen},
 ];
