@@ -16,7 +16,9 @@ import {listTagValues, searchRecords} from './search';
 
 export type StockFigures = Pick<StockLevel, 'onHand' | 'reserved' | 'onOrder'>;
 
-export const NO_STOCK: StockFigures = {onHand: 0, reserved: 0, onOrder: 0};
+export type StockState = StockFigures & Pick<StockLevel, 'lastCountedAt' | 'lastMovedAt'>;
+
+export const NO_STOCK: StockState = {onHand: 0, reserved: 0, onOrder: 0, lastCountedAt: null, lastMovedAt: null};
 
 /** A product as single units, or as one of its packs. */
 export interface ProductChoice {
@@ -51,7 +53,7 @@ export async function getStockByProduct(
   sql: SqlReader,
   productIds: readonly string[],
   warehouseId: string,
-): Promise<Map<string, StockFigures>> {
+): Promise<Map<string, StockState>> {
   const emptyLevels = productIds.map(productId => ({
     ...NO_STOCK,
     productId,

@@ -1,4 +1,5 @@
 import type {Migrations} from './Database';
+import {PRODUCT_LIST_SCHEMA} from './productListSchema';
 
 const SETTINGS_TABLE = `CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL, permission TEXT)`;
 
@@ -73,8 +74,19 @@ const QUEUE_SCHEMA = [
   `CREATE INDEX pending_effects_by_operation ON pending_effects (client_op_id)`,
 ];
 
+/** The lines of each member's unsent stock count. */
+const COUNT_LINES_TABLE = `CREATE TABLE count_lines (
+  user_id TEXT NOT NULL,
+  product_id TEXT NOT NULL,
+  counted_qty REAL NOT NULL,
+  counted_at TEXT NOT NULL,
+  PRIMARY KEY (user_id, product_id)
+) WITHOUT ROWID`;
+
 /** The database that holds the sign-in state, whichever business it belongs to. */
 export const DEVICE_MIGRATIONS: Migrations = [[SETTINGS_TABLE]];
 
 /** The database of one business: its cache, queue and drafts. */
-export const BUSINESS_MIGRATIONS: Migrations = [[SETTINGS_TABLE, ...CACHE_SCHEMA, ...QUEUE_SCHEMA]];
+export const BUSINESS_MIGRATIONS: Migrations = [
+  [SETTINGS_TABLE, ...CACHE_SCHEMA, ...QUEUE_SCHEMA, ...PRODUCT_LIST_SCHEMA, COUNT_LINES_TABLE],
+];

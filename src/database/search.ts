@@ -29,7 +29,7 @@ interface TermRange {
   needle: string;
 }
 
-function getTermRanges(filter: SearchFilter): TermRange[] {
+export function getTermRanges(filter: SearchFilter): TermRange[] {
   const prefixes = getSearchPrefixes(filter.text ?? '').slice(0, MAX_SEARCH_WORDS);
   return [
     ...prefixes.map(prefix => ({from: prefix, to: prefix + MAX_CHARACTER, needle: `"${prefix}`})),
@@ -37,22 +37,25 @@ function getTermRanges(filter: SearchFilter): TermRange[] {
   ];
 }
 
-async function findRarestRange(
+/** Returns the range with the fewest index entries, or null when every one of them is common. */
+export async function findRareRange(
   sql: SqlReader,
   collection: CollectionName,
   ranges: readonly TermRange[],
-): Promise<TermRange> {
-  let rarest = {range: ranges[0] ?? {from: tags.all, to: tags.all, needle: ''}, entryCount: SELECTIVITY_PROBE_LIMIT};
-  for (const range of ranges.length > 1 ? ranges : []) {
+): Promise<TermRange | null> {
+  let rarestRange: TermRange | null = null;
+  let entryCount = SELECTIVITY_PROBE_LIMIT;
+  for (const range of ranges) {
     const [row] = await sql.query<{entryCount: number}>(
       'SELECT COUNT(*) AS entryCount FROM (SELECT 1 FROM record_terms WHERE collection = ? AND term BETWEEN ? AND ? LIMIT ?)',
-      [collection, range.from, range.to, rarest.entryCount],
+      [collection, range.from, range.to, entryCount],
     );
-    if (row && row.entryCount < rarest.entryCount) {
-      rarest = {range, entryCount: row.entryCount};
+    if (row && row.entryCount < entryCount) {
+      rarestRange = range;
+      entryCount = row.entryCount;
     }
   }
-  return rarest.range;
+  return rarestRange;
 }
 
 /** Builds a statement that selects the `id` of each match by scanning the rarest term, in the index's own order. */
@@ -62,7 +65,8 @@ export async function buildSearchStatement(
   filter: SearchFilter,
 ): Promise<{statement: string; parameters: SqlValue[]}> {
   const ranges = getTermRanges(filter);
-  const scannedRange = await findRarestRange(sql, collection, ranges);
+  const rareRange = ranges.length > 1 ? await findRareRange(sql, collection, ranges) : null;
+  const scannedRange = rareRange ?? ranges[0] ?? {from: tags.all, to: tags.all};
   const otherRanges = ranges.filter(range => range !== scannedRange);
   const join = otherRanges.length > 0 ? 'CROSS JOIN records r ON r.collection = t.collection AND r.id = t.id' : '';
   return {

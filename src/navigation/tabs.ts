@@ -3,6 +3,7 @@ import type {ComponentType} from 'react';
 
 import type {IconName} from '../components/Icon';
 import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
+import {InventoryScreen} from '../screens/inventory/InventoryScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';
 import {PosScreen} from '../screens/pos/PosScreen';
 import type {TabRoutes} from './routes';
@@ -19,5 +20,6 @@ export interface TabDefinition {
 export const TABS: readonly TabDefinition[] = [
   {name: 'Dashboard', icon: 'view-dashboard-outline', permissions: ['viewCost'], component: DashboardScreen},
   {name: 'POS', icon: 'barcode-scan', permissions: ['sell'], component: PosScreen},
+  {name: 'Inventory', icon: 'package-variant-closed', permissions: ['viewCatalog'], component: InventoryScreen},
   {name: 'More', icon: 'dots-horizontal', permissions: ['sell'], component: MoreScreen},
 ];

@@ -1,0 +1,145 @@
+import {calculateCost, COST_SCALE, sumQty, type Product} from '@cratewell/domain';
+import {delay} from 'es-toolkit';
+
+import type {SqlValue} from '../services/types';
+import {getStockByProduct, NO_STOCK, type StockFigures} from './catalog';
+import type {SqlReader} from './Database';
+import {ALL_WAREHOUSES_SCOPE} from './productListSchema';
+import {getRecords, listRecords} from './records';
+import {findRareRange, getTermRanges, type OffsetPage} from './search';
+
+/** Rows summed by one statement. Other queries and the UI run between two of them. */
+const TOTALS_CHUNK_SIZE = 5000;
+
+export interface ProductFilter {
+  text?: string;
+  category?: string | null;
+  /** The warehouse whose stock counts; null or omitted for all of them together. */
+  warehouseId?: string | null;
+  isLowStockOnly?: boolean;
+  isActiveOnly?: boolean;
+  isTrackedOnly?: boolean;
+}
+
+export interface ProductStock {
+  product: Product;
+  /** With the queue's effects. */
+  stock: StockFigures;
+  /** Both are null when the role may not see cost. */
+  avgCost: number | null;
+  stockValue: number | null;
+}
+
+export interface ProductTotals {
+  productCount: number;
+  /** The sum of `stockValue`; 0 when the role may not see cost. */
+  stockValue: number;
+}
+
+export type SqlClause = [condition: string, ...parameters: SqlValue[]];
+
+/** Returns the conditions on `product_list` for `filter`, cheapest first. */
+function listFilterClauses(filter: ProductFilter): SqlClause[] {
+  const {category, warehouseId, isLowStockOnly, isActiveOnly, isTrackedOnly} = filter;
+  const clauses: (SqlClause | false | undefined)[] = [
+    typeof category === 'string' && ['category = ?', category],
+    (isActiveOnly || isLowStockOnly) && ['active'],
+    (isTrackedOnly || isLowStockOnly) && ['tracks_stock'],
+    isLowStockOnly && ['NOT instr(stocked_scopes, ?)', `<${warehouseId ?? ALL_WAREHOUSES_SCOPE}>`],
+    ...getTermRanges({text: filter.text}).map((range): SqlClause => ['instr(words, ?)', range.needle]),
+  ];
+  return clauses.filter(clause => Array.isArray(clause));
+}
+
+function joinClauses(clauses: readonly SqlClause[]): {condition: string; parameters: SqlValue[]} {
+  return {
+    condition: clauses.map(([condition]) => condition).join(' AND ') || 'true',
+    parameters: clauses.flatMap(([, ...parameters]) => parameters),
+  };
+}
+
+/** Returns one page of the products that match `filter` and `extraClauses`, by name. */
+export async function listProducts(
+  sql: SqlReader,
+  filter: ProductFilter,
+  {limit, offset}: OffsetPage,
+  extraClauses: readonly SqlClause[] = [],
+): Promise<Product[]> {
+  // A rare search word has few entries in the term index, which is faster than the scan.
+  const rareRange = await findRareRange(sql, 'products', getTermRanges({text: filter.text}));
+  const termCondition = "id IN (SELECT id FROM record_terms WHERE collection = 'products' AND term BETWEEN ? AND ?)";
+  const termClauses: SqlClause[] = rareRange ? [[termCondition, rareRange.from, rareRange.to]] : [];
+  const {condition, parameters} = joinClauses([...termClauses, ...listFilterClauses(filter), ...extraClauses]);
+  const rows = await sql.query<{id: string}>(
+    `SELECT id FROM product_list ${rareRange ? '' : 'INDEXED BY product_list_by_name'}
+     WHERE ${condition} ORDER BY sort_key, words LIMIT ? OFFSET ?`,
+    [...parameters, limit, offset],
+  );
+  const ids = rows.map(row => row.id);
+  const productsById = await getRecords(sql, 'products', ids);
+  return ids.flatMap(id => productsById.get(id) ?? []);
+}
+
+export function sumStock(levels: readonly StockFigures[]): StockFigures {
+  return {
+    onHand: sumQty(levels.map(level => level.onHand)),
+    reserved: sumQty(levels.map(level => level.reserved)),
+    onOrder: sumQty(levels.map(level => level.onOrder)),
+  };
+}
+
+/** Adds the stock in one warehouse, or in all with a null `warehouseId`, and the cost to `products`. */
+export async function addStock(
+  sql: SqlReader,
+  products: readonly Product[],
+  warehouseId: string | null,
+): Promise<ProductStock[]> {
+  const productIds = products.map(product => product.id);
+  const warehouseIds = warehouseId ? [warehouseId] : (await listRecords(sql, 'warehouses')).map(({id}) => id);
+  const stockMaps = await Promise.all(warehouseIds.map(id => getStockByProduct(sql, productIds, id)));
+  const costsById = await getRecords(sql, 'productCosts', productIds);
+  return products.map(product => {
+    const stock = sumStock(stockMaps.map(stockByProductId => stockByProductId.get(product.id) ?? NO_STOCK));
+    const cost = costsById.get(product.id);
+    return {
+      product,
+      stock,
+      avgCost: cost?.avgCost ?? null,
+      stockValue: cost ? calculateCost(stock.onHand, cost.avgCostScaled) : null,
+    };
+  });
+}
+
+/** Returns one page of the products that match `filter`, by name, with their stock, quantity on order and cost. */
+export async function listProductStock(
+  sql: SqlReader,
+  filter: ProductFilter,
+  page: OffsetPage,
+): Promise<ProductStock[]> {
+  return addStock(sql, await listProducts(sql, filter, page), filter.warehouseId ?? null);
+}
+
+/** Counts and values every product that matches `filter`, in short statements that do not hold up a scan. */
+export async function getProductTotals(sql: SqlReader, filter: ProductFilter): Promise<ProductTotals> {
+  const {condition, parameters} = joinClauses(listFilterClauses(filter));
+  const [onHand, ...onHandParameters]: SqlClause = filter.warehouseId
+    ? ['on_hand_by_warehouse ->> ?', `$."${filter.warehouseId}"`]
+    : ['on_hand'];
+  // Whole thousandths keep the product exact, so that each value rounds as `calculateCost` does.
+  const statement = `
+    SELECT COUNT(*) AS productCount,
+      total(round(round((${onHand}) * 1000) * avg_cost_scaled / ${COST_SCALE * 1000})) AS stockValue
+    FROM product_list WHERE rowid > ? AND rowid <= ? AND ${condition}`;
+  const [{lastRowId = 0} = {}] = await sql.query<{lastRowId?: number}>(
+    'SELECT coalesce(MAX(rowid), 0) AS lastRowId FROM product_list',
+  );
+  const totals = {productCount: 0, stockValue: 0};
+  for (let rowId = 0; rowId < lastRowId; rowId += TOTALS_CHUNK_SIZE) {
+    const range = [rowId, rowId + TOTALS_CHUNK_SIZE];
+    const [chunk] = await sql.query<ProductTotals>(statement, [...onHandParameters, ...range, ...parameters]);
+    totals.productCount += chunk?.productCount ?? 0;
+    totals.stockValue += chunk?.stockValue ?? 0;
+    await delay(0);
+  }
+  return totals;
+}

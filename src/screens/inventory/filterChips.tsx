@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+
+import type {Choice} from '../../components/Chip';
+import {PickerChip} from '../../components/PickerDialog';
+import {inventory} from '../../constants/strings/inventory';
+import {useCategories, useWarehouses} from '../../hooks/useLookups';
+
+interface FilterChipProps {
+  /** Null for all. */
+  value: string | null;
+  onChange(value: string | null): void;
+}
+
+export function toChoices(records: readonly {id: string; name: string}[]): Choice<string>[] {
+  return records.map(({id, name}) => ({value: id, label: name}));
+}
+
+export function useCategoryChoices(emptyLabel = inventory.allCategories): Choice<string | null>[] {
+  return [{value: null, label: emptyLabel}, ...useCategories().map(category => ({value: category, label: category}))];
+}
+
+export function CategoryChip(props: FilterChipProps): ReactElement {
+  const choices = useCategoryChoices();
+  return <PickerChip {...props} title={inventory.category} choices={choices} isSelected={props.value !== null} />;
+}
+
+/** Shows nothing in a business with one warehouse. */
+export function WarehouseChip(props: FilterChipProps): ReactElement | null {
+  const warehouses = useWarehouses().filter(({id, active}) => active || id === props.value);
+  const choices = [{value: null, label: inventory.allWarehouses}, ...toChoices(warehouses)];
+  return warehouses.length > 1 ? <PickerChip {...props} title={inventory.warehouse} choices={choices} /> : null;
+}

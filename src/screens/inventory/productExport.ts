@@ -1,0 +1,37 @@
+import {getAvailableQty, IMPORT_HEADERS} from '@cratewell/domain';
+
+import {inventory} from '../../constants/strings/inventory';
+import type {ProductStock} from '../../database/productStock';
+import type {ExportColumn} from '../../documents/tableExport';
+
+const HEADERS = IMPORT_HEADERS.products;
+
+const COST_COLUMNS: ExportColumn<ProductStock>[] = [
+  {header: HEADERS.avgCost, type: 'money', getValue: ({avgCost}) => avgCost},
+  {header: inventory.stockValue, type: 'money', getValue: ({stockValue}) => stockValue},
+];
+
+function toYesOrNo(value: boolean): string {
+  return value ? inventory.yes : inventory.no;
+}
+
+/** Returns the columns of the product export. The importer reads its headers, so the file imports back unchanged. */
+export function listProductExportColumns(canViewCost: boolean): ExportColumn<ProductStock>[] {
+  return [
+    {header: HEADERS.sku, type: 'text', getValue: ({product}) => product.sku},
+    {header: HEADERS.name, type: 'text', getValue: ({product}) => product.name},
+    {header: HEADERS.barcode, type: 'text', getValue: ({product}) => product.barcode},
+    {header: HEADERS.category, type: 'text', getValue: ({product}) => product.category},
+    {header: HEADERS.unit, type: 'text', getValue: ({product}) => product.unit},
+    {header: HEADERS.salePrice, type: 'money', getValue: ({product}) => product.salePrice},
+    {header: HEADERS.taxRateBp, type: 'percent', getValue: ({product}) => product.taxRateBp},
+    {header: HEADERS.reorderLevel, type: 'number', getValue: ({product}) => product.reorderLevel},
+    {header: inventory.onHand, type: 'number', getValue: ({stock}) => stock.onHand},
+    {header: inventory.reserved, type: 'number', getValue: ({stock}) => stock.reserved},
+    {header: inventory.available, type: 'number', getValue: ({stock}) => getAvailableQty(stock)},
+    {header: inventory.onOrder, type: 'number', getValue: ({stock}) => stock.onOrder},
+    ...(canViewCost ? COST_COLUMNS : []),
+    {header: HEADERS.tracksStock, type: 'text', getValue: ({product}) => toYesOrNo(product.tracksStock)},
+    {header: HEADERS.active, type: 'text', getValue: ({product}) => toYesOrNo(product.active)},
+  ];
+}
