@@ -115,7 +115,7 @@ runCommand(async () => {
   });
   const result = postOperation && !isDryRun ? await new ImportRun(plan, randomUUID).post(postOperation) : plan;
   if (values['failed-rows'] && result.totals.rowCounts.error > 0) {
-    await writeFile(values['failed-rows'], createFailedRowsFile(result));
+    await writeFile(values['failed-rows'], createFailedRowsFile(result), 'base64');
   }
   console.log(values.json ? formatJsonReport(result) : formatTextReport(result, business.currency, isDryRun));
 });

@@ -52,11 +52,22 @@ function formatCell<Row>(column: ExportColumn<Row>, row: Row, format: Formatter)
   return column.type === 'percent' ? format.formatPercent(value) : format.formatQty(value);
 }
 
+type SharedFile = Parameters<FileService['shareFile']>[0];
+
+/** Names an XLSX workbook for the share sheet. */
+export function toSpreadsheetFile(title: string, base64: string): SharedFile {
+  return {
+    fileName: `${toFileName(title)}.xlsx`,
+    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    base64,
+  };
+}
+
 export function buildSpreadsheet<Row>(
   {title, columns}: ExportTable<Row>,
   rows: readonly Row[],
   format: Formatter,
-): Parameters<FileService['shareFile']>[0] {
+): SharedFile {
   const cells = rows.map(row => columns.map(column => toCell(column, row, format.currency)));
   const sheet = utils.aoa_to_sheet([columns.map(column => column.header), ...cells], {dense: true});
   const sampleRows = rows.slice(0, WIDTH_SAMPLE_ROW_COUNT);
@@ -66,11 +77,8 @@ export function buildSpreadsheet<Row>(
       MAX_COLUMN_WIDTH,
     ),
   }));
-  return {
-    fileName: `${toFileName(`${title} ${format.getToday()}`)}.xlsx`,
-    mimeType: 'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
-    base64: write(utils.book_new(sheet), {type: 'base64', bookType: 'xlsx', compression: true}),
-  };
+  const base64 = write(utils.book_new(sheet), {type: 'base64', bookType: 'xlsx', compression: true});
+  return toSpreadsheetFile(`${title} ${format.getToday()}`, base64);
 }
 
 export function renderTableDocument<Row>(

@@ -50,7 +50,12 @@ export type SheetRoutes = {
   Activity: undefined;
 
   Team: undefined;
+  /** Without `userId`, it invites a new member. */
+  MemberEditor: {userId?: string};
   Settings: undefined;
+  BusinessEditor: undefined;
+  /** A rate without a name is one that products use and the settings do not list. */
+  TaxRateEditor: {rate?: {name: string | null; rateBp: number}};
   OverridePin: undefined;
 
   Import: {type?: 'products' | 'customers' | 'suppliers' | 'prices'; priceListId?: string} | undefined;

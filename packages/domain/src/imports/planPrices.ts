@@ -67,6 +67,7 @@ export function createPricePlanner({existing, priceListId}: ImportOptions): RowP
     line.payload = payload;
     linesByProductId.set(product.id, line);
     duplicateRows.add(key, row, {unitPrice});
-    return acceptRow(row, line, {unitPrice}, current);
+    const price = {sku: product.sku, productName: product.name, packName: packName ?? null, minQty, unitPrice};
+    return {...acceptRow(row, line, {unitPrice}, current), price};
   };
 }

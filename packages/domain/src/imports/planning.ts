@@ -54,6 +54,8 @@ export interface RowOutcome {
   line?: ImportLine;
   /** The payload fields that an update changes. */
   changedFields?: string[];
+  /** The row's own price break, which the shared line of a `prices` import does not single out. */
+  price?: {sku: string; productName: string; packName: string | null; minQty: number; unitPrice: number};
 }
 
 /** Plans the rows of one file, in order. */

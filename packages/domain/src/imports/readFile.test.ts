@@ -112,18 +112,24 @@ describe('a whole file', () => {
 describe('written files', () => {
   test('the failed rows import again, with what they inherited', async () => {
     const text = 'Handle,SKU,Name,Option 1 value,Price,Barcode\ntee,A,Tee,Red,5,\ntee,,,Blue,6,00123';
-    const bytes = createFailedRowsFile(await planFile('products', text));
+    const bytes = Buffer.from(createFailedRowsFile(await planFile('products', text)), 'base64');
     const plan = await planFile('products', bytes, {fileName: 'failed.xlsx', generateSkus: true});
     expect(listPayloads(plan)).toMatchObject([{name: 'Tee - Blue', salePrice: 600, barcode: '00123'}]);
   });
 
   test('a failed row that was not fixed fails again', async () => {
-    const bytes = createFailedRowsFile(await planFile('products', 'SKU,Name,Price\nA,Oil,13,75'));
+    const bytes = Buffer.from(
+      createFailedRowsFile(await planFile('products', 'SKU,Name,Price\nA,Oil,13,75')),
+      'base64',
+    );
     expect(listStatuses(await planFile('products', bytes, {fileName: 'failed.xlsx'}))).toEqual(['error']);
   });
 
   test.each(['products', 'customers', 'suppliers', 'prices'])('every header of the %s template is matched', type => {
-    const [{rows}] = readImportFile({name: 'a.xlsx', bytes: createTemplateFile(type, ['Main', 'North (old)'])});
+    const [{rows}] = readImportFile({
+      name: 'a.xlsx',
+      bytes: Buffer.from(createTemplateFile(type, ['Main', 'North (old)']), 'base64'),
+    });
     expect(matchColumns(type, rows[0], [])).not.toContain(null);
   });
 });

@@ -9,12 +9,12 @@ const PROBLEM_HEADER = 'Import problem';
 const MAX_CELL_LENGTH = 32_767;
 const COLUMN_WIDTH = 20;
 
-/** Returns an XLSX file. Unlike CSV, it keeps leading zeros when opened, and its text never runs as a formula. */
-function writeWorkbook(sheetName: string, rows: (string | number)[][]): Uint8Array {
+/** Returns a base64 XLSX file. Unlike CSV, it keeps leading zeros when opened, and its text never runs as a formula. */
+function writeWorkbook(sheetName: string, rows: (string | number)[][]): string {
   const sheet = utils.aoa_to_sheet(rows, {dense: true});
   sheet['!cols'] = rows[0]?.map(() => ({wch: COLUMN_WIDTH}));
   const workbook = utils.book_new(sheet, sheetName);
-  return new Uint8Array(write(workbook, {type: 'array', bookType: 'xlsx', compression: true}) as ArrayBuffer);
+  return write(workbook, {type: 'base64', bookType: 'xlsx', compression: true});
 }
 
 function toCellValue(cell: ImportCell = ''): string | number {
@@ -25,8 +25,8 @@ function toCellValue(cell: ImportCell = ''): string | number {
   return /%|^0\d/.test(cell.text) ? cell.text : cell.value;
 }
 
-/** Returns an XLSX file of the failed rows, each with its problem first, to fix and import again. */
-export function createFailedRowsFile({headers, rows}: ImportPlan): Uint8Array {
+/** Returns a base64 XLSX file of the failed rows, each with its problem first, to fix and import again. */
+export function createFailedRowsFile({headers, rows}: ImportPlan): string {
   const failedRows = rows.filter(row => row.status === 'error');
   const columnCount = failedRows.reduce((count, {cells}) => Math.max(count, cells.length), headers.length);
   const columnIndexes = Array.from({length: columnCount}, (_, index) => index).filter(
@@ -72,7 +72,7 @@ function listTemplateHeaders(type: ImportType, warehouseNames: readonly string[]
   }[type];
 }
 
-/** Returns an XLSX file with the headers of `type`. It has no sample row, which could be imported by mistake. */
-export function createTemplateFile(type: ImportType, warehouseNames: readonly string[]): Uint8Array {
+/** Returns a base64 XLSX file with the headers of `type`. It has no sample row, which could be imported by mistake. */
+export function createTemplateFile(type: ImportType, warehouseNames: readonly string[]): string {
   return writeWorkbook(type, [listTemplateHeaders(type, warehouseNames)]);
 }
