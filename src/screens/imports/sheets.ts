@@ -1,3 +1,4 @@
 import type {SheetScreens} from '../../navigation/routes';
+import {ImportSheet} from './ImportSheet';
 
-export const IMPORTS_SHEETS = {} satisfies SheetScreens;
+export const IMPORTS_SHEETS = {Import: ImportSheet} satisfies SheetScreens;

@@ -39,7 +39,7 @@ export function hasPostings({changeSeqByCollection}: Pick<Business, 'changeSeqBy
 }
 
 /** Trailing digits are ignored, because they read as part of the sequence number. */
-function isReservedPrefix(prefix: string): boolean {
+export function isReservedPrefix(prefix: string): boolean {
   const stem = prefix.toUpperCase().replace(/\d+$/, '');
   return Object.values<string>(FIXED_PREFIXES).includes(stem);
 }

@@ -1,0 +1,177 @@
+import {createTemplateFile, IMPORT_TYPES, type ImportType} from '@cratewell/domain';
+import {chunk} from 'es-toolkit';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {Card} from '../../components/Card';
+import {FieldRow} from '../../components/fields/Field';
+import {SelectField} from '../../components/fields/SelectField';
+import {Icon, type IconName} from '../../components/Icon';
+import {Notice} from '../../components/Notice';
+import {ActionBar, ScrollContent, Sheet} from '../../components/Sheet';
+import {Column} from '../../components/Stack';
+import {Touchable} from '../../components/Touchable';
+import {IconRow} from '../../components/ValueRow';
+import {imports, importTypes} from '../../constants/strings/imports';
+import {colors, radii, spacing} from '../../constants/theme';
+import {listRecords} from '../../database/records';
+import {toSpreadsheetFile} from '../../documents/tableExport';
+import {useServices} from '../../hooks/contexts';
+import {useAction} from '../../hooks/useAction';
+import {useAssignedWarehouses} from '../../hooks/useLookups';
+import {useLocalQuery} from '../../hooks/useQueries';
+import {useIsOffline} from '../../hooks/useSessionState';
+import type {ImportTarget} from './importDraft';
+import type {StepProps} from './useImportFlow';
+
+const TYPE_ICONS: Record<ImportType, IconName> = {
+  products: 'package-variant-closed',
+  customers: 'account-multiple-outline',
+  suppliers: 'truck-outline',
+  prices: 'tag-multiple-outline',
+};
+
+function TypeOption({
+  type,
+  isSelected,
+  onPress,
+}: {
+  type: ImportType;
+  isSelected: boolean;
+  onPress(): void;
+}): ReactElement {
+  const {name, detail} = importTypes[type];
+  return (
+    <Touchable
+      role="radio"
+      aria-label={name}
+      aria-checked={isSelected}
+      onPress={onPress}
+      style={[styles.option, isSelected && styles.selectedOption]}>
+      <Icon name={TYPE_ICONS[type]} size={28} color="primary" />
+      <Column gap="none" isFlexible>
+        <AppText size="label" weight="medium">
+          {name}
+        </AppText>
+        <AppText size="caption" color="textSecondary">
+          {detail}
+        </AppText>
+      </Column>
+      <Icon
+        name={isSelected ? 'radiobox-marked' : 'radiobox-blank'}
+        size={22}
+        color={isSelected ? 'primary' : 'inputBorder'}
+      />
+    </Touchable>
+  );
+}
+
+interface FileStepProps extends StepProps {
+  /** Why the last file was refused. */
+  problem: string | undefined;
+  target: ImportTarget;
+  onChangeTarget(target: ImportTarget): void;
+}
+
+export function FileStep({header, flow, problem, target, onChangeTarget}: FileStepProps): ReactElement {
+  const {files} = useServices();
+  const isOffline = useIsOffline();
+  const warehouses = useAssignedWarehouses() ?? [];
+  const {data: priceLists} = useLocalQuery(['importPriceLists'], ['priceLists'], sql => listRecords(sql, 'priceLists'));
+  const [hasTriedPicking, setHasTriedPicking] = useState(false);
+  const {type, priceListId} = target;
+  const isPriceListMissing = type === 'prices' && !priceListId;
+
+  const shareTemplate = useAction(imports.templateAction, async () => {
+    const base64 = createTemplateFile(
+      type,
+      warehouses.map(({name}) => name),
+    );
+    await files.shareFile(toSpreadsheetFile(imports.templateName(importTypes[type].name), base64));
+  });
+
+  function pickFile(): void {
+    setHasTriedPicking(true);
+    if (!isPriceListMissing) {
+      flow.pickFile(target);
+    }
+  }
+
+  return (
+    <Sheet
+      {...header}
+      footer={
+        <ActionBar>
+          <Button
+            isFlexible
+            variant="outline"
+            label={imports.getTemplate}
+            isBusy={shareTemplate.isRunning}
+            onPress={shareTemplate.run}
+          />
+          <Button isFlexible icon="file-import-outline" label={imports.chooseFile} onPress={pickFile} />
+        </ActionBar>
+      }>
+      {problem !== undefined && <Notice isBanner tone="error" message={problem} />}
+      {isOffline && <Notice isBanner tone="warning" icon="cloud-off-outline" message={imports.offline} />}
+      <ScrollContent>
+        <AppText role="heading" size="title" weight="medium">
+          {imports.chooseType}
+        </AppText>
+        <Column role="radiogroup" aria-label={imports.chooseType}>
+          {chunk(IMPORT_TYPES, 2).map(rowTypes => (
+            <FieldRow key={rowTypes[0]}>
+              {rowTypes.map(option => (
+                <TypeOption
+                  key={option}
+                  type={option}
+                  isSelected={option === type}
+                  onPress={() => onChangeTarget({...target, type: option})}
+                />
+              ))}
+            </FieldRow>
+          ))}
+        </Column>
+        {type === 'prices' && (
+          <SelectField
+            label={imports.priceList}
+            choices={priceLists?.map(({id, name}) => ({value: id, label: name})) ?? []}
+            value={priceListId}
+            onChange={id => onChangeTarget({...target, priceListId: id})}
+            isDisabled={priceLists?.length === 0}
+            error={
+              priceLists?.length === 0
+                ? imports.noPriceLists
+                : isPriceListMissing && hasTriedPicking
+                  ? imports.priceListRequired
+                  : undefined
+            }
+          />
+        )}
+        <Card title={imports.fileTitle}>
+          <IconRow icon="file-table-outline" text={imports.fileFormats} />
+          <IconRow icon="sync" text={importTypes[type].hint} />
+          <IconRow icon="eye-check-outline" text={imports.previewPromise} />
+        </Card>
+      </ScrollContent>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.sm,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
+  selectedOption: {borderColor: colors.primary, backgroundColor: colors.primaryTint},
+});

@@ -1,0 +1,145 @@
+import {hasPermission, inviteMemberSchema, ROLES, type Member, type Role, type Warehouse} from '@cratewell/domain';
+import {useNavigation} from '@react-navigation/native';
+import {xor} from 'es-toolkit';
+import type {ReactElement} from 'react';
+
+import {EditorSheet} from '../../components/EditorSheet';
+import {Field, FieldRow} from '../../components/fields/Field';
+import {SelectField} from '../../components/fields/SelectField';
+import {SwitchField} from '../../components/fields/SwitchField';
+import {TextField} from '../../components/fields/TextField';
+import {Notice} from '../../components/Notice';
+import {QuerySheet} from '../../components/Sheet';
+import {roleNames} from '../../constants/strings/common';
+import {roleDescriptions, team} from '../../constants/strings/team';
+import {useSession} from '../../hooks/contexts';
+import {useEditor} from '../../hooks/useEditor';
+import {useAssignedWarehouses} from '../../hooks/useLookups';
+import {useIsOffline} from '../../hooks/useSessionState';
+import type {SheetScreenProps} from '../../navigation/routes';
+import {showToast} from '../../store/overlays';
+import {MemberAccessCard} from './MemberAccessCard';
+import {useMembers} from './useMembers';
+
+const ROLE_CHOICES = ROLES.map(role => ({value: role, label: roleNames[role], detail: roleDescriptions[role]}));
+
+function needsWarehouses(role: Role): boolean {
+  return !hasPermission(role, 'actInAllWarehouses');
+}
+
+/** The server accepts an empty list, but such a member could not get past the warehouse picker. */
+const memberSchema = inviteMemberSchema.refine(({warehouseIds}) => warehouseIds?.length !== 0, {
+  path: ['warehouseIds'],
+});
+
+interface MemberFormProps {
+  /** Undefined when inviting. */
+  member: Member | undefined;
+  members: readonly Member[];
+  warehouses: readonly Warehouse[];
+}
+
+function MemberForm({member, members, warehouses}: MemberFormProps): ReactElement {
+  const navigation = useNavigation();
+  const session = useSession();
+  const isOffline = useIsOffline();
+  const findByEmail = (email: string): Member | undefined =>
+    member ? undefined : members.find(other => other.email === email.trim().toLowerCase());
+
+  const editor = useEditor({
+    actionName: member ? team.saveAction : team.inviteAction,
+    schema: memberSchema.refine(({email}) => findByEmail(email)?.active !== false, {path: ['email']}),
+    initialValues: {
+      name: member?.name ?? '',
+      email: member?.email ?? '',
+      role: member?.role ?? 'cashier',
+      warehouseIds: warehouses.map(({id}) => id).filter(id => member?.warehouseIds.includes(id) ?? true),
+    },
+    toRequest: values => ({...values, warehouseIds: needsWarehouses(values.role) ? values.warehouseIds : null}),
+    async submit({email, ...fields}) {
+      if (member) {
+        await session.backend.call('setRole', {userId: member.userId, ...fields});
+        return team.saved(fields.name ?? member.name);
+      }
+      await session.backend.call('inviteMember', {email, ...fields});
+      return team.invitationSent(email);
+    },
+    getRefusedField: ({reason}) => (reason === 'emailInUse' ? 'email' : reason === 'lastAdmin' ? 'role' : undefined),
+    onSaved(message) {
+      navigation.goBack();
+      showToast(message);
+    },
+  });
+
+  const {role, email} = editor.values;
+  const existingMember = findByEmail(email);
+  const emailField = editor.bindField('email');
+  const warehouseField = editor.bindField('warehouseIds');
+  const isSelfDemotion = member?.userId === session.member.userId && role !== member.role;
+  return (
+    <EditorSheet
+      title={member?.name ?? team.inviteTitle}
+      editor={editor}
+      saveButton={member ? undefined : {label: team.sendInvitation}}>
+      {isOffline && <Notice tone="warning" icon="cloud-off-outline" message={team.offline} />}
+      {member?.active === false && (
+        <Notice tone="neutral" icon="account-off-outline" message={team.deactivatedNotice} />
+      )}
+      <FieldRow>
+        <TextField label={team.name} autoCapitalize="words" autoFocus={!member} {...editor.bindField('name')} />
+        <TextField
+          {...emailField}
+          label={team.email}
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="off"
+          isDisabled={member !== undefined}
+          hint={member ? undefined : existingMember ? team.alreadyMember(existingMember.name) : team.emailHint}
+          error={existingMember?.active === false ? team.alreadyDeactivated(existingMember.name) : emailField.error}
+        />
+      </FieldRow>
+      <SelectField
+        label={team.role}
+        choices={ROLE_CHOICES}
+        hint={roleDescriptions[role]}
+        {...editor.bindField('role')}
+      />
+      {isSelfDemotion && <Notice tone="warning" message={team.ownRoleHint} />}
+      {needsWarehouses(role) ? (
+        <Field
+          label={team.warehouses}
+          hint={team.warehousesHint}
+          error={warehouseField.error && team.warehouseRequired}>
+          {warehouses.map(({id, name}) => (
+            <SwitchField
+              key={id}
+              label={name}
+              value={warehouseField.value.includes(id)}
+              onChange={() => warehouseField.onChange(xor(warehouseField.value, [id]))}
+            />
+          ))}
+        </Field>
+      ) : (
+        <Notice tone="info" icon="warehouse" message={team.everyWarehouseHint} />
+      )}
+      {member && <MemberAccessCard member={member} />}
+    </EditorSheet>
+  );
+}
+
+export function MemberEditorSheet({route}: SheetScreenProps<'MemberEditor'>): ReactElement {
+  const warehouses = useAssignedWarehouses();
+  return (
+    <QuerySheet title={team.title} query={useMembers()}>
+      {members =>
+        warehouses && (
+          <MemberForm
+            member={members.find(({userId}) => userId === route.params.userId)}
+            members={members}
+            warehouses={warehouses}
+          />
+        )
+      }
+    </QuerySheet>
+  );
+}
