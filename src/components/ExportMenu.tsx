@@ -1,4 +1,5 @@
 import {useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {ActivityIndicator} from 'react-native-paper';
 
 import {exporting} from '../constants/strings/common';
@@ -16,6 +17,8 @@ import {Row} from './Stack';
 
 const MAX_PDF_ROW_COUNT = 5000;
 
+type ExportTarget = 'spreadsheet' | 'sharePdf' | 'print';
+
 interface ExportMenuProps<Item> {
   list: Pick<ListState<Item>, 'loadAll'>;
   table: ExportTable<Item>;
@@ -29,29 +32,33 @@ export function ExportMenu<Item>({list, table, items = [], variant}: ExportMenuP
   const {files, printer} = useServices();
   const session = useSession();
   const format = useFormat();
-  const [rowCount, setRowCount] = useState<number | null>(null);
+  const [progress, setProgress] = useState<string | null>(null);
 
-  const exportAction = useAction(exporting.action, async (target: 'spreadsheet' | 'sharePdf' | 'print') => {
-    setRowCount(0);
-    const rows = await list.loadAll(setRowCount).finally(() => setRowCount(null));
+  async function exportRows(target: ExportTarget): Promise<void> {
+    setProgress(exporting.progress(0));
+    const rows = await list.loadAll(rowCount => setProgress(exporting.progress(rowCount)));
     if (target === 'spreadsheet') {
-      await files.shareFile(buildSpreadsheet(table, rows, format));
+      const showProgress = (rowCount: number): void => setProgress(exporting.writing(rowCount, rows.length));
+      await files.shareFile(await buildSpreadsheet(table, rows, format, showProgress));
     } else if (rows.length > MAX_PDF_ROW_COUNT) {
       showToast(exporting.tooLongForPdf(MAX_PDF_ROW_COUNT));
     } else {
       await printer[target](renderTableDocument(table, rows, session.business, format));
     }
-  });
+  }
 
+  const exportAction = useAction(exporting.action, (target: ExportTarget) =>
+    exportRows(target).finally(() => setProgress(null)),
+  );
   const hasOtherItems = items.some(Boolean);
   const color = variant === 'header' ? 'onPrimary' : 'primary';
   return (
     <Row>
-      {rowCount !== null && (
-        <Row role="progressbar" aria-label={exporting.progress(rowCount)}>
+      {progress !== null && (
+        <Row role="progressbar" aria-label={progress} style={styles.progress}>
           <ActivityIndicator size={16} color={colors[color]} />
-          <AppText size="caption" color={color}>
-            {format.formatQty(rowCount)}
+          <AppText size="caption" color={color} numberOfLines={2} style={styles.progressText}>
+            {progress}
           </AppText>
         </Row>
       )}
@@ -69,3 +76,8 @@ export function ExportMenu<Item>({list, table, items = [], variant}: ExportMenuP
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: {maxWidth: 124},
+  progressText: {flexShrink: 1},
+});

@@ -1,4 +1,5 @@
-import {BASIS_POINTS, countDaysBetween, getCurrencyDecimals, toMajorUnits, type Business} from '@cratewell/domain';
+import {BASIS_POINTS, getCurrencyDecimals, toMajorUnits, type Business} from '@cratewell/domain';
+import {chunk, delay} from 'es-toolkit';
 import {utils, write, type CellObject} from 'xlsx';
 
 import type {Formatter} from '../format/Formatter';
@@ -7,7 +8,9 @@ import {toFileName} from './fileName';
 import {renderPageDocument} from './pageDocument';
 
 /** Day 0 of spreadsheet date serial numbers. */
-const SPREADSHEET_EPOCH = '1899-12-30';
+const SPREADSHEET_EPOCH_MS = Date.parse('1899-12-30');
+const DAY_MS = 24 * 60 * 60 * 1000;
+const ROWS_PER_CHUNK = 5000;
 const MAX_COLUMN_WIDTH = 50;
 const WIDTH_SAMPLE_ROW_COUNT = 200;
 
@@ -32,7 +35,7 @@ function toCell<Row>(column: ExportColumn<Row>, row: Row, currency: string): Cel
       return null;
     }
     return column.type === 'date'
-      ? {t: 'n', v: countDaysBetween(SPREADSHEET_EPOCH, value), z: 'yyyy-mm-dd'}
+      ? {t: 'n', v: (Date.parse(value) - SPREADSHEET_EPOCH_MS) / DAY_MS, z: 'yyyy-mm-dd'}
       : {t: 's', v: value, z: '@'};
   }
   if (column.type === 'money') {
@@ -41,7 +44,11 @@ function toCell<Row>(column: ExportColumn<Row>, row: Row, currency: string): Cel
   return column.type === 'percent' ? {t: 'n', v: value / BASIS_POINTS, z: '0.00%'} : {t: 'n', v: value};
 }
 
-function formatCell<Row>(column: ExportColumn<Row>, row: Row, format: Formatter): string {
+export function isNumericColumn<Row>({type}: ExportColumn<Row>): boolean {
+  return type !== 'text' && type !== 'date';
+}
+
+export function formatCell<Row>(column: ExportColumn<Row>, row: Row, format: Formatter): string {
   const value = column.getValue(row);
   if (typeof value !== 'number') {
     return value !== null && column.type === 'date' ? format.formatFullDate(value) : (value ?? '');
@@ -63,13 +70,22 @@ export function toSpreadsheetFile(title: string, base64: string): SharedFile {
   };
 }
 
-export function buildSpreadsheet<Row>(
+/** Yields to the event loop after each chunk of rows, so that the screen can show what `onProgress` reports. */
+export async function buildSpreadsheet<Row>(
   {title, columns}: ExportTable<Row>,
   rows: readonly Row[],
   format: Formatter,
-): SharedFile {
-  const cells = rows.map(row => columns.map(column => toCell(column, row, format.currency)));
-  const sheet = utils.aoa_to_sheet([columns.map(column => column.header), ...cells], {dense: true});
+  onProgress: (rowCount: number) => void,
+): Promise<SharedFile> {
+  const sheet = utils.aoa_to_sheet([columns.map(column => column.header)], {dense: true});
+  let rowCount = 0;
+  for (const chunkRows of chunk(rows, ROWS_PER_CHUNK)) {
+    const cells = chunkRows.map(row => columns.map(column => toCell(column, row, format.currency)));
+    utils.sheet_add_aoa(sheet, cells, {origin: rowCount + 1});
+    rowCount += chunkRows.length;
+    onProgress(rowCount);
+    await delay(0);
+  }
   const sampleRows = rows.slice(0, WIDTH_SAMPLE_ROW_COUNT);
   sheet['!cols'] = columns.map(column => ({
     wch: Math.min(
@@ -92,7 +108,7 @@ export function renderTableDocument<Row>(
     number: subtitle ?? format.formatFullDate(format.getToday()),
     tables: [
       {
-        columns: columns.map(({header, type}) => ({header, isNumeric: type !== 'text' && type !== 'date'})),
+        columns: columns.map(column => ({header: column.header, isNumeric: isNumericColumn(column)})),
         rows: rows.map(row => columns.map(column => formatCell(column, row, format))),
       },
     ],

@@ -45,7 +45,7 @@ export type SheetRoutes = {
   Reports: undefined;
   Report: {type: ReportType; period?: Period};
   StockValuation: undefined;
-  Expenses: {range?: DateRange} | undefined;
+  Expenses: {range?: DateRange; category?: string} | undefined;
   ExpenseEditor: {expenseId?: string};
   Activity: undefined;
 

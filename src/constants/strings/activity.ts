@@ -14,7 +14,6 @@ export const activity = {
   kind: 'Kind of activity',
   allKinds: 'All activity',
   everyone: 'Everyone',
-  open: 'Open',
   emptyTitle: 'No activity yet',
   emptyMessage: 'Changes to prices, costs, credit limits, roles and settings show here, with every override.',
   kindNames: {
@@ -61,6 +60,7 @@ export const activity = {
     defaultTaxRateBp: 'Default tax rate',
     maxCashierDiscountBp: 'Cashier discount limit',
   },
+  change: (before: string, after: string): string => `${before} → ${after}`,
   otherField: 'Other setting',
   packPrice: (packName: string): string => `${packName} price`,
   breakPrice: (unit: string, minQty: string): string => `Price per ${unit} from ${minQty}`,

@@ -106,6 +106,8 @@ export const exporting = {
   print: 'Print',
   printAction: 'print',
   progress: (rowCount: number): string => `${formatCount(rowCount, 'row')} so far`,
+  writing: (rowCount: number, totalRowCount: number): string =>
+    `${rowCount.toLocaleString()} of ${formatCount(totalRowCount, 'row')}`,
   tooLongForPdf: (maxRowCount: number): string =>
     `A PDF holds up to ${formatCount(maxRowCount, 'row')}. Narrow the list or export a spreadsheet.`,
 };

@@ -11,7 +11,7 @@ export const expenses = {
   amount: 'Amount',
   method: 'Paid by',
   note: 'Note',
-  status: 'Status',
+  voidedBy: 'Voided by',
   recordedBy: 'Recorded by',
   voided: 'Voided',
   count: (count: number): string => formatCount(count, 'expense'),

@@ -52,7 +52,7 @@ function Figures({figures, period}: {figures: Dashboard; period: Period}): React
                 details={[dashboard.stockWrittenOffDetail]}
                 amount={format.formatMoney(figures.stockWrittenOff)}
                 accessory={<Icon name="chevron-right" color="textSecondary" />}
-                onPress={() => navigation.navigate('Reports')}
+                onPress={() => navigation.navigate('Report', {type: 'stockWrittenOff', period})}
               />
             </View>
           </Card>

@@ -115,15 +115,15 @@ export function MetricCards({figures, period}: {figures: Dashboard; period: Peri
   const format = useFormat();
   const openInvoices = (): void =>
     navigation.navigate('Tabs', {screen: 'Sales', params: {invoiceRange: figures.range}});
-  const openMargins = (): void => navigation.navigate('Reports');
+  const openMargins = (): void => navigation.navigate('Report', {type: 'salesByProduct', period});
   const drillDowns: Record<MetricName, () => void> = {
     revenue: openInvoices,
     costOfGoods: openMargins,
     grossProfit: openMargins,
-    netProfit: () => navigation.navigate('Reports'),
+    netProfit: () => navigation.navigate('Report', {type: 'expensesByCategory', period}),
     expenses: () => navigation.navigate('Expenses', {range: figures.range}),
     invoiceCount: openInvoices,
-    averageSale: () => navigation.navigate('Reports'),
+    averageSale: () => navigation.navigate('Report', {type: 'salesByCustomer', period}),
   };
   const metricCards = METRIC_NAMES.map(name => (
     <MetricCard

@@ -14,7 +14,7 @@ import {dashboard} from '../../constants/strings/dashboard';
 import {sizes, spacing} from '../../constants/theme';
 import {useFormat} from '../../hooks/useSessionState';
 
-export function TopProducts({products}: {products: Dashboard['topProducts']; period: Period}): ReactElement {
+export function TopProducts({products, period}: {products: Dashboard['topProducts']; period: Period}): ReactElement {
   const navigation = useNavigation();
   const format = useFormat();
   const highestRevenue = Math.max(1, ...products.map(product => product.revenue));
@@ -23,7 +23,7 @@ export function TopProducts({products}: {products: Dashboard['topProducts']; per
       variant="text"
       label={dashboard.allProducts}
       style={styles.titleButton}
-      onPress={() => navigation.navigate('Reports')}
+      onPress={() => navigation.navigate('Report', {type: 'salesByProduct', period})}
     />
   );
   return (

@@ -1,3 +1,14 @@
 import type {SheetScreens} from '../../navigation/routes';
+import {ActivitySheet} from './activity/ActivitySheet';
+import {ExpenseEditorSheet} from './expenses/ExpenseEditorSheet';
+import {ExpensesSheet} from './expenses/ExpensesSheet';
+import {ReportSheet} from './reports/ReportSheet';
+import {ReportsSheet} from './reports/ReportsSheet';
 
-export const DASHBOARD_SHEETS = {} satisfies SheetScreens;
+export const DASHBOARD_SHEETS = {
+  Reports: ReportsSheet,
+  Report: ReportSheet,
+  Expenses: ExpensesSheet,
+  ExpenseEditor: ExpenseEditorSheet,
+  Activity: ActivitySheet,
+} satisfies SheetScreens;
