@@ -1,4 +1,4 @@
-import type {DateRange, Period, ReportType} from '@cratewell/domain';
+import type {DateRange, Period, ReportType, Warehouse} from '@cratewell/domain';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
@@ -25,8 +25,18 @@ export type SheetRoutes = {
   ProductDetail: {productId: string};
   /** `barcode` prefills a new product. */
   ProductEditor: {productId?: string; barcode?: string};
+  AdjustStock: {productId?: string};
+  TransferStock: {productId?: string};
+  StockCount: undefined;
+  /** The variances of the member's unsent count. */
+  CountPreview: undefined;
+  StockHistory: undefined;
+  /** An adjustment, or any part of a count. */
+  AdjustmentDetail: {adjustmentId: string};
+  TransferDetail: {transferId: string};
   Reviews: undefined;
   Warehouses: undefined;
+  WarehouseEditor: {warehouse?: Pick<Warehouse, 'id' | 'version' | 'name' | 'active'>};
 
   SalesDocDetail: {salesDocId: string};
   CreditNoteDetail: {creditNoteId: string};

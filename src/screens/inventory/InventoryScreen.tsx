@@ -10,7 +10,7 @@ import {FilterStrip} from '../../components/FilterStrip';
 import {ScanField} from '../../components/ScanField';
 import {Screen} from '../../components/Screen';
 import {TotalsBar} from '../../components/TotalsBar';
-import {inventory} from '../../constants/strings/inventory';
+import {adjusting, counting, inventory, stockHistory, transferring} from '../../constants/strings/inventory';
 import {cartText, pos} from '../../constants/strings/pos';
 import {findProductByCode} from '../../database/catalog';
 import {getProductTotals, listProducts, listProductStock, type ProductFilter} from '../../database/productStock';
@@ -52,7 +52,12 @@ function useListFilter(): [ListFilter, (changes: Partial<ListFilter>) => void] {
 function useStockMenuItems(): (MenuItem | false)[] {
   const {navigate} = useNavigation();
   const can = useAccess();
-  const stockItems: MenuItem[] = [];
+  const stockItems: MenuItem[] = [
+    {label: adjusting.title, icon: 'plus-minus-variant', onPress: () => navigate('AdjustStock', {})},
+    {label: transferring.title, icon: 'swap-horizontal', onPress: () => navigate('TransferStock', {})},
+    {label: counting.menuItem, icon: 'clipboard-list-outline', onPress: () => navigate('StockCount')},
+    {label: stockHistory.title, icon: 'history', onPress: () => navigate('StockHistory')},
+  ];
   return [
     ...(can('handleStock') ? stockItems : []),
     can('editProducts') && {

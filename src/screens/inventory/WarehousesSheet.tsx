@@ -1,0 +1,112 @@
+import {OPERATIONS, type Warehouse} from '@cratewell/domain';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+
+import {DataList} from '../../components/DataList';
+import {EditorSheet} from '../../components/EditorSheet';
+import {ExportMenu} from '../../components/ExportMenu';
+import {SwitchField} from '../../components/fields/SwitchField';
+import {TextField} from '../../components/fields/TextField';
+import {HeaderAction} from '../../components/Header';
+import {Icon} from '../../components/Icon';
+import {Sheet} from '../../components/Sheet';
+import {TotalsBar} from '../../components/TotalsBar';
+import {inventory, warehouses} from '../../constants/strings/inventory';
+import {getProductTotals} from '../../database/productStock';
+import {listRecords} from '../../database/records';
+import type {ExportColumn} from '../../documents/tableExport';
+import {useNewId, useSubmitOperation} from '../../hooks/useAction';
+import {useEditor} from '../../hooks/useEditor';
+import {toListState} from '../../hooks/useLists';
+import {useLocalQuery} from '../../hooks/useQueries';
+import {useFormat} from '../../hooks/useSessionState';
+import type {SheetScreenProps} from '../../navigation/routes';
+
+type WarehouseValues = Pick<Warehouse, 'name' | 'active'>;
+type ValuedWarehouse = Warehouse & {stockValue: number};
+
+const EXPORT_COLUMNS: ExportColumn<ValuedWarehouse>[] = [
+  {header: inventory.name, type: 'text', getValue: ({name}) => name},
+  {header: warehouses.active, type: 'text', getValue: ({active}) => (active ? inventory.yes : inventory.no)},
+  {header: inventory.stockValue, type: 'money', getValue: ({stockValue}) => stockValue},
+];
+
+function toWarehouseValues({name, active}: WarehouseValues): WarehouseValues {
+  return {name, active};
+}
+
+export function WarehouseEditorSheet({route, navigation}: SheetScreenProps<'WarehouseEditor'>): ReactElement {
+  const {warehouse} = route.params;
+  const newId = useNewId();
+  const submitOperation = useSubmitOperation();
+  const editor = useEditor({
+    actionName: warehouses.action,
+    schema: OPERATIONS.saveWarehouse.schema,
+    initialValues: toWarehouseValues(warehouse ?? {name: '', active: true}),
+    initialVersion: warehouse?.version,
+    toRequest: (values, {version}) => ({...values, id: warehouse?.id ?? newId, version}),
+    toValues: toWarehouseValues,
+    getRefusedField: ({reason}) => (reason === 'warehouseInUse' ? 'active' : undefined),
+    submit: payload => submitOperation('saveWarehouse', payload),
+    onSaved: () => navigation.goBack(),
+  });
+  return (
+    <EditorSheet title={warehouse ? warehouses.edit : warehouses.add} editor={editor}>
+      <TextField label={inventory.name} autoFocus={!warehouse} onSubmit={editor.save} {...editor.bindField('name')} />
+      {warehouse && (
+        <SwitchField label={warehouses.active} hint={warehouses.activeHint} {...editor.bindField('active')} />
+      )}
+    </EditorSheet>
+  );
+}
+
+export function WarehousesSheet(): ReactElement {
+  const {navigate} = useNavigation();
+  const format = useFormat();
+  const query = useLocalQuery(['warehouseValues'], ['warehouses', 'stockLevels', 'productCosts'], async sql => {
+    const records = (await listRecords(sql, 'warehouses')).sort(
+      (a, b) => Number(b.active) - Number(a.active) || a.name.localeCompare(b.name),
+    );
+    return Promise.all(
+      records.map(async (warehouse): Promise<ValuedWarehouse> => {
+        const {stockValue} = await getProductTotals(sql, {warehouseId: warehouse.id});
+        return {...warehouse, stockValue};
+      }),
+    );
+  });
+  const list = toListState(query.data, query);
+  return (
+    <Sheet
+      title={warehouses.title}
+      actions={
+        <>
+          <HeaderAction icon="plus" label={warehouses.add} onPress={() => navigate('WarehouseEditor', {})} />
+          <ExportMenu variant="header" list={list} table={{title: warehouses.title, columns: EXPORT_COLUMNS}} />
+        </>
+      }
+      footer={
+        query.data && (
+          <TotalsBar
+            summary={warehouses.count(query.data.length)}
+            label={inventory.stockValue}
+            amount={format.formatMoney(query.data.reduce((total, {stockValue}) => total + stockValue, 0))}
+          />
+        )
+      }>
+      <DataList
+        list={list}
+        getKey={({id}) => id}
+        getSummary={({name, active, stockValue}) => ({
+          icon: 'warehouse',
+          title: name,
+          amount: format.formatMoney(stockValue),
+          details: [active ? warehouses.active : inventory.inactive],
+          amountDetail: inventory.stockValue,
+          accessory: <Icon name="chevron-right" color="textSecondary" />,
+        })}
+        onPress={warehouse => navigate('WarehouseEditor', {warehouse})}
+        empty={{icon: 'warehouse', title: warehouses.emptyTitle}}
+      />
+    </Sheet>
+  );
+}
