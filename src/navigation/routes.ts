@@ -45,6 +45,14 @@ export type SheetRoutes = {
   Receivables: undefined;
 
   PurchaseOrderDetail: {purchaseOrderId: string};
+  /** `supplierId` and `lines` prefill a new order. */
+  PurchaseOrderEditor: {
+    purchaseOrderId?: string;
+    supplierId?: string;
+    lines?: {productId: string; packId: string | null; qtyOrdered: number}[];
+  };
+  SupplierDetail: {supplierId: string};
+  SupplierEditor: {supplierId?: string};
   /** A purchase order's quantities, which a clerk may see. */
   Delivery: {purchaseOrderId: string};
   Payables: undefined;

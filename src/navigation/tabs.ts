@@ -6,6 +6,7 @@ import {DashboardScreen} from '../screens/dashboard/DashboardScreen';
 import {InventoryScreen} from '../screens/inventory/InventoryScreen';
 import {MoreScreen} from '../screens/more/MoreScreen';
 import {PosScreen} from '../screens/pos/PosScreen';
+import {PurchasesScreen} from '../screens/purchases/PurchasesScreen';
 import type {TabRoutes} from './routes';
 
 export interface TabDefinition {
@@ -21,5 +22,6 @@ export const TABS: readonly TabDefinition[] = [
   {name: 'Dashboard', icon: 'view-dashboard-outline', permissions: ['viewCost'], component: DashboardScreen},
   {name: 'POS', icon: 'barcode-scan', permissions: ['sell'], component: PosScreen},
   {name: 'Inventory', icon: 'package-variant-closed', permissions: ['viewCatalog'], component: InventoryScreen},
+  {name: 'Purchases', icon: 'truck-outline', permissions: ['purchase', 'handleStock'], component: PurchasesScreen},
   {name: 'More', icon: 'dots-horizontal', permissions: ['sell'], component: MoreScreen},
 ];

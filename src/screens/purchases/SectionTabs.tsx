@@ -1,0 +1,63 @@
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+
+import {AppText} from '../../components/AppText';
+import type {Choice} from '../../components/Chip';
+import {Touchable} from '../../components/Touchable';
+import {colors, sizes, spacing} from '../../constants/theme';
+
+interface SectionTabsProps<Value> {
+  choices: readonly Choice<Value>[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** A second row of tabs, for a tab that holds several lists. */
+export function SectionTabs<Value>({choices, value, onChange}: SectionTabsProps<Value>): ReactElement {
+  const {left, right} = useSafeAreaInsets();
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.row}
+      contentContainerStyle={{paddingLeft: left + spacing.xs, paddingRight: right + spacing.xs}}>
+      {choices.map(choice => {
+        const isSelected = choice.value === value;
+        return (
+          <Touchable
+            key={choice.label}
+            role="tab"
+            aria-label={choice.label}
+            aria-selected={isSelected}
+            onPress={() => onChange(choice.value)}
+            style={[styles.tab, isSelected && styles.selected]}>
+            <AppText weight="medium" color={isSelected ? 'primary' : 'textSecondary'}>
+              {choice.label}
+            </AppText>
+          </Touchable>
+        );
+      })}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexGrow: 0,
+    flexShrink: 0,
+    borderBottomWidth: 1,
+    borderColor: colors.primaryRule,
+    backgroundColor: colors.surface,
+  },
+  tab: {
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingTop: 3,
+    paddingHorizontal: spacing.md,
+    borderBottomWidth: 3,
+    borderColor: colors.transparent,
+  },
+  selected: {borderColor: colors.primary},
+});

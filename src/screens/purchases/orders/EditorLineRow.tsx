@@ -1,0 +1,116 @@
+import {toUnits} from '@cratewell/domain';
+import {isEqual} from 'es-toolkit';
+import {memo, type ReactElement} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {ChoiceChips} from '../../../components/Chip';
+import {NumberField} from '../../../components/fields/NumberField';
+import {Field} from '../../../components/fields/Field';
+import {IconButton} from '../../../components/IconButton';
+import {MetaText} from '../../../components/MetaText';
+import {Column, Row} from '../../../components/Stack';
+import {Stepper} from '../../../components/Stepper';
+import {cartText} from '../../../constants/strings/pos';
+import {orderDocument, orderEditor} from '../../../constants/strings/purchasing';
+import {colors, spacing} from '../../../constants/theme';
+import {describeLineUnit} from '../../../format/lines';
+import {useIsWide} from '../../../hooks/useIsWide';
+import {useFormat} from '../../../hooks/useSessionState';
+import {changePack, getLastCost, getLineTotal, type EditorLine} from './editorLines';
+
+interface EditorLineRowProps {
+  line: EditorLine;
+  supplierId: string | null;
+  qtyError?: string;
+  costError?: string;
+  /** A line whose quantity is 0 is removed. */
+  onChange(line: EditorLine): void;
+}
+
+function LineRow({line, supplierId, qtyError, costError, onChange}: EditorLineRowProps): ReactElement {
+  const format = useFormat();
+  const isWide = useIsWide();
+  const lastCost = getLastCost(line, supplierId);
+  const packChoices = [
+    {value: null, label: line.unit},
+    ...line.packs.map(({id, name, unitCount}) => ({
+      value: id,
+      label: describeLineUnit({packName: name, unitCount, unit: line.unit}, format),
+    })),
+  ];
+  const units = toUnits({qty: line.qtyOrdered, unitCount: line.unitCount});
+
+  function choosePack(packId: string | null): void {
+    onChange(changePack(line, line.packs.find(pack => pack.id === packId) ?? null, supplierId));
+  }
+
+  return (
+    <Column gap="sm" style={[styles.row, isWide && styles.wideRow]}>
+      <Column gap="xs" isFlexible={isWide}>
+        <Row gap="md" style={styles.topAligned}>
+          <AppText size="label" weight="medium" numberOfLines={2} style={styles.flexible}>
+            {line.name}
+          </AppText>
+          <AppText size="label" weight="bold">
+            {format.formatMoney(getLineTotal(line))}
+          </AppText>
+        </Row>
+        <MetaText
+          numberOfLines={2}
+          parts={[
+            line.sku,
+            line.packId !== null && cartText.unitsInPacks(format.formatQty(units)),
+            lastCost !== null && orderEditor.lastCost(format.formatMoney(lastCost)),
+          ]}
+        />
+        {line.packs.length > 0 && (
+          <Row style={styles.packs}>
+            <ChoiceChips choices={packChoices} value={line.packId} onChange={choosePack} />
+          </Row>
+        )}
+      </Column>
+      <Row style={[styles.topAligned, isWide && styles.wideFields]}>
+        <Field label={orderDocument.quantity} error={qtyError}>
+          <View style={styles.stepper}>
+            <Stepper
+              name={line.name}
+              value={line.qtyOrdered}
+              onChange={qtyOrdered => onChange({...line, qtyOrdered})}
+            />
+          </View>
+        </Field>
+        <Column isFlexible>
+          <NumberField
+            kind="money"
+            label={orderEditor.costPer(line.packName ?? line.unit)}
+            value={line.unitCost}
+            error={costError}
+            onChange={unitCost => onChange({...line, unitCost})}
+          />
+        </Column>
+        <View style={styles.remove}>
+          <IconButton
+            icon="trash-can-outline"
+            label={orderEditor.removeLine(line.name)}
+            onPress={() => onChange({...line, qtyOrdered: 0})}
+          />
+        </View>
+      </Row>
+    </Column>
+  );
+}
+
+/** The form copies its values on every change, so props are compared by content. */
+export const EditorLineRow = memo(LineRow, isEqual);
+
+const styles = StyleSheet.create({
+  row: {paddingVertical: spacing.md, borderBottomWidth: 1, borderColor: colors.divider},
+  wideRow: {flexDirection: 'row', gap: spacing.lg},
+  wideFields: {width: 350},
+  topAligned: {alignItems: 'flex-start'},
+  flexible: {flex: 1},
+  packs: {flexWrap: 'wrap', paddingTop: spacing.xs},
+  stepper: {paddingVertical: 2},
+  remove: {paddingTop: spacing.lg, marginRight: -spacing.sm},
+});

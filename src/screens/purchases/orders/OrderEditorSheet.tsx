@@ -1,0 +1,136 @@
+import {OPERATIONS, type PurchaseOrder} from '@cratewell/domain';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {sumBy} from 'es-toolkit';
+import type {ReactElement, ReactNode} from 'react';
+
+import {EditorSheet} from '../../../components/EditorSheet';
+import {DateField} from '../../../components/fields/DateField';
+import {FieldRow} from '../../../components/fields/Field';
+import {SelectField} from '../../../components/fields/SelectField';
+import {TextField} from '../../../components/fields/TextField';
+import {QuerySheet} from '../../../components/Sheet';
+import {ValueRow} from '../../../components/ValueRow';
+import {orderDetail, orderEditor} from '../../../constants/strings/purchasing';
+import {useNewId, useSubmitOperation} from '../../../hooks/useAction';
+import {useEditor} from '../../../hooks/useEditor';
+import {useAssignedWarehouses} from '../../../hooks/useLookups';
+import {useSessionQuery} from '../../../hooks/useQueries';
+import {useFormat, useWarehouseId} from '../../../hooks/useSessionState';
+import type {SheetScreenProps} from '../../../navigation/routes';
+import {readRecord} from '../../../sync/remoteReads';
+import {SupplierField} from '../suppliers/SupplierField';
+import {EditorLineList} from './EditorLineList';
+import {changeSupplier, getLineTotal, loadEditorLines, type EditorLine} from './editorLines';
+
+interface OrderValues {
+  supplierId: string | null;
+  warehouseId: string;
+  expectedDate: string | null;
+  note: string | null;
+  lines: EditorLine[];
+}
+
+/** `loadedLines` supply the packs and last costs, which an order does not hold. */
+function toOrderValues(order: PurchaseOrder, loadedLines: readonly EditorLine[]): OrderValues {
+  const {supplierId, warehouseId, expectedDate, note} = order;
+  const lines = order.lines.map((line, lineIndex) => {
+    const {packs = [], supplierCosts = []} = loadedLines.find(({productId}) => productId === line.productId) ?? {};
+    return {...line, packs, supplierCosts, key: `${order.version}_${lineIndex}`};
+  });
+  return {supplierId, warehouseId, expectedDate, note, lines};
+}
+
+function OrderForm({order, initialValues}: {order: PurchaseOrder | null; initialValues: OrderValues}): ReactElement {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const warehouses = useAssignedWarehouses() ?? [];
+  const submitOperation = useSubmitOperation();
+  const newId = useNewId();
+  const id = order?.id ?? newId;
+  const editor = useEditor({
+    actionName: orderEditor.saveAction,
+    schema: OPERATIONS.savePurchaseOrder.schema,
+    initialValues,
+    initialVersion: order?.version,
+    toRequest: (values, {version}) => ({
+      ...values,
+      id,
+      version,
+      lines: values.lines.map(({productId, packId, qtyOrdered, unitCost}) => ({
+        productId,
+        packId,
+        qtyOrdered,
+        unitCost,
+      })),
+    }),
+    submit: request => submitOperation('savePurchaseOrder', request),
+    onSaved: () =>
+      order
+        ? navigation.goBack()
+        : navigation.dispatch(StackActions.replace('PurchaseOrderDetail', {purchaseOrderId: id})),
+    toValues: (currentOrder: PurchaseOrder) => toOrderValues(currentOrder, initialValues.lines),
+  });
+  const {supplierId, warehouseId, lines} = editor.values;
+  const supplierField = editor.bindField('supplierId');
+  const linesField = editor.bindField('lines');
+
+  function chooseSupplier(newSupplierId: string): void {
+    supplierField.onChange(newSupplierId);
+    linesField.onChange(changeSupplier(lines, supplierId, newSupplierId));
+  }
+
+  return (
+    <EditorSheet
+      title={order ? orderEditor.editTitle(order.number) : orderEditor.newTitle}
+      editor={editor}
+      saveButton={{label: orderEditor.saveDraft}}>
+      <FieldRow>
+        <SupplierField {...supplierField} onChange={chooseSupplier} />
+        <SelectField
+          label={orderEditor.deliverTo}
+          choices={warehouses.map(warehouse => ({value: warehouse.id, label: warehouse.name}))}
+          {...editor.bindField('warehouseId')}
+        />
+        <DateField isOptional label={orderEditor.expectedDate} {...editor.bindField('expectedDate')} />
+      </FieldRow>
+      <EditorLineList
+        field={linesField}
+        supplierId={supplierId}
+        warehouseId={warehouseId}
+        getLineError={(lineIndex, field) => editor.bindField(`lines.${lineIndex}.${field}`).error}
+      />
+      <ValueRow
+        emphasis="strong"
+        label={orderEditor.totalBeforeTax}
+        value={format.formatMoney(sumBy(lines, getLineTotal))}
+      />
+      <TextField isOptional multiline label={orderEditor.note} {...editor.bindField('note')} />
+    </EditorSheet>
+  );
+}
+
+export function OrderEditorSheet({route}: SheetScreenProps<'PurchaseOrderEditor'>): ReactNode {
+  const {purchaseOrderId, supplierId = null, lines = []} = route.params;
+  const warehouseId = useWarehouseId();
+  // Read once for each visit: the form keeps its own copy, and the server reports a later change as a conflict.
+  const query = useSessionQuery(['purchaseOrderEditor', route.key], [], async session => {
+    const order = purchaseOrderId ? await readRecord(session, 'purchaseOrders', purchaseOrderId) : null;
+    if (purchaseOrderId && !order) {
+      return null;
+    }
+    const values = order ?? {supplierId, warehouseId, expectedDate: null, note: null, lines};
+    const initialValues: OrderValues = {
+      supplierId: values.supplierId,
+      warehouseId: values.warehouseId,
+      expectedDate: values.expectedDate,
+      note: values.note,
+      lines: await loadEditorLines(session.database, values.lines, values.supplierId),
+    };
+    return {order, initialValues};
+  });
+  return (
+    <QuerySheet title={orderDetail.title} query={query}>
+      {data => <OrderForm {...data} />}
+    </QuerySheet>
+  );
+}

@@ -1,0 +1,90 @@
+import {getRemainingQty, type DeliveryLine} from '@cratewell/domain';
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {Badge} from '../../../components/Badge';
+import {Icon} from '../../../components/Icon';
+import {MetaText} from '../../../components/MetaText';
+import {Column, Row} from '../../../components/Stack';
+import {Stepper} from '../../../components/Stepper';
+import {Touchable} from '../../../components/Touchable';
+import {orderDetail, purchases, receiving} from '../../../constants/strings/purchasing';
+import {colors, sizes, spacing} from '../../../constants/theme';
+import {describeLineUnit} from '../../../format/lines';
+import {useFormat} from '../../../hooks/useSessionState';
+import {getLineBadge} from '../badges';
+
+interface DeliveryLineRowProps {
+  line: DeliveryLine;
+  countedQty: number;
+  isOpen: boolean;
+  isHighlighted: boolean;
+  onChange(qty: number): void;
+}
+
+export function DeliveryLineRow({
+  line,
+  countedQty,
+  isOpen,
+  isHighlighted,
+  onChange,
+}: DeliveryLineRowProps): ReactElement {
+  const format = useFormat();
+  const remainingQty = getRemainingQty(line);
+  const isCountable = isOpen && remainingQty > 0;
+  const isTicked = countedQty >= remainingQty;
+  return (
+    <Row gap="xs" style={[styles.row, isHighlighted && styles.highlighted]}>
+      <Touchable
+        role="checkbox"
+        aria-label={receiving.tickOff(line.name)}
+        aria-checked={isTicked}
+        disabled={!isCountable}
+        onPress={() => onChange(isTicked ? 0 : remainingQty)}
+        style={styles.checkbox}>
+        <Icon
+          size={26}
+          name={isTicked ? 'check-circle' : countedQty > 0 ? 'circle-slice-4' : 'circle-outline'}
+          color={isTicked ? 'success' : countedQty > 0 ? 'warning' : 'inputBorder'}
+        />
+      </Touchable>
+      <Column gap="none" isFlexible>
+        <AppText size="label" weight="medium" numberOfLines={2}>
+          {line.name}
+        </AppText>
+        <MetaText parts={[line.sku, describeLineUnit(line, format)]} />
+        <MetaText
+          numberOfLines={2}
+          parts={[
+            isCountable && (
+              <AppText size="caption" weight="bold">
+                {orderDetail.toCome(format.formatQty(remainingQty))}
+              </AppText>
+            ),
+            (line.qtyReceived > 0 || !isCountable) &&
+              purchases.receivedOf(format.formatQty(line.qtyReceived), format.formatQty(line.qtyOrdered)),
+          ]}
+        />
+      </Column>
+      {isCountable ? (
+        <Stepper name={line.name} value={countedQty} max={remainingQty} onChange={onChange} />
+      ) : (
+        <Badge {...getLineBadge(line, isOpen, format)} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    paddingLeft: spacing.sm,
+    paddingRight: spacing.gutter,
+    paddingVertical: 10,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  highlighted: {backgroundColor: colors.warningContainer},
+  checkbox: {width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center'},
+});

@@ -1,0 +1,143 @@
+import {canActInWarehouse, getRemainingQty, type DeliveryLine, type ExpectedDelivery} from '@cratewell/domain';
+import type {FlashListRef} from '@shopify/flash-list';
+import {useEffect, useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+
+import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
+import {FilterStrip} from '../../../components/FilterStrip';
+import {HeaderAction} from '../../../components/Header';
+import {MetaText} from '../../../components/MetaText';
+import {Notice} from '../../../components/Notice';
+import {ProgressBar} from '../../../components/ProgressBar';
+import {ScanField} from '../../../components/ScanField';
+import {ActionBar, QuerySheet, Sheet} from '../../../components/Sheet';
+import {Column, Row} from '../../../components/Stack';
+import {VirtualList} from '../../../components/VirtualList';
+import {orderDetail, purchases, receiving} from '../../../constants/strings/purchasing';
+import {colors, sizes, spacing} from '../../../constants/theme';
+import {findDelivery} from '../../../database/deliveries';
+import {useWarehouseName} from '../../../hooks/useLookups';
+import {useLocalQuery} from '../../../hooks/useQueries';
+import {useFormat, useMember} from '../../../hooks/useSessionState';
+import type {SheetScreenProps} from '../../../navigation/routes';
+import {DeliveryLineRow} from './DeliveryLineRow';
+import type {ReceiptCount} from './receiptCount';
+import {ReceiptsDialog} from './ReceiptsDialog';
+import {useReceiving} from './useReceiving';
+
+function DeliverySummary({delivery, count}: {delivery: ExpectedDelivery; count: ReceiptCount}): ReactElement {
+  const format = useFormat();
+  const getWarehouseName = useWarehouseName();
+  const {supplierName, warehouseId, expectedDate, lines} = delivery;
+  const tickedCount = lines.filter((line, index) => (count.get(index)?.qty ?? 0) >= getRemainingQty(line)).length;
+  return (
+    <Column gap="sm" style={styles.summary}>
+      <Row>
+        <Column gap="none" isFlexible>
+          <AppText size="title" weight="bold" numberOfLines={2}>
+            {supplierName}
+          </AppText>
+          <MetaText
+            parts={[
+              getWarehouseName(warehouseId),
+              expectedDate && purchases.expectedOn(format.formatDate(expectedDate)),
+            ]}
+          />
+        </Column>
+        <AppText weight="medium">{receiving.progress(tickedCount, lines.length)}</AppText>
+      </Row>
+      <ProgressBar color="success" label={receiving.progressLabel} fraction={tickedCount / lines.length} />
+    </Column>
+  );
+}
+
+function LoadedDelivery({delivery}: {delivery: ExpectedDelivery}): ReactElement {
+  const {count, scannedLineIndex, isStale, setQty, scanCode, clearStaleLines, receive} = useReceiving(delivery);
+  const listRef = useRef<FlashListRef<DeliveryLine>>(null);
+  const [areReceiptsOpen, setAreReceiptsOpen] = useState(false);
+  const isAssigned = canActInWarehouse(useMember(), delivery.warehouseId);
+  const isOpen = delivery.status === 'open' && isAssigned;
+
+  useEffect(() => {
+    if (scannedLineIndex !== null) {
+      void listRef.current?.scrollToIndex({index: scannedLineIndex, viewPosition: 0.5, animated: true});
+    }
+  }, [scannedLineIndex]);
+
+  const buttons = (
+    <ActionBar>
+      <Button
+        isFlexible
+        variant="outline"
+        label={receiving.receiveAll}
+        isDisabled={isStale}
+        onPress={() => receive.run('all')}
+      />
+      <Button
+        isFlexible
+        variant="commit"
+        label={receiving.receiveLines(count.size)}
+        isDisabled={count.size === 0 || isStale}
+        isBusy={receive.isRunning}
+        onPress={() => receive.run('counted')}
+      />
+    </ActionBar>
+  );
+  return (
+    <Sheet
+      title={delivery.number}
+      actions={<HeaderAction icon="history" label={receiving.receipts} onPress={() => setAreReceiptsOpen(true)} />}
+      footer={isOpen && buttons}>
+      {isOpen && <FilterStrip search={<ScanField placeholder={receiving.scanPlaceholder} onSubmit={scanCode} />} />}
+      {delivery.status === 'received' && <Notice isBanner tone="success" message={receiving.complete} />}
+      {delivery.status === 'closed' && <Notice isBanner tone="neutral" message={receiving.closed} />}
+      {!isAssigned && <Notice isBanner tone="neutral" message={orderDetail.otherWarehouse} />}
+      {isStale && (
+        <Notice
+          isBanner
+          tone="warning"
+          message={receiving.receivedElsewhere}
+          actions={[{label: receiving.recount, onPress: clearStaleLines}]}
+        />
+      )}
+      <View style={styles.lines}>
+        <VirtualList
+          ref={listRef}
+          data={delivery.lines}
+          keyExtractor={(_, index) => String(index)}
+          ListHeaderComponent={<DeliverySummary delivery={delivery} count={count} />}
+          renderItem={({item, index}) => (
+            <DeliveryLineRow
+              key={index}
+              line={item}
+              countedQty={count.get(index)?.qty ?? 0}
+              isOpen={isOpen}
+              isHighlighted={index === scannedLineIndex}
+              onChange={qty => setQty(index, qty)}
+            />
+          )}
+        />
+      </View>
+      {areReceiptsOpen && <ReceiptsDialog purchaseOrderId={delivery.id} onClose={() => setAreReceiptsOpen(false)} />}
+    </Sheet>
+  );
+}
+
+/** Receives an order from the cache, so it works offline. It shows no cost. */
+export function DeliverySheet({route}: SheetScreenProps<'Delivery'>): ReactNode {
+  const {purchaseOrderId} = route.params;
+  const query = useLocalQuery(['delivery', purchaseOrderId], ['expectedDeliveries'], sql =>
+    findDelivery(sql, purchaseOrderId),
+  );
+  return (
+    <QuerySheet title={receiving.title} query={query}>
+      {delivery => <LoadedDelivery delivery={delivery} />}
+    </QuerySheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  lines: {flex: 1, width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center'},
+  summary: {padding: spacing.gutter, borderBottomWidth: 1, borderColor: colors.divider},
+});

@@ -1,0 +1,86 @@
+import {getOrderLine, getPack, getRemainingQty, type ExpectedDelivery} from '@cratewell/domain';
+import {useNavigation} from '@react-navigation/native';
+import {useState} from 'react';
+import {createStore, useStore} from 'zustand';
+
+import {receiving} from '../../../constants/strings/purchasing';
+import {describeLineUnit} from '../../../format/lines';
+import {useAction, useNewId, useSubmitOperation, type Action} from '../../../hooks/useAction';
+import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
+import {useWarehouseName} from '../../../hooks/useLookups';
+import {useScanHandler} from '../../../hooks/useScanHandler';
+import {useFormat} from '../../../hooks/useSessionState';
+import {requestConfirmation, showToast} from '../../../store/overlays';
+import {countAllRemaining, listStaleLineIndexes, matchScan, setCountedQty, type ReceiptCount} from './receiptCount';
+
+interface Receiving {
+  count: ReceiptCount;
+  scannedLineIndex: number | null;
+  /** True when someone else has received a line that is counted here. */
+  isStale: boolean;
+  setQty(lineIndex: number, qty: number): void;
+  scanCode(text: string): Promise<void>;
+  clearStaleLines(): void;
+  receive: Action<['counted' | 'all']>;
+}
+
+/** Counts one delivery and posts it as a receipt. */
+export function useReceiving({id, number, lines, warehouseId}: ExpectedDelivery): Receiving {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const warehouseName = useWarehouseName()(warehouseId);
+  const submitOperation = useSubmitOperation();
+  const receiptId = useNewId();
+  // A store, because the next scan can arrive before the previous one has rendered.
+  const [countStore] = useState(() => createStore<ReceiptCount>(() => new Map()));
+  const count = useStore(countStore);
+  const [scannedLineIndex, setScannedLineIndex] = useState<number | null>(null);
+  const markSaved = useLeaveGuard(count.size > 0);
+  const staleLineIndexes = listStaleLineIndexes(count, lines);
+
+  function setQty(lineIndex: number, qty: number): void {
+    countStore.setState(current => setCountedQty(current, getOrderLine(lines, lineIndex), lineIndex, qty), true);
+  }
+
+  const scanCode = useScanHandler(
+    ({product, packId}, qty) => {
+      const unitCount = getPack(product, packId)?.unitCount ?? 1;
+      const result = matchScan(countStore.getState(), lines, {productId: product.id, packId, unitCount, qty});
+      if (result.outcome === 'counted') {
+        setQty(result.lineIndex, result.qty);
+        setScannedLineIndex(result.lineIndex);
+      } else if (result.outcome === 'partOfPack') {
+        showToast(receiving.partOfPack(product.name, describeLineUnit(result.line, format)));
+      } else {
+        showToast(receiving[result.outcome](product.name));
+      }
+    },
+    {allowsInactive: true},
+  );
+
+  const receive = useAction(receiving.receiveAction, async (scope: 'counted' | 'all') => {
+    const receipt = scope === 'all' ? countAllRemaining(count, lines) : count;
+    const isComplete = lines.every((line, index) => (receipt.get(index)?.qty ?? 0) >= getRemainingQty(line));
+    const question = isComplete
+      ? {title: receiving.confirmAllTitle, message: receiving.confirmAllMessage(warehouseName)}
+      : {title: receiving.confirmPartTitle, message: receiving.confirmPartMessage(warehouseName)};
+    if (await requestConfirmation({...question, confirmLabel: receiving.confirm})) {
+      const payload = {id: receiptId, purchaseOrderId: id, lines: [...receipt.values()]};
+      const result = await submitOperation('receivePurchaseOrder', payload);
+      markSaved();
+      navigation.goBack();
+      showToast(result ? receiving.posted(number) : receiving.queued(number));
+    }
+  });
+
+  return {
+    count,
+    scannedLineIndex,
+    // While it posts, the user's own receipt is already in `lines`.
+    isStale: staleLineIndexes.length > 0 && !receive.isRunning,
+    setQty,
+    scanCode,
+    clearStaleLines: () => staleLineIndexes.forEach(lineIndex => setQty(lineIndex, 0)),
+    receive,
+  };
+}

@@ -1,0 +1,37 @@
+import {MAX_DOCUMENT_LINES} from '@cratewell/domain';
+import {chunk, memoize} from 'es-toolkit';
+import {useState} from 'react';
+
+import {reordering} from '../../../constants/strings/purchasing';
+import {useAction, useSubmitOperation, type Action} from '../../../hooks/useAction';
+import {createId} from '../../../sync/createId';
+import type {ReorderGroup} from './reorderGroups';
+
+/** Saves a draft for each group that has a supplier, and passes their ids to `onCreated`. */
+export function useCreateDrafts(
+  warehouseId: string,
+  onCreated: (orderIds: string[]) => Promise<void>,
+): Action<[readonly ReorderGroup[]]> {
+  const submitOperation = useSubmitOperation();
+  // A retry after a failure repeats each draft's ids, so the server saves it once.
+  const [getIds] = useState(() => memoize((_draftKey: string) => ({id: createId(), clientOpId: createId()})));
+  return useAction(reordering.createAction, async (groups: readonly ReorderGroup[]) => {
+    const drafts = groups.flatMap(({supplierId, orderedLines}) => {
+      const lines = orderedLines.map(({productId, packId, qtyOrdered, unitCost}) => ({
+        productId,
+        packId,
+        qtyOrdered,
+        unitCost: unitCost ?? 0,
+      }));
+      return supplierId ? chunk(lines, MAX_DOCUMENT_LINES).map(part => ({supplierId, warehouseId, lines: part})) : [];
+    });
+    const orderIds: string[] = [];
+    for (const draft of drafts) {
+      const {id, clientOpId} = getIds(JSON.stringify(draft));
+      await submitOperation('savePurchaseOrder', {...draft, id, version: 0}, {clientOpId});
+      orderIds.push(id);
+    }
+    getIds.cache.clear();
+    await onCreated(orderIds);
+  });
+}

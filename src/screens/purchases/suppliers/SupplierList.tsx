@@ -1,0 +1,123 @@
+import {calculateAccountAgeing, IMPORT_HEADERS, type Supplier} from '@cratewell/domain';
+import {useNavigation} from '@react-navigation/native';
+import {sumBy} from 'es-toolkit';
+import {useState, type ReactElement} from 'react';
+
+import {AddButton} from '../../../components/AddButton';
+import {Badge, type BadgeProps} from '../../../components/Badge';
+import {Chip} from '../../../components/Chip';
+import {DataList} from '../../../components/DataList';
+import {ExportMenu} from '../../../components/ExportMenu';
+import {FilterStrip} from '../../../components/FilterStrip';
+import {Screen} from '../../../components/Screen';
+import {SearchField} from '../../../components/SearchField';
+import {TotalsBar} from '../../../components/TotalsBar';
+import {accounts} from '../../../constants/strings/accounts';
+import {common, formatCount} from '../../../constants/strings/common';
+import {purchases, supplierText} from '../../../constants/strings/purchasing';
+import {listOwingAccounts} from '../../../database/accounts';
+import {countCachedRecords} from '../../../database/cache';
+import type {ExportTable} from '../../../documents/tableExport';
+import {useLocalQuery} from '../../../hooks/useQueries';
+import {useAccess, useFormat} from '../../../hooks/useSessionState';
+import {useSupplierSearch} from './useSupplierSearch';
+
+const HEADERS = IMPORT_HEADERS.suppliers;
+
+/** Has the importer's headers, so that the file imports back. */
+const EXPORT_TABLE: ExportTable<Supplier> = {
+  title: purchases.suppliers,
+  columns: [
+    {header: HEADERS.name, type: 'text', getValue: supplier => supplier.name},
+    {header: HEADERS.phone, type: 'text', getValue: supplier => supplier.phone},
+    {header: HEADERS.email, type: 'text', getValue: supplier => supplier.email},
+    {header: HEADERS.address, type: 'text', getValue: supplier => supplier.address},
+    {header: accounts.balance, type: 'money', getValue: supplier => supplier.balance},
+    {header: HEADERS.recordId, type: 'text', getValue: supplier => supplier.id},
+  ],
+};
+
+function SupplierTotals(): ReactElement | null {
+  const format = useFormat();
+  const {data: totals} = useLocalQuery(['supplierTotals'], ['suppliers'], async sql => ({
+    supplierCount: await countCachedRecords(sql, ['suppliers']),
+    balance: sumBy(await listOwingAccounts(sql, 'suppliers'), supplier => supplier.balance),
+  }));
+  return totals?.supplierCount ? (
+    <TotalsBar
+      summary={formatCount(totals.supplierCount, 'supplier')}
+      label={supplierText.youOwe}
+      amount={format.formatMoney(totals.balance)}
+    />
+  ) : null;
+}
+
+export function SupplierList(): ReactElement {
+  const navigation = useNavigation();
+  const format = useFormat();
+  const can = useAccess();
+  const [text, setText] = useState('');
+  const list = useSupplierSearch(text);
+  const addAction = {label: supplierText.add, onPress: () => navigation.navigate('SupplierEditor', {})};
+  const importAction = {
+    label: supplierText.import,
+    icon: 'file-import-outline',
+    onPress: () => navigation.navigate('Import', {type: 'suppliers'}),
+  } as const;
+  const importActions = can('editProducts') ? [importAction] : [];
+  const formatBalance = ({balance}: Supplier): string => (balance ? format.formatMoney(balance) : common.emptyValue);
+
+  function getOverdueBadge(supplier: Supplier): BadgeProps | null {
+    const {overdue} = calculateAccountAgeing(supplier, format.getToday());
+    return overdue > 0 ? {label: accounts.amountOverdue(format.formatMoney(overdue)), tone: 'error'} : null;
+  }
+
+  return (
+    <Screen footer={<SupplierTotals />}>
+      <FilterStrip
+        search={<SearchField placeholder={supplierText.searchPlaceholder} value={text} onChange={setText} />}
+        filters={
+          <Chip icon="clock-outline" label={purchases.payables} onPress={() => navigation.navigate('Payables')} />
+        }
+        actions={
+          <>
+            <ExportMenu list={list} table={EXPORT_TABLE} items={importActions} />
+            <AddButton {...addAction} />
+          </>
+        }
+      />
+      <DataList
+        list={list}
+        isFiltered={text !== ''}
+        getKey={supplier => supplier.id}
+        getSummary={supplier => ({
+          title: supplier.name,
+          details: [supplier.phone ?? supplier.email],
+          amount: formatBalance(supplier),
+          badge: getOverdueBadge(supplier),
+        })}
+        columns={[
+          {header: supplierText.name, weight: 'medium', render: supplier => supplier.name},
+          {header: supplierText.phone, width: 130, render: supplier => supplier.phone ?? common.emptyValue},
+          {header: supplierText.email, render: supplier => supplier.email ?? common.emptyValue},
+          {
+            header: '',
+            width: 150,
+            render: supplier => {
+              const badge = getOverdueBadge(supplier);
+              return badge && <Badge {...badge} />;
+            },
+          },
+          {header: supplierText.youOwe, width: 110, isNumeric: true, weight: 'bold', render: formatBalance},
+        ]}
+        onPress={supplier => navigation.navigate('SupplierDetail', {supplierId: supplier.id})}
+        empty={{
+          icon: 'storefront-outline',
+          title: supplierText.emptyTitle,
+          message: supplierText.emptyMessage,
+          actions: [{...addAction, icon: 'plus'}, ...importActions],
+        }}
+      />
+    </Screen>
+  );
+}
