@@ -50,6 +50,7 @@ export interface Editor<Values extends FieldValues> {
   bindField<Path extends FieldPath<Values>>(path: Path): FieldBinding<FieldPathValue<Values, Path>>;
   save(): void;
   isSaving: boolean;
+  hasUnsavedInput: boolean;
   /** After a version conflict: the user's own changes, which the form no longer shows. */
   conflict: {changeCount: number; reapply(): void} | null;
 }
@@ -65,7 +66,8 @@ export function useEditor<Values extends FieldValues, Schema extends z.ZodType, 
   const values = form.watch();
   const {errors, isDirty} = form.formState;
   const changeCount = Object.keys(ownChanges).length;
-  const markSaved = useLeaveGuard(isDirty || changeCount > 0);
+  const hasUnsavedInput = isDirty || changeCount > 0;
+  const markSaved = useLeaveGuard(hasUnsavedInput);
 
   const showFieldError = (path: string, message: string): void => form.setError(path as FieldPath<Values>, {message});
 
@@ -131,6 +133,7 @@ export function useEditor<Values extends FieldValues, Schema extends z.ZodType, 
     }),
     save: () => saveAction.run(),
     isSaving: saveAction.isRunning,
+    hasUnsavedInput,
     conflict: changeCount > 0 ? {changeCount, reapply} : null,
   };
 }

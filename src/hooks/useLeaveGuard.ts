@@ -4,7 +4,7 @@ import {useCallback, useRef} from 'react';
 import {common, editing} from '../constants/strings/common';
 import {requestConfirmation, type Confirmation} from '../store/overlays';
 
-const DISCARD_QUESTION: Confirmation = {
+export const DISCARD_QUESTION: Confirmation = {
   title: editing.discardTitle,
   message: editing.discardMessage,
   confirmLabel: common.discard,

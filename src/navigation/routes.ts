@@ -58,7 +58,11 @@ export type SheetRoutes = {
   Payables: undefined;
 
   PriceLists: undefined;
+  PriceListDetail: {priceListId: string};
+  ProductPrices: {priceListId: string; productId: string};
+  Reprice: undefined;
   Shifts: undefined;
+  ShiftReport: {shiftId: string};
 
   Reports: undefined;
   Report: {type: ReportType; period?: Period};

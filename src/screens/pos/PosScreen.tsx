@@ -16,6 +16,7 @@ import {useIsWide} from '../../hooks/useIsWide';
 import {useScanHandler} from '../../hooks/useScanHandler';
 import {useFormat} from '../../hooks/useSessionState';
 import {showToast} from '../../store/overlays';
+import {ShiftButton} from '../../widgets/ShiftButton';
 import {CartBar} from './CartBar';
 import {CartCheckout, CartContent} from './CartPane';
 import {HeldCarts} from './HeldCarts';
@@ -82,7 +83,12 @@ function CatalogPane({width}: {width: number}): ReactElement {
             onSubmit={submitText}
           />
         }
-        actions={<HeldCarts />}
+        actions={
+          <>
+            <HeldCarts />
+            <ShiftButton />
+          </>
+        }
       />
       <ProductGrid width={width} searchText={searchText} onPress={addTappedProduct} />
       <ToastHost />

@@ -1,0 +1,34 @@
+import {getCursor, QUERIES, type FieldValue} from '@cratewell/domain';
+import type {UseQueryResult} from '@tanstack/react-query';
+
+import {findCurrentShift, listCurrentShifts, type CurrentShift} from '../../database/shifts';
+import {usePagedList, type ListState} from '../../hooks/useLists';
+import {useSessionQuery} from '../../hooks/useQueries';
+
+const SHIFT_TOPICS = ['shifts', 'queue'] as const;
+
+export function useShift(shiftId: string | null): UseQueryResult<CurrentShift | null> {
+  return useSessionQuery(['currentShift', shiftId], SHIFT_TOPICS, ({database}) =>
+    database.transact(transaction => findCurrentShift(transaction, shiftId)),
+  );
+}
+
+/** Lists the cached shifts, latest first. A null `userId` lists every member's. */
+export function useShiftList(userId: string | null, isOpenOnly: boolean): ListState<CurrentShift> {
+  const query = QUERIES.shifts({where: {userId: userId ?? undefined, status: isOpenOnly ? 'open' : undefined}});
+  return usePagedList<CurrentShift, FieldValue[]>(
+    ['shiftList', userId, isOpenOnly],
+    SHIFT_TOPICS,
+    async ({database}, after, limit) => {
+      const page = {limit, after: after ?? undefined};
+      const shifts = await database.transact(transaction => listCurrentShifts(transaction, query, page));
+      const lastShift = shifts[limit - 1];
+      return {
+        items: shifts.filter(shift => !isOpenOnly || shift.status === 'open'),
+        isFromCache: false,
+        nextCursor: lastShift ? getCursor(query, lastShift) : null,
+      };
+    },
+    {keepsPreviousData: true},
+  );
+}
