@@ -24,8 +24,8 @@ export interface Metric {
 }
 
 /** Formats basis points with at most one decimal. */
-export function formatRoundedPercent(rateBp: number, format: Formatter): string {
-  return format.formatPercent(Math.round(rateBp / 10) * 10 + 0);
+function formatRoundedPercent(rateBp: number, format: Formatter): string {
+  return format.formatPercent(Math.round(rateBp / 10) * 10);
 }
 
 function describeShare(name: MetricName, {revenue, costOfGoods}: Dashboard, format: Formatter): string | null {

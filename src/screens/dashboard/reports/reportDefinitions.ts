@@ -20,12 +20,12 @@ export interface ReportDefinition<Row> {
 
 const {columns: headers} = reports;
 
-export const PRODUCT_COLUMNS: ReportColumn<Pick<ProductLabel, 'sku' | 'name'>>[] = [
+const PRODUCT_COLUMNS: ReportColumn<Pick<ProductLabel, 'sku' | 'name'>>[] = [
   {header: headers.sku, type: 'text', width: 120, color: 'textSecondary', getValue: row => row.sku},
   {header: headers.product, type: 'text', weight: 'medium', getValue: row => row.name},
 ];
 
-export const QTY_COLUMNS: ReportColumn<{qty: number; unit: string}>[] = [
+const QTY_COLUMNS: ReportColumn<{qty: number; unit: string}>[] = [
   {header: headers.qty, type: 'number', width: 80, getValue: row => row.qty},
   {header: headers.unit, type: 'text', width: 56, color: 'textSecondary', getValue: row => row.unit},
 ];
