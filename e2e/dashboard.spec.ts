@@ -4,14 +4,7 @@ import {readFile} from 'node:fs/promises';
 import {range} from 'es-toolkit';
 import {read, utils} from 'xlsx';
 
-import {
-  addProduct,
-  ApiClient,
-  buildLine,
-  buildSale,
-  createRequest,
-  EmulatorBusiness,
-} from '../test/support/fixtures';
+import {addProduct, ApiClient, buildLine, buildSale, createRequest, EmulatorBusiness} from '../test/support/fixtures';
 import {expect, test} from './support/app';
 
 let business;

@@ -15,7 +15,10 @@ const REPORT_TITLES = [
 
 test('the dashboard', async ({app}) => {
   await app.signInToSample('manager');
-  await app.getButton(/^\w+ \d+(, \d+)?, \$/).nth(17).click();
+  await app
+    .getButton(/^\w+ \d+(, \d+)?, \$/)
+    .nth(17)
+    .click();
   await app.takeScreenshot('dashboard-chart');
   await app.pressButton('Today');
   await app.takeScreenshot('dashboard-today');
@@ -50,7 +53,12 @@ test('a day with more returns than sales', async ({app}) => {
   const occurredAt = new Date(Date.now() - 3 * 24 * 60 * 60 * 1000).toISOString();
   const sale = buildSale(business, [buildLine(product, {qty: 9})]);
   await business.admin.post('postSale', sale, {offline: true, occurredAt});
-  await business.admin.post('postReturn', {id: randomUUID(), invoiceId: sale.id, lines: [{lineIndex: 0, qty: 3, restock: true}], refundMethod: 'cash'});
+  await business.admin.post('postReturn', {
+    id: randomUUID(),
+    invoiceId: sale.id,
+    lines: [{lineIndex: 0, qty: 3, restock: true}],
+    refundMethod: 'cash',
+  });
   await app.signIn(business.admin);
   await app.pressButton('Hide the checklist');
   await app.pressButton('7 days');

@@ -24,7 +24,13 @@ const {columns: headers} = reports;
 const COLUMNS: ReportColumn<ProductStock>[] = [
   {header: headers.sku, type: 'text', width: 120, color: 'textSecondary', getValue: ({product}) => product.sku},
   {header: headers.product, type: 'text', weight: 'medium', getValue: ({product}) => product.name},
-  {header: headers.category, type: 'text', width: 140, color: 'textSecondary', getValue: ({product}) => product.category},
+  {
+    header: headers.category,
+    type: 'text',
+    width: 140,
+    color: 'textSecondary',
+    getValue: ({product}) => product.category,
+  },
   {header: headers.onHand, type: 'number', width: 80, getValue: ({stock}) => stock.onHand},
   {header: headers.unit, type: 'text', width: 56, color: 'textSecondary', getValue: ({product}) => product.unit},
   {header: headers.averageCost, type: 'money', width: 100, getValue: ({avgCost}) => avgCost},
