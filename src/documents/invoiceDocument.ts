@@ -73,8 +73,20 @@ export function listDocumentTotals(
   ];
 }
 
-export function renderInvoice(invoice: SalesDoc, business: Business, format: Formatter): PrintableDocument {
+/** Returns an invoice's totals, what has settled it and what is left to pay. */
+export function listInvoiceTotals(invoice: SalesDoc, format: Formatter): LabelledValue[] {
   const {paid, credited} = invoice;
+  return [
+    ...listDocumentTotals(invoice, format),
+    ...listPresentValues({
+      [invoiceText.paid]: paid !== 0 && format.formatMoney(-paid),
+      [invoiceText.credited]: credited !== 0 && format.formatMoney(-credited),
+    }),
+    {label: invoiceText.amountDue, value: format.formatMoney(getOutstandingAmount(invoice)), isEmphasized: true},
+  ];
+}
+
+export function renderInvoice(invoice: SalesDoc, business: Business, format: Formatter): PrintableDocument {
   return renderPageDocument(business, {
     title: invoiceText.title,
     number: invoice.number ?? common.pendingNumber,
@@ -87,14 +99,7 @@ export function renderInvoice(invoice: SalesDoc, business: Business, format: For
       [invoiceText.reference]: invoice.shortReference,
     }),
     tables: [buildPricedTable(invoice.lines, format)],
-    totals: [
-      ...listDocumentTotals(invoice, format),
-      ...listPresentValues({
-        [invoiceText.paid]: paid !== 0 && format.formatMoney(-paid),
-        [invoiceText.credited]: credited !== 0 && format.formatMoney(-credited),
-      }),
-      {label: invoiceText.amountDue, value: format.formatMoney(getOutstandingAmount(invoice)), isEmphasized: true},
-    ],
+    totals: listInvoiceTotals(invoice, format),
     notes: [invoice.note, business.receiptFooter],
   });
 }

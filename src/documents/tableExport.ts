@@ -15,7 +15,11 @@ const MAX_COLUMN_WIDTH = 50;
 const WIDTH_SAMPLE_ROW_COUNT = 200;
 
 /** `money` takes minor units, `percent` basis points and `date` `YYYY-MM-DD`. Codes are `text`. */
-export type ExportColumn<Row> = {header: string} & (
+export type ExportColumn<Row> = {
+  header: string;
+  /** Left off the PDF, which has room for about eight columns. */
+  isSpreadsheetOnly?: boolean;
+} & (
   | {type: 'text' | 'date'; getValue(row: Row): string | null}
   | {type: 'money' | 'number' | 'percent'; getValue(row: Row): number | null}
 );
@@ -103,13 +107,14 @@ export function renderTableDocument<Row>(
   business: Business,
   format: Formatter,
 ): PrintableDocument {
+  const pageColumns = columns.filter(column => !column.isSpreadsheetOnly);
   return renderPageDocument(business, {
     title,
     number: subtitle ?? format.formatFullDate(format.getToday()),
     tables: [
       {
-        columns: columns.map(column => ({header: column.header, isNumeric: isNumericColumn(column)})),
-        rows: rows.map(row => columns.map(column => formatCell(column, row, format))),
+        columns: pageColumns.map(column => ({header: column.header, isNumeric: isNumericColumn(column)})),
+        rows: rows.map(row => pageColumns.map(column => formatCell(column, row, format))),
       },
     ],
   });

@@ -33,6 +33,8 @@ export interface EditorOptions<Values, Schema extends z.ZodType, Result> {
   initialValues: Values;
   /** The version of the record that `initialValues` came from; 0 when creating. */
   initialVersion?: number;
+  /** True while input that is held outside the form, such as a cart, is unsaved. */
+  hasOtherChanges?: boolean;
   /** `savedValues` are those of `version`, for sending a field only when the user changed it. */
   toRequest(values: Values, saved: {version: number; savedValues: Values}): unknown;
   submit(request: z.output<Schema>): Promise<Result>;
@@ -66,7 +68,7 @@ export function useEditor<Values extends FieldValues, Schema extends z.ZodType, 
   const values = form.watch();
   const {errors, isDirty} = form.formState;
   const changeCount = Object.keys(ownChanges).length;
-  const hasUnsavedInput = isDirty || changeCount > 0;
+  const hasUnsavedInput = isDirty || changeCount > 0 || options.hasOtherChanges === true;
   const markSaved = useLeaveGuard(hasUnsavedInput);
 
   const showFieldError = (path: string, message: string): void => form.setError(path as FieldPath<Values>, {message});

@@ -1,4 +1,4 @@
-import {canActInWarehouse, type MemberProfile, type Records, type Warehouse} from '@cratewell/domain';
+import {canActInWarehouse, type MemberProfile, type PriceList, type Records, type Warehouse} from '@cratewell/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useCallback, useMemo} from 'react';
 
@@ -11,7 +11,7 @@ import {useMember} from './useSessionState';
 
 const NO_ITEMS: never[] = [];
 
-function useNamedRecords<Collection extends 'warehouses' | 'memberProfiles'>(
+function useNamedRecords<Collection extends 'warehouses' | 'memberProfiles' | 'priceLists'>(
   collection: Collection,
 ): UseQueryResult<Records[Collection][]> {
   return useLocalQuery(['all', collection], [collection], async sql =>
@@ -49,6 +49,10 @@ export function useMemberName(): (userId: string) => string {
     userId => (profiles ? (profiles.find(({id}) => id === userId)?.name ?? common.unknownMember) : ''),
     [profiles],
   );
+}
+
+export function usePriceLists(): PriceList[] {
+  return useNamedRecords('priceLists').data ?? NO_ITEMS;
 }
 
 export function useCategories(): string[] {

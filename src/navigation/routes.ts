@@ -39,6 +39,12 @@ export type SheetRoutes = {
   WarehouseEditor: {warehouse?: Pick<Warehouse, 'id' | 'version' | 'name' | 'active'>};
 
   SalesDocDetail: {salesDocId: string};
+  /** Edits the draft `salesDocId`, or starts an order from `copiedDocId` or for `customerId`. */
+  SalesOrderEditor: {salesDocId?: string; copiedDocId?: string; customerId?: string};
+  InvoiceOrder: {salesDocId: string};
+  SalesReturn: {invoiceId: string};
+  /** `invoiceId` preselects the invoice to pay. */
+  CustomerPayment: {customerId: string; invoiceId?: string};
   CreditNoteDetail: {creditNoteId: string};
   CustomerDetail: {customerId: string};
   CustomerEditor: {customerId?: string};

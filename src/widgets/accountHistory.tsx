@@ -5,6 +5,7 @@ import {Badge, type BadgeProps} from '../components/Badge';
 import type {DataListProps} from '../components/DataList';
 import {MetaText} from '../components/MetaText';
 import {accounts} from '../constants/strings/accounts';
+import {common} from '../constants/strings/common';
 import type {ColorName} from '../constants/theme';
 import type {ExportColumn} from '../documents/tableExport';
 import type {Formatter} from '../format/Formatter';
@@ -18,7 +19,8 @@ export interface AccountHistoryRow {
   /** A document number or a payment method. */
   reference: string | null;
   amount: number;
-  balance: number;
+  /** Null when the cache may lack a later entry. */
+  balance: number | null;
   badge?: BadgeProps | null;
 }
 
@@ -46,7 +48,10 @@ export function getAccountHistoryLayout(
     getKey: row => row.id,
     getSummary: row => ({
       title: [row.title, row.reference].filter(Boolean).join(' · '),
-      details: [format.formatRelativeDate(row.date), `${balanceHeader} ${format.formatMoney(row.balance)}`],
+      details: [
+        format.formatRelativeDate(row.date),
+        row.balance !== null && `${balanceHeader} ${format.formatMoney(row.balance)}`,
+      ],
       amount: format.formatMoney(row.amount),
       amountColor: getAmountColor(row),
       badge: row.badge,
@@ -79,7 +84,12 @@ export function getAccountHistoryLayout(
           </AppText>
         ),
       },
-      {header: balanceHeader, width: 112, isNumeric: true, render: row => format.formatMoney(row.balance)},
+      {
+        header: balanceHeader,
+        width: 112,
+        isNumeric: true,
+        render: row => (row.balance === null ? common.emptyValue : format.formatMoney(row.balance)),
+      },
     ],
   };
 }

@@ -45,5 +45,4 @@ export const recordPayment = {
   amount: 'Amount',
   remaining: 'Left to pay',
   submit: (amount: string): string => `Record ${amount}`,
-  tooMuch: (amount: string): string => `That is ${amount} more than is outstanding`,
 };

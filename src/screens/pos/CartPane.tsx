@@ -16,6 +16,7 @@ import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
 import {requestConfirmation, showToast} from '../../store/overlays';
 import {CartLines, CartTotals} from '../../widgets/CartLines';
 import {CustomerStrip} from '../../widgets/CustomerStrip';
+import {useLastPaidNote} from '../../widgets/useLastPaidNote';
 
 /** The customer and the lines. */
 export function CartContent(): ReactElement {
@@ -48,6 +49,7 @@ export function CartContent(): ReactElement {
       <CartLines
         cart={cart}
         warehouseId={useWarehouseId()}
+        getNote={useLastPaidNote(cart)}
         empty={{icon: 'cart-outline', title: cartText.emptyTitle, message: cartText.emptyMessage}}
       />
     </>

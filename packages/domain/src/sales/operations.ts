@@ -17,9 +17,8 @@ import {
   qtySchema,
   versionSchema,
 } from '../schemas';
+import {MAX_PAYMENT_DOCUMENTS} from './payments';
 import {salesLinesSchema} from './salesDocs';
-
-const MAX_PAYMENT_DOCUMENTS = 200;
 
 const orderVersionSchema = z.strictObject({id: idSchema, version: versionSchema});
 const lineSelectionSchema = z.strictObject({lineIndex: z.int().min(0), qty: qtySchema});

@@ -2,7 +2,7 @@ import {clamp} from 'es-toolkit';
 
 import {createValidationError} from '../errors';
 import {applyRateBp, multiplyAndRound} from '../money';
-import {roundQty} from '../quantity';
+import {roundQty, toUnits} from '../quantity';
 import type {SalesLine} from './records';
 import {getSelectedLine, type LineSelection} from './salesDocs';
 import {calculateGrossAmount} from './totals';
@@ -55,4 +55,22 @@ export function splitOrderLines(lines: readonly SalesLine[], selections: readonl
     }
   });
   return split;
+}
+
+/** Returns how much of each line the stock covers, earlier lines first. A pack is not split. */
+export function listShippableQuantities(
+  lines: readonly Pick<SalesLine, 'productId' | 'qty' | 'unitCount' | 'tracksStock'>[],
+  getOnHand: (productId: string) => number,
+): number[] {
+  const remainingUnitsByProductId = new Map<string, number>();
+  return lines.map(({productId, qty, unitCount, tracksStock}) => {
+    const remainingUnits = remainingUnitsByProductId.get(productId) ?? Math.max(getOnHand(productId), 0);
+    if (!tracksStock) {
+      return qty;
+    }
+    const coveredQty = unitCount === 1 ? remainingUnits : Math.floor(remainingUnits / unitCount);
+    const shippableQty = toUnits({qty, unitCount}) <= remainingUnits ? qty : coveredQty;
+    remainingUnitsByProductId.set(productId, roundQty(remainingUnits - toUnits({qty: shippableQty, unitCount})));
+    return shippableQty;
+  });
 }

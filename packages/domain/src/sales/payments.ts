@@ -1,8 +1,10 @@
-import {sum} from 'es-toolkit';
+import {sum, sumBy} from 'es-toolkit';
 
 import {createViolation, type Violation} from '../errors';
 import type {Customer, Payment, PaymentMethod} from './records';
 import {getOutstandingAmount, type InvoiceAmounts} from './salesDocs';
+
+export const MAX_PAYMENT_DOCUMENTS = 200;
 
 export interface PaymentAllocation<Invoice> {
   parts: {invoice: Invoice; amount: number}[];
@@ -62,6 +64,11 @@ export function settlePayment<Invoice extends InvoiceAmounts>(
 /** Returns the customer's credit that settles no invoice yet. */
 export function getUnappliedCredit(customer: Pick<Customer, 'balance' | 'outstandingByDueDate'>): number {
   return sum(Object.values(customer.outstandingByDueDate)) - customer.balance;
+}
+
+/** True when `invoices` account for all that the customer owes, so a cached list of them is complete and current. */
+export function isBalanceItemized(customer: Pick<Customer, 'balance'>, invoices: readonly InvoiceAmounts[]): boolean {
+  return sumBy(invoices, getOutstandingAmount) === Math.max(customer.balance, 0);
 }
 
 /** `payments` are the records that share one `groupId`. */

@@ -1,0 +1,189 @@
+import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type Product} from '@cratewell/domain';
+import {useState, type ReactElement} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useStore} from 'zustand';
+
+import {AddButton} from '../../components/AddButton';
+import {Button} from '../../components/Button';
+import {Dialog} from '../../components/Dialog';
+import {ConflictNotice} from '../../components/EditorSheet';
+import {DateField} from '../../components/fields/DateField';
+import {FieldOrder} from '../../components/fields/FieldOrder';
+import {SelectField} from '../../components/fields/SelectField';
+import {TextField} from '../../components/fields/TextField';
+import {FilterStrip} from '../../components/FilterStrip';
+import {ScanField} from '../../components/ScanField';
+import {ActionBar, QuerySheet, Sheet} from '../../components/Sheet';
+import {Column} from '../../components/Stack';
+import {common} from '../../constants/strings/common';
+import {cartText} from '../../constants/strings/pos';
+import {orderEditor, salesDetail} from '../../constants/strings/sales';
+import {colors, spacing} from '../../constants/theme';
+import {useAction} from '../../hooks/useAction';
+import type {Editor} from '../../hooks/useEditor';
+import {useIsWide} from '../../hooks/useIsWide';
+import {useAssignedWarehouses} from '../../hooks/useLookups';
+import {useRecord} from '../../hooks/useQueries';
+import {useScanHandler} from '../../hooks/useScanHandler';
+import {useFormat} from '../../hooks/useSessionState';
+import type {SheetScreenProps} from '../../navigation/routes';
+import type {Cart} from '../../store/Cart';
+import {CartLines, CartTotals} from '../../widgets/CartLines';
+import {CustomerStrip} from '../../widgets/CustomerStrip';
+import {ProductPickerDialog} from '../../widgets/ProductPickerDialog';
+import {useLastPaidNote} from '../../widgets/useLastPaidNote';
+import {useOrderEditor, type OrderSource, type OrderValues} from './useOrderEditor';
+
+interface OrderPartProps {
+  cart: Cart;
+  editor: Editor<OrderValues>;
+}
+
+function OrderFields({editor}: Pick<OrderPartProps, 'editor'>): ReactElement {
+  const warehouses = useAssignedWarehouses() ?? [];
+  return (
+    <FieldOrder>
+      {warehouses.length > 1 && (
+        <SelectField
+          label={orderEditor.shipFrom}
+          choices={warehouses.map(({id, name}) => ({value: id, label: name}))}
+          {...editor.bindField('warehouseId')}
+        />
+      )}
+      <DateField
+        isOptional
+        label={orderEditor.dueDate}
+        placeholder={orderEditor.dueByTerms}
+        {...editor.bindField('dueDate')}
+      />
+      <TextField
+        isOptional
+        label={salesDetail.customerReference}
+        maxLength={MAX_NAME_LENGTH}
+        {...editor.bindField('customerReference')}
+      />
+      <TextField
+        isOptional
+        multiline
+        label={salesDetail.note}
+        maxLength={MAX_NOTE_LENGTH}
+        {...editor.bindField('note')}
+      />
+    </FieldOrder>
+  );
+}
+
+function OrderLines({cart, warehouseId}: {cart: Cart; warehouseId: string}): ReactElement {
+  const [isPicking, setIsPicking] = useState(false);
+  const getNote = useLastPaidNote(cart);
+  const addScannedProduct = useScanHandler((choice, qty) => cart.addProduct(choice, qty));
+  const addProduct = useAction(cartText.changeAction, (product: Product) => cart.addProduct({product, packId: null}));
+  const openPicker = (): void => setIsPicking(true);
+  return (
+    <Column gap="none" isFlexible>
+      <FilterStrip
+        search={<ScanField placeholder={orderEditor.scanPlaceholder} onSubmit={addScannedProduct} />}
+        actions={<AddButton label={orderEditor.browse} onPress={openPicker} />}
+      />
+      <CartLines
+        cart={cart}
+        warehouseId={warehouseId}
+        getNote={getNote}
+        empty={{
+          icon: 'clipboard-text-outline',
+          title: orderEditor.emptyTitle,
+          message: orderEditor.emptyMessage,
+          actions: [{label: orderEditor.browseProducts, onPress: openPicker}],
+        }}
+      />
+      {isPicking && (
+        <ProductPickerDialog warehouseId={warehouseId} onSelect={addProduct.run} onClose={() => setIsPicking(false)} />
+      )}
+    </Column>
+  );
+}
+
+function SidePane({cart, editor}: OrderPartProps): ReactElement {
+  return (
+    <View style={styles.sidePane}>
+      <CustomerStrip isRequired cart={cart} />
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+        <OrderFields editor={editor} />
+      </ScrollView>
+      <Column style={styles.totals}>
+        <CartTotals cart={cart} />
+        <Button isLarge label={orderEditor.save} isBusy={editor.isSaving} onPress={editor.save} />
+      </Column>
+    </View>
+  );
+}
+
+/** In a narrow window the fields open in a dialog, which leaves the screen to the lines. */
+function NarrowFooter({cart, editor}: OrderPartProps): ReactElement {
+  const format = useFormat();
+  const total = useStore(cart.store, state => state.totals.total);
+  const [areFieldsOpen, setAreFieldsOpen] = useState(false);
+  const closeFields = (): void => setAreFieldsOpen(false);
+  return (
+    <ActionBar>
+      <Button
+        variant="outline"
+        icon="calendar-edit"
+        label={orderEditor.details}
+        onPress={() => setAreFieldsOpen(true)}
+      />
+      <Button
+        isFlexible
+        label={total > 0 ? orderEditor.saveAmount(format.formatMoney(total)) : orderEditor.save}
+        isBusy={editor.isSaving}
+        onPress={editor.save}
+      />
+      {areFieldsOpen && (
+        <Dialog
+          title={orderEditor.detailsTitle}
+          onClose={closeFields}
+          actions={<Button isFlexible label={common.done} onPress={closeFields} />}>
+          <OrderFields editor={editor} />
+          <CartTotals cart={cart} />
+        </Dialog>
+      )}
+    </ActionBar>
+  );
+}
+
+function OrderEditor(source: OrderSource): ReactElement {
+  const isWide = useIsWide();
+  const {cart, editor} = useOrderEditor(source);
+  return (
+    <Sheet
+      title={source.draft?.number ? orderEditor.editTitle(source.draft.number) : orderEditor.newTitle}
+      footer={!isWide && <NarrowFooter cart={cart} editor={editor} />}>
+      <ConflictNotice conflict={editor.conflict} />
+      {!isWide && <CustomerStrip isRequired cart={cart} />}
+      <View style={styles.panes}>
+        <OrderLines cart={cart} warehouseId={editor.values.warehouseId} />
+        {isWide && <SidePane cart={cart} editor={editor} />}
+      </View>
+    </Sheet>
+  );
+}
+
+export function OrderEditorSheet({route}: SheetScreenProps<'SalesOrderEditor'>): ReactElement {
+  const {salesDocId, copiedDocId, customerId} = route.params;
+  const query = useRecord('salesDocs', salesDocId ?? copiedDocId);
+  if (!salesDocId && !copiedDocId) {
+    return <OrderEditor customerId={customerId} />;
+  }
+  return (
+    <QuerySheet title={orderEditor.newTitle} query={query}>
+      {document => (salesDocId ? <OrderEditor draft={document} /> : <OrderEditor copiedDocument={document} />)}
+    </QuerySheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row'},
+  sidePane: {width: 400, borderLeftWidth: 1, borderColor: colors.primaryRule, backgroundColor: colors.surface},
+  fields: {gap: spacing.md, padding: spacing.gutter},
+  totals: {padding: spacing.gutter, borderTopWidth: 1, borderColor: colors.primaryRule},
+});

@@ -1,0 +1,103 @@
+import {isPaymentReversed, MAX_NAME_LENGTH, QUERIES, type Payment} from '@cratewell/domain';
+import {sumBy} from 'es-toolkit';
+import {useState, type ReactElement} from 'react';
+
+import {Button} from '../components/Button';
+import {ListStatus} from '../components/DataList';
+import {Dialog} from '../components/Dialog';
+import {TextField} from '../components/fields/TextField';
+import {MetaText} from '../components/MetaText';
+import {Notice} from '../components/Notice';
+import {ValueRow} from '../components/ValueRow';
+import {paymentMethodNames, states} from '../constants/strings/common';
+import {paymentDetail} from '../constants/strings/customers';
+import {salesKindNames} from '../constants/strings/sales';
+import {useAction, useSubmitOperation} from '../hooks/useAction';
+import {toListState} from '../hooks/useLists';
+import {useMemberName} from '../hooks/useLookups';
+import {useOpenShiftId} from '../hooks/useOpenShiftId';
+import {getServerTopics, useSessionQuery} from '../hooks/useQueries';
+import {useAccess, useFormat} from '../hooks/useSessionState';
+import {requestConfirmation, showToast} from '../store/overlays';
+import {readPage} from '../sync/remoteReads';
+
+const MAX_PART_COUNT = 1000;
+
+function describePart({docId, docNumber}: Payment): string {
+  return docId ? (docNumber ?? salesKindNames.openingBalance) : paymentDetail.keptAsCredit;
+}
+
+/** One customer payment and the invoices that it settled. A manager can reverse it. */
+export function PaymentDetailDialog({groupId, onClose}: {groupId: string; onClose(): void}): ReactElement {
+  const format = useFormat();
+  const can = useAccess();
+  const getMemberName = useMemberName();
+  const submitOperation = useSubmitOperation();
+  const shiftId = useOpenShiftId();
+  const [reason, setReason] = useState('');
+  const query = useSessionQuery(['paymentGroup', groupId], getServerTopics('payments'), session =>
+    readPage(session, QUERIES.paymentsByTime({where: {groupId}}), {limit: MAX_PART_COUNT}),
+  );
+  const payments = query.data?.items ?? [];
+  const parts = payments.filter(payment => payment.kind === 'collection').reverse();
+  const [firstPart] = parts;
+  const amountText = format.formatMoney(sumBy(parts, part => part.amount));
+  const isReversed = isPaymentReversed(payments);
+  const isReversible = firstPart !== undefined && !isReversed && can('reversePayments');
+
+  const reverse = useAction(paymentDetail.reverseAction, async () => {
+    const isConfirmed = await requestConfirmation({
+      title: paymentDetail.reverseTitle,
+      message: paymentDetail.reverseMessage(amountText),
+      confirmLabel: paymentDetail.reverseButton,
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await submitOperation('reverseCustomerPayment', {id: groupId, reason, shiftId});
+      onClose();
+      showToast(paymentDetail.reversed);
+    }
+  });
+
+  return (
+    <Dialog
+      title={paymentDetail.title}
+      onClose={onClose}
+      actions={
+        isReversible && (
+          <Button
+            isFlexible
+            variant="destructive"
+            label={paymentDetail.reverse}
+            isBusy={reverse.isRunning}
+            onPress={reverse.run}
+          />
+        )
+      }>
+      {firstPart ? (
+        <>
+          <ValueRow emphasis="grand" label={paymentMethodNames[firstPart.method]} value={amountText} />
+          <MetaText parts={[format.formatDateTime(firstPart.at), getMemberName(firstPart.updatedBy)]} />
+          {parts.map(part => (
+            <ValueRow key={part.id} label={describePart(part)} value={format.formatMoney(part.amount)} />
+          ))}
+        </>
+      ) : (
+        <ListStatus
+          list={{...toListState(query.data?.items, query), isFromCache: query.data?.isFromCache ?? false}}
+          empty={{icon: 'file-search-outline', title: states.notFoundTitle, message: states.notFoundMessage}}
+        />
+      )}
+      {isReversed && <Notice tone="warning" message={paymentDetail.reversedNotice} />}
+      {isReversible && (
+        <TextField
+          isOptional
+          label={paymentDetail.reason}
+          maxLength={MAX_NAME_LENGTH}
+          value={reason}
+          onChange={setReason}
+        />
+      )}
+    </Dialog>
+  );
+}
