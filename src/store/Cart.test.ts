@@ -1,0 +1,70 @@
+import {PRODUCT_DEFAULTS} from '@cratewell/domain';
+import {range} from 'es-toolkit';
+
+import {createMemorySqlite} from '../../dev/support/HeadlessDevice';
+import {Database} from '../database/Database';
+import {BUSINESS_MIGRATIONS} from '../database/migrations';
+import {putRecords} from '../database/records';
+import {Cart} from './Cart';
+import {useOverlays} from './overlays';
+
+const product = {...PRODUCT_DEFAULTS, id: 'oil', name: 'Olive oil', salePrice: 1000, changeSeq: 1};
+
+let database;
+let cart;
+
+function cacheRecord(collection, record) {
+  return database.transact(transaction => putRecords(transaction, collection, [{changeSeq: 1, ...record}]));
+}
+
+async function updateFirstLine(changes) {
+  cart.updateLine(cart.getDraft().lines[0].key, changes);
+  await cart.setCustomer(cart.getDraft().customerId);
+}
+
+beforeEach(async () => {
+  database = await Database.open(createMemorySqlite(), 'test', BUSINESS_MIGRATIONS);
+  await cacheRecord('products', product);
+  cart = new Cart(database);
+  await cart.addProduct({product, packId: null});
+});
+
+test('products added at the same time join one line', async () => {
+  await Promise.all([cart.addProduct({product, packId: null}, 0.1), cart.addProduct({product, packId: null}, 0.2)]);
+  expect(cart.getPayloadLines()).toMatchObject([{qty: 1.3}]);
+});
+
+test('a line with another price is not added to', async () => {
+  await updateFirstLine({priceOverride: 800});
+  await cart.addProduct({product, packId: null});
+  expect(cart.getPayloadLines()).toMatchObject([{unitPrice: 800}, {unitPrice: 1000}]);
+});
+
+test('a percentage discount follows the quantity', async () => {
+  await updateFirstLine({discount: {kind: 'percent', value: 1000}, qty: 3});
+  expect(cart.getPayloadLines()).toMatchObject([{discount: 300}]);
+});
+
+test('a discount never exceeds the value of a reduced quantity', async () => {
+  await updateFirstLine({discount: {kind: 'money', value: 900}, qty: 0.5});
+  expect(cart.store.getState().totals.total).toBe(0);
+});
+
+test('choosing a customer reprices the lines', async () => {
+  await cacheRecord('priceLists', {id: 'trade', name: 'Trade', discountBp: 1000});
+  await cacheRecord('customers', {id: 'cafe', name: 'Café', phone: null, email: null, priceListId: 'trade'});
+  await cart.setCustomer('cafe');
+  expect(cart.getPayloadLines()).toMatchObject([{unitPrice: 900}]);
+});
+
+test('line 201 is refused with a message', async () => {
+  for (const index of range(200)) {
+    await cart.addProduct({product: {...product, id: `other-${index}`}, packId: null});
+  }
+  expect([cart.getPayloadLines().length, useOverlays.getState().toast.message]).toEqual([200, expect.stringContaining('up to 200 lines')]);
+});
+
+test('a change that passes the total limit leaves the cart as it was', async () => {
+  await updateFirstLine({priceOverride: 1e11, qty: 11});
+  expect(cart.getPayloadLines()).toMatchObject([{qty: 1, unitPrice: 1000}]);
+});

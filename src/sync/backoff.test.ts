@@ -1,0 +1,5 @@
+import {getRetryDelayMs} from './backoff';
+
+test('the delay doubles from 2 s up to 60 s', () => {
+  expect([1, 2, 3, 4, 5, 6, 2000].map(getRetryDelayMs)).toEqual([2000, 4000, 8000, 16_000, 32_000, 60_000, 60_000]);
+});
