@@ -7,7 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@expo[^/]*',
   '@shopify/flash-list',
   'gifted-charts-core',
-  '@?firebase',
+  '@exodus/bytes',
   '@exodus/bytes',
 ];
 
@@ -26,10 +26,13 @@ function defineScreenProject(platform) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
+    // The Admin SDK, which sets up each test's business, needs the Node builds of its dependencies.
+    testEnvironment: 'node',
+    testEnvironmentOptions: {customExportConditions: ['node', 'require', 'react-native']},
     haste: {defaultPlatform: platform, platforms: ['android', 'ios', 'native']},
     roots: ['src', 'packages', 'dev', 'test'],
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
-    setupFiles: ['<rootDir>/test/support/setUpScreens.ts'],
+    setupFiles: ['<rootDir>/test/support/setUpEmulators.ts'],
     transform: {
       '\\.(m?js|tsx?)$': 'babel-jest',
       '\\.(png|ttf)$': '@react-native/jest-preset/jest/assetFileTransformer.js',

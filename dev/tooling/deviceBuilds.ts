@@ -24,10 +24,9 @@ async function checkBundle(platform: string): Promise<void> {
     'false',
     '--sourcemap-output',
     sourceMapPath,
-    '--sourcemap-sources-root',
-    process.cwd(),
   ]);
-  const {sources} = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {sources: string[]};
+  const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {sources: string[]};
+  const sources = sourceMap.sources.map(source => source.replace(process.cwd(), ''));
   const developmentSources = sources.filter(source => DEVELOPMENT_SOURCE.test(source));
   if (developmentSources.length > 0 || !sources.some(source => /^\/?src\/App\.tsx$/.test(source))) {
     throw new Error(

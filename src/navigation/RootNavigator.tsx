@@ -34,6 +34,7 @@ function FirstSyncGate(): ReactElement {
 function SessionScope({session}: {session: Session | null}): ReactElement {
   const [queryClient] = useState(createQueryClient);
 
+  useEffect(() => () => queryClient.clear(), [queryClient]);
   useEffect(() => (session ? watchTopics(session, queryClient) : undefined), [session, queryClient]);
   useEffect(() => {
     // Timers and connections are suspended in the background.

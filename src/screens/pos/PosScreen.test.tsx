@@ -1,0 +1,82 @@
+import {configure, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {useEffect} from 'react';
+
+import {HeadlessDevice} from '../../../dev/support/HeadlessDevice';
+import {addProduct, EmulatorBusiness} from '../../../test/support/fixtures';
+import {renderApp} from '../../../test/support/renderApp';
+
+const BARCODE = '4006381333931';
+
+configure({asyncUtilTimeout: 20_000});
+
+let cashier;
+let device;
+
+beforeAll(async () => {
+  const business = await EmulatorBusiness.create();
+  cashier = await business.addMember('cashier');
+  await addProduct(business, {barcode: BARCODE, name: 'Oil <b>5 L</b>'});
+});
+
+beforeEach(async () => {
+  device = await HeadlessDevice.start(cashier);
+});
+
+afterEach(() => device.stop());
+
+/** Sends the events of a native input whose whole text is `text` at Enter. */
+async function submitScanField(text) {
+  const field = await screen.findByLabelText('Scan or search');
+  fireEvent.changeText(field, text);
+  fireEvent(field, 'submitEditing', {nativeEvent: {text}});
+}
+
+function createCamera(report) {
+  return function CameraScanner(props) {
+    useEffect(() => report(props), [props]);
+    return null;
+  };
+}
+
+test('two scans are kept apart when the native input ignored the clear between them', async () => {
+  renderApp(device);
+  await submitScanField(BARCODE);
+  await submitScanField(BARCODE + BARCODE);
+  expect(await screen.findByText('2 × Oil <b>5 L</b>')).toBeOnTheScreen();
+});
+
+test('an unknown code is named', async () => {
+  renderApp(device);
+  await submitScanField('12345');
+  expect(await screen.findByText('No product for code 12345')).toBeOnTheScreen();
+});
+
+test('the soft keyboard opens only after the scan field is pressed', async () => {
+  renderApp(device);
+  const field = await screen.findByLabelText('Scan or search');
+  const isShownAtFirst = field.props.showSoftInputOnFocus;
+  fireEvent.press(field);
+  expect([isShownAtFirst, field.props.showSoftInputOnFocus]).toEqual([false, true]);
+});
+
+test('a barcode that the camera reports in several frames is added once', async () => {
+  renderApp(device, {CameraScanner: createCamera(({onScan}) => [BARCODE, BARCODE].forEach(code => onScan(code)))});
+  await userEvent.press(await screen.findByLabelText('Scan with the camera'));
+  expect(await screen.findByText('1 × Oil <b>5 L</b>')).toBeOnTheScreen();
+});
+
+test('a denied camera permission leads to the settings', async () => {
+  renderApp(device, {CameraScanner: createCamera(({onUnavailable}) => onUnavailable('permissionDenied'))});
+  await userEvent.press(await screen.findByLabelText('Scan with the camera'));
+  expect(await screen.findByRole('button', {name: 'Open Settings'})).toBeOnTheScreen();
+});
+
+test("Share PDF hands the printer an invoice in which the product's name stays text", async () => {
+  const sharePdf = jest.fn(async () => undefined);
+  renderApp(device, {printer: {sharePdf}});
+  await submitScanField(BARCODE);
+  await submitScanField('');
+  await userEvent.press(await screen.findByRole('button', {name: 'Complete sale'}));
+  await userEvent.press(await screen.findByRole('button', {name: 'Share PDF'}));
+  await waitFor(() => expect(sharePdf).toHaveBeenCalledWith(expect.objectContaining({html: expect.stringContaining('Oil &lt;b&gt;5 L&lt;/b&gt;')})));
+});
