@@ -47,7 +47,10 @@ test('acceptance check 4: 40.00 in cash for 34.50 posts the invoice and gives 5.
 test('acceptance check 5: a sale on account past the credit limit is refused', async ({app}) => {
   const customer = await addCustomer(business, {creditLimit: 10_000});
   const untaxedProduct = await addProduct(business);
-  await cashier.post('postSale', buildSale(business, [buildLine(untaxedProduct, {qty: 9})], {customerId: customer.id, method: 'account'}));
+  await cashier.post(
+    'postSale',
+    buildSale(business, [buildLine(untaxedProduct, {qty: 9})], {customerId: customer.id, method: 'account'}),
+  );
   await app.signIn(cashier);
   await scanIntoCart(app, `2*${untaxedProduct.sku}`);
   await app.openCart();
@@ -122,5 +125,8 @@ test('a cart for a new customer is held, resumed and sold offline', async ({app}
   await app.setOffline(false);
   await expect(app.getText('INV-000001')).toBeVisible();
   const salesDocs = await business.listRecords('salesDocs');
-  expect(salesDocs.map(({status, customerName}) => `${status} ${customerName}`).sort()).toEqual(['cancelled Corner Deli', 'paid Corner Deli']);
+  expect(salesDocs.map(({status, customerName}) => `${status} ${customerName}`).sort()).toEqual([
+    'cancelled Corner Deli',
+    'paid Corner Deli',
+  ]);
 });

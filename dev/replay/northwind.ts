@@ -1,4 +1,3 @@
-import {readFileSync} from 'node:fs';
 import {join} from 'node:path';
 
 import {
@@ -12,25 +11,19 @@ import {
   type SalesLineInput,
 } from '@cratewell/domain';
 import {groupBy, sumBy} from 'es-toolkit';
-import {read, utils} from 'xlsx';
 
 import {createRequest} from '../support/ApiClient';
 import {EmulatorBusiness} from '../support/EmulatorBusiness';
+import {readCsvRows, type CsvRow} from './csv';
 
 const CURRENCY = 'USD';
 /** Each line's discount is rounded half-up to a cent, and there is no tax. */
 const EXPECTED_TOTAL = 126_579_276;
 
-type Row<Column extends string> = Record<Column, string>;
-type ProductRow = Row<'ProductID' | 'ProductName' | 'UnitPrice' | 'ReorderLevel'>;
-type CustomerRow = Row<'CustomerID' | 'CompanyName'>;
-type OrderRow = Row<'OrderID' | 'CustomerID'>;
-type OrderLineRow = Row<'OrderID' | 'ProductID' | 'UnitPrice' | 'Quantity' | 'Discount'>;
-
-function readRows<ParsedRow>(directory: string, fileName: string): ParsedRow[] {
-  const workbook = read(readFileSync(join(directory, fileName), 'utf8'), {type: 'string', raw: true});
-  return Object.values(workbook.Sheets).flatMap(sheet => utils.sheet_to_json<ParsedRow>(sheet));
-}
+type ProductRow = CsvRow<'ProductID' | 'ProductName' | 'UnitPrice' | 'ReorderLevel'>;
+type CustomerRow = CsvRow<'CustomerID' | 'CompanyName'>;
+type OrderRow = CsvRow<'OrderID' | 'CustomerID'>;
+type OrderLineRow = CsvRow<'OrderID' | 'ProductID' | 'UnitPrice' | 'Quantity' | 'Discount'>;
 
 function formatAmount(amount: number): string {
   return toMajorUnits(amount, CURRENCY).toLocaleString('en-US', {minimumFractionDigits: 2});
@@ -98,16 +91,18 @@ async function verifyBusiness(business: EmulatorBusiness): Promise<void> {
 
 /** Saves, confirms, invoices and pays each order of the Northwind CSV files in `directory`. The emulators must be running. */
 export async function replayNorthwind(directory: string): Promise<void> {
-  const orderLines = readRows<OrderLineRow>(directory, 'order_details.csv');
+  const orderLines = readCsvRows<OrderLineRow>(join(directory, 'order_details.csv'));
   const linesByOrderId = groupBy(orderLines, row => row.OrderID);
   const business = await EmulatorBusiness.create({name: 'Northwind Traders', currency: CURRENCY});
   const {warehouseId} = business;
   await business.admin.postAll([
-    ...readRows<ProductRow>(directory, 'products.csv').map(row => buildProductRequest(row, orderLines, warehouseId)),
-    ...readRows<CustomerRow>(directory, 'customers.csv').map(row =>
+    ...readCsvRows<ProductRow>(join(directory, 'products.csv')).map(row =>
+      buildProductRequest(row, orderLines, warehouseId),
+    ),
+    ...readCsvRows<CustomerRow>(join(directory, 'customers.csv')).map(row =>
       createRequest('saveCustomer', {id: row.CustomerID, version: 0, name: row.CompanyName}),
     ),
-    ...readRows<OrderRow>(directory, 'orders.csv').flatMap(row =>
+    ...readCsvRows<OrderRow>(join(directory, 'orders.csv')).flatMap(row =>
       buildOrderRequests(row, (linesByOrderId[row.OrderID] ?? []).map(buildLine), warehouseId),
     ),
   ]);

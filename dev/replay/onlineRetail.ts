@@ -66,11 +66,18 @@ async function createCatalog(business: EmulatorBusiness, rows: readonly Row[]): 
       openingStock: [{warehouseId: business.warehouseId, qty: sumBy(productRows, row => Number(row.Quantity))}],
     }),
   );
-  const customers = uniq(rows.flatMap(row => getCustomerId(row) ?? [])).map(id => createRequest('saveCustomer', {id, version: 0, name: `Customer ${id}`}));
+  const customers = uniq(rows.flatMap(row => getCustomerId(row) ?? [])).map(id =>
+    createRequest('saveCustomer', {id, version: 0, name: `Customer ${id}`}),
+  );
   await business.admin.postAll([...products, ...customers]);
 }
 
-async function queueSale({session}: HeadlessDevice, warehouseId: string, date: string, rows: readonly Row[]): Promise<void> {
+async function queueSale(
+  {session}: HeadlessDevice,
+  warehouseId: string,
+  date: string,
+  rows: readonly Row[],
+): Promise<void> {
   const lines = rows.map(row => ({
     productId: getProductId(row),
     qty: Number(row.Quantity),
@@ -84,13 +91,30 @@ async function queueSale({session}: HeadlessDevice, warehouseId: string, date: s
   const occurredAt = `${date}T${firstRow?.InvoiceDate.slice(11)}Z`;
   await session.submitOperation(
     'postSale',
-    {id: randomUUID(), warehouseId, customerId: firstRow && getCustomerId(firstRow), lines, tenders: [{method: 'card', amount: total}]},
+    {
+      id: randomUUID(),
+      warehouseId,
+      customerId: firstRow && getCustomerId(firstRow),
+      lines,
+      tenders: [{method: 'card', amount: total}],
+    },
     // The device stamps an entry with its own clock; the replay gives it the sale's time of day.
-    {clientOpId, onQueued: async transaction => void (await transaction.query('UPDATE queue SET occurred_at = ? WHERE client_op_id = ?', [occurredAt, clientOpId]))},
+    {
+      clientOpId,
+      onQueued: async transaction =>
+        void (await transaction.query('UPDATE queue SET occurred_at = ? WHERE client_op_id = ?', [
+          occurredAt,
+          clientOpId,
+        ])),
+    },
   );
 }
 
-async function reportDay(business: EmulatorBusiness, {name, date}: Day, allInvoices: readonly SalesDoc[]): Promise<void> {
+async function reportDay(
+  business: EmulatorBusiness,
+  {name, date}: Day,
+  allInvoices: readonly SalesDoc[],
+): Promise<void> {
   const invoices = allInvoices.filter(invoice => invoice.date === date);
   const sumField = (field: 'subtotal' | 'taxTotal' | 'total'): number => sumBy(invoices, invoice => invoice[field]);
   const {revenue} = await business.admin.call('dashboard', {period: {from: date, to: date}});
@@ -104,20 +128,29 @@ async function reportDay(business: EmulatorBusiness, {name, date}: Day, allInvoi
 /** Queues each file's day of sales offline on one device, reconnects, and prints what the server holds. */
 export async function replayOnlineRetail(paths: readonly string[]): Promise<void> {
   const today = getBusinessDate(new Date(), TIME_ZONE);
-  const days = paths.map((path, index): Day => ({name: basename(path, '.csv'), date: addDaysToDate(today, index - paths.length), rows: readCsvRows<Row>(path).filter(isSaleRow)}));
+  const days = paths.map((path, index): Day => ({
+    name: basename(path, '.csv'),
+    date: addDaysToDate(today, index - paths.length),
+    rows: readCsvRows<Row>(path).filter(isSaleRow),
+  }));
   const emptyDay = days.find(day => day.rows.length === 0);
   if (emptyDay) {
     throw new Error(`${emptyDay.name} has no sale rows with the columns InvoiceNo, Quantity and UnitPrice.`);
   }
   const business = await EmulatorBusiness.create({name: 'Online Retail', currency: CURRENCY, timeZone: TIME_ZONE});
-  await createCatalog(business, days.flatMap(day => day.rows));
+  await createCatalog(
+    business,
+    days.flatMap(day => day.rows),
+  );
 
   // A manager sells, because each row has its own price.
   const device = await HeadlessDevice.start(await business.addMember('manager'));
   try {
     device.setNetwork(false);
     for (const {date, rows} of days) {
-      for (const saleRows of Object.values(groupBy(rows, row => row.InvoiceNo)).flatMap(invoiceRows => chunk(invoiceRows, MAX_DOCUMENT_LINES))) {
+      for (const saleRows of Object.values(groupBy(rows, row => row.InvoiceNo)).flatMap(invoiceRows =>
+        chunk(invoiceRows, MAX_DOCUMENT_LINES),
+      )) {
         await queueSale(device, business.warehouseId, date, saleRows);
       }
     }

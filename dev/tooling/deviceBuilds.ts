@@ -19,12 +19,7 @@ const NATIVE_PACKAGE = /^(react-native-(?!paper|uuid|gifted)|@react-native-|@dr\
 async function checkBundle(platform: string): Promise<void> {
   const outputDirectory = join('build', platform);
   const sourceMapPath = join(outputDirectory, 'index.js.map');
-  await buildBundle(platform, 'index.js', outputDirectory, [
-    '--minify',
-    'false',
-    '--sourcemap-output',
-    sourceMapPath,
-  ]);
+  await buildBundle(platform, 'index.js', outputDirectory, ['--minify', 'false', '--sourcemap-output', sourceMapPath]);
   const sourceMap = JSON.parse(readFileSync(sourceMapPath, 'utf8')) as {sources: string[]};
   const sources = sourceMap.sources.map(source => source.replace(process.cwd(), ''));
   const developmentSources = sources.filter(source => DEVELOPMENT_SOURCE.test(source));

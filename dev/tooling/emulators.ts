@@ -89,3 +89,13 @@ export async function runWithEmulators(work: () => Promise<void>, dataDirectory?
     await stopProcess(cli);
   }
 }
+
+/** As `runWithEmulators`, but uses the emulators that are already running, if any. */
+export async function runWithAnyEmulators(work: () => Promise<void>): Promise<void> {
+  if (await isPostOpServed()) {
+    Object.assign(process.env, EMULATOR_ENVIRONMENT);
+    await work();
+  } else {
+    await runWithEmulators(work);
+  }
+}

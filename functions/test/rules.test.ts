@@ -9,8 +9,22 @@ import {getBusinessReference} from '../src/firebaseAdmin';
 
 const EVERY_MEMBER = ['warehouses', 'products', 'stockLevels', 'memberProfiles'];
 const SELLING = ['customers', 'salesDocs', 'creditNotes', 'payments', 'accountEntries', 'priceLists', 'prices'];
-const STOCK = ['stockMovements', 'stockAdjustments', 'stockCountParts', 'stockTransfers', 'expectedDeliveries', 'goodsReceipts'];
-const PURCHASING = ['suppliers', 'purchaseOrders', 'supplierBills', 'supplierPayments', 'supplierEntries', 'purchaseCosts'];
+const STOCK = [
+  'stockMovements',
+  'stockAdjustments',
+  'stockCountParts',
+  'stockTransfers',
+  'expectedDeliveries',
+  'goodsReceipts',
+];
+const PURCHASING = [
+  'suppliers',
+  'purchaseOrders',
+  'supplierBills',
+  'supplierPayments',
+  'supplierEntries',
+  'purchaseCosts',
+];
 const MANAGEMENT = ['productCosts', 'documentCosts', 'expenses', 'reviewItems', 'auditEvents', 'shifts'];
 const MANAGER_COLLECTIONS = [...EVERY_MEMBER, ...SELLING, ...STOCK, ...PURCHASING, ...MANAGEMENT];
 
@@ -79,7 +93,9 @@ describe.each(ROLES)('the role %s', role => {
 
   test('has the same collections in the table that the app syncs by', () => {
     const ownShifts = role === 'cashier' ? ['shifts'] : [];
-    expect(COLLECTION_NAMES.filter(name => canReadCollection(role, name)).sort()).toEqual([...expectedCollections, ...ownShifts].sort());
+    expect(COLLECTION_NAMES.filter(name => canReadCollection(role, name)).sort()).toEqual(
+      [...expectedCollections, ...ownShifts].sort(),
+    );
   });
 
   test.each([
@@ -96,7 +112,10 @@ describe.each(ROLES)('the role %s', role => {
     ['its own member document', `${businessPath}/members/${role}`],
   ])('reads but does not write %s', async (_, path) => {
     const reference = doc(connect(role), path);
-    expect([await isAllowed(getDoc(reference)), await isAllowed(setDoc(reference, {role: 'admin', active: true}))]).toEqual([true, false]);
+    expect([
+      await isAllowed(getDoc(reference)),
+      await isAllowed(setDoc(reference, {role: 'admin', active: true})),
+    ]).toEqual([true, false]);
   });
 });
 
@@ -119,7 +138,9 @@ describe.each([
 });
 
 test('a cashier lists their own shifts', async () => {
-  const ownShifts = await getDocs(query(collection(connect('cashier'), `${businessPath}/shifts`), where('userId', '==', 'cashier')));
+  const ownShifts = await getDocs(
+    query(collection(connect('cashier'), `${businessPath}/shifts`), where('userId', '==', 'cashier')),
+  );
   expect(ownShifts.docs.map(shift => shift.id)).toEqual(['own']);
 });
 
@@ -148,7 +169,12 @@ describe('userSettings', () => {
     expect(await writeSettings(connect('deactivated', {businessId, role: 'admin'}), 'deactivated')).toBe(false);
   });
 
-  test.each([[{lastWarehouseId: 'main', role: 'admin'}], [{lastWarehouseId: 7}], [{lastWarehouseId: 'x'.repeat(65)}], [{}]])('refuse the fields %j', async fields => {
+  test.each([
+    [{lastWarehouseId: 'main', role: 'admin'}],
+    [{lastWarehouseId: 7}],
+    [{lastWarehouseId: 'x'.repeat(65)}],
+    [{}],
+  ])('refuse the fields %j', async fields => {
     expect(await writeSettings(connect('cashier'), 'cashier', fields)).toBe(false);
   });
 });

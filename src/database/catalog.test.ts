@@ -10,7 +10,13 @@ import {searchRecords} from './search';
 
 const PRODUCTS = [
   {id: 'oil', sku: 'OIL-5001', name: 'Extra virgin olive oil', category: 'Oils', barcode: '036000291452'},
-  {id: 'puree', sku: 'TOM-1', name: 'Tomato purée', category: 'Tinned', packs: [{id: 'case', barcode: '5000000000012'}]},
+  {
+    id: 'puree',
+    sku: 'TOM-1',
+    name: 'Tomato purée',
+    category: 'Tinned',
+    packs: [{id: 'case', barcode: '5000000000012'}],
+  },
   {id: 'olives', sku: '036000291452', name: 'Olives, black olives', category: 'Tinned'},
   {id: 'tea', sku: 'TEA-1', name: '台湾高山乌龙茶'},
   {id: 'sauce', sku: 'SAU-1', name: 'น้ำปลาแท้'},
@@ -19,7 +25,13 @@ const PRODUCTS = [
 let database;
 
 function putProducts(products, changeSeq) {
-  return database.transact(transaction => putRecords(transaction, 'products', products.map(product => ({...PRODUCT_DEFAULTS, changeSeq, ...product}))));
+  return database.transact(transaction =>
+    putRecords(
+      transaction,
+      'products',
+      products.map(product => ({...PRODUCT_DEFAULTS, changeSeq, ...product})),
+    ),
+  );
 }
 
 async function searchIds(filter) {

@@ -61,7 +61,10 @@ test('line 201 is refused with a message', async () => {
   for (const index of range(200)) {
     await cart.addProduct({product: {...product, id: `other-${index}`}, packId: null});
   }
-  expect([cart.getPayloadLines().length, useOverlays.getState().toast.message]).toEqual([200, expect.stringContaining('up to 200 lines')]);
+  expect([cart.getPayloadLines().length, useOverlays.getState().toast.message]).toEqual([
+    200,
+    expect.stringContaining('up to 200 lines'),
+  ]);
 });
 
 test('a change that passes the total limit leaves the cart as it was', async () => {

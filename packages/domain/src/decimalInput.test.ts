@@ -14,9 +14,12 @@ test.each([
   expect(parseAmount(text, currency, separator)).toBe(expectedAmount);
 });
 
-test.each(['', '.', '-1', '1e3', '1,000', '13,75', '1.005', '1.2.3', 'ten', '4006381333931'])('%j is not an amount in dollars', text => {
-  expect(parseAmount(text, 'USD', '.')).toBeNull();
-});
+test.each(['', '.', '-1', '1e3', '1,000', '13,75', '1.005', '1.2.3', 'ten', '4006381333931'])(
+  '%j is not an amount in dollars',
+  text => {
+    expect(parseAmount(text, 'USD', '.')).toBeNull();
+  },
+);
 
 test('a point before three digits is refused where it could group thousands', () => {
   expect(parseQty('1.250', ',')).toBeNull();
@@ -37,12 +40,20 @@ test('every amount up to the limit is read back exactly', () => {
 });
 
 test('any text gives a safe non-negative integer, or null', () => {
-  const textArbitrary = fc.oneof(fc.string({unit: 'binary'}), fc.string({unit: fc.constantFrom(...'0123456789.,-e '), maxLength: 20}));
+  const textArbitrary = fc.oneof(
+    fc.string({unit: 'binary'}),
+    fc.string({unit: fc.constantFrom(...'0123456789.,-e '), maxLength: 20}),
+  );
   fc.assert(
-    fc.property(textArbitrary, fc.constantFrom('USD', 'JPY', 'KWD'), fc.constantFrom('.', ','), (text, currency, separator) => {
-      const amount = parseAmount(text, currency, separator) ?? 0;
-      expect(Number.isSafeInteger(amount) && amount >= 0).toBe(true);
-    }),
+    fc.property(
+      textArbitrary,
+      fc.constantFrom('USD', 'JPY', 'KWD'),
+      fc.constantFrom('.', ','),
+      (text, currency, separator) => {
+        const amount = parseAmount(text, currency, separator) ?? 0;
+        expect(Number.isSafeInteger(amount) && amount >= 0).toBe(true);
+      },
+    ),
     {seed: 1, numRuns: 5000},
   );
 });

@@ -78,5 +78,9 @@ test("Share PDF hands the printer an invoice in which the product's name stays t
   await submitScanField('');
   await userEvent.press(await screen.findByRole('button', {name: 'Complete sale'}));
   await userEvent.press(await screen.findByRole('button', {name: 'Share PDF'}));
-  await waitFor(() => expect(sharePdf).toHaveBeenCalledWith(expect.objectContaining({html: expect.stringContaining('Oil &lt;b&gt;5 L&lt;/b&gt;')})));
+  await waitFor(() =>
+    expect(sharePdf).toHaveBeenCalledWith(
+      expect.objectContaining({html: expect.stringContaining('Oil &lt;b&gt;5 L&lt;/b&gt;')}),
+    ),
+  );
 });

@@ -4,7 +4,10 @@ import {summarizeTenders} from './tenderEntry';
 const format = new Formatter('USD', 'UTC', 'en-US');
 
 test('the selected method takes what is left until an amount is typed', () => {
-  expect(summarizeTenders({method: 'card', texts: {cash: '20'}}, 3450, null, format).tenders).toEqual([{method: 'cash', amount: 2000}, {method: 'card', amount: 1450}]);
+  expect(summarizeTenders({method: 'card', texts: {cash: '20'}}, 3450, null, format).tenders).toEqual([
+    {method: 'cash', amount: 2000},
+    {method: 'card', amount: 1450},
+  ]);
 });
 
 test('a zero total needs no tender', () => {
@@ -12,7 +15,10 @@ test('a zero total needs no tender', () => {
 });
 
 test('a decimal comma is read where the locale types one', () => {
-  expect(summarizeTenders({method: 'cash', texts: {cash: '40,5'}}, 3450, null, new Formatter('EUR', 'UTC', 'de-DE')).settlement.change).toBe(600);
+  expect(
+    summarizeTenders({method: 'cash', texts: {cash: '40,5'}}, 3450, null, new Formatter('EUR', 'UTC', 'de-DE'))
+      .settlement.change,
+  ).toBe(600);
 });
 
 test.each([
@@ -27,5 +33,7 @@ test.each([
 
 test('cash 10 and account 20 on a balance of 90 exceed a limit of 100 by 10', () => {
   const customer = {id: 'cafe', name: 'Café', balance: 9000, creditLimit: 10_000};
-  expect(summarizeTenders({method: 'account', texts: {cash: '10'}}, 3000, customer, format).problem).toBe('Credit limit exceeded by 10.00');
+  expect(summarizeTenders({method: 'account', texts: {cash: '10'}}, 3000, customer, format).problem).toBe(
+    'Credit limit exceeded by 10.00',
+  );
 });

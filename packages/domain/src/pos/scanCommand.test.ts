@@ -16,7 +16,10 @@ test.each([
 });
 
 test('any text gives a quantity that the server accepts, or none', () => {
-  const textArbitrary = fc.oneof(fc.string({unit: 'binary'}), fc.string({unit: fc.constantFrom(...'0123456789.,*- ea')}));
+  const textArbitrary = fc.oneof(
+    fc.string({unit: 'binary'}),
+    fc.string({unit: fc.constantFrom(...'0123456789.,*- ea')}),
+  );
   fc.assert(
     fc.property(textArbitrary, fc.constantFrom('.', ','), (text, separator) => {
       expect(qtySchema.nullable().safeParse(parseScanCommand(text, separator).qty).success).toBe(true);

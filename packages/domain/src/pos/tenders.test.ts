@@ -2,10 +2,17 @@ import fc from 'fast-check';
 
 import {getQuickCashAmounts, settleTenders} from './tenders';
 
-const tendersArbitrary = fc.array(fc.record({method: fc.constantFrom('cash', 'card', 'account'), amount: fc.integer({min: 1, max: 5000})}));
+const tendersArbitrary = fc.array(
+  fc.record({method: fc.constantFrom('cash', 'card', 'account'), amount: fc.integer({min: 1, max: 5000})}),
+);
 
 test('cash 20.00 and then card 20.00 on 34.50 give 5.50 change', () => {
-  expect(settleTenders(3450, [{method: 'cash', amount: 2000}, {method: 'card', amount: 2000}])).toMatchObject({card: 2000, cash: 1450, change: 550});
+  expect(
+    settleTenders(3450, [
+      {method: 'cash', amount: 2000},
+      {method: 'card', amount: 2000},
+    ]),
+  ).toMatchObject({card: 2000, cash: 1450, change: 550});
 });
 
 test('the parts of a settlement add up to the total', () => {

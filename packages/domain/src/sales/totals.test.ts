@@ -35,13 +35,18 @@ test.each([
 test('line amounts equal those of integer arithmetic', () => {
   const divideHalfUp = (dividend, divisor) => (2n * dividend + divisor) / (2n * divisor);
   fc.assert(
-    fc.property(fc.integer({min: 1, max: 1e8}), fc.integer({min: 0, max: 1e7}), fc.integer({min: 0, max: 10_000}), (thousandths, unitPrice, taxRateBp) => {
-      const lineTotal = divideHalfUp(BigInt(thousandths) * BigInt(unitPrice), 1000n);
-      expect(calculateLineAmounts({qty: thousandths / 1000, unitPrice, discount: 0, taxRateBp})).toEqual({
-        lineTotal: Number(lineTotal),
-        tax: Number(divideHalfUp(lineTotal * BigInt(taxRateBp), 10_000n)),
-      });
-    }),
+    fc.property(
+      fc.integer({min: 1, max: 1e8}),
+      fc.integer({min: 0, max: 1e7}),
+      fc.integer({min: 0, max: 10_000}),
+      (thousandths, unitPrice, taxRateBp) => {
+        const lineTotal = divideHalfUp(BigInt(thousandths) * BigInt(unitPrice), 1000n);
+        expect(calculateLineAmounts({qty: thousandths / 1000, unitPrice, discount: 0, taxRateBp})).toEqual({
+          lineTotal: Number(lineTotal),
+          tax: Number(divideHalfUp(lineTotal * BigInt(taxRateBp), 10_000n)),
+        });
+      },
+    ),
     {seed: 1, numRuns: 2000},
   );
 });
@@ -52,5 +57,8 @@ test('tax is summarized by rate, lowest first', () => {
     {taxRateBp: 500, lineTotal: 200, tax: 10},
     {taxRateBp: 1500, lineTotal: 300, tax: 45},
   ];
-  expect(summarizeTax(lines)).toEqual([{taxRateBp: 500, net: 200, tax: 10}, {taxRateBp: 1500, net: 400, tax: 60}]);
+  expect(summarizeTax(lines)).toEqual([
+    {taxRateBp: 500, net: 200, tax: 10},
+    {taxRateBp: 1500, net: 400, tax: 60},
+  ]);
 });
