@@ -1,6 +1,7 @@
 import {
+  buildAdjustmentFields,
   checkStockRemoval,
-  type RecordFields,
+  type NewAdjustmentFields,
   type StockAdjustment,
   type StockLine,
   type Violation,
@@ -12,27 +13,10 @@ import {getStockLevel} from '../../posting/stockLevels';
 import type {OperationContext} from '../../runner/OperationContext';
 import type {UnitOfWork} from '../../runner/UnitOfWork';
 
-type AdjustmentFields = RecordFields<StockAdjustment>;
-
-/** Creates the record of an adjustment or count part: `applied` for a member who may review, else `pending`. */
-export function createAdjustment(
-  context: OperationContext,
-  id: string,
-  fields: Pick<AdjustmentFields, 'warehouseId' | 'reason' | 'note' | 'productCount'> & Partial<AdjustmentFields>,
-): StockAdjustment {
-  return context.unit.create('stockAdjustments', id, {
-    ...context.time,
-    status: context.can('review') ? 'applied' : 'pending',
-    line: null,
-    countId: null,
-    partCount: null,
-    category: null,
-    userId: context.member.userId,
-    offline: context.request.offline,
-    reviewedBy: null,
-    reviewedAt: null,
-    ...fields,
-  });
+/** Creates the record of an adjustment or count part. */
+export function createAdjustment(context: OperationContext, id: string, fields: NewAdjustmentFields): StockAdjustment {
+  const {offline} = context.request;
+  return context.unit.create('stockAdjustments', id, buildAdjustmentFields(context, {...fields, offline}));
 }
 
 /** Returns a violation when `line`, whose stock is loaded, would take on-hand stock below zero. */

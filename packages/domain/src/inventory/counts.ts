@@ -11,7 +11,7 @@ import {isCountedAfter, isMovedAfter} from './stock';
 /** Firestore's limit on the values of an `in` filter. */
 const MAX_FILTER_VALUES = 30;
 
-type CountedLine = Pick<StockCountLine, 'productId' | 'countedQty' | 'countedAt'>;
+export type CountedLine = Pick<StockCountLine, 'productId' | 'countedQty' | 'countedAt'>;
 
 /** The current state of the counted warehouse. */
 export interface CountSource {

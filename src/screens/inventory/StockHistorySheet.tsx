@@ -1,0 +1,106 @@
+import {groupAdjustments, QUERIES, type StockAdjustment, type StockTransfer} from '@cratewell/domain';
+import {useNavigation} from '@react-navigation/native';
+import {uniqBy} from 'es-toolkit';
+import {useState, type ReactElement, type ReactNode} from 'react';
+
+import {ChoiceChips} from '../../components/Chip';
+import {DataList} from '../../components/DataList';
+import type {EmptyStateProps} from '../../components/EmptyState';
+import {ExportMenu} from '../../components/ExportMenu';
+import {FilterStrip} from '../../components/FilterStrip';
+import {Sheet} from '../../components/Sheet';
+import {inventory, stockHistory, transferring} from '../../constants/strings/inventory';
+import {listPendingRecords, queryRecords} from '../../database/records';
+import {toListState, useRemoteList, type ListState} from '../../hooks/useLists';
+import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
+import {useLocalQuery} from '../../hooks/useQueries';
+import {useFormat} from '../../hooks/useSessionState';
+import {mergeParts, useAdjustmentRows, WAITING_BADGE, type RowDefinition} from './adjustmentRows';
+
+interface TabbedListProps<Item> {
+  title: string;
+  tabs: ReactNode;
+  list: ListState<Item>;
+  rows: RowDefinition<Item>;
+  empty: EmptyStateProps;
+}
+
+/** One tab of a sheet: the tabs, the export menu and the list. */
+export function TabbedList<Item>({title, tabs, list, rows, empty}: TabbedListProps<Item>): ReactElement {
+  return (
+    <>
+      <FilterStrip filters={tabs} actions={<ExportMenu list={list} table={{title, columns: rows.exportColumns}} />} />
+      <DataList list={list} empty={empty} {...rows.rowProps} />
+    </>
+  );
+}
+
+function AdjustmentHistory({tabs}: {tabs: ReactNode}): ReactElement {
+  const query = useLocalQuery(['adjustmentHistory'], ['stockAdjustments'], async (sql): Promise<StockAdjustment[]> =>
+    groupAdjustments(await queryRecords(sql, QUERIES.stockAdjustmentsByTime())).flatMap(mergeParts),
+  );
+  return (
+    <TabbedList
+      title={stockHistory.adjustments}
+      tabs={tabs}
+      list={toListState(query.data, query)}
+      rows={useAdjustmentRows()}
+      empty={{icon: 'plus-minus-variant', title: stockHistory.noAdjustmentsTitle, message: stockHistory.emptyMessage}}
+    />
+  );
+}
+
+function TransferHistory({tabs}: {tabs: ReactNode}): ReactElement {
+  const {navigate} = useNavigation();
+  const format = useFormat();
+  const getMemberName = useMemberName();
+  const getWarehouseName = useWarehouseName();
+  const list = useRemoteList(QUERIES.stockTransfersByTime());
+  const {data: pendingTransfers = []} = useLocalQuery(['pendingTransfers'], ['queue'], sql =>
+    listPendingRecords(sql, 'stockTransfers'),
+  );
+  const rows: RowDefinition<StockTransfer> = {
+    rowProps: {
+      getKey: ({id}) => id,
+      onPress: ({id}) => navigate('TransferDetail', {transferId: id}),
+      getSummary: transfer => ({
+        title: transferring.route(getWarehouseName(transfer.fromWarehouseId), getWarehouseName(transfer.toWarehouseId)),
+        details: [format.formatDateTime(transfer.occurredAt), getMemberName(transfer.userId), transfer.note],
+        amount: transferring.lineCount(transfer.lines.length),
+        badge: transfer.changeSeq === 0 ? WAITING_BADGE : null,
+      }),
+    },
+    exportColumns: [
+      {header: inventory.date, type: 'date', getValue: ({date}) => date},
+      {header: transferring.from, type: 'text', getValue: ({fromWarehouseId}) => getWarehouseName(fromWarehouseId)},
+      {header: transferring.to, type: 'text', getValue: ({toWarehouseId}) => getWarehouseName(toWarehouseId)},
+      {header: inventory.madeBy, type: 'text', getValue: ({userId}) => getMemberName(userId)},
+      {header: inventory.note, type: 'text', getValue: ({note}) => note},
+      {header: inventory.products, type: 'number', getValue: ({lines}) => lines.length},
+    ],
+  };
+  return (
+    <TabbedList
+      title={stockHistory.transfers}
+      tabs={tabs}
+      list={{...list, items: uniqBy([...pendingTransfers, ...list.items], ({id}) => id)}}
+      rows={rows}
+      empty={{icon: 'swap-horizontal', title: stockHistory.noTransfersTitle, message: stockHistory.emptyMessage}}
+    />
+  );
+}
+
+/** Every adjustment, count and transfer, so that a clerk can see what became of theirs. */
+export function StockHistorySheet(): ReactElement {
+  const [showsTransfers, setShowsTransfers] = useState(false);
+  const choices = [
+    {value: false, label: stockHistory.adjustments},
+    {value: true, label: stockHistory.transfers},
+  ];
+  const tabs = <ChoiceChips choices={choices} value={showsTransfers} onChange={setShowsTransfers} />;
+  return (
+    <Sheet title={stockHistory.title}>
+      {showsTransfers ? <TransferHistory tabs={tabs} /> : <AdjustmentHistory tabs={tabs} />}
+    </Sheet>
+  );
+}

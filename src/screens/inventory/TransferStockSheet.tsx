@@ -1,0 +1,240 @@
+import {MAX_DOCUMENT_LINES, OPERATIONS, sumUnitsByProduct, toUnits, type Warehouse} from '@cratewell/domain';
+import {useNavigation} from '@react-navigation/native';
+import {useRef, useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+
+import {AddButton} from '../../components/AddButton';
+import {AppText} from '../../components/AppText';
+import {Button} from '../../components/Button';
+import {DataList} from '../../components/DataList';
+import {EmptyState} from '../../components/EmptyState';
+import {FieldRow} from '../../components/fields/Field';
+import {SelectField} from '../../components/fields/SelectField';
+import {TextField} from '../../components/fields/TextField';
+import {FilterStrip} from '../../components/FilterStrip';
+import {Icon} from '../../components/Icon';
+import type {RowSummary} from '../../components/ListRow';
+import {PickerDialog} from '../../components/PickerDialog';
+import {ScanField} from '../../components/ScanField';
+import {ActionBar, QuerySheet, Sheet} from '../../components/Sheet';
+import {Column} from '../../components/Stack';
+import {Stepper} from '../../components/Stepper';
+import {inventory, transferring} from '../../constants/strings/inventory';
+import {cartText} from '../../constants/strings/pos';
+import {colors, spacing} from '../../constants/theme';
+import {findRecord, listRecords} from '../../database/records';
+import {describeLineUnit} from '../../format/lines';
+import {useNewId, useSubmitOperation} from '../../hooks/useAction';
+import {useEditor} from '../../hooks/useEditor';
+import {toListState} from '../../hooks/useLists';
+import {useAssignedWarehouses} from '../../hooks/useLookups';
+import {useLocalQuery} from '../../hooks/useQueries';
+import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
+import type {SheetScreenProps} from '../../navigation/routes';
+import {showToast} from '../../store/overlays';
+import {ProductPickerDialog} from '../../widgets/ProductPickerDialog';
+import {toChoices} from './filterChips';
+import {addLine, getLineKey, setLineQty, toStockLine, type TransferLine} from './transferLines';
+import {useOnHand} from './useOnHand';
+import {useStockScanHandler} from './useStockScanHandler';
+
+interface TransferValues {
+  fromWarehouseId: string;
+  toWarehouseId: string | null;
+  lines: TransferLine[];
+  note: string | null;
+}
+
+function TransferForm({warehouses, firstLines}: {warehouses: Warehouse[]; firstLines: TransferLine[]}): ReactElement {
+  const navigation = useNavigation();
+  const id = useNewId();
+  const format = useFormat();
+  const submitOperation = useSubmitOperation();
+  const sourceWarehouses = useAssignedWarehouses() ?? [];
+  const ownWarehouseId = useWarehouseId();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [repackedLine, setRepackedLine] = useState<TransferLine | null>(null);
+  const listDestinations = (sourceId: string): Warehouse[] => warehouses.filter(warehouse => warehouse.id !== sourceId);
+  const getOnlyDestinationId = (sourceId: string): string | null =>
+    warehouses.length === 2 ? (listDestinations(sourceId)[0]?.id ?? null) : null;
+  const initialValues: TransferValues = {
+    fromWarehouseId: ownWarehouseId,
+    toWarehouseId: getOnlyDestinationId(ownWarehouseId),
+    lines: firstLines,
+    note: null,
+  };
+  const editor = useEditor({
+    actionName: transferring.action,
+    schema: OPERATIONS.transferStock.schema,
+    initialValues,
+    toRequest: values => ({
+      ...values,
+      id,
+      lines: values.lines.map(({product, packId, qty}) => ({productId: product.id, packId, qty})),
+    }),
+    submit: payload => submitOperation('transferStock', payload),
+    onSaved() {
+      navigation.goBack();
+      showToast(transferring.done);
+    },
+  });
+  const {bindField} = editor;
+  const {lines, fromWarehouseId, toWarehouseId} = editor.values;
+  const unitsByProductId = sumUnitsByProduct(lines.map(toStockLine));
+  const getOnHand = useOnHand([...unitsByProductId.keys()].sort(), fromWarehouseId);
+  // Two scans can arrive before the next render.
+  const latestLines = useRef(firstLines);
+
+  function changeLines(newLines: TransferLine[]): void {
+    if (newLines.length > MAX_DOCUMENT_LINES) {
+      showToast(transferring.tooManyLines(MAX_DOCUMENT_LINES));
+    } else {
+      latestLines.current = newLines;
+      bindField('lines').onChange(newLines);
+    }
+  }
+
+  function changeSource(sourceId: string): void {
+    bindField('fromWarehouseId').onChange(sourceId);
+    if (sourceId === toWarehouseId) {
+      bindField('toWarehouseId').onChange(getOnlyDestinationId(sourceId));
+    }
+  }
+
+  const {handleScan, handleChoice} = useStockScanHandler((choice, qty) =>
+    changeLines(addLine(latestLines.current, {...choice, qty})),
+  );
+
+  function getSummary(line: TransferLine): RowSummary {
+    const {product} = line;
+    const stockLine = toStockLine(line);
+    const onHand = getOnHand(product.id);
+    const stockNote =
+      onHand !== undefined &&
+      ((unitsByProductId.get(product.id) ?? 0) > onHand ? (
+        <AppText size="caption" weight="medium" color="error">
+          {transferring.onlyOnHand(format.formatQty(onHand))}
+        </AppText>
+      ) : (
+        inventory.qtyOnHand(format.formatQty(onHand))
+      ));
+    return {
+      title: product.name,
+      details: [
+        describeLineUnit(stockLine, format),
+        line.packId && cartText.unitsInPacks(format.formatQty(toUnits(stockLine))),
+        stockNote,
+      ],
+      accessory: product.packs.length > 0 && <Icon name="chevron-down" color="primary" />,
+      action: (
+        <Stepper
+          key={getLineKey(line)}
+          name={product.name}
+          value={line.qty}
+          onChange={qty => changeLines(setLineQty(latestLines.current, line, qty))}
+        />
+      ),
+    };
+  }
+
+  return (
+    <Sheet
+      title={transferring.title}
+      footer={
+        <ActionBar>
+          <Button
+            isFlexible
+            variant="commit"
+            label={lines.length > 0 ? transferring.submitLines(lines.length) : transferring.submit}
+            isDisabled={lines.length === 0}
+            isBusy={editor.isSaving}
+            onPress={editor.save}
+          />
+        </ActionBar>
+      }>
+      <FilterStrip
+        search={<ScanField placeholder={transferring.scanPlaceholder} onSubmit={handleScan} />}
+        actions={<AddButton label={cartText.addProduct} onPress={() => setIsPickerOpen(true)} />}
+      />
+      <DataList<TransferLine>
+        list={toListState(lines)}
+        getKey={getLineKey}
+        getSummary={getSummary}
+        onPress={line => line.product.packs.length > 0 && setRepackedLine(line)}
+        empty={{icon: 'swap-horizontal', title: transferring.emptyTitle, message: transferring.emptyMessage}}
+        header={
+          <Column style={styles.fields}>
+            <FieldRow>
+              <FieldRow isCompact>
+                <SelectField
+                  label={transferring.from}
+                  choices={toChoices(sourceWarehouses)}
+                  value={fromWarehouseId}
+                  onChange={changeSource}
+                />
+                <SelectField<string | null>
+                  label={transferring.to}
+                  choices={toChoices(listDestinations(fromWarehouseId))}
+                  {...bindField('toWarehouseId')}
+                />
+              </FieldRow>
+              <TextField isOptional label={inventory.note} {...bindField('note')} />
+            </FieldRow>
+          </Column>
+        }
+      />
+      {isPickerOpen && (
+        <ProductPickerDialog
+          warehouseId={fromWarehouseId}
+          onSelect={product => void handleChoice({product, packId: null}, 1)}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+      {repackedLine && (
+        <PickerDialog
+          title={transferring.chooseUnit}
+          choices={[null, ...repackedLine.product.packs.map(pack => pack.id)].map(packId => ({
+            value: packId,
+            label: describeLineUnit(toStockLine({...repackedLine, packId}), format),
+          }))}
+          value={repackedLine.packId}
+          onChange={packId => changeLines(addLine(setLineQty(lines, repackedLine, 0), {...repackedLine, packId}))}
+          onClose={() => setRepackedLine(null)}
+        />
+      )}
+    </Sheet>
+  );
+}
+
+export function TransferStockSheet({route}: SheetScreenProps<'TransferStock'>): ReactElement {
+  const {productId} = route.params;
+  const query = useLocalQuery(['transferStart', productId], ['warehouses', 'products'], async sql => {
+    const product = await findRecord(sql, 'products', productId);
+    const warehouses = (await listRecords(sql, 'warehouses')).filter(warehouse => warehouse.active);
+    return {
+      warehouses: warehouses.sort((a, b) => a.name.localeCompare(b.name)),
+      firstLines: product ? [{product, packId: null, qty: 1}] : [],
+    };
+  });
+  return (
+    <QuerySheet title={transferring.title} query={query}>
+      {start =>
+        start.warehouses.length > 1 ? (
+          <TransferForm {...start} />
+        ) : (
+          <Sheet title={transferring.title}>
+            <EmptyState
+              icon="warehouse"
+              title={transferring.oneWarehouseTitle}
+              message={transferring.oneWarehouseMessage}
+            />
+          </Sheet>
+        )
+      }
+    </QuerySheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  fields: {padding: spacing.gutter, borderBottomWidth: 1, borderColor: colors.divider},
+});

@@ -1,0 +1,16 @@
+import {inventory} from '../../constants/strings/inventory';
+import type {ProductChoice} from '../../database/catalog';
+import {useScanHandler} from '../../hooks/useScanHandler';
+import {showToast} from '../../store/overlays';
+
+type ChoiceHandler = (choice: ProductChoice, qty: number) => void | Promise<void>;
+
+/** Passes scanned or picked products to `onProduct`, inactive ones included, and turns away those without stock. */
+export function useStockScanHandler(onProduct: ChoiceHandler): {
+  handleScan(text: string): Promise<void>;
+  handleChoice: ChoiceHandler;
+} {
+  const handleChoice: ChoiceHandler = (choice, qty) =>
+    choice.product.tracksStock ? onProduct(choice, qty) : showToast(inventory.notStockedToast(choice.product.name));
+  return {handleScan: useScanHandler(handleChoice, {allowsInactive: true}), handleChoice};
+}
