@@ -6,25 +6,25 @@ export const importTypes: Record<ImportType, {name: string; title: string; detai
   products: {
     name: 'Products',
     title: 'Import products',
-    detail: 'With prices, costs, barcodes and opening stock',
+    detail: 'Prices, costs, barcodes and stock',
     hint: 'Exports from Square, Loyverse, Shopify and WooCommerce work as they are. A known SKU updates that product, and a blank cell keeps its value.',
   },
   customers: {
     name: 'Customers',
     title: 'Import customers',
-    detail: 'With credit limits and what they owe today',
+    detail: 'Credit limits and opening balances',
     hint: 'A known customer is updated, and a blank cell keeps its value. Opening balances are paid like invoices and don’t count as revenue.',
   },
   suppliers: {
     name: 'Suppliers',
     title: 'Import suppliers',
-    detail: 'With their contact details',
+    detail: 'Names and contact details',
     hint: 'A known supplier is updated, and a blank cell keeps its value.',
   },
   prices: {
     name: 'Prices',
     title: 'Import prices',
-    detail: 'Trade prices and quantity breaks for a price list',
+    detail: 'A price list’s prices and breaks',
     hint: 'Each row adds or replaces one price, by SKU. Prices that the file doesn’t mention stay.',
   },
 };

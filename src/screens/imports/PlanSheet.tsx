@@ -1,6 +1,7 @@
 import type {ImportPlan, ImportRowStatus, PlannedRow} from '@cratewell/domain';
 import {partition} from 'es-toolkit';
 import {useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Badge, type BadgeProps} from '../../components/Badge';
@@ -11,7 +12,7 @@ import {PickerChip} from '../../components/PickerDialog';
 import {Column} from '../../components/Stack';
 import {ValueRow} from '../../components/ValueRow';
 import {imports, plannedStatusNames, postedStatusNames} from '../../constants/strings/imports';
-import {tones, type Tone} from '../../constants/theme';
+import {spacing, tones, type Tone} from '../../constants/theme';
 import {toListState} from '../../hooks/useLists';
 import {useFormat} from '../../hooks/useSessionState';
 import {describeRow} from './describeRow';
@@ -87,7 +88,7 @@ export function PlanSheet({header, draft, plan, isPosted, children, buttons}: Pl
         {issues}
       </AppText>
     );
-    return [...describeRow(row, draft, format).facts, issueText];
+    return [issueText, ...describeRow(row, draft, format).facts];
   }
 
   return (
@@ -158,7 +159,7 @@ export function PlanSheet({header, draft, plan, isPosted, children, buttons}: Pl
             {
               header: imports.record,
               render: row => (
-                <Column gap="none">
+                <Column gap="none" style={styles.nameCell}>
                   <AppText weight="medium" numberOfLines={2}>
                     {getName(row)}
                   </AppText>
@@ -176,3 +177,7 @@ export function PlanSheet({header, draft, plan, isPosted, children, buttons}: Pl
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  nameCell: {maxWidth: '100%', paddingVertical: spacing.xs},
+});

@@ -30,14 +30,24 @@ test('an incomplete mapping names the missing column', () => {
 });
 
 test('reads the chosen sheet instead of the likeliest one', () => {
-  const workbook = utils.book_new(utils.aoa_to_sheet([['SKU', 'Name'], ['A', 'Oil']]), 'Current');
+  const workbook = utils.book_new(
+    utils.aoa_to_sheet([
+      ['SKU', 'Name'],
+      ['A', 'Oil'],
+    ]),
+    'Current',
+  );
   utils.book_append_sheet(workbook, utils.aoa_to_sheet([['SKU'], ['B']]), 'Old');
   const file = {name: 'file.xlsx', bytes: write(workbook, {type: 'buffer'})};
   expect(readDraft({type: 'products', file, sheetName: 'Old'}, []).table.rows[0].cells).toEqual(['B']);
 });
 
 test('describes a product with the values that were parsed', async () => {
-  expect(await describeFirstRow('products', 'SKU;Name;Price;Cost;Stock\nA;Oil;13,75;9,10;4', {existing: {warehouses: [MAIN_WAREHOUSE]}})).toEqual({
+  expect(
+    await describeFirstRow('products', 'SKU;Name;Price;Cost;Stock\nA;Oil;13,75;9,10;4', {
+      existing: {warehouses: [MAIN_WAREHOUSE]},
+    }),
+  ).toEqual({
     name: 'Oil',
     facts: ['A', 'Cost $9.10', 'Stock 4'],
     amount: 1375,

@@ -10,6 +10,7 @@ import {SwitchField} from '../../components/fields/SwitchField';
 import {TextField} from '../../components/fields/TextField';
 import {Notice} from '../../components/Notice';
 import {QuerySheet} from '../../components/Sheet';
+import {IconRow} from '../../components/ValueRow';
 import {roleNames} from '../../constants/strings/common';
 import {roleDescriptions, team} from '../../constants/strings/team';
 import {useSession} from '../../hooks/contexts';
@@ -55,7 +56,11 @@ function MemberForm({member, members, warehouses}: MemberFormProps): ReactElemen
       role: member?.role ?? 'cashier',
       warehouseIds: warehouses.map(({id}) => id).filter(id => member?.warehouseIds.includes(id) ?? true),
     },
-    toRequest: values => ({...values, warehouseIds: needsWarehouses(values.role) ? values.warehouseIds : null}),
+    toRequest: values => ({
+      ...values,
+      name: member ? values.name : values.name.trim() || null,
+      warehouseIds: needsWarehouses(values.role) ? values.warehouseIds : null,
+    }),
     async submit({email, ...fields}) {
       if (member) {
         await session.backend.call('setRole', {userId: member.userId, ...fields});
@@ -75,6 +80,9 @@ function MemberForm({member, members, warehouses}: MemberFormProps): ReactElemen
   const existingMember = findByEmail(email);
   const emailField = editor.bindField('email');
   const warehouseField = editor.bindField('warehouseIds');
+  const nameInput = (
+    <TextField label={team.name} isOptional={!member} autoCapitalize="words" {...editor.bindField('name')} />
+  );
   const isSelfDemotion = member?.userId === session.member.userId && role !== member.role;
   return (
     <EditorSheet
@@ -85,19 +93,26 @@ function MemberForm({member, members, warehouses}: MemberFormProps): ReactElemen
       {member?.active === false && (
         <Notice tone="neutral" icon="account-off-outline" message={team.deactivatedNotice} />
       )}
-      <FieldRow>
-        <TextField label={team.name} autoCapitalize="words" autoFocus={!member} {...editor.bindField('name')} />
-        <TextField
-          {...emailField}
-          label={team.email}
-          inputMode="email"
-          autoCapitalize="none"
-          autoComplete="off"
-          isDisabled={member !== undefined}
-          hint={member ? undefined : existingMember ? team.alreadyMember(existingMember.name) : team.emailHint}
-          error={existingMember?.active === false ? team.alreadyDeactivated(existingMember.name) : emailField.error}
-        />
-      </FieldRow>
+      {member ? (
+        <>
+          <IconRow icon="email-outline" text={member.email} />
+          {nameInput}
+        </>
+      ) : (
+        <FieldRow>
+          <TextField
+            {...emailField}
+            autoFocus
+            label={team.email}
+            inputMode="email"
+            autoCapitalize="none"
+            autoComplete="off"
+            hint={existingMember ? team.alreadyMember(existingMember.name) : team.emailHint}
+            error={existingMember?.active === false ? team.alreadyDeactivated(existingMember.name) : emailField.error}
+          />
+          {nameInput}
+        </FieldRow>
+      )}
       <SelectField
         label={team.role}
         choices={ROLE_CHOICES}

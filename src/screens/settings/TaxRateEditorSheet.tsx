@@ -1,5 +1,5 @@
-import {MAX_DOCUMENT_LINES, nameSchema, rateBpSchema} from '@cratewell/domain';
-import {chunk} from 'es-toolkit';
+import {MAX_DOCUMENT_LINES, nameSchema, rateBpSchema, type TaxRate} from '@cratewell/domain';
+import {chunk, pick} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {z} from 'zod';
 
@@ -18,20 +18,59 @@ import {useEditor} from '../../hooks/useEditor';
 import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {requestConfirmation, showToast} from '../../store/overlays';
-import {applyTaxRate, listProductIdsByRate} from './taxRates';
+import {applyTaxRate, listProductIdsByRate, type ListedTaxRate, type TaxSettings} from './taxRates';
 import {useProductCountsByRate} from './useProductCountsByRate';
 
+interface TaxRateValues {
+  name: string;
+  rateBp: number | null;
+  isDefault: boolean;
+  updatesProducts: boolean;
+  /** The settings and the rate that the edit applies to. A version conflict replaces both. */
+  base: {settings: TaxSettings; original: ListedTaxRate | undefined};
+}
+
+function listOtherRates({settings, original}: TaxRateValues['base']): TaxRate[] {
+  return settings.taxRates.filter(({name}) => name !== original?.name);
+}
+
+function findEqualRate(base: TaxRateValues['base']): TaxRate | undefined {
+  return listOtherRates(base).find(({rateBp}) => rateBp === base.original?.rateBp);
+}
+
+function isNameTaken({name, base}: Pick<TaxRateValues, 'name' | 'base'>): boolean {
+  return listOtherRates(base).some(other => other.name.toLowerCase() === name.trim().toLowerCase());
+}
+
+function buildValues(business: TaxSettings, openedRate: ListedTaxRate | undefined): TaxRateValues {
+  const original = business.taxRates.find(({name}) => name === openedRate?.name) ?? openedRate;
+  const base = {settings: pick(business, ['taxRates', 'defaultTaxRateBp']), original};
+  return {
+    name: original?.name ?? '',
+    rateBp: original?.rateBp ?? null,
+    isDefault: original?.rateBp === business.defaultTaxRateBp,
+    updatesProducts: !findEqualRate(base),
+    base,
+  };
+}
+
+const taxRateFormSchema = z
+  .object({
+    version: z.int(),
+    name: nameSchema,
+    rateBp: rateBpSchema,
+    isDefault: z.boolean(),
+    updatesProducts: z.boolean(),
+    base: z.custom<TaxRateValues['base']>(),
+  })
+  .refine(values => !isNameTaken(values), {path: ['name']});
+
 export function TaxRateEditorSheet({navigation, route}: SheetScreenProps<'TaxRateEditor'>): ReactElement {
-  const original = route.params.rate;
   const session = useSession();
   const format = useFormat();
   const submitOperation = useSubmitOperation();
   const {data: productCounts} = useProductCountsByRate();
   const [progress, setProgress] = useState<number | null>(null);
-  const [otherRates] = useState(() => session.business.taxRates.filter(({name}) => name !== original?.name));
-  const equalRate = otherRates.find(({rateBp}) => rateBp === original?.rateBp);
-  const isNameTaken = (name: string): boolean =>
-    otherRates.some(other => other.name.toLowerCase() === name.trim().toLowerCase());
 
   /** Returns the number of products that had `fromTaxRateBp`. */
   async function updateProducts(fromTaxRateBp: number, toTaxRateBp: number): Promise<number> {
@@ -47,27 +86,19 @@ export function TaxRateEditorSheet({navigation, route}: SheetScreenProps<'TaxRat
 
   const editor = useEditor({
     actionName: taxRates.saveAction,
-    schema: z.object({
-      name: nameSchema.refine(name => !isNameTaken(name)),
-      rateBp: rateBpSchema,
-      isDefault: z.boolean(),
-      updatesProducts: z.boolean(),
-    }),
-    initialValues: {
-      name: original?.name ?? '',
-      rateBp: original?.rateBp ?? null,
-      isDefault: original?.rateBp === session.business.defaultTaxRateBp,
-      updatesProducts: !equalRate,
-    },
-    toRequest: values => values,
-    async submit({updatesProducts, ...rate}) {
+    schema: taxRateFormSchema,
+    initialValues: buildValues(session.business, route.params.rate),
+    initialVersion: session.business.version,
+    toValues: (business: TaxSettings) => buildValues(business, route.params.rate),
+    toRequest: (values, {version}) => ({...values, version}),
+    async submit({version, updatesProducts, base: {settings, original}, ...rate}) {
+      const isCurrent = version >= session.business.version;
       // Products go first: after a lost connection the old rate is still listed, and saving again finishes the rest.
       const updatedCount =
-        original && updatesProducts && rate.rateBp !== original.rateBp
+        isCurrent && original && updatesProducts && rate.rateBp !== original.rateBp
           ? await updateProducts(original.rateBp, rate.rateBp).finally(() => setProgress(null))
           : 0;
-      const {business} = session;
-      await submitOperation('saveBusiness', {version: business.version, ...applyTaxRate(business, original, rate)});
+      await submitOperation('saveBusiness', {version, ...applyTaxRate(settings, original, rate)});
       return updatedCount;
     },
     onSaved(updatedCount) {
@@ -91,6 +122,8 @@ export function TaxRateEditorSheet({navigation, route}: SheetScreenProps<'TaxRat
   });
 
   const nameField = editor.bindField('name');
+  const {original} = editor.values.base;
+  const equalRate = findEqualRate(editor.values.base);
   const originalName = original?.name;
   const productCount = (original && productCounts?.get(original.rateBp)) ?? 0;
   return (
@@ -112,7 +145,7 @@ export function TaxRateEditorSheet({navigation, route}: SheetScreenProps<'TaxRat
           label={taxRates.name}
           placeholder={taxRates.namePlaceholder}
           autoFocus={!originalName}
-          error={isNameTaken(nameField.value) ? taxRates.duplicateName : nameField.error}
+          error={isNameTaken(editor.values) ? taxRates.duplicateName : nameField.error}
         />
         <NumberField kind="percent" label={taxRates.rate} {...editor.bindField('rateBp')} />
       </FieldRow>

@@ -2,7 +2,7 @@ import type {Business, TaxRate} from '@cratewell/domain';
 
 import type {SqlReader} from '../../database/Database';
 
-type TaxSettings = Pick<Business, 'taxRates' | 'defaultTaxRateBp'>;
+export type TaxSettings = Pick<Business, 'taxRates' | 'defaultTaxRateBp'>;
 
 export interface ListedTaxRate {
   /** Null for a rate that is in use and that the settings do not list. */
