@@ -21,6 +21,9 @@ test('acceptance check 11: an invited clerk sees only Inventory and Purchases re
   await app.signIn({email});
 
   await expect(page.getByRole('tab')).toHaveText([/Inventory/, /Purchases/]);
+  await app.getTab('Purchases').click();
+  await expect(app.getText(/deliveries/i)).toBeVisible();
+  await expect(app.getText('Suppliers')).toHaveCount(0);
 });
 
 test('an admin deactivates and reactivates a member', async ({app}) => {

@@ -16,12 +16,10 @@ import {Touchable} from '../../components/Touchable';
 import {IconRow} from '../../components/ValueRow';
 import {imports, importTypes} from '../../constants/strings/imports';
 import {colors, radii, spacing} from '../../constants/theme';
-import {listRecords} from '../../database/records';
 import {toSpreadsheetFile} from '../../documents/tableExport';
 import {useServices} from '../../hooks/contexts';
 import {useAction} from '../../hooks/useAction';
-import {useAssignedWarehouses} from '../../hooks/useLookups';
-import {useLocalQuery} from '../../hooks/useQueries';
+import {useAssignedWarehouses, usePriceLists} from '../../hooks/useLookups';
 import {useIsOffline} from '../../hooks/useSessionState';
 import type {ImportTarget} from './importDraft';
 import type {StepProps} from './useImportFlow';
@@ -79,7 +77,7 @@ export function FileStep({header, flow, problem, target, onChangeTarget}: FileSt
   const {files} = useServices();
   const isOffline = useIsOffline();
   const warehouses = useAssignedWarehouses() ?? [];
-  const {data: priceLists} = useLocalQuery(['importPriceLists'], ['priceLists'], sql => listRecords(sql, 'priceLists'));
+  const priceLists = usePriceLists();
   const [hasTriedPicking, setHasTriedPicking] = useState(false);
   const {type, priceListId} = target;
   const isPriceListMissing = type === 'prices' && !priceListId;
@@ -137,12 +135,12 @@ export function FileStep({header, flow, problem, target, onChangeTarget}: FileSt
         {type === 'prices' && (
           <SelectField
             label={imports.priceList}
-            choices={priceLists?.map(({id, name}) => ({value: id, label: name})) ?? []}
+            choices={priceLists.map(({id, name}) => ({value: id, label: name}))}
             value={priceListId}
             onChange={id => onChangeTarget({...target, priceListId: id})}
-            isDisabled={priceLists?.length === 0}
+            isDisabled={priceLists.length === 0}
             error={
-              priceLists?.length === 0
+              priceLists.length === 0
                 ? imports.noPriceLists
                 : isPriceListMissing && hasTriedPicking
                   ? imports.priceListRequired
