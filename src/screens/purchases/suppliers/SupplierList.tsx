@@ -1,4 +1,4 @@
-import {calculateAccountAgeing, IMPORT_HEADERS, type Supplier} from '@cratewell/domain';
+import {calculateAccountAgeing, type Supplier} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
 import {sumBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
@@ -17,25 +17,10 @@ import {common, formatCount} from '../../../constants/strings/common';
 import {purchases, supplierText} from '../../../constants/strings/purchasing';
 import {listOwingAccounts} from '../../../database/accounts';
 import {countCachedRecords} from '../../../database/cache';
-import type {ExportTable} from '../../../documents/tableExport';
 import {useLocalQuery} from '../../../hooks/useQueries';
 import {useAccess, useFormat} from '../../../hooks/useSessionState';
+import {SUPPLIER_TABLE} from './supplierExport';
 import {useSupplierSearch} from './useSupplierSearch';
-
-const HEADERS = IMPORT_HEADERS.suppliers;
-
-/** Has the importer's headers, so that the file imports back. */
-const EXPORT_TABLE: ExportTable<Supplier> = {
-  title: purchases.suppliers,
-  columns: [
-    {header: HEADERS.name, type: 'text', getValue: supplier => supplier.name},
-    {header: HEADERS.phone, type: 'text', getValue: supplier => supplier.phone},
-    {header: HEADERS.email, type: 'text', getValue: supplier => supplier.email},
-    {header: HEADERS.address, type: 'text', getValue: supplier => supplier.address},
-    {header: accounts.balance, type: 'money', getValue: supplier => supplier.balance},
-    {header: HEADERS.recordId, type: 'text', getValue: supplier => supplier.id},
-  ],
-};
 
 function SupplierTotals(): ReactElement | null {
   const format = useFormat();
@@ -81,7 +66,7 @@ export function SupplierList(): ReactElement {
         }
         actions={
           <>
-            <ExportMenu list={list} table={EXPORT_TABLE} items={importActions} />
+            <ExportMenu list={list} table={SUPPLIER_TABLE} items={importActions} />
             <AddButton {...addAction} />
           </>
         }
