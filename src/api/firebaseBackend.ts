@@ -47,13 +47,18 @@ export function createFirebaseBackend({app, auth, functions, firestore, listener
 
   /** A permission error may come from a token with stale claims, so it gets one retry with a fresh token. */
   async function sendAsMember<Result>(request: () => Promise<Result>, timeoutMs?: number): Promise<Result> {
+    const user = await sendRequest(getUser);
     try {
       return await sendRequest(request, timeoutMs);
     } catch (error) {
       if (!isForbidden(error)) {
         throw error;
       }
-      await sendRequest(async () => (await getUser()).getIdToken(true));
+      await sendRequest(() => user.getIdToken(true));
+      // A request must not be repeated in the name of a member who has signed in since.
+      if (auth.currentUser?.uid !== user.uid) {
+        throw new AccessError('sessionExpired');
+      }
       return sendRequest(request, timeoutMs);
     }
   }

@@ -17,10 +17,14 @@ export interface SqlTransaction extends SqlReader {
 /** The statements of each schema version, oldest first. A released version is never edited. */
 export type Migrations = readonly (readonly string[])[];
 
+/** The database was closed, by a sign-out or a change of role, before a statement could run. */
+export class ClosedDatabaseError extends Error {}
+
 /** One SQLite connection. Reads and transactions run one at a time, so no read sees uncommitted rows. */
 export class Database implements SqlReader {
   private readonly mutex = new Mutex();
   private readonly listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
+  private isClosed = false;
 
   private constructor(private readonly connection: SqliteConnection) {}
 
@@ -69,10 +73,19 @@ export class Database implements SqlReader {
   }
 
   close(): Promise<void> {
-    return this.mutex.runExclusive(() => this.connection.close());
+    return this.mutex.runExclusive(async () => {
+      if (!this.isClosed) {
+        this.isClosed = true;
+        await this.connection.close();
+      }
+    });
   }
 
   private execute<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
+    // The native library finds a connection by its name, which the next session may have opened again.
+    if (this.isClosed) {
+      return Promise.reject(new ClosedDatabaseError('The database is closed.'));
+    }
     return this.connection.execute(sql, parameters) as Promise<Row[]>;
   }
 

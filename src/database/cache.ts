@@ -11,6 +11,9 @@ import {
 
 import type {SqlReader, SqlTransaction} from './Database';
 
+/** Every table that delta sync fills, directly or through triggers. */
+const CACHE_TABLES = ['records', 'record_terms', 'product_list', 'sync_cursors'];
+
 export interface SyncCursor {
   /** `(changeSeq, id)` of the last record fetched. */
   position: FieldValue[] | null;
@@ -49,7 +52,7 @@ export async function countCachedRecords(sql: SqlReader, collections: readonly C
 const IS_NOT_QUEUED = '(client_op_id IS NULL OR client_op_id NOT IN (SELECT client_op_id FROM queue))';
 
 /** Deletes cached records with their cursors. The queue and the provisional records of its entries stay. */
-export async function clearCollections(
+async function clearCollections(
   transaction: SqlTransaction,
   collections: readonly CollectionName[],
 ): Promise<void> {
@@ -58,6 +61,28 @@ export async function clearCollections(
   await transaction.query(`DELETE FROM records WHERE ${inCollections} AND ${IS_NOT_QUEUED}`, parameters);
   await transaction.query(`DELETE FROM sync_cursors WHERE ${inCollections}`, parameters);
   transaction.markChanged(...collections);
+}
+
+/**
+ * Empties the cache by dropping and creating its tables, which unlike a delete does not depend on
+ * their content being intact. The queue and the provisional records of its entries stay.
+ */
+export async function resetCache(transaction: SqlTransaction): Promise<void> {
+  const definitions = await transaction.query<{sql: string}>(
+    'SELECT sql FROM sqlite_master WHERE tbl_name IN (SELECT value FROM json_each(?)) AND sql IS NOT NULL ORDER BY rowid',
+    [JSON.stringify(CACHE_TABLES)],
+  );
+  for (const statement of [
+    `CREATE TABLE queued_records AS SELECT * FROM records
+     WHERE client_op_id IN (SELECT client_op_id FROM queue) AND json_valid(data) AND json_valid(terms)`,
+    ...CACHE_TABLES.map(table => `DROP TABLE ${table}`),
+    ...definitions.map(definition => definition.sql),
+    'INSERT INTO records SELECT * FROM queued_records',
+    'DROP TABLE queued_records',
+  ]) {
+    await transaction.query(statement);
+  }
+  transaction.markChanged(...COLLECTION_NAMES);
 }
 
 /** Keeps only the records of `userId` in collections with an `ownerField`, and makes delta sync fetch those again. */

@@ -12,6 +12,7 @@ import type {SqlTransaction} from '../database/Database';
 import {
   acknowledgeEntry,
   deleteEntry,
+  deleteSyncedEntries,
   getReferencedIds,
   listSendableEntries,
   recordFailedAttempt,
@@ -50,14 +51,18 @@ export class QueueSender {
    */
   startOnlineAttempt(clientOpId: string, onReverted: OnlineAttempt['onReverted']): Promise<OperationResult | null> {
     return new Promise((resolve, reject) => {
-      const timer = setTimeout(() => this.takeAttempt(clientOpId)?.resolve(null), ONLINE_ATTEMPT_TIMEOUT_MS);
+      const timer = setTimeout(() => this.endOnlineAttempt(clientOpId), ONLINE_ATTEMPT_TIMEOUT_MS);
       this.onlineAttempts.set(clientOpId, {timer, resolve, reject, onReverted});
     });
   }
 
-  /** Lets every waiting user go on; their entries are sent again as offline ones. */
+  /** Lets the waiting user go on; the entry is sent again as an offline one. */
+  endOnlineAttempt(clientOpId: string): void {
+    this.takeAttempt(clientOpId)?.resolve(null);
+  }
+
   endOnlineAttempts(): void {
-    [...this.onlineAttempts.keys()].forEach(clientOpId => this.takeAttempt(clientOpId)?.resolve(null));
+    [...this.onlineAttempts.keys()].forEach(clientOpId => this.endOnlineAttempt(clientOpId));
   }
 
   /** Sends one batch. Returns false when there is nothing to send. */
@@ -97,7 +102,10 @@ export class QueueSender {
     const clientOpIds = entries.map(entry => entry.clientOpId);
     const isServerFault = error instanceof ServerFaultError;
     const lastError: SerializedError = {code: isServerFault ? 'internal' : 'unavailable', message: String(error)};
-    await database.transact(transaction => recordFailedAttempt(transaction, clientOpIds, lastError));
+    // The attempt count is only shown, so a failure to store it must not replace `error`.
+    await database
+      .transact(transaction => recordFailedAttempt(transaction, clientOpIds, lastError))
+      .catch(() => undefined);
     if (!isServerFault || ++this.serverFaultCount < MAX_SERVER_FAULTS) {
       throw error;
     }
@@ -139,6 +147,8 @@ export class QueueSender {
           // Otherwise it stays pending: its online refusal came late, or it depends on an entry that did not post.
           unpostedIds.add(entry.payload.id);
         }
+        // The answer to a repeated request can be older than the cache, so that no pull follows it.
+        await deleteSyncedEntries(transaction, this.context.store.getState().syncedChangeSeq);
       });
     } catch (error) {
       answers.forEach(({attempt}) => attempt?.resolve(null));

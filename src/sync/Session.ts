@@ -1,5 +1,4 @@
 import {
-  COLLECTION_NAMES,
   getBusinessDate,
   isQueueable,
   OPERATIONS,
@@ -15,22 +14,20 @@ import {createStore, type StoreApi} from 'zustand/vanilla';
 
 import type {Backend} from '../api/Backend';
 import {ConnectionError, type AccessError} from '../api/errors';
-import {clearCollections, restrictCache} from '../database/cache';
-import {Database, type SqlReader, type SqlTransaction} from '../database/Database';
+import {resetCache, restrictCache} from '../database/cache';
+import type {Database, SqlReader, SqlTransaction} from '../database/Database';
 import {insertEffects} from '../database/effects';
-import {BUSINESS_MIGRATIONS} from '../database/migrations';
 import {deleteEntry, insertEntry, listSendableEntries, reassignEntries, requeueEntry} from '../database/queue';
 import {putRecords} from '../database/records';
-import {deleteSetting, getSetting, putSetting} from '../database/settings';
+import {deleteSetting, putSetting} from '../database/settings';
 import type {DataServices} from '../services/types';
 import {createId} from './createId';
+import {openBusinessDatabase} from './openBusinessDatabase';
 import {planOperation} from './plans';
 import {toRecord, type PlanContext} from './plans/plan';
 import {SyncLoop} from './SyncLoop';
 import {SETTING_KEYS, type SyncContext, type SyncState} from './syncState';
-
-/** How long an online-only operation waits for the queue before it, and for the cache after it. */
-const SYNC_WAIT_TIMEOUT_MS = 4000;
+import {waitForChange} from './waitForChange';
 
 export interface SubmitOptions {
   /** Pass the same id when repeating an operation whose answer was lost. */
@@ -63,30 +60,9 @@ export class Session implements SyncContext {
     member: Member,
     verifyMembership: (cause?: AccessError) => Promise<void>,
   ): Promise<Session> {
-    const database = await Database.open(services.sqlite, `business-${member.businessId}`, BUSINESS_MIGRATIONS);
-    const reader = `${member.userId}/${member.role}`;
-    if ((await getSetting(database, SETTING_KEYS.lastReader)) !== reader) {
-      await database.transact(async transaction => {
-        await restrictCache(transaction, member);
-        await putSetting(transaction, SETTING_KEYS.lastReader, reader);
-      });
-    }
-    const state: SyncState = {
-      member,
-      business: await getSetting<Business>(database, SETTING_KEYS.business),
-      warehouseId: await getSetting<string>(database, SETTING_KEYS.warehouseId),
-      hasSyncedOnce: (await getSetting<boolean>(database, SETTING_KEYS.hasSyncedOnce)) ?? false,
-      isOffline: false,
-      progress: null,
-      syncedChangeSeq: 0,
-    };
-    return new Session(
-      backend,
-      database,
-      createStore(() => state),
-      services,
-      verifyMembership,
-    );
+    const {database, state} = await openBusinessDatabase(services.sqlite, member);
+    const store = createStore(() => state);
+    return new Session(backend, database, store, services, verifyMembership);
   }
 
   get member(): Member {
@@ -132,7 +108,7 @@ export class Session implements SyncContext {
   /** Waits, for a few seconds at most, until the cache holds `changeSeq`. */
   waitForChangeSeq(changeSeq: number): Promise<void> {
     this.loop.requireChangeSeq(changeSeq);
-    return this.waitUntil(this.store, () => this.store.getState().syncedChangeSeq >= changeSeq);
+    return waitForChange(this.store, () => this.store.getState().syncedChangeSeq >= changeSeq);
   }
 
   /** Contacts the server now, without waiting for the backoff. */
@@ -159,11 +135,12 @@ export class Session implements SyncContext {
   /** Downloads everything again. The queue and drafts stay. */
   rebuildCache(): Promise<void> {
     return this.loop.runBetweenSteps(async () => {
+      // The screens close first, so that the open cart is not repriced against an empty cache.
+      this.store.setState({hasSyncedOnce: false, progress: null, syncedChangeSeq: 0});
       await this.database.transact(async transaction => {
-        await clearCollections(transaction, COLLECTION_NAMES);
+        await resetCache(transaction);
         await deleteSetting(transaction, SETTING_KEYS.hasSyncedOnce);
       });
-      this.store.setState({hasSyncedOnce: false, progress: null, syncedChangeSeq: 0});
     });
   }
 
@@ -177,13 +154,14 @@ export class Session implements SyncContext {
   /** With `isSignOut`, what a cashier may not read is deleted at once; `open` does the rest for the next role. */
   async close({isSignOut}: {isSignOut: boolean}): Promise<void> {
     this.loop.stop();
-    if (isSignOut) {
-      await this.database.transact(async transaction => {
+    const restriction =
+      isSignOut &&
+      this.database.transact(async transaction => {
         await restrictCache(transaction, {userId: this.member.userId, role: 'cashier'});
         await deleteSetting(transaction, SETTING_KEYS.warehouseId);
       });
-    }
-    await this.database.close();
+    // Both are queued at once, so that a page in flight cannot be stored between them.
+    await Promise.all([restriction, this.database.close()]);
   }
 
   private async queueOperation<Name extends OperationName>(
@@ -193,7 +171,7 @@ export class Session implements SyncContext {
     options: SubmitOptions,
   ): Promise<OperationResult | null> {
     let onlineAttempt: Promise<OperationResult | null> | null = null;
-    await this.database.transact(async transaction => {
+    const commit = this.database.transact(async transaction => {
       const context = this.createPlanContext(transaction, clientOpId);
       const {
         violations: [violation] = [],
@@ -224,6 +202,10 @@ export class Session implements SyncContext {
         onlineAttempt = this.loop.sender.startOnlineAttempt(clientOpId, options.onReverted);
       }
     });
+    await commit.catch((error: unknown) => {
+      this.loop.sender.endOnlineAttempt(clientOpId);
+      throw error;
+    });
     if (onlineAttempt) {
       this.loop.wake();
     }
@@ -236,7 +218,7 @@ export class Session implements SyncContext {
       (await listSendableEntries(this.database, this.member.userId)).length === 0;
     if (!(await isQueueSent())) {
       this.retrySync();
-      await this.waitUntil(this.database, isQueueSent);
+      await waitForChange(this.database, isQueueSent);
     }
     try {
       const result = await this.backend.call('postOp', {op, payload, clientOpId});
@@ -248,23 +230,5 @@ export class Session implements SyncContext {
       }
       throw error;
     }
-  }
-
-  /** Resolves when `isSatisfied` holds after a change of `source`, or after `SYNC_WAIT_TIMEOUT_MS`. */
-  private waitUntil(
-    source: {subscribe(listener: () => void): () => void},
-    isSatisfied: () => boolean | Promise<boolean>,
-  ): Promise<void> {
-    return new Promise(resolve => {
-      const finish = (): void => {
-        clearTimeout(timer);
-        unsubscribe();
-        resolve();
-      };
-      const check = (): void => void Promise.resolve(isSatisfied()).then(result => result && finish(), finish);
-      const timer = setTimeout(finish, SYNC_WAIT_TIMEOUT_MS);
-      const unsubscribe = source.subscribe(check);
-      check();
-    });
   }
 }

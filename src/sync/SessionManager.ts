@@ -49,7 +49,8 @@ export class SessionManager {
     manager.stopWatchingUser = backend.watchUser(userId => {
       const {session} = manager.store.getState();
       if (session && session.member.userId !== userId) {
-        void manager.endSession('sessionExpired');
+        // The session ends even when the storage clean-up fails, and the next one restricts the cache.
+        manager.endSession('sessionExpired', session.member.userId).catch(() => undefined);
       }
     });
     return manager;
@@ -81,18 +82,23 @@ export class SessionManager {
     await this.deviceDatabase.close();
   }
 
-  private async verifyMembership(cause?: AccessError): Promise<void> {
+  /** `userId` is the member of the session that asks. A late answer must not affect the next member's session. */
+  private async verifyMembership(userId: string, cause?: AccessError): Promise<void> {
     try {
       if (cause && cause.problem !== 'tooManyAttempts') {
         throw cause;
       }
       const member = await this.backend.fetchMembership();
-      await this.mutex.runExclusive(() => this.store.getState().session && this.applyMembership(member));
+      await this.mutex.runExclusive(async () => {
+        if (this.store.getState().session?.member.userId === member.userId) {
+          await this.applyMembership(member);
+        }
+      });
     } catch (error) {
       if (!(error instanceof AccessError) || error.problem === 'tooManyAttempts') {
         throw error;
       }
-      await this.endSession(error.problem);
+      await this.endSession(error.problem, userId);
     }
   }
 
@@ -100,27 +106,39 @@ export class SessionManager {
   private async applyMembership(member: Member): Promise<void> {
     await this.deviceDatabase.transact(transaction => putSetting(transaction, MEMBER_KEY, member));
     const {session} = this.store.getState();
-    if (session?.member.role === member.role) {
+    if (session?.member.userId === member.userId && session.member.role === member.role) {
       session.store.setState({member});
       return;
     }
-    await session?.close({isSignOut: false});
-    this.store.setState({
-      session: await Session.open(this.backend, this.services, member, cause => this.verifyMembership(cause)),
-    });
+    let nextSession: Session | null = null;
+    try {
+      await session?.close({isSignOut: false});
+      nextSession = await Session.open(this.backend, this.services, member, cause =>
+        this.verifyMembership(member.userId, cause),
+      );
+    } finally {
+      // After a storage failure the sign-in screen shows, and not a session whose database is closed.
+      this.store.setState({session: nextSession});
+    }
   }
 
-  private endSession(signOutCause: AccessProblem | null): Promise<void> {
+  /** With `userId`, the session of any other member stays. */
+  private endSession(signOutCause: AccessProblem | null, userId?: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const {session} = this.store.getState();
+      if (session && userId && session.member.userId !== userId) {
+        return;
+      }
       // `noAccess` can arrive just after the session ended as expired, and is the better explanation.
       if (session || signOutCause === 'noAccess') {
         this.store.setState({session: null, signOutCause});
       }
       if (session) {
-        await this.deviceDatabase.transact(transaction => deleteSetting(transaction, MEMBER_KEY));
-        await session.close({isSignOut: true});
-        await this.backend.signOut();
+        // Each step runs even if an earlier one fails, so that a full disk leaves nobody signed in.
+        await session
+          .close({isSignOut: true})
+          .finally(() => this.deviceDatabase.transact(transaction => deleteSetting(transaction, MEMBER_KEY)))
+          .finally(() => this.backend.signOut());
       }
     });
   }

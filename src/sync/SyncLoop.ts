@@ -25,7 +25,7 @@ export class SyncLoop {
   private endWait: (() => void) | null = null;
   private stopListener: (() => void) | null = null;
   private stopWatchingNetwork: (() => void) | null = null;
-  private pendingTask: (() => Promise<void>) | null = null;
+  private readonly pendingTasks: (() => Promise<void>)[] = [];
 
   constructor(
     private readonly context: SyncContext,
@@ -84,7 +84,7 @@ export class SyncLoop {
   /** Runs `task` between two steps, when no page is in flight. */
   runBetweenSteps(task: () => Promise<void>): Promise<void> {
     return new Promise((resolve, reject) => {
-      this.pendingTask = () => task().then(resolve, reject);
+      this.pendingTasks.push(() => task().then(resolve, reject));
       this.wake();
     });
   }
@@ -92,9 +92,9 @@ export class SyncLoop {
   private async run(): Promise<void> {
     while (!this.isStopped) {
       this.isWakeRequested = false;
-      const task = this.pendingTask;
-      this.pendingTask = null;
-      await task?.();
+      for (const task of this.pendingTasks.splice(0)) {
+        await task();
+      }
       try {
         if (this.hasNetwork && (await this.runStep())) {
           this.failureCount = 0;
