@@ -71,9 +71,9 @@ export class HeadlessDevice {
     return session;
   }
 
-  async signIn({email}: {email: string}): Promise<void> {
+  async signIn({email}: {email: string}, timeoutMs = SYNC_TIMEOUT_MS): Promise<void> {
     await this.manager.signIn(email, TEST_PASSWORD);
-    await waitUntil(() => this.session.store.getState().syncedChangeSeq > 0, 'the first sync', SYNC_TIMEOUT_MS);
+    await waitUntil(() => this.session.store.getState().syncedChangeSeq > 0, 'the first sync', timeoutMs);
   }
 
   setNetwork(hasNetwork: boolean): void {
@@ -84,6 +84,16 @@ export class HeadlessDevice {
   /** Ends the app, dropping whatever was only in memory, and starts it again. */
   async restart(): Promise<void> {
     await this.manager.stop();
+    await this.startApp();
+  }
+
+  /** Ends the app with no further statement reaching SQLite, so an open transaction is lost, and starts it again. */
+  async crashAndRestart(): Promise<void> {
+    this.interceptStatement = () => {
+      throw new Error('The app has been killed.');
+    };
+    await this.manager.stop();
+    this.interceptStatement = () => undefined;
     await this.startApp();
   }
 

@@ -52,10 +52,7 @@ export async function countCachedRecords(sql: SqlReader, collections: readonly C
 const IS_NOT_QUEUED = '(client_op_id IS NULL OR client_op_id NOT IN (SELECT client_op_id FROM queue))';
 
 /** Deletes cached records with their cursors. The queue and the provisional records of its entries stay. */
-async function clearCollections(
-  transaction: SqlTransaction,
-  collections: readonly CollectionName[],
-): Promise<void> {
+async function clearCollections(transaction: SqlTransaction, collections: readonly CollectionName[]): Promise<void> {
   const inCollections = 'collection IN (SELECT value FROM json_each(?))';
   const parameters = [JSON.stringify(collections)];
   await transaction.query(`DELETE FROM records WHERE ${inCollections} AND ${IS_NOT_QUEUED}`, parameters);
