@@ -94,11 +94,14 @@ export class Formatter {
     return this.fullDateFormat.format(new Date(date));
   }
 
+  /** Formats a `YYYY-MM-DD` date without its year. */
+  formatDay(date: string): string {
+    return this.dayFormat.format(new Date(date));
+  }
+
   /** Formats a `YYYY-MM-DD` date, without the year when it is the current one. */
   formatDate(date: string): string {
-    return date.slice(0, 4) === this.getToday().slice(0, 4)
-      ? this.dayFormat.format(new Date(date))
-      : this.formatFullDate(date);
+    return date.slice(0, 4) === this.getToday().slice(0, 4) ? this.formatDay(date) : this.formatFullDate(date);
   }
 
   /** As `formatDate`, with "Today" and "Yesterday". */

@@ -37,6 +37,7 @@ export const activity = {
     settings: () => 'Changed the business settings',
   } satisfies Record<AuditEvent['type'], (subjectName: string) => string>,
   invited: (name: string): string => `Invited ${name}`,
+  changedPriceList: (name: string): string => `Changed the price list ${name}`,
   unnumberedSubject: (operationName: string): string => `“${operationName}”`,
   approvedBy: 'Approved by',
   sentBy: 'Sent by',

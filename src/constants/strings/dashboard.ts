@@ -28,7 +28,7 @@ export const dashboard = {
   onYesterday: 'on yesterday',
   onLastMonth: 'on this time last month',
   onPreviousDays: (dayCount: number): string => `on the previous ${dayCount === 1 ? 'day' : `${dayCount} days`}`,
-  comparedWith: (dates: string): string => `compared with ${dates}`,
+  changeLegend: (comparison: string): string => `Change ${comparison}`,
   lowStock: 'Low stock',
   productCount: (count: number): string => formatCount(count, 'product'),
   lowStockDetail: 'At or below reorder level',

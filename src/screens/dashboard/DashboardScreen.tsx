@@ -8,6 +8,7 @@ import {Card} from '../../components/Card';
 import {FilterStrip} from '../../components/FilterStrip';
 import {Icon} from '../../components/Icon';
 import {ListRow} from '../../components/ListRow';
+import {MetaText} from '../../components/MetaText';
 import {LoadError} from '../../components/QueryView';
 import {Screen} from '../../components/Screen';
 import {Column} from '../../components/Stack';
@@ -17,6 +18,7 @@ import {useSession} from '../../hooks/contexts';
 import {useIsWide} from '../../hooks/useIsWide';
 import {useFormat} from '../../hooks/useSessionState';
 import {MetricCards, MetricSkeleton} from './MetricCards';
+import {describeComparison} from './metrics';
 import {PeriodChips} from './PeriodChips';
 import {RevenueChart} from './RevenueChart';
 import {SetUpChecklist} from './SetUpChecklist';
@@ -31,12 +33,10 @@ function Figures({figures, period}: {figures: Dashboard; period: Period}): React
   return (
     <>
       {!isWide && (
-        <AppText size="caption" color="textSecondary">
-          <AppText size="caption" weight="medium">
-            {format.formatDateRange(figures.range)}
-          </AppText>{' '}
-          {dashboard.comparedWith(format.formatDateRange(figures.previous.range))}
-        </AppText>
+        <MetaText
+          numberOfLines={2}
+          parts={[format.formatDateRange(figures.range), dashboard.changeLegend(describeComparison(period, figures))]}
+        />
       )}
       <MetricCards figures={figures} period={period} />
       <Column style={[styles.panes, isWide && styles.widePanes]}>

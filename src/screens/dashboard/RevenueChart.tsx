@@ -14,7 +14,8 @@ import {useFormat} from '../../hooks/useSessionState';
 import {calculateScale, formatAxisValue, listLabelledIndexes} from './chartScale';
 
 const AXIS_CHARACTER_WIDTH = 8;
-const DATE_LABEL_WIDTH = 88;
+const DAY_LABEL_WIDTH = 64;
+const FULL_DATE_LABEL_WIDTH = 92;
 const DATE_LABEL_HEIGHT = 26;
 const TOOLTIP_HEIGHT = 32;
 const MAX_BAR_WIDTH = 72;
@@ -22,12 +23,13 @@ const BAR_WIDTH_RATIO = 0.72;
 
 interface PlotProps {
   groups: RevenueGroup[];
+  showsYear: boolean;
   size: LayoutRectangle;
   selectedGroup: RevenueGroup | undefined;
   onSelect(group: RevenueGroup): void;
 }
 
-function Plot({groups, size, selectedGroup, onSelect}: PlotProps): ReactElement {
+function Plot({groups, showsYear, size, selectedGroup, onSelect}: PlotProps): ReactElement {
   const format = useFormat();
   const {fontScale} = useWindowDimensions();
   const [tooltipWidth, setTooltipWidth] = useState(0);
@@ -40,20 +42,25 @@ function Plot({groups, size, selectedGroup, onSelect}: PlotProps): ReactElement 
   const slotWidth = (size.width - axisWidth) / groups.length;
   const barWidth = Math.min(slotWidth * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
   const stepHeight = (size.height - TOOLTIP_HEIGHT - DATE_LABEL_HEIGHT) / (sectionsAboveZero + sectionsBelowZero);
-  const labelWidth = DATE_LABEL_WIDTH * fontScale;
+  const dateLabels = groups.map(({from}) => (showsYear ? format.formatFullDate(from) : format.formatDay(from)));
+  const labelWidth = (showsYear ? FULL_DATE_LABEL_WIDTH : DAY_LABEL_WIDTH) * fontScale;
   const getCentredLeft = (index: number, width: number): number =>
     clamp(axisWidth + (index + 0.5) * slotWidth - width / 2, 0, size.width - width);
   const selectedIndex = groups.findIndex(group => group === selectedGroup);
   const selectedBarTop = (sectionsAboveZero - Math.max(values[selectedIndex] ?? 0, 0) / step) * stepHeight;
+  const bars = values.map((value, index) => ({
+    value,
+    frontColor: index === selectedIndex ? colors.accent : colors.primary,
+  }));
+  // An empty bar centres the others in their slots. The library applies `initialSpacing` as two nested paddings.
+  const leadingSpacer = {value: 0, barWidth: (slotWidth - barWidth) / 2, spacing: 0};
+  const tooltipPosition = {top: selectedBarTop, transform: [{translateX: getCentredLeft(selectedIndex, tooltipWidth)}]};
 
   return (
     <View style={StyleSheet.absoluteFill}>
       <View aria-hidden style={styles.bars}>
         <BarChart
-          data={values.map((value, index) => ({
-            value,
-            frontColor: index === selectedIndex ? colors.accent : colors.primary,
-          }))}
+          data={[leadingSpacer, ...bars]}
           width={size.width - axisWidth}
           stepHeight={stepHeight}
           stepValue={step}
@@ -62,7 +69,7 @@ function Plot({groups, size, selectedGroup, onSelect}: PlotProps): ReactElement 
           noOfSectionsBelowXAxis={sectionsBelowZero}
           barWidth={barWidth}
           spacing={slotWidth - barWidth}
-          initialSpacing={(slotWidth - barWidth) / 2}
+          initialSpacing={0}
           endSpacing={0}
           barBorderTopLeftRadius={Math.min(barWidth / 4, spacing.xs)}
           barBorderTopRightRadius={Math.min(barWidth / 4, spacing.xs)}
@@ -87,7 +94,7 @@ function Plot({groups, size, selectedGroup, onSelect}: PlotProps): ReactElement 
           align="center"
           numberOfLines={1}
           style={[styles.dateLabel, {width: labelWidth, left: getCentredLeft(index, labelWidth)}]}>
-          {format.formatDate(groups[index]?.from ?? '')}
+          {dateLabels[index]}
         </AppText>
       ))}
       {/* The library's bars take a press only on their own area, which a day with few sales lacks. */}
@@ -105,7 +112,7 @@ function Plot({groups, size, selectedGroup, onSelect}: PlotProps): ReactElement 
       {selectedGroup && (
         <View
           onLayout={event => setTooltipWidth(event.nativeEvent.layout.width)}
-          style={[styles.tooltip, {top: selectedBarTop, left: getCentredLeft(selectedIndex, tooltipWidth)}]}>
+          style={[styles.tooltip, tooltipPosition]}>
           <AppText size="caption" color="onPrimary">
             {format.formatDateRange(selectedGroup)}
           </AppText>
@@ -152,6 +159,7 @@ export function RevenueChart({figures: {dailyRevenue, previous}}: {figures: Dash
         {size !== null && size.width > 0 && (
           <Plot
             groups={groups}
+            showsYear={interval === 'month'}
             size={size}
             selectedGroup={selectedGroup}
             onSelect={group => setSelectedDate(group === selectedGroup ? null : group.from)}
@@ -173,6 +181,7 @@ const styles = StyleSheet.create({
   slot: {flex: 1},
   tooltip: {
     position: 'absolute',
+    left: 0,
     flexDirection: 'row',
     gap: spacing.sm,
     paddingHorizontal: 10,

@@ -80,6 +80,9 @@ function describeTitle({type, op, subjectId, subjectName, changes}: AuditEvent):
   if (changes.some(change => change.field === 'role' && change.before === null)) {
     return activity.invited(subjectName);
   }
+  if (op === 'savePriceList') {
+    return activity.changedPriceList(subjectName);
+  }
   // The server names a subject that has no number by its id.
   const operationName = operationNames[op as OperationName] ?? sync.otherChange;
   return activity.titles[type](subjectName === subjectId ? activity.unnumberedSubject(operationName) : subjectName);
