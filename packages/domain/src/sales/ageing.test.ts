@@ -1,5 +1,5 @@
 import {addDaysToDate} from '../dates';
-import {calculateAgeing} from './ageing';
+import {calculateAccountAgeing, calculateAgeing} from './ageing';
 
 const TODAY = '2026-04-10';
 
@@ -20,4 +20,21 @@ test.each([
 test('overdue leaves out what is not due yet', () => {
   const amounts = {'2025-01-01': 100, '2026-04-09': 20, '2026-05-01': 3};
   expect(calculateAgeing(amounts, TODAY)).toMatchObject({overdue: 120, total: 123});
+});
+
+describe('an account with queued operations', () => {
+  const outstandingByDueDate = {'2026-01-20': 5000, '2026-03-20': 7000};
+  const calculateWithBalance = balance => calculateAccountAgeing({balance, outstandingByDueDate}, '2026-03-01');
+
+  test('counts a sale as not due', () => {
+    expect(calculateWithBalance(15_000)).toMatchObject({notDue: 10_000, overdue: 5000});
+  });
+
+  test('takes a payment off the oldest amount', () => {
+    expect(calculateWithBalance(8000)).toMatchObject({notDue: 7000, overdue: 1000});
+  });
+
+  test('owes nothing while in credit', () => {
+    expect(calculateWithBalance(-1000).total).toBe(0);
+  });
 });
