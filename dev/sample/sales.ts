@@ -18,7 +18,9 @@ async function listStockedProducts({business, products, mainWarehouseId}: Sample
 
 function buildOrderLine(product: Product, qty: number): SalesLineInput {
   const [pack] = product.packs;
-  return pack ? {...buildSampleLine(product, 1), packId: pack.id, unitPrice: pack.salePrice} : buildSampleLine(product, qty);
+  return pack
+    ? {...buildSampleLine(product, 1), packId: pack.id, unitPrice: pack.salePrice}
+    : buildSampleLine(product, qty);
 }
 
 function getCustomerId({customers}: Sample, name: string): string {
@@ -46,7 +48,10 @@ export async function addSalesSamples(sample: Sample): Promise<void> {
   const cancelledId = await addOrder('Corner Deli', 6);
   await manager.post('cancelSalesOrder', {id: cancelledId, version: 1});
 
-  const shippedId = await addOrder('Lakeside Hotel', 3, {customerReference: 'LH-20418', note: 'Goods entrance, before 9.'});
+  const shippedId = await addOrder('Lakeside Hotel', 3, {
+    customerReference: 'LH-20418',
+    note: 'Goods entrance, before 9.',
+  });
   await manager.post('confirmSalesOrder', {id: shippedId, version: 1});
   const {lines} = await sample.business.getRecord('salesDocs', shippedId);
   const shippedLines = lines.slice(0, -1).map(({qty}, lineIndex) => ({lineIndex, qty}));
@@ -59,7 +64,11 @@ export async function addSalesSamples(sample: Sample): Promise<void> {
     note: 'Damaged in the van.',
   });
 
-  const hotelPayment = {customerId: getCustomerId(sample, 'Lakeside Hotel'), method: 'bank' as const, docIds: [shippedId]};
+  const hotelPayment = {
+    customerId: getCustomerId(sample, 'Lakeside Hotel'),
+    method: 'bank' as const,
+    docIds: [shippedId],
+  };
   const mistypedPayment = await manager.post('recordCustomerPayment', {...hotelPayment, id: randomUUID(), amount: 200});
   await manager.post('reverseCustomerPayment', {id: mistypedPayment.id, reason: 'Wrong amount'});
   await manager.post('recordCustomerPayment', {...hotelPayment, id: randomUUID(), amount: 2000});

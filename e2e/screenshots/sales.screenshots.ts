@@ -28,7 +28,10 @@ test('the sales list and an invoice', async ({app}) => {
   await app.takeScreenshot('sales-documents');
   await app.pressButton('Close');
   await app.pressButton('Return items');
-  await app.getButton(/^One more/).first().click();
+  await app
+    .getButton(/^One more/)
+    .first()
+    .click();
   await app.takeScreenshot('sales-return');
   await discardChanges(app);
   await app.getRow('Credit note').click();
@@ -43,7 +46,10 @@ test('orders', async ({app}) => {
   await app.getRow('Northgate Bakery').click();
   await app.takeScreenshot('sales-order');
   await app.pressButton('Invoice');
-  await app.getButton(/^One less/).first().click();
+  await app
+    .getButton(/^One less/)
+    .first()
+    .click();
   await app.takeScreenshot('sales-part-invoice');
   await discardChanges(app);
   await app.pressButton('Back');

@@ -1,5 +1,6 @@
 import type {Business} from '@cratewell/domain';
 
+import {invoiceText} from '../constants/strings/pos';
 import {colors} from '../constants/theme';
 import type {PrintableDocument} from '../services/types';
 import {toFileName} from './fileName';
@@ -47,6 +48,8 @@ const STYLES = new Html(`
   h3 { margin-top: 18px; font-size: 13px; color: ${colors.primary}; break-after: avoid; }
   p { white-space: pre-line; }
   .summary { margin-top: 16px; }
+  .summary > div { max-width: 55%; }
+  .summary .numeric, header h2 { white-space: normal; }
   .muted { color: ${colors.textSecondary}; }
   .numeric { text-align: right; white-space: nowrap; }
   table { border-collapse: collapse; }
@@ -54,8 +57,8 @@ const STYLES = new Html(`
   .lines { width: 100%; margin-top: 14px; }
   .lines th { padding: 7px 8px; background: ${colors.primaryContainer}; color: ${colors.primary}; text-align: left; white-space: nowrap; }
   .lines th.numeric { text-align: right; }
-  .lines td { padding: 6px 8px; border-bottom: 1px solid ${colors.divider}; vertical-align: top; overflow-wrap: break-word; }
-  .values td { padding: 2px 0 2px 24px; }
+  .lines td { max-width: 260px; padding: 6px 8px; border-bottom: 1px solid ${colors.divider}; vertical-align: top; overflow-wrap: break-word; }
+  .values td { padding: 2px 0 2px 24px; vertical-align: baseline; }
   .values .muted { white-space: nowrap; }
   .totals { margin: 12px 8px 0 auto; }
   .emphasized td { font-size: 15px; font-weight: 700; color: ${colors.text}; }
@@ -124,7 +127,7 @@ export function renderPageDocument(
         <header>
           <div>
             <h2>${business.name}</h2>
-            ${renderParagraphs([business.address, business.phone, business.email, business.taxId], 'muted')}
+            ${renderParagraphs([business.address, business.phone, business.email, business.taxId && invoiceText.taxId(business.taxId)], 'muted')}
           </div>
           <div class="numeric">
             <h1>${title}</h1>

@@ -1,4 +1,5 @@
 import type {Business, SalesDoc} from '@cratewell/domain';
+import {sumBy} from 'es-toolkit';
 
 import {common} from '../constants/strings/common';
 import {cartText, invoiceText, receipt} from '../constants/strings/pos';
@@ -12,8 +13,10 @@ import {renderParagraphs} from './pageDocument';
 /** 80 mm, in points. */
 const ROLL_WIDTH = 227;
 const MARGIN = 11;
-const BASE_HEIGHT = 330;
-const LINE_HEIGHT = 36;
+const BASE_HEIGHT = 130;
+const ROW_HEIGHT = 13;
+/** Low enough for capitals and word wrapping: spare paper is better than a second page. */
+const CHARACTERS_PER_ROW = 21;
 /** The largest page that PDF readers accept. */
 const MAX_HEIGHT = 14_400;
 
@@ -32,6 +35,14 @@ const STYLES = new Html(`
 
 function renderRow(label: string, value: string, className = ''): Html {
   return html`<div class="row ${className}"><span>${label}</span><span>${value}</span></div>`;
+}
+
+/** Estimates the page's height from how many rows its texts wrap to. */
+function estimateHeight(texts: readonly (string | null)[], fixedRowCount: number): number {
+  const paragraphs = texts.flatMap(text => text?.split('\n') ?? []);
+  const rowCount =
+    fixedRowCount + sumBy(paragraphs, paragraph => Math.ceil(paragraph.length / CHARACTERS_PER_ROW) || 1);
+  return Math.min(BASE_HEIGHT + ROW_HEIGHT * rowCount, MAX_HEIGHT);
 }
 
 /** Renders an invoice for an 80 mm roll. */
@@ -73,6 +84,15 @@ export function renderReceipt(invoice: SalesDoc, business: Business, format: For
     html: page.markup,
     width: ROLL_WIDTH,
     margin: MARGIN,
-    height: Math.min(BASE_HEIGHT + LINE_HEIGHT * lines.length, MAX_HEIGHT),
+    height: estimateHeight(
+      [
+        business.name,
+        business.address,
+        business.receiptFooter,
+        invoice.customerName,
+        ...invoice.lines.map(line => describeLine(line, format)),
+      ],
+      lines.length + totals.length,
+    ),
   };
 }

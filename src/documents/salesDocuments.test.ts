@@ -1,5 +1,11 @@
 import {Formatter} from '../format/Formatter';
-import {buildBusiness, buildCreditNote, buildCustomer, buildSalesDoc, buildSalesLine} from '../../test/support/salesRecords';
+import {
+  buildBusiness,
+  buildCreditNote,
+  buildCustomer,
+  buildSalesDoc,
+  buildSalesLine,
+} from '../../test/support/salesRecords';
 import {renderCreditNote} from './creditNoteDocument';
 import {renderInvoice} from './invoiceDocument';
 import {renderDeliveryNote, renderOrderConfirmation, renderPickList} from './orderDocuments';
@@ -64,7 +70,11 @@ test('a statement closes on the balance at the end of its period', () => {
     {date: '2026-03-10', title: 'Invoice', reference: 'INV-000002', amount: 7000},
   ];
 
-  const {html} = renderStatement({customer: buildCustomer({balance: 10_000}), period, entries}, buildBusiness(), format);
+  const {html} = renderStatement(
+    {customer: buildCustomer({balance: 10_000}), period, entries},
+    buildBusiness(),
+    format,
+  );
 
   expect(html).toMatch(/Closing balance[^$]*\$120\.00/);
 });

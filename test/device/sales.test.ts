@@ -113,7 +113,11 @@ test('pages merge invoices and credit notes, newest first', async () => {
   const firstPage = await readPage({}, null, 2);
   const secondPage = await readPage({}, firstPage.nextCursor, 2);
 
-  expect([...firstPage.items, ...secondPage.items].map(({id}) => id)).toEqual([creditNote.id, invoices[1].id, invoices[0].id]);
+  expect([...firstPage.items, ...secondPage.items].map(({id}) => id)).toEqual([
+    creditNote.id,
+    invoices[1].id,
+    invoices[0].id,
+  ]);
 });
 
 test('a search finds an offline reference', async () => {

@@ -20,7 +20,14 @@ export function buildSalesLine(fields = {}) {
 
 export function buildSalesDoc({id = 'invoice', lines = [buildSalesLine()], ...fields} = {}) {
   const time = {date: '2026-03-10', occurredAt: '2026-03-10T09:00:00.000Z'};
-  const documentFields = buildSalesDocFields({id, lines, kind: 'invoice', status: 'invoiced', customer: buildCustomer(), ...time});
+  const documentFields = buildSalesDocFields({
+    id,
+    lines,
+    kind: 'invoice',
+    status: 'invoiced',
+    customer: buildCustomer(),
+    ...time,
+  });
   return {...documentFields, id, number: 'INV-000001', dueDate: '2026-04-09', changeSeq: 1, ...fields};
 }
 
