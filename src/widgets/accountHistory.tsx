@@ -1,5 +1,3 @@
-import {countDaysBetween} from '@cratewell/domain';
-
 import {AppText} from '../components/AppText';
 import {Badge, type BadgeProps} from '../components/Badge';
 import type {DataListProps} from '../components/DataList';
@@ -22,17 +20,6 @@ export interface AccountHistoryRow {
   /** Null when the cache may lack a later entry. */
   balance: number | null;
   badge?: BadgeProps | null;
-}
-
-/** Returns the status of an unpaid invoice or bill. */
-export function getDueBadge(dueDate: string, format: Formatter): BadgeProps {
-  const overdueDayCount = countDaysBetween(dueDate, format.getToday());
-  if (overdueDayCount > 0) {
-    return {label: accounts.daysOverdue(overdueDayCount), tone: 'error'};
-  }
-  return overdueDayCount === 0
-    ? {label: accounts.dueToday, tone: 'warning'}
-    : {label: accounts.dueOn(format.formatDate(dueDate)), tone: 'info'};
 }
 
 function getAmountColor({amount}: AccountHistoryRow): ColorName {

@@ -13,7 +13,8 @@ import {common, paymentMethodNames} from '../../constants/strings/common';
 import {accountEntryNames, customerDetail} from '../../constants/strings/customers';
 import type {Formatter} from '../../format/Formatter';
 import type {RecordPage} from '../../sync/remoteReads';
-import {getDueBadge, type AccountHistoryRow} from '../../widgets/accountHistory';
+import type {AccountHistoryRow} from '../../widgets/accountHistory';
+import {getDueBadge} from '../../widgets/dueBadge';
 import type {HistoryEntry} from './accountReads';
 
 const QUEUED_BADGE: BadgeProps = {label: common.waitingToSync, tone: 'warning'};

@@ -7,7 +7,8 @@ import {useRemoteList, type ListState} from '../../../hooks/useLists';
 import {getServerTopics, useSessionQuery} from '../../../hooks/useQueries';
 import {useFormat} from '../../../hooks/useSessionState';
 import {readPage} from '../../../sync/remoteReads';
-import {getDueBadge, type AccountHistoryRow} from '../../../widgets/accountHistory';
+import type {AccountHistoryRow} from '../../../widgets/accountHistory';
+import {getDueBadge} from '../../../widgets/dueBadge';
 
 const MAX_OPEN_BILLS = 500;
 
