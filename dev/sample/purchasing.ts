@@ -74,13 +74,23 @@ function buildOrderLine(product: Product, qtyOrdered: number): OrderPayload['lin
   return {productId: product.id, packId: pack?.id, qtyOrdered, unitCost};
 }
 
-function buildBillRequests(order: OrderPayload, bill: NonNullable<OrderScenario['bill']>, reference: string, today: string): OperationRequest[] {
+function buildBillRequests(
+  order: OrderPayload,
+  bill: NonNullable<OrderScenario['bill']>,
+  reference: string,
+  today: string,
+): OperationRequest[] {
   const netAmount = sumBy(order.lines, line => line.qtyOrdered * line.unitCost) + (bill.surcharge ?? 0);
   const taxAmount = applyRateBp(netAmount, REDUCED_TAX_RATE_BP);
   const amount = netAmount + taxAmount;
   const purchaseOrderId = order.id;
   const dueDate = addDaysToDate(today, bill.dueInDays);
-  const payment = {id: randomUUID(), purchaseOrderId, method: 'bank', amount: Math.round(amount * bill.paidFraction)} as const;
+  const payment = {
+    id: randomUUID(),
+    purchaseOrderId,
+    method: 'bank',
+    amount: Math.round(amount * bill.paidFraction),
+  } as const;
   return [
     createRequest('recordSupplierBill', {id: randomUUID(), purchaseOrderId, reference, amount, taxAmount, dueDate}),
     ...(payment.amount > 0 ? [createRequest('recordSupplierPayment', payment)] : []),
@@ -142,7 +152,9 @@ export async function addPurchasingSamples(sample: Sample): Promise<void> {
     const stockedProducts = products.slice(RUNNING_OUT_COUNT).filter(isSupplied);
     const firstIndex = random.getInteger(0, Math.max(stockedProducts.length - ORDER_LINE_COUNT, 0));
     const lines = [
-      ...(index < SUPPLIERS.length ? runningOutProducts.filter(isSupplied) : []).map(product => buildOrderLine(product, 1)),
+      ...(index < SUPPLIERS.length ? runningOutProducts.filter(isSupplied) : []).map(product =>
+        buildOrderLine(product, random.getInteger(2, 9)),
+      ),
       ...stockedProducts
         .slice(firstIndex, firstIndex + ORDER_LINE_COUNT)
         .map(product => buildOrderLine(product, 6 * random.getInteger(1, 5))),

@@ -71,7 +71,10 @@ test('receiving', async ({app}) => {
   await app.pressButton('Close');
   await app.setOffline(true);
   await app.front.getByRole('checkbox', {checked: false}).first().click();
-  await app.getButton(/^One more/).last().click();
+  await app
+    .getButton(/^One more/)
+    .last()
+    .click();
   await app.takeScreenshot('purchases-delivery');
   await app.pressButton('Receive 2 lines');
   await app.takeScreenshot('purchases-delivery-confirm');

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 
 import {common, editing} from '../constants/strings/common';
 import type {Editor} from '../hooks/useEditor';
@@ -11,6 +11,8 @@ import {ActionBar, ScrollContent, Sheet, type SheetProps} from './Sheet';
 interface EditorSheetProps extends Pick<SheetProps, 'title' | 'actions' | 'children'> {
   editor: Pick<Editor<never>, 'save' | 'isSaving' | 'conflict'>;
   saveButton?: Partial<ButtonProps>;
+  /** Stays above the scrolling fields. */
+  strip?: ReactNode;
 }
 
 /** Offers the user's own changes again after a version conflict. */
@@ -28,7 +30,7 @@ export function ConflictNotice({conflict}: Pick<Editor<never>, 'conflict'>): Rea
 }
 
 /** A form with Cancel and Save pinned at the bottom. */
-export function EditorSheet({editor, saveButton, children, ...sheetProps}: EditorSheetProps): ReactElement {
+export function EditorSheet({editor, saveButton, strip, children, ...sheetProps}: EditorSheetProps): ReactElement {
   const navigation = useNavigation();
   return (
     <Sheet
@@ -41,6 +43,7 @@ export function EditorSheet({editor, saveButton, children, ...sheetProps}: Edito
         </ActionBar>
       }>
       <ConflictNotice conflict={editor.conflict} />
+      {strip}
       <ScrollContent>
         <FieldOrder>{children}</FieldOrder>
       </ScrollContent>

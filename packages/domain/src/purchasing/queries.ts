@@ -4,7 +4,8 @@ export const PURCHASING_QUERIES = {
   purchaseOrders: defineQuery({
     collection: 'purchaseOrders',
     filterFields: ['status', 'supplierId', 'warehouseId', 'number'],
-    orderBy: ['occurredAt'],
+    // The operations of one batch share a time.
+    orderBy: ['occurredAt', 'number'],
     direction: 'desc',
   }),
   expectedDeliveries: defineQuery({
@@ -34,7 +35,8 @@ export const PURCHASING_QUERIES = {
   supplierEntries: defineQuery({
     collection: 'supplierEntries',
     filterFields: ['supplierId'],
-    orderBy: ['occurredAt'],
+    // Within one batch, this lists a payment as later than the bill that it pays.
+    orderBy: ['occurredAt', 'type'],
     direction: 'desc',
   }),
   stockLevelsOfWarehouse: defineQuery({

@@ -2,11 +2,9 @@ import {addDaysToDate, OPERATIONS, type PurchaseOrder} from '@cratewell/domain';
 import type {ReactElement} from 'react';
 
 import {AppText} from '../../../components/AppText';
-import {Button} from '../../../components/Button';
-import {Dialog} from '../../../components/Dialog';
+import {EditorDialog} from '../../../components/EditorDialog';
 import {DateField} from '../../../components/fields/DateField';
 import {FieldRow} from '../../../components/fields/Field';
-import {FieldOrder} from '../../../components/fields/FieldOrder';
 import {NumberField} from '../../../components/fields/NumberField';
 import {TextField} from '../../../components/fields/TextField';
 import {ValueRow} from '../../../components/ValueRow';
@@ -50,23 +48,22 @@ export function BillDialog({order, onClose}: {order: PurchaseOrder; onClose(): v
   const billedOrder = {...order, billed: order.billed + (amount || 0), billedTax: order.billedTax + (taxAmount || 0)};
 
   return (
-    <Dialog
+    <EditorDialog
       title={billing.billTitle}
-      onClose={onClose}
-      actions={
-        <Button isFlexible variant="commit" label={billing.recordBill} isBusy={editor.isSaving} onPress={editor.save} />
-      }>
+      editor={editor}
+      saveButton={{variant: 'commit', label: billing.recordBill}}
+      onClose={onClose}>
       <AppText color="textSecondary">{`${order.supplierName}, ${order.number}`}</AppText>
       <ValueRow label={billing.unbilled} value={format.formatMoney(unbilledAmount)} />
-      <FieldOrder>
-        <TextField autoFocus autoCapitalize="characters" label={billing.reference} {...editor.bindField('reference')} />
-        <FieldRow isCompact>
-          <NumberField kind="money" label={billing.amount} {...editor.bindField('amount')} />
-          <NumberField isOptional kind="money" label={billing.taxAmount} {...editor.bindField('taxAmount')} />
-        </FieldRow>
-        <DateField label={billing.dueDate} {...editor.bindField('dueDate')} value={dueDate ?? defaultDueDate} />
-      </FieldOrder>
+
+      <TextField autoFocus autoCapitalize="characters" label={billing.reference} {...editor.bindField('reference')} />
+      <FieldRow isCompact>
+        <NumberField kind="money" label={billing.amount} {...editor.bindField('amount')} />
+        <NumberField isOptional kind="money" label={billing.taxAmount} {...editor.bindField('taxAmount')} />
+      </FieldRow>
+      <DateField label={billing.dueDate} {...editor.bindField('dueDate')} value={dueDate ?? defaultDueDate} />
+
       {!editor.isSaving && <BillDifferenceNotice order={billedOrder} />}
-    </Dialog>
+    </EditorDialog>
   );
 }

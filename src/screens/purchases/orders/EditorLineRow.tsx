@@ -5,8 +5,8 @@ import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {ChoiceChips} from '../../../components/Chip';
-import {NumberField} from '../../../components/fields/NumberField';
 import {Field} from '../../../components/fields/Field';
+import {NumberField} from '../../../components/fields/NumberField';
 import {IconButton} from '../../../components/IconButton';
 import {MetaText} from '../../../components/MetaText';
 import {Column, Row} from '../../../components/Stack';
@@ -24,7 +24,6 @@ interface EditorLineRowProps {
   supplierId: string | null;
   qtyError?: string;
   costError?: string;
-  /** A line whose quantity is 0 is removed. */
   onChange(line: EditorLine): void;
 }
 

@@ -3,12 +3,15 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {sumBy} from 'es-toolkit';
 import type {ReactElement, ReactNode} from 'react';
 
+import {AppText} from '../../../components/AppText';
 import {EditorSheet} from '../../../components/EditorSheet';
 import {DateField} from '../../../components/fields/DateField';
 import {FieldRow} from '../../../components/fields/Field';
 import {SelectField} from '../../../components/fields/SelectField';
 import {TextField} from '../../../components/fields/TextField';
+import {Notice} from '../../../components/Notice';
 import {QuerySheet} from '../../../components/Sheet';
+import {Column} from '../../../components/Stack';
 import {ValueRow} from '../../../components/ValueRow';
 import {orderDetail, orderEditor} from '../../../constants/strings/purchasing';
 import {useNewId, useSubmitOperation} from '../../../hooks/useAction';
@@ -19,8 +22,10 @@ import {useFormat, useWarehouseId} from '../../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../../navigation/routes';
 import {readRecord} from '../../../sync/remoteReads';
 import {SupplierField} from '../suppliers/SupplierField';
-import {EditorLineList} from './EditorLineList';
+import {AddLineStrip} from './AddLineStrip';
+import {EditorLineRow} from './EditorLineRow';
 import {changeSupplier, getLineTotal, loadEditorLines, type EditorLine} from './editorLines';
+import {useLineEditing} from './useLineEditing';
 
 interface OrderValues {
   supplierId: string | null;
@@ -73,6 +78,7 @@ function OrderForm({order, initialValues}: {order: PurchaseOrder | null; initial
   const {supplierId, warehouseId, lines} = editor.values;
   const supplierField = editor.bindField('supplierId');
   const linesField = editor.bindField('lines');
+  const {latestLine, addProduct, changeLine} = useLineEditing(linesField, supplierId);
 
   function chooseSupplier(newSupplierId: string): void {
     supplierField.onChange(newSupplierId);
@@ -83,6 +89,7 @@ function OrderForm({order, initialValues}: {order: PurchaseOrder | null; initial
     <EditorSheet
       title={order ? orderEditor.editTitle(order.number) : orderEditor.newTitle}
       editor={editor}
+      strip={<AddLineStrip addProduct={addProduct} latestLine={latestLine} warehouseId={warehouseId} />}
       saveButton={{label: orderEditor.saveDraft}}>
       <FieldRow>
         <SupplierField {...supplierField} onChange={chooseSupplier} />
@@ -93,12 +100,24 @@ function OrderForm({order, initialValues}: {order: PurchaseOrder | null; initial
         />
         <DateField isOptional label={orderEditor.expectedDate} {...editor.bindField('expectedDate')} />
       </FieldRow>
-      <EditorLineList
-        field={linesField}
-        supplierId={supplierId}
-        warehouseId={warehouseId}
-        getLineError={(lineIndex, field) => editor.bindField(`lines.${lineIndex}.${field}`).error}
-      />
+      <AppText role="heading" size="label" weight="bold" color="primary">
+        {orderEditor.products}
+      </AppText>
+      <Column gap="none">
+        {lines.length === 0 && (
+          <Notice tone={linesField.error ? 'error' : 'info'} message={linesField.error ?? orderEditor.noLines} />
+        )}
+        {lines.map((line, lineIndex) => (
+          <EditorLineRow
+            key={line.key}
+            line={line}
+            supplierId={supplierId}
+            qtyError={editor.bindField(`lines.${lineIndex}.qtyOrdered`).error}
+            costError={editor.bindField(`lines.${lineIndex}.unitCost`).error}
+            onChange={changeLine}
+          />
+        ))}
+      </Column>
       <ValueRow
         emphasis="strong"
         label={orderEditor.totalBeforeTax}
@@ -118,15 +137,9 @@ export function OrderEditorSheet({route}: SheetScreenProps<'PurchaseOrderEditor'
     if (purchaseOrderId && !order) {
       return null;
     }
-    const values = order ?? {supplierId, warehouseId, expectedDate: null, note: null, lines};
-    const initialValues: OrderValues = {
-      supplierId: values.supplierId,
-      warehouseId: values.warehouseId,
-      expectedDate: values.expectedDate,
-      note: values.note,
-      lines: await loadEditorLines(session.database, values.lines, values.supplierId),
-    };
-    return {order, initialValues};
+    const values = order ? toOrderValues(order, []) : {supplierId, warehouseId, expectedDate: null, note: null, lines};
+    const editorLines = await loadEditorLines(session.database, order?.lines ?? lines, values.supplierId);
+    return {order, initialValues: {...values, lines: editorLines}};
   });
   return (
     <QuerySheet title={orderDetail.title} query={query}>

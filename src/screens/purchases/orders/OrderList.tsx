@@ -18,6 +18,7 @@ import {common} from '../../../constants/strings/common';
 import {orderList, purchaseOrderStatusNames, purchases} from '../../../constants/strings/purchasing';
 import type {ExportTable} from '../../../documents/tableExport';
 import type {Formatter} from '../../../format/Formatter';
+import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
 import {readQueryPage, usePagedList} from '../../../hooks/useLists';
 import {useWarehouseName, useWarehouses} from '../../../hooks/useLookups';
 import {getServerTopics} from '../../../hooks/useQueries';
@@ -44,7 +45,12 @@ function buildExportTable(getWarehouseName: GetWarehouseName): ExportTable<Purch
       {header: purchases.number, type: 'text', getValue: order => order.number},
       {header: purchases.date, type: 'date', getValue: order => order.date},
       {header: purchases.supplier, type: 'text', getValue: order => order.supplierName},
-      {header: purchases.warehouse, type: 'text', getValue: order => getWarehouseName(order.warehouseId)},
+      {
+        header: purchases.warehouse,
+        type: 'text',
+        isSpreadsheetOnly: true,
+        getValue: order => getWarehouseName(order.warehouseId),
+      },
       {header: purchases.status, type: 'text', getValue: order => purchaseOrderStatusNames[order.status]},
       {header: purchases.ordered, type: 'money', getValue: order => order.total},
       {header: purchases.received, type: 'money', getValue: order => order.receivedTotal},
@@ -56,8 +62,8 @@ function buildExportTable(getWarehouseName: GetWarehouseName): ExportTable<Purch
 
 function buildColumns(format: Formatter, getWarehouseName: GetWarehouseName): TableColumn<PurchaseOrder>[] {
   return [
-    {header: purchases.number, width: 96, color: 'textSecondary', render: order => order.number},
-    {header: purchases.date, width: 96, render: order => format.formatRelativeDate(order.date)},
+    {header: purchases.number, width: 88, color: 'textSecondary', render: order => order.number},
+    {header: purchases.date, width: 88, render: order => format.formatRelativeDate(order.date)},
     {header: purchases.supplier, weight: 'medium', render: order => order.supplierName},
     {header: purchases.warehouse, width: 110, render: order => getWarehouseName(order.warehouseId)},
     {
@@ -89,7 +95,7 @@ export function OrderList({status, onChangeStatus, onShowSuggestions}: OrderList
   const getWarehouseName = useWarehouseName();
   const [text, setText] = useState('');
   const [warehouseId, setWarehouseId] = useState<string | null>(null);
-  const filter: OrderFilter = {text, status, warehouseId};
+  const filter: OrderFilter = {text: useDebouncedValue(text), status, warehouseId};
   const list = usePagedList<PurchaseOrder, FieldValue[]>(
     ['purchaseOrders', filter],
     getServerTopics('purchaseOrders'),
@@ -142,7 +148,7 @@ export function OrderList({status, onChangeStatus, onShowSuggestions}: OrderList
       />
       <DataList
         list={list}
-        isFiltered={text !== '' || status !== 'all' || warehouseId !== null}
+        isFiltered={filter.text !== '' || status !== 'all' || warehouseId !== null}
         getKey={order => order.id}
         getSummary={order => ({
           title: order.supplierName,

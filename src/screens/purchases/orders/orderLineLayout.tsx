@@ -1,10 +1,11 @@
 import type {PurchaseLine, PurchaseOrder} from '@cratewell/domain';
 
 import {AppText} from '../../../components/AppText';
-import {Badge, type BadgeProps} from '../../../components/Badge';
+import type {BadgeProps} from '../../../components/Badge';
 import type {DataListProps} from '../../../components/DataList';
 import {MetaText} from '../../../components/MetaText';
 import {purchases} from '../../../constants/strings/purchasing';
+import {tones} from '../../../constants/theme';
 import type {Formatter} from '../../../format/Formatter';
 import {describeLineUnit} from '../../../format/lines';
 import {getLineBadge} from '../badges';
@@ -31,34 +32,29 @@ export function getOrderLineLayout(
     columns: [
       {
         header: purchases.product,
-        render: line => (
-          <>
-            <AppText weight="medium" numberOfLines={2}>
-              {line.name}
-            </AppText>
-            <MetaText parts={[line.sku, describeLineUnit(line, format)]} />
-          </>
-        ),
-      },
-      {header: purchases.ordered, width: 64, isNumeric: true, render: line => format.formatQty(line.qtyOrdered)},
-      {
-        header: purchases.received,
-        width: 104,
-        isNumeric: true,
         render: line => {
           const badge = getBadge(line);
+          const progress = badge && (
+            <AppText size="caption" weight="medium" color={tones[badge.tone].color}>
+              {badge.label}
+            </AppText>
+          );
           return (
             <>
-              <AppText>{format.formatQty(line.qtyReceived)}</AppText>
-              {badge && <Badge {...badge} />}
+              <AppText weight="medium" numberOfLines={2}>
+                {line.name}
+              </AppText>
+              <MetaText numberOfLines={2} parts={[line.sku, describeLineUnit(line, format), progress]} />
             </>
           );
         },
       },
-      {header: purchases.unitCost, width: 88, isNumeric: true, render: line => format.formatMoney(line.unitCost)},
+      {header: purchases.ordered, width: 64, isNumeric: true, render: line => format.formatQty(line.qtyOrdered)},
+      {header: purchases.received, width: 64, isNumeric: true, render: line => format.formatQty(line.qtyReceived)},
+      {header: purchases.unitCost, width: 80, isNumeric: true, render: line => format.formatMoney(line.unitCost)},
       {
         header: purchases.amount,
-        width: 104,
+        width: 96,
         isNumeric: true,
         weight: 'bold',
         render: line => format.formatMoney(line.lineTotal),

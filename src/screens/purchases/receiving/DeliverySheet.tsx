@@ -87,6 +87,7 @@ function LoadedDelivery({delivery}: {delivery: ExpectedDelivery}): ReactElement 
   return (
     <Sheet
       title={delivery.number}
+      background="surface"
       actions={<HeaderAction icon="history" label={receiving.receipts} onPress={() => setAreReceiptsOpen(true)} />}
       footer={isOpen && buttons}>
       {isOpen && <FilterStrip search={<ScanField placeholder={receiving.scanPlaceholder} onSubmit={scanCode} />} />}

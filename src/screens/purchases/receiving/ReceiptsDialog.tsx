@@ -1,34 +1,43 @@
-import {QUERIES} from '@cratewell/domain';
+import {QUERIES, type GoodsReceipt} from '@cratewell/domain';
 import type {ReactElement} from 'react';
 
+import type {BadgeProps} from '../../../components/Badge';
 import {DataList} from '../../../components/DataList';
 import {Dialog} from '../../../components/Dialog';
-import {common, formatCount} from '../../../constants/strings/common';
+import {common} from '../../../constants/strings/common';
 import {receiving} from '../../../constants/strings/purchasing';
-import {describeLine} from '../../../format/lines';
+import {describeLineUnit} from '../../../format/lines';
 import {useRemoteList} from '../../../hooks/useLists';
 import {useMemberName} from '../../../hooks/useLookups';
 import {useFormat} from '../../../hooks/useSessionState';
+
+function getReceiptBadge({changeSeq, flags}: GoodsReceipt): BadgeProps | null {
+  if (changeSeq === 0) {
+    return {label: common.waitingToSync, tone: 'warning'};
+  }
+  return flags.length > 0 ? {label: receiving.flagged, tone: 'error'} : null;
+}
 
 /** Who received what of an order, and when. */
 export function ReceiptsDialog({purchaseOrderId, onClose}: {purchaseOrderId: string; onClose(): void}): ReactElement {
   const format = useFormat();
   const getMemberName = useMemberName();
-  const list = useRemoteList(QUERIES.goodsReceipts({where: {purchaseOrderId}}));
+  const receipts = useRemoteList(QUERIES.goodsReceipts({where: {purchaseOrderId}}));
+  const rows = receipts.items.flatMap(receipt => receipt.lines.map(line => ({receipt, line})));
   return (
     <Dialog hasList title={receiving.receipts} onClose={onClose}>
       <DataList
-        list={list}
-        getKey={receipt => receipt.id}
-        getSummary={({lines, occurredAt, createdBy, flags, changeSeq}) => ({
-          title: `${format.formatDateTime(occurredAt)}, ${getMemberName(createdBy)}`,
-          details: [formatCount(lines.length, 'line'), ...lines.map(line => describeLine(line, format))],
-          badge:
-            changeSeq === 0
-              ? {label: common.waitingToSync, tone: 'warning'}
-              : flags.length > 0
-                ? {label: receiving.flagged, tone: 'error'}
-                : null,
+        list={{...receipts, items: rows, loadAll: async () => rows}}
+        getKey={({receipt, line}) => `${receipt.id}_${line.lineIndex}`}
+        getSummary={({receipt, line}) => ({
+          title: line.name,
+          details: [
+            describeLineUnit(line, format),
+            format.formatDateTime(receipt.occurredAt),
+            getMemberName(receipt.createdBy),
+          ],
+          amount: format.formatSignedQty(line.qty),
+          badge: getReceiptBadge(receipt),
         })}
         empty={{icon: 'truck-outline', title: receiving.noReceipts}}
       />

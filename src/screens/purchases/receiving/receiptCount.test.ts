@@ -42,7 +42,9 @@ test('counting everything leaves out complete lines', () => {
     {...UNIT_LINE, qtyReceived: 30},
     {...UNIT_LINE, qtyReceived: 12},
   ];
-  expect([...countAllRemaining(EMPTY_COUNT, lines).values()]).toEqual([{lineIndex: 1, qty: 18, previousQtyReceived: 12}]);
+  expect([...countAllRemaining(EMPTY_COUNT, lines).values()]).toEqual([
+    {lineIndex: 1, qty: 18, previousQtyReceived: 12},
+  ]);
 });
 
 test('a line stays stale when it is counted further after a colleague’s receipt', () => {

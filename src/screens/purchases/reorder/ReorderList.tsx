@@ -31,10 +31,10 @@ function buildExportTable(format: Formatter, salesDayCount: number): ExportTable
     title: reordering.title,
     columns: [
       {header: purchases.supplier, type: 'text', getValue: line => line.supplierName},
-      {header: purchases.sku, type: 'text', getValue: line => line.sku},
+      {header: purchases.sku, type: 'text', isSpreadsheetOnly: true, getValue: line => line.sku},
       {header: purchases.product, type: 'text', getValue: line => line.name},
       {header: reordering.available, type: 'number', getValue: line => line.availableQty},
-      {header: reordering.onOrder, type: 'number', getValue: line => line.onOrder},
+      {header: reordering.onOrder, type: 'number', isSpreadsheetOnly: true, getValue: line => line.onOrder},
       {header: reordering.sold(salesDayCount), type: 'number', getValue: line => line.unitsSold},
       {header: reordering.daysOfCover, type: 'number', getValue: line => line.daysOfCover},
       {header: reordering.suggestedQty, type: 'number', getValue: line => line.qtyOrdered},

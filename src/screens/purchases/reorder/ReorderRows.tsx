@@ -56,9 +56,13 @@ export function buildReorderColumns(
   salesDayCount: number,
   onChange: ChangeQty,
 ): TableColumn<ChosenLine>[] {
-  const buildQtyColumn = (header: string, getQty: (line: ChosenLine) => number): TableColumn<ChosenLine> => ({
+  const buildQtyColumn = (
+    header: string,
+    width: number,
+    getQty: (line: ChosenLine) => number,
+  ): TableColumn<ChosenLine> => ({
     header,
-    width: 84,
+    width,
     isNumeric: true,
     render: line => (getQty(line) === 0 ? common.emptyValue : format.formatQty(getQty(line))),
   });
@@ -75,9 +79,9 @@ export function buildReorderColumns(
       ),
     },
     {header: reordering.available, width: 64, isNumeric: true, render: line => format.formatQty(line.availableQty)},
-    {...buildQtyColumn(reordering.onOrder, line => line.onOrder), width: 60},
-    {...buildQtyColumn(reordering.reorderLevel, line => line.reorderLevel), width: 68},
-    buildQtyColumn(reordering.sold(salesDayCount), line => line.unitsSold),
+    buildQtyColumn(reordering.onOrder, 60, line => line.onOrder),
+    buildQtyColumn(reordering.reorderLevel, 68, line => line.reorderLevel),
+    buildQtyColumn(reordering.sold(salesDayCount), 88, line => line.unitsSold),
     {header: reordering.daysOfCover, width: 120, render: line => <Badge {...getCoverBadge(line)} />},
     {
       header: reordering.suggestedQty,

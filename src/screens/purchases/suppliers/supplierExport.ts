@@ -15,6 +15,6 @@ export const SUPPLIER_TABLE: ExportTable<Supplier> = {
     {header: HEADERS.email, type: 'text', getValue: supplier => supplier.email},
     {header: HEADERS.address, type: 'text', getValue: supplier => supplier.address},
     {header: accounts.balance, type: 'money', getValue: supplier => supplier.balance},
-    {header: HEADERS.recordId, type: 'text', getValue: supplier => supplier.id},
+    {header: HEADERS.recordId, type: 'text', isSpreadsheetOnly: true, getValue: supplier => supplier.id},
   ],
 };

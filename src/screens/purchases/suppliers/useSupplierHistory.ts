@@ -36,6 +36,7 @@ export function useSupplierHistory({id: supplierId, balance}: Supplier): ListSta
       const detail = entry.method ? paymentMethodNames[entry.method] : entry.reference;
       return {
         ...entry,
+        balance: entries.isFromCache ? null : entry.balance,
         title: billing[entry.type],
         reference: `${detail}, ${entry.purchaseOrderNumber}`,
         badge: dueDate ? getDueBadge(dueDate, format) : null,
