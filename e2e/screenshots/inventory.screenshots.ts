@@ -1,0 +1,91 @@
+import {expect, test} from '../support/app';
+
+test('products', async ({app}) => {
+  await app.signInToSample('admin');
+  await app.getTab('Inventory').click();
+  await expect(app.getText('Stock value')).toBeVisible();
+  await app.takeScreenshot('inventory-list');
+  await app.pressButton('Low stock');
+  await app.takeScreenshot('inventory-low-stock');
+  await app.getField(/^Search or scan/).fill('zzz');
+  await app.takeScreenshot('inventory-no-results');
+  await app.pressButton('Clear search');
+  await app.scanCode('OIL-1001');
+  await expect(app.getText('Average cost')).toBeVisible();
+  await app.takeScreenshot('inventory-product');
+  await app.pressButton('Edit');
+  await app.getField('SKU').fill('OIL-1002');
+  await app.getField('Sale price').fill('12');
+  await app.pressButton('Save');
+  await expect(app.getText(/already uses this SKU/)).toBeVisible();
+  await app.takeScreenshot('inventory-product-editor');
+  await app.getField('Pack barcode').scrollIntoViewIfNeeded();
+  await app.takeScreenshot('inventory-product-packs');
+  await app.pressButton('Cancel');
+  await app.pressButton('Discard');
+  await app.pressButton('Back');
+  await app.openMore('Warehouses');
+  await app.takeScreenshot('inventory-warehouses');
+  await app.getRow('North store').click();
+  await app.front.getByRole('switch', {name: 'Active'}).click();
+  await app.pressButton('Save');
+  await expect(app.getText(/has stock or open documents/)).toBeVisible();
+  await app.takeScreenshot('inventory-warehouse-editor');
+});
+
+test('stock actions', async ({app}) => {
+  await app.signInToSample('manager');
+  await app.getTab('Inventory').click();
+  await app.setOffline(true);
+  await app.chooseMenuItem('More actions', 'Adjust stock');
+  await expect(app.getField('Scan a product')).toBeFocused();
+  await app.scanCode('2*DRY-1003');
+  await app.pressButton('Damage');
+  await app.takeScreenshot('inventory-adjust');
+  await app.pressButton('Cancel');
+  await app.pressButton('Discard');
+  await app.chooseMenuItem('More actions', 'Transfer stock');
+  await app.takeScreenshot('inventory-transfer-empty');
+  for (const code of ['4*DRY-1003', '2*2000000010465', '9000*SPC-1013']) {
+    await app.scanCode(code);
+  }
+  await app.takeScreenshot('inventory-transfer');
+  await app.pressButton('Back');
+  await app.pressButton('Discard');
+  await app.chooseMenuItem('More actions', 'Count stock');
+  await app.takeScreenshot('inventory-count-start');
+  await app.pressButton('Start counting');
+  await app.getRow('Almond drink').click();
+  await app.getField('Case of 12').fill('12');
+  await app.getField('Loose (each)').fill('5');
+  await app.takeScreenshot('inventory-count-line');
+  await app.pressButton('Save');
+  await app.scanCode('40*DRY-1003');
+  await app.takeScreenshot('inventory-count');
+  await app.pressButton('Review differences');
+  await app.takeScreenshot('inventory-count-preview');
+});
+
+test('reviews and history', async ({app}) => {
+  await app.signInToSample('manager');
+  await app.openMore('Reviews');
+  await app.takeScreenshot('inventory-reviews');
+  await app.getRow('Damage').click();
+  await app.takeScreenshot('inventory-review-adjustment');
+  await app.pressButton('Back');
+  await app.getButton(/^Counts/).click();
+  await app.getRow('Count of Spices').click();
+  await app.takeScreenshot('inventory-review-count');
+  await app.pressButton('Back');
+  await app.getButton(/^Flagged/).click();
+  await app.getRow('Stock went below zero').click();
+  await app.takeScreenshot('inventory-review-flagged');
+  await app.pressButton('Close');
+  await app.pressButton('Back');
+  await app.getTab('Inventory').click();
+  await app.chooseMenuItem('More actions', 'Adjustments and transfers');
+  await app.takeScreenshot('inventory-history');
+  await app.pressButton('Transfers');
+  await app.getRow('Weekly top-up').click();
+  await app.takeScreenshot('inventory-transfer-detail');
+});
