@@ -1,8 +1,17 @@
-/** The scope of `stocked_scopes` that stands for all warehouses together. No id contains it. */
+/** The character of `stocked_scopes` that stands for all warehouses together. */
 export const ALL_WAREHOUSES_SCOPE = '*';
 
+/** Returns the SQL for a warehouse's character in `stocked_scopes`. Whole ids would double the time of a scan. */
+export function toScope(warehouseId: string): string {
+  return `coalesce((SELECT char(64 + k.rowid) FROM warehouse_scopes k WHERE k.id = ${warehouseId}), '?')`;
+}
+
+function toWarehouseId(levelId: string): string {
+  return `substr(${levelId}, instr(${levelId}, '_') + 1)`;
+}
+
 /** Returns the SQL for the product id of a stock level id, `{productId}_{warehouseId}`. */
-function toProductId(levelId: string): string {
+export function toProductId(levelId: string): string {
   return `substr(${levelId}, 1, instr(${levelId}, '_') - 1)`;
 }
 
@@ -13,10 +22,10 @@ function refreshStock(productId: string): string {
   return `
     UPDATE product_list SET (on_hand, on_hand_by_warehouse, stocked_scopes) = (
       SELECT round(total(level_on_hand), 3), json_group_object(warehouse_id, level_on_hand),
-        iif(round(total(available), 3) > reorder_level, '<${ALL_WAREHOUSES_SCOPE}>', '') ||
-        coalesce(group_concat(iif(available > reorder_level, '<' || warehouse_id || '>', ''), ''), '')
+        iif(round(total(available), 3) > reorder_level, '${ALL_WAREHOUSES_SCOPE}', '') ||
+        coalesce(group_concat(iif(available > reorder_level, ${toScope('warehouse_id')}, ''), ''), '')
       FROM (
-        SELECT substr(level_id, instr(level_id, '_') + 1) AS warehouse_id,
+        SELECT ${toWarehouseId('level_id')} AS warehouse_id,
           round(total(added), 3) AS level_on_hand, round(total(added - reserved), 3) AS available
         FROM (
           SELECT r.id AS level_id, data ->> 'onHand' AS added, data ->> 'reserved' AS reserved
@@ -31,6 +40,13 @@ function refreshStock(productId: string): string {
         GROUP BY level_id
       )
     ) WHERE id = ${productId};`;
+}
+
+function refreshLevel(levelId: string): string {
+  const warehouseId = toWarehouseId(levelId);
+  return `
+    INSERT INTO warehouse_scopes SELECT ${warehouseId} WHERE ${warehouseId} NOT IN (SELECT id FROM warehouse_scopes);
+    ${refreshStock(toProductId(levelId))}`;
 }
 
 function refreshCost(productId: string): string {
@@ -67,10 +83,11 @@ function defineTriggers(
 
 /**
  * One row per product with what the inventory list filters and sums, derived by triggers from the cache and the
- * queue. `stocked_scopes` names each scope whose available stock is above the reorder level, and `words` holds the
- * search terms. The index covers every filter, so that any combination is one sequential scan in name order.
+ * queue. `stocked_scopes` has a character for each scope whose available stock is above the reorder level, and
+ * `words` holds the search terms. The index covers every filter, so any combination is one scan in name order.
  */
 export const PRODUCT_LIST_SCHEMA = [
+  'CREATE TABLE warehouse_scopes (id TEXT NOT NULL UNIQUE)',
   `CREATE TABLE product_list (
     id TEXT NOT NULL UNIQUE,
     sort_key TEXT NOT NULL,
@@ -91,6 +108,6 @@ export const PRODUCT_LIST_SCHEMA = [
     (_, event) => ({INSERT: INSERT_PRODUCT, UPDATE: DELETE_PRODUCT + INSERT_PRODUCT, DELETE: DELETE_PRODUCT})[event],
   ),
   ...defineTriggers('records', 'productCosts', row => refreshCost(`${row}.id`)),
-  ...defineTriggers('records', 'stockLevels', row => refreshStock(toProductId(`${row}.id`))),
-  ...defineTriggers('pending_effects', 'stockLevels', row => refreshStock(toProductId(`${row}.record_id`))),
+  ...defineTriggers('records', 'stockLevels', row => refreshLevel(`${row}.id`)),
+  ...defineTriggers('pending_effects', 'stockLevels', row => refreshLevel(`${row}.record_id`)),
 ];

@@ -4,7 +4,7 @@ import {delay} from 'es-toolkit';
 import type {SqlValue} from '../services/types';
 import {getStockByProduct, NO_STOCK, type StockFigures} from './catalog';
 import type {SqlReader} from './Database';
-import {ALL_WAREHOUSES_SCOPE} from './productListSchema';
+import {ALL_WAREHOUSES_SCOPE, toScope} from './productListSchema';
 import {getRecords, listRecords} from './records';
 import {findRareRange, getTermRanges, type OffsetPage} from './search';
 
@@ -38,14 +38,17 @@ export interface ProductTotals {
 
 export type SqlClause = [condition: string, ...parameters: SqlValue[]];
 
-/** Returns the conditions on `product_list` for `filter`, cheapest first. */
+/** Returns the conditions on `product_list` for `filter`, the likeliest to exclude a row first. */
 function listFilterClauses(filter: ProductFilter): SqlClause[] {
   const {category, warehouseId, isLowStockOnly, isActiveOnly, isTrackedOnly} = filter;
+  const lowStockClause: SqlClause = warehouseId
+    ? [`NOT instr(stocked_scopes, ${toScope('?')})`, warehouseId]
+    : ['NOT instr(stocked_scopes, ?)', ALL_WAREHOUSES_SCOPE];
   const clauses: (SqlClause | false | undefined)[] = [
     typeof category === 'string' && ['category = ?', category],
+    isLowStockOnly && lowStockClause,
     (isActiveOnly || isLowStockOnly) && ['active'],
     (isTrackedOnly || isLowStockOnly) && ['tracks_stock'],
-    isLowStockOnly && ['NOT instr(stocked_scopes, ?)', `<${warehouseId ?? ALL_WAREHOUSES_SCOPE}>`],
     ...getTermRanges({text: filter.text}).map((range): SqlClause => ['instr(words, ?)', range.needle]),
   ];
   return clauses.filter(clause => Array.isArray(clause));
@@ -80,7 +83,7 @@ export async function listProducts(
   return ids.flatMap(id => productsById.get(id) ?? []);
 }
 
-export function sumStock(levels: readonly StockFigures[]): StockFigures {
+function sumStock(levels: readonly StockFigures[]): StockFigures {
   return {
     onHand: sumQty(levels.map(level => level.onHand)),
     reserved: sumQty(levels.map(level => level.reserved)),
@@ -108,6 +111,12 @@ export async function addStock(
       stockValue: cost ? calculateCost(stock.onHand, cost.avgCostScaled) : null,
     };
   });
+}
+
+/** Returns one product with its stock over all warehouses, or null when it is not cached. */
+export async function findProductStock(sql: SqlReader, productId: string): Promise<ProductStock | null> {
+  const productsById = await getRecords(sql, 'products', [productId]);
+  return (await addStock(sql, [...productsById.values()], null))[0] ?? null;
 }
 
 /** Returns one page of the products that match `filter`, by name, with their stock, quantity on order and cost. */

@@ -1,6 +1,7 @@
 import {getStockLevelId, type StockMovement} from '@cratewell/domain';
 
 import type {SqlReader} from './Database';
+import {toProductId} from './productListSchema';
 
 export type QueuedMovement = Pick<StockMovement, 'productId' | 'qty' | 'occurredAt'>;
 
@@ -12,7 +13,7 @@ export function listQueuedMovements(
 ): Promise<QueuedMovement[]> {
   const levelIds = productIds.flatMap(productId => warehouseIds.map(id => getStockLevelId(productId, id)));
   return sql.query(
-    `SELECT substr(e.record_id, 1, instr(e.record_id, '_') - 1) AS productId, delta AS qty, occurred_at AS occurredAt
+    `SELECT ${toProductId('e.record_id')} AS productId, delta AS qty, occurred_at AS occurredAt
      FROM pending_effects e CROSS JOIN queue USING (client_op_id)
      WHERE collection = 'stockLevels' AND e.record_id IN (SELECT value FROM json_each(?))
        AND field = 'onHand' AND e.change_seq IS NULL`,

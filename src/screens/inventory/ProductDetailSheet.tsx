@@ -14,9 +14,9 @@ import {common} from '../../constants/strings/common';
 import {inventory, movementNames, movementReasonNames, productDetail} from '../../constants/strings/inventory';
 import {getStockByProduct, NO_STOCK} from '../../database/catalog';
 import type {SqlReader} from '../../database/Database';
-import {addStock} from '../../database/productStock';
+import {findProductStock} from '../../database/productStock';
 import {listQueuedMovements} from '../../database/queuedMovements';
-import {findRecord, listRecords} from '../../database/records';
+import {listRecords} from '../../database/records';
 import type {ExportColumn} from '../../documents/tableExport';
 import {useRemoteList} from '../../hooks/useLists';
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
@@ -28,8 +28,7 @@ import {ProductCards, type ProductOverview} from './ProductCards';
 import {useOpenDocument} from './useOpenDocument';
 
 async function readOverview(sql: SqlReader, productId: string): Promise<ProductOverview | null> {
-  const product = await findRecord(sql, 'products', productId);
-  const [productStock] = product ? await addStock(sql, [product], null) : [];
+  const productStock = await findProductStock(sql, productId);
   if (!productStock) {
     return null;
   }

@@ -14,8 +14,8 @@ import {QuerySheet} from '../../components/Sheet';
 import {common} from '../../constants/strings/common';
 import {inventory, productEditor} from '../../constants/strings/inventory';
 import type {SqlReader} from '../../database/Database';
-import {addStock} from '../../database/productStock';
-import {findRecord, listRecords} from '../../database/records';
+import {findProductStock} from '../../database/productStock';
+import {listRecords} from '../../database/records';
 import {useNewId, useSubmitOperation} from '../../hooks/useAction';
 import {useEditor} from '../../hooks/useEditor';
 import {useWarehouseName} from '../../hooks/useLookups';
@@ -39,8 +39,7 @@ interface ProductDraft {
 }
 
 async function readProductDraft(sql: SqlReader, productId: string): Promise<ProductDraft | null> {
-  const product = await findRecord(sql, 'products', productId);
-  const [item] = product ? await addStock(sql, [product], null) : [];
+  const item = await findProductStock(sql, productId);
   if (!item) {
     return null;
   }
