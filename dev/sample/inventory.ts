@@ -1,6 +1,12 @@
 import {randomUUID} from 'node:crypto';
 
-import {calculateLineAmounts, calculateTotals, getStockLevelId, type PayloadInput, type Product} from '@cratewell/domain';
+import {
+  calculateLineAmounts,
+  calculateTotals,
+  getStockLevelId,
+  type PayloadInput,
+  type Product,
+} from '@cratewell/domain';
 
 import {createRequest} from '../support/ApiClient';
 import {getBackdatedOptions, type Sample} from './sample';

@@ -92,7 +92,7 @@ function sumStock(levels: readonly StockFigures[]): StockFigures {
 }
 
 /** Adds the stock in one warehouse, or in all with a null `warehouseId`, and the cost to `products`. */
-export async function addStock(
+async function addStock(
   sql: SqlReader,
   products: readonly Product[],
   warehouseId: string | null,

@@ -1,4 +1,4 @@
-import type {DateRange, Period, ReportType, Warehouse} from '@cratewell/domain';
+import type {DateRange, Period, ReportType} from '@cratewell/domain';
 import type {NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {ComponentType} from 'react';
@@ -36,7 +36,6 @@ export type SheetRoutes = {
   TransferDetail: {transferId: string};
   Reviews: undefined;
   Warehouses: undefined;
-  WarehouseEditor: {warehouse?: Pick<Warehouse, 'id' | 'version' | 'name' | 'active'>};
 
   SalesDocDetail: {salesDocId: string};
   /** Edits the draft `salesDocId`, or starts an order from `copiedDocId` or for `customerId`. */

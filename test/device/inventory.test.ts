@@ -53,7 +53,11 @@ function adjustStock(qty) {
 
 function transferStock(qty) {
   const route = {fromWarehouseId: business.warehouseId, toWarehouseId: northStore.id};
-  return device.session.submitOperation('transferStock', {...route, id: randomUUID(), lines: [{productId: product.id, qty}]});
+  return device.session.submitOperation('transferStock', {
+    ...route,
+    id: randomUUID(),
+    lines: [{productId: product.id, qty}],
+  });
 }
 
 async function getShownStock(warehouseId = business.warehouseId) {
@@ -65,7 +69,11 @@ async function saveCount(productIds, countedQty) {
   const countedAt = new Date().toISOString();
   await database.transact(async transaction => {
     await putCountDraft(transaction, member.userId, {warehouseId: business.warehouseId, category: null});
-    await putCountLines(transaction, member.userId, productIds.map(productId => ({productId, countedQty, countedAt})));
+    await putCountLines(
+      transaction,
+      member.userId,
+      productIds.map(productId => ({productId, countedQty, countedAt})),
+    );
   });
 }
 
@@ -216,7 +224,10 @@ test('a count of more than 200 products survives a restart and is approved as on
   const payloads = range(COUNT_PRODUCT_COUNT).map(() => buildProductPayload({sku: randomUUID()}));
   await business.admin.postAll(payloads.map(payload => createRequest('saveProduct', payload)));
   await device.signIn(clerk);
-  await saveCount(payloads.map(({id}) => id), 7);
+  await saveCount(
+    payloads.map(({id}) => id),
+    7,
+  );
   await device.restart();
   await submitCount();
   await device.waitForSync();

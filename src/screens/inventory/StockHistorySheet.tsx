@@ -1,4 +1,11 @@
-import {groupAdjustments, QUERIES, type StockAdjustment, type StockTransfer} from '@cratewell/domain';
+import {
+  getCursor,
+  groupAdjustments,
+  QUERIES,
+  type FieldValue,
+  type StockAdjustment,
+  type StockTransfer,
+} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
 import {uniqBy} from 'es-toolkit';
 import {useState, type ReactElement, type ReactNode} from 'react';
@@ -11,7 +18,7 @@ import {FilterStrip} from '../../components/FilterStrip';
 import {Sheet} from '../../components/Sheet';
 import {inventory, stockHistory, transferring} from '../../constants/strings/inventory';
 import {listPendingRecords, queryRecords} from '../../database/records';
-import {toListState, useRemoteList, type ListState} from '../../hooks/useLists';
+import {usePagedList, useRemoteList, type ListState} from '../../hooks/useLists';
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
@@ -35,15 +42,30 @@ export function TabbedList<Item>({title, tabs, list, rows, empty}: TabbedListPro
   );
 }
 
+function toDecisions(parts: readonly StockAdjustment[]): StockAdjustment[] {
+  return groupAdjustments(parts).flatMap(mergeParts);
+}
+
 function AdjustmentHistory({tabs}: {tabs: ReactNode}): ReactElement {
-  const query = useLocalQuery(['adjustmentHistory'], ['stockAdjustments'], async (sql): Promise<StockAdjustment[]> =>
-    groupAdjustments(await queryRecords(sql, QUERIES.stockAdjustmentsByTime())).flatMap(mergeParts),
+  const query = QUERIES.stockAdjustmentsByTime();
+  const parts = usePagedList<StockAdjustment, FieldValue[]>(
+    ['adjustmentHistory'],
+    ['stockAdjustments'],
+    async ({database}, after, limit) => {
+      const items = await queryRecords(database, query, {limit, after: after ?? undefined});
+      const lastItem = items[limit - 1];
+      return {items, isFromCache: false, nextCursor: lastItem ? getCursor(query, lastItem) : null};
+    },
   );
   return (
     <TabbedList
       title={stockHistory.adjustments}
       tabs={tabs}
-      list={toListState(query.data, query)}
+      list={{
+        ...parts,
+        items: toDecisions(parts.items),
+        loadAll: onProgress => parts.loadAll(onProgress).then(toDecisions),
+      }}
       rows={useAdjustmentRows()}
       empty={{icon: 'plus-minus-variant', title: stockHistory.noAdjustmentsTitle, message: stockHistory.emptyMessage}}
     />

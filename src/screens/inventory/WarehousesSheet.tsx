@@ -1,9 +1,8 @@
 import {OPERATIONS, type Warehouse} from '@cratewell/domain';
-import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 
 import {DataList} from '../../components/DataList';
-import {EditorSheet} from '../../components/EditorSheet';
+import {EditorDialog} from '../../components/EditorDialog';
 import {ExportMenu} from '../../components/ExportMenu';
 import {SwitchField} from '../../components/fields/SwitchField';
 import {TextField} from '../../components/fields/TextField';
@@ -20,7 +19,6 @@ import {useEditor} from '../../hooks/useEditor';
 import {toListState} from '../../hooks/useLists';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
-import type {SheetScreenProps} from '../../navigation/routes';
 
 type WarehouseValues = Pick<Warehouse, 'name' | 'active'>;
 type ValuedWarehouse = Warehouse & {stockValue: number};
@@ -35,8 +33,7 @@ function toWarehouseValues({name, active}: WarehouseValues): WarehouseValues {
   return {name, active};
 }
 
-export function WarehouseEditorSheet({route, navigation}: SheetScreenProps<'WarehouseEditor'>): ReactElement {
-  const {warehouse} = route.params;
+function WarehouseDialog({warehouse, onClose}: {warehouse?: Warehouse; onClose(): void}): ReactElement {
   const newId = useNewId();
   const submitOperation = useSubmitOperation();
   const editor = useEditor({
@@ -48,20 +45,20 @@ export function WarehouseEditorSheet({route, navigation}: SheetScreenProps<'Ware
     toValues: toWarehouseValues,
     getRefusedField: ({reason}) => (reason === 'warehouseInUse' ? 'active' : undefined),
     submit: payload => submitOperation('saveWarehouse', payload),
-    onSaved: () => navigation.goBack(),
+    onSaved: onClose,
   });
   return (
-    <EditorSheet title={warehouse ? warehouses.edit : warehouses.add} editor={editor}>
+    <EditorDialog title={warehouse ? warehouses.edit : warehouses.add} editor={editor} onClose={onClose}>
       <TextField label={inventory.name} autoFocus={!warehouse} onSubmit={editor.save} {...editor.bindField('name')} />
       {warehouse && (
         <SwitchField label={warehouses.active} hint={warehouses.activeHint} {...editor.bindField('active')} />
       )}
-    </EditorSheet>
+    </EditorDialog>
   );
 }
 
 export function WarehousesSheet(): ReactElement {
-  const {navigate} = useNavigation();
+  const [editing, setEditing] = useState<{warehouse?: Warehouse} | null>(null);
   const format = useFormat();
   const query = useLocalQuery(['warehouseValues'], ['warehouses', 'stockLevels', 'productCosts'], async sql => {
     const records = (await listRecords(sql, 'warehouses')).sort(
@@ -80,7 +77,7 @@ export function WarehousesSheet(): ReactElement {
       title={warehouses.title}
       actions={
         <>
-          <HeaderAction icon="plus" label={warehouses.add} onPress={() => navigate('WarehouseEditor', {})} />
+          <HeaderAction icon="plus" label={warehouses.add} onPress={() => setEditing({})} />
           <ExportMenu variant="header" list={list} table={{title: warehouses.title, columns: EXPORT_COLUMNS}} />
         </>
       }
@@ -104,9 +101,10 @@ export function WarehousesSheet(): ReactElement {
           amountDetail: inventory.stockValue,
           accessory: <Icon name="chevron-right" color="textSecondary" />,
         })}
-        onPress={warehouse => navigate('WarehouseEditor', {warehouse})}
+        onPress={warehouse => setEditing({warehouse})}
         empty={{icon: 'warehouse', title: warehouses.emptyTitle}}
       />
+      {editing && <WarehouseDialog {...editing} onClose={() => setEditing(null)} />}
     </Sheet>
   );
 }

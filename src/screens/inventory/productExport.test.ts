@@ -30,5 +30,9 @@ test('an exported list imports back unchanged', async () => {
 });
 
 test('has no cost column for a role that may not see cost', () => {
-  expect(listProductExportColumns(false).map(column => column.header).join()).not.toMatch(/cost|value/i);
+  expect(
+    listProductExportColumns(false)
+      .map(column => column.header)
+      .join(),
+  ).not.toMatch(/cost|value/i);
 });

@@ -19,5 +19,7 @@ test('drops the opening stock of a product that keeps none', () => {
 
 test('shows a duplicate barcode beside the pack that has it', () => {
   const values = {...savedValues, packs: [{barcode: null}, {barcode: '036000291452'}]};
-  expect(getRefusedProductField({reason: 'duplicateBarcode', barcode: '0036000291452'}, values)).toBe('packs.1.barcode');
+  expect(getRefusedProductField({reason: 'duplicateBarcode', barcode: '0036000291452'}, values)).toBe(
+    'packs.1.barcode',
+  );
 });

@@ -9,7 +9,7 @@ import {StockCountSheet} from './StockCountSheet';
 import {StockHistorySheet} from './StockHistorySheet';
 import {TransferDetailSheet} from './TransferDetailSheet';
 import {TransferStockSheet} from './TransferStockSheet';
-import {WarehouseEditorSheet, WarehousesSheet} from './WarehousesSheet';
+import {WarehousesSheet} from './WarehousesSheet';
 
 export const INVENTORY_SHEETS = {
   ProductDetail: ProductDetailSheet,
@@ -23,5 +23,4 @@ export const INVENTORY_SHEETS = {
   TransferDetail: TransferDetailSheet,
   Reviews: ReviewsSheet,
   Warehouses: WarehousesSheet,
-  WarehouseEditor: WarehouseEditorSheet,
 } satisfies SheetScreens;

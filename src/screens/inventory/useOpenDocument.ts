@@ -20,7 +20,7 @@ export function useOpenDocument(): (collection: string, id: string) => void {
     customers: customerId => navigate('CustomerDetail', {customerId}),
     stockAdjustments: adjustmentId => navigate('AdjustmentDetail', {adjustmentId}),
     stockTransfers: transferId => navigate('TransferDetail', {transferId}),
-    expenses: () => navigate('Expenses'),
+    expenses: expenseId => navigate('ExpenseEditor', {expenseId}),
     shifts: () => navigate('Shifts'),
     async goodsReceipts(id) {
       const receipt = await readRecord(session, 'goodsReceipts', id);
