@@ -15,7 +15,7 @@ export function countDays({from, to}: DateRange): number {
   return countDaysBetween(from, to) + 1;
 }
 
-export const dateRangeSchema = z
+const dateRangeSchema = z
   .strictObject({from: dateSchema, to: dateSchema})
   .refine(({from}) => from >= MIN_DATE, {path: ['from'], error: `must not be before ${MIN_DATE}`})
   .refine(({from, to}) => from <= to, {path: ['to'], error: 'must not be before from'})
