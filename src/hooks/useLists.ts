@@ -7,6 +7,7 @@ import {
   type Records,
 } from '@cratewell/domain';
 import {keepPreviousData, useInfiniteQuery, type QueryKey, type UseQueryResult} from '@tanstack/react-query';
+import {delay} from 'es-toolkit';
 import {useMemo} from 'react';
 
 import {ConnectionError} from '../api/errors';
@@ -78,6 +79,8 @@ export function usePagedList<Item, Cursor>(
         }
         items.push(...page.items);
         onProgress(items.length);
+        // Lets the screen show the progress between two pages.
+        await delay(0);
         cursor = page.nextCursor;
       } while (cursor !== null);
       return items;
