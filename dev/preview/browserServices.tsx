@@ -6,7 +6,6 @@ import {Button} from '../../src/components/Button';
 import {Dialog} from '../../src/components/Dialog';
 import {common} from '../../src/constants/strings/common';
 import type {CameraScannerProps, DatePickerProps, PrintableDocument, Services} from '../../src/services/types';
-import {browserSqlite} from './browserSqlite';
 
 function downloadFile(fileName: string, url: string): void {
   Object.assign(document.createElement('a'), {download: fileName, href: url}).click();
@@ -40,8 +39,7 @@ function BrowserDatePicker({label, value, onSelect, onCancel}: DatePickerProps):
 }
 
 /** The browser's stand-ins for the device's capabilities. */
-export const browserServices: Services = {
-  sqlite: browserSqlite,
+export const browserServices: Omit<Services, 'sqlite'> = {
   network: {
     subscribe(listener) {
       const subscription = new AbortController();

@@ -23,18 +23,17 @@ export async function saveDatabases(): Promise<void> {
   }
 }
 
-export const browserSqlite = createSqlJsService(
-  once(() => initSqlJs({locateFile: () => Asset.fromModule(wasmAsset).uri})),
-  {
-    load: name => get(name),
-    onCommit(name, exportBytes) {
-      unsavedDatabases.set(name, exportBytes);
-      clearTimeout(saveTimer);
-      saveTimer = setTimeout(saveDatabases, SAVE_DELAY_MS);
-    },
-    save(name, bytes) {
-      unsavedDatabases.delete(name);
-      return set(name, bytes);
-    },
+export const loadSqlJs = once(() => initSqlJs({locateFile: () => Asset.fromModule(wasmAsset).uri}));
+
+export const browserSqlite = createSqlJsService(loadSqlJs, {
+  load: name => get(name),
+  onCommit(name, exportBytes) {
+    unsavedDatabases.set(name, exportBytes);
+    clearTimeout(saveTimer);
+    saveTimer = setTimeout(saveDatabases, SAVE_DELAY_MS);
   },
-);
+  save(name, bytes) {
+    unsavedDatabases.delete(name);
+    return set(name, bytes);
+  },
+});

@@ -39,10 +39,13 @@ export async function buildBundle(
 }
 
 /** Builds the static preview that the end-to-end tests, the screenshots and the benchmarks load. */
-export async function buildPreview(): Promise<void> {
-  await buildBundle('web', 'dev/preview/main.tsx', PREVIEW_DIRECTORY);
+export async function buildPreview(
+  entryFile = 'dev/preview/main.tsx',
+  outputDirectory = PREVIEW_DIRECTORY,
+): Promise<void> {
+  await buildBundle('web', entryFile, outputDirectory);
   writeFileSync(
-    join(PREVIEW_DIRECTORY, 'index.html'),
+    join(outputDirectory, 'index.html'),
     readFileSync(PREVIEW_PAGE_PATH, 'utf8').replace(PREVIEW_BUNDLE_PATH, '/index.js'),
   );
 }

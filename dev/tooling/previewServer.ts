@@ -9,8 +9,8 @@ import {findChromium} from './processes';
 const PREVIEW_PORT = 8090;
 export const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}/`;
 
-export async function servePreview(): Promise<Server> {
-  const server = createServer(sirv(PREVIEW_DIRECTORY, {dev: true})).listen(PREVIEW_PORT, '127.0.0.1');
+export async function servePreview(directory = PREVIEW_DIRECTORY): Promise<Server> {
+  const server = createServer(sirv(directory, {dev: true})).listen(PREVIEW_PORT, '127.0.0.1');
   await once(server, 'listening');
   return server;
 }
