@@ -49,6 +49,8 @@ export interface DataListProps<Item> extends ListStatusProps {
   onPress?(item: Item): void;
   /** Scrolls with the rows, and stays above an empty state. */
   header?: ReactElement | null;
+  /** Scrolls after the rows. It needs a `header` to show beside an empty state. */
+  footer?: ReactElement | null;
 }
 
 /** Any list: a ruled table or two-line rows, with paging, pull to refresh and every state. It fills its parent. */
@@ -59,6 +61,7 @@ export function DataList<Item>({
   columns,
   onPress,
   header,
+  footer,
   ...statusProps
 }: DataListProps<Item>): ReactElement {
   const tableColumns = useIsWide() ? columns : undefined;
@@ -113,7 +116,12 @@ export function DataList<Item>({
         renderItem={renderItem}
         ListHeaderComponent={header}
         ListEmptyComponent={status}
-        ListFooterComponent={renderFooter()}
+        ListFooterComponent={
+          <>
+            {renderFooter()}
+            {footer}
+          </>
+        }
         onEndReached={list.loadMore}
         refreshing={isRefreshing}
         onRefresh={refresh}

@@ -12,16 +12,19 @@ import {Column, Row} from './Stack';
 interface DetailSheetProps<Item> extends Pick<SheetProps, 'title' | 'actions'> {
   /** Cards: on the left in a wide window, and above the rows otherwise. */
   summary: ReactNode;
+  /** Less important cards: under `summary` in a wide window, and after the rows otherwise. */
+  details?: ReactNode;
   /** The main buttons, pinned at the bottom. Make them `isFlexible`. */
   buttons?: ReactNode;
   listTitle: string;
   listAccessory?: ReactNode;
-  listProps: Omit<DataListProps<Item>, 'header'>;
+  listProps: Omit<DataListProps<Item>, 'header' | 'footer'>;
 }
 
 /** Any detail sheet: a summary beside or above its lines or history. */
 export function DetailSheet<Item>({
   summary,
+  details,
   buttons,
   listTitle,
   listAccessory,
@@ -33,7 +36,10 @@ export function DetailSheet<Item>({
       <Sheet {...sheetProps}>
         <Row gap="gutter" isFlexible style={styles.panes}>
           <Column style={styles.summaryPane}>
-            <ScrollView contentContainerStyle={styles.summaryCards}>{summary}</ScrollView>
+            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.summaryCards}>
+              {summary}
+              {details}
+            </ScrollView>
             {buttons && <Row>{buttons}</Row>}
           </Column>
           <Card isFlush title={listTitle} accessory={listAccessory} style={styles.flexible}>
@@ -56,7 +62,11 @@ export function DetailSheet<Item>({
   );
   return (
     <Sheet {...sheetProps} footer={buttons && <ActionBar>{buttons}</ActionBar>}>
-      <DataList {...listProps} header={header} />
+      <DataList
+        {...listProps}
+        header={header}
+        footer={details ? <Column style={styles.footer}>{details}</Column> : null}
+      />
     </Sheet>
   );
 }
@@ -67,5 +77,6 @@ const styles = StyleSheet.create({
   summaryCards: {gap: spacing.md},
   flexible: {flex: 1},
   header: {padding: spacing.gutter, paddingBottom: spacing.sm},
+  footer: {padding: spacing.gutter},
   listTitle: {minHeight: 36},
 });

@@ -16,7 +16,7 @@ import {TableRow, type TableColumn} from '../components/Table';
 import {TotalsBar} from '../components/TotalsBar';
 import {accounts, ageingBucketNames} from '../constants/strings/accounts';
 import {common} from '../constants/strings/common';
-import {spacing} from '../constants/theme';
+import {colors, spacing} from '../constants/theme';
 import {listOwingAccounts, type AccountCollection} from '../database/accounts';
 import type {ExportColumn} from '../documents/tableExport';
 import type {Formatter} from '../format/Formatter';
@@ -145,11 +145,16 @@ export function AgeingSheet({collection, title, nameHeader, empty, onPress}: Age
         isFiltered={text !== '' || isOverdueOnly}
         empty={empty}
       />
-      {hasRows && isWide && <TableRow columns={columns} item={totals} />}
+      {hasRows && isWide && (
+        <View style={styles.totalsRow}>
+          <TableRow columns={columns} item={totals} />
+        </View>
+      )}
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  totalsRow: {borderTopWidth: 2, borderColor: colors.primaryRule},
   totalsCard: {padding: spacing.gutter},
 });

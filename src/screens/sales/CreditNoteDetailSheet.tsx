@@ -46,17 +46,17 @@ function CreditNoteDetail({creditNote}: {creditNote: CreditNote}): ReactElement 
       title={`${salesKindNames.creditNote} ${creditNote.number}`}
       actions={<DocumentsAction choices={[documentChoice]} />}
       summary={
-        <>
-          <SummaryCard
-            document={creditNote}
-            badge={CREDIT_NOTE_BADGE}
-            totals={listCreditNoteTotals(creditNote, format)}
-          />
-          <Card title={accounts.detailsTitle}>
-            <ValueRows values={details} />
-            {creditNote.note && <IconRow icon="note-text-outline" text={creditNote.note} />}
-          </Card>
-        </>
+        <SummaryCard
+          document={creditNote}
+          badge={CREDIT_NOTE_BADGE}
+          totals={listCreditNoteTotals(creditNote, format)}
+        />
+      }
+      details={
+        <Card title={accounts.detailsTitle}>
+          <ValueRows values={details} />
+          {creditNote.note && <IconRow icon="note-text-outline" text={creditNote.note} />}
+        </Card>
       }
       buttons={
         <Button

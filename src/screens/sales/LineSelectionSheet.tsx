@@ -11,7 +11,7 @@ import {Column, Row} from '../../components/Stack';
 import {Stepper} from '../../components/Stepper';
 import {VirtualList} from '../../components/VirtualList';
 import {cartText} from '../../constants/strings/pos';
-import {colors, spacing} from '../../constants/theme';
+import {colors, radii, spacing} from '../../constants/theme';
 import {describeLineUnit} from '../../format/lines';
 import {useIsWide} from '../../hooks/useIsWide';
 import {useFormat} from '../../hooks/useSessionState';
@@ -62,7 +62,7 @@ function SelectableLineRow({
           onChange={newQty => onChangeQty(lineIndex, newQty)}
         />
       </Row>
-      {option}
+      {option && <Column style={styles.option}>{option}</Column>}
     </Column>
   );
 }
@@ -120,6 +120,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
     borderTopWidth: 1,
     borderColor: colors.divider,
+  },
+  option: {
+    marginTop: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+    backgroundColor: colors.primaryTint,
   },
   flexible: {flex: 1},
   edgeToEdge: {borderWidth: 0, borderRadius: 0},

@@ -111,10 +111,10 @@ function SalesDocDetail({document}: {document: SalesDoc}): ReactElement {
             badge={getSalesDocBadge(document, format.getToday())}
             totals={isOrder ? listDocumentTotals(document, format) : listInvoiceTotals(document, format)}
           />
-          <Card title={accounts.detailsTitle}>
-            <ValueRows values={details} />
-            {document.note && <IconRow icon="note-text-outline" text={document.note} />}
-          </Card>
+        </>
+      }
+      details={
+        <>
           {activityQuery.isError && (
             <Notice
               tone="error"
@@ -123,6 +123,10 @@ function SalesDocDetail({document}: {document: SalesDoc}): ReactElement {
             />
           )}
           <RelatedCard document={document} activity={activityQuery.data} />
+          <Card title={accounts.detailsTitle}>
+            <ValueRows values={details} />
+            {document.note && <IconRow icon="note-text-outline" text={document.note} />}
+          </Card>
         </>
       }
       buttons={buttons.length > 0 && buttons.map(button => <Button key={button.label} isFlexible {...button} />)}
