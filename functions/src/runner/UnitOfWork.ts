@@ -161,6 +161,10 @@ export class UnitOfWork {
     return records.sort((a, b) => sign * compareCursors(getCursor(query, a), getCursor(query, b))).slice(0, limit);
   }
 
+  iterateWrites(): Iterable<Write> {
+    return this.writes.values();
+  }
+
   listWritten<Collection extends CollectionName>(collection: Collection): Records[Collection][] {
     return [...this.writes.values()]
       .filter(write => write.collection === collection)

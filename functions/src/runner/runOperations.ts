@@ -22,6 +22,11 @@ import type {HandlerResult, OperationHandler} from './handler';
 import {getPostingTime, OperationContext, type ValidatedRequest} from './OperationContext';
 import {authorizeOverride} from './overrides';
 import type {UnitOfWork} from './UnitOfWork';
+import {fitsInTransaction} from './writeSize';
+
+type Outcome = OperationResult | RefusalError;
+
+class TransactionFullError extends Error {}
 
 function validateRequest(input: unknown): ValidatedRequest {
   const {op, clientOpId, offline, occurredAt, originalUserId, ...request} = parseInput(operationRequestSchema, input);
@@ -123,8 +128,8 @@ async function runOperation(unit: UnitOfWork, caller: Member, request: Validated
 async function finishOperation(
   caller: Caller,
   request: ValidatedRequest | RefusalError | undefined,
-  outcome: OperationResult | RefusalError,
-): Promise<OperationResult | RefusalError> {
+  outcome: Outcome,
+): Promise<Outcome> {
   if (!request || request instanceof RefusalError || outcome instanceof RefusalError) {
     return outcome;
   }
@@ -135,26 +140,51 @@ async function finishOperation(
   });
 }
 
-/** Applies `inputs` in order in one transaction. A refused operation leaves nothing behind and does not stop the rest. */
-export async function runOperations(
-  caller: Caller,
-  inputs: readonly unknown[],
-): Promise<(OperationResult | RefusalError)[]> {
-  const requests = await Promise.all(inputs.map(input => catchRefusal(() => validateRequest(input))));
+/** Leaves nothing behind when the operation is refused, or when it overfills a transaction that it does not start. */
+function tryOperation(unit: UnitOfWork, caller: Member, request: ValidatedRequest, isFirst: boolean): Promise<Outcome> {
+  return catchRefusal(() =>
+    unit.runWithSavepoint(async () => {
+      const result = await runOperation(unit, caller, request);
+      if (!isFirst && !fitsInTransaction(unit.iterateWrites())) {
+        throw new TransactionFullError();
+      }
+      return result;
+    }),
+  );
+}
+
+/** Applies as many of `requests` as fit in one transaction, and at least the first. */
+function runInTransaction(caller: Caller, requests: readonly (ValidatedRequest | RefusalError)[]): Promise<Outcome[]> {
   const validRequests = requests.filter((request): request is ValidatedRequest => !(request instanceof RefusalError));
   const resultKeys = validRequests.map(({clientOpId}): RecordKey => ({collection: 'operationResults', id: clientOpId}));
 
-  const committedOutcomes = await runBusinessTransaction(caller, resultKeys, async (unit, member) => {
+  return runBusinessTransaction(caller, resultKeys, async (unit, member) => {
     await unit.load(validRequests.flatMap(request => listReads(unit, request)));
-    const outcomes: (OperationResult | RefusalError)[] = [];
+    const outcomes: Outcome[] = [];
     for (const request of requests) {
-      outcomes.push(
-        request instanceof RefusalError
-          ? request
-          : await catchRefusal(() => unit.runWithSavepoint(() => runOperation(unit, member, request))),
-      );
+      try {
+        const isFirst = outcomes.length === 0;
+        outcomes.push(request instanceof RefusalError ? request : await tryOperation(unit, member, request, isFirst));
+      } catch (error) {
+        if (error instanceof TransactionFullError) {
+          break;
+        }
+        throw error;
+      }
     }
     return outcomes;
   });
-  return Promise.all(committedOutcomes.map((outcome, index) => finishOperation(caller, requests[index], outcome)));
+}
+
+/**
+ * Applies `inputs` in order, in one transaction unless their writes would exceed its size limit. A
+ * refused operation leaves nothing behind and does not stop the rest.
+ */
+export async function runOperations(caller: Caller, inputs: readonly unknown[]): Promise<Outcome[]> {
+  const requests = await Promise.all(inputs.map(input => catchRefusal(() => validateRequest(input))));
+  const outcomes: Outcome[] = [];
+  while (outcomes.length < requests.length) {
+    outcomes.push(...(await runInTransaction(caller, requests.slice(outcomes.length))));
+  }
+  return Promise.all(outcomes.map((outcome, index) => finishOperation(caller, requests[index], outcome)));
 }

@@ -169,5 +169,8 @@ export const INVENTORY_COLLECTIONS = {
   stockAdjustments: {reader: 'handleStock', sync: {}, unindexedFields: ['line', 'note']},
   stockCountParts: {reader: 'handleStock', unindexedFields: ['lines']},
   stockTransfers: {reader: 'handleStock', unindexedFields: ['lines', 'note']},
-  documentCosts: {reader: 'viewCost', unindexedFields: ['lines']},
+  documentCosts: {
+    reader: 'viewCost',
+    unindexedFields: [...UNQUERIED_BASE_FIELDS, 'lines', 'refCollection', 'refId', 'totalCost'],
+  },
 } as const satisfies Record<keyof InventoryRecords, CollectionDefinition>;
