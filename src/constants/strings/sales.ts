@@ -106,10 +106,10 @@ export const orderEditor = {
   action: 'save the order',
   loadAction: 'load the order',
   scanPlaceholder: 'Scan or type a code',
-  browse: 'Add product',
+  addProduct: 'Add product',
+  addAction: 'add the product',
   emptyTitle: 'No items yet',
-  emptyMessage: 'Scan a barcode or pick from your products.',
-  browseProducts: 'Browse products',
+  emptyMessage: 'Scan a barcode, or press + to pick from your products.',
   details: 'Details',
   detailsTitle: 'Order details',
   shipFrom: 'Ship from',
@@ -119,7 +119,6 @@ export const orderEditor = {
   saveAmount: (amount: string): string => `Save ${amount}`,
   needsCustomer: 'Choose a customer for this order.',
   needsLines: 'Add at least one item.',
-  queued: 'Order saved on this device. It is sent when you’re online.',
   lastPaid: (price: string, date: string): string => `Last paid ${price} on ${date}`,
 };
 

@@ -47,20 +47,20 @@ async function toHistoryEntries(session: Session, queueEntry: QueueEntry): Promi
     return [];
   }
   const invoiceEntry: HistoryEntry = {...entry, type: 'invoice', amount: sale.total, method: null};
-  const {cash, card} = settleTenders(sale.total, sale.tenders);
+  const settlement = settleTenders(sale.total, sale.tenders);
   const tenderEntries = (['card', 'cash'] as const)
+    .filter(method => settlement[method] > 0)
     .map((method): HistoryEntry => ({
       ...entry,
       id: `${clientOpId}_${method}`,
       type: 'payment',
       method,
-      amount: -{cash, card}[method],
-    }))
-    .filter(({amount}) => amount < 0);
+      amount: -settlement[method],
+    }));
   return [invoiceEntry, ...tenderEntries];
 }
 
-/** Returns the entries that the queue will add to a customer's account, newest first. Their `balance` already counts them. */
+/** Returns the entries that the queue will add to a customer's account, newest first. The cached `balance` already counts them. */
 export async function listQueuedEntries(session: Session, customerId: string): Promise<HistoryEntry[]> {
   const queueEntries = (await listUnsentEntries(session.database)).filter(
     ({payload}) => payload.customerId === customerId,

@@ -1,9 +1,8 @@
-import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH, type Product} from '@cratewell/domain';
+import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '@cratewell/domain';
 import {useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
-import {AddButton} from '../../components/AddButton';
 import {Button} from '../../components/Button';
 import {Dialog} from '../../components/Dialog';
 import {ConflictNotice} from '../../components/EditorSheet';
@@ -11,26 +10,21 @@ import {DateField} from '../../components/fields/DateField';
 import {FieldOrder} from '../../components/fields/FieldOrder';
 import {SelectField} from '../../components/fields/SelectField';
 import {TextField} from '../../components/fields/TextField';
-import {FilterStrip} from '../../components/FilterStrip';
-import {ScanField} from '../../components/ScanField';
 import {ActionBar, QuerySheet, Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {common} from '../../constants/strings/common';
-import {cartText} from '../../constants/strings/pos';
-import {orderEditor, salesDetail} from '../../constants/strings/sales';
+import {orderEditor, salesDetail, salesKindNames} from '../../constants/strings/sales';
 import {colors, spacing} from '../../constants/theme';
-import {useAction} from '../../hooks/useAction';
 import type {Editor} from '../../hooks/useEditor';
 import {useIsWide} from '../../hooks/useIsWide';
 import {useAssignedWarehouses} from '../../hooks/useLookups';
 import {useRecord} from '../../hooks/useQueries';
-import {useScanHandler} from '../../hooks/useScanHandler';
 import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
 import type {Cart} from '../../store/Cart';
+import {AddProductStrip} from '../../widgets/AddProductStrip';
 import {CartLines, CartTotals} from '../../widgets/CartLines';
 import {CustomerStrip} from '../../widgets/CustomerStrip';
-import {ProductPickerDialog} from '../../widgets/ProductPickerDialog';
 import {useLastPaidNote} from '../../widgets/useLastPaidNote';
 import {useOrderEditor, type OrderSource, type OrderValues} from './useOrderEditor';
 
@@ -74,31 +68,16 @@ function OrderFields({editor}: Pick<OrderPartProps, 'editor'>): ReactElement {
 }
 
 function OrderLines({cart, warehouseId}: {cart: Cart; warehouseId: string}): ReactElement {
-  const [isPicking, setIsPicking] = useState(false);
   const getNote = useLastPaidNote(cart);
-  const addScannedProduct = useScanHandler((choice, qty) => cart.addProduct(choice, qty));
-  const addProduct = useAction(cartText.changeAction, (product: Product) => cart.addProduct({product, packId: null}));
-  const openPicker = (): void => setIsPicking(true);
   return (
     <Column gap="none" isFlexible>
-      <FilterStrip
-        search={<ScanField placeholder={orderEditor.scanPlaceholder} onSubmit={addScannedProduct} />}
-        actions={<AddButton label={orderEditor.browse} onPress={openPicker} />}
-      />
+      <AddProductStrip warehouseId={warehouseId} onAdd={(choice, qty) => cart.addProduct(choice, qty)} />
       <CartLines
         cart={cart}
         warehouseId={warehouseId}
         getNote={getNote}
-        empty={{
-          icon: 'clipboard-text-outline',
-          title: orderEditor.emptyTitle,
-          message: orderEditor.emptyMessage,
-          actions: [{label: orderEditor.browseProducts, onPress: openPicker}],
-        }}
+        empty={{icon: 'clipboard-text-outline', title: orderEditor.emptyTitle, message: orderEditor.emptyMessage}}
       />
-      {isPicking && (
-        <ProductPickerDialog warehouseId={warehouseId} onSelect={addProduct.run} onClose={() => setIsPicking(false)} />
-      )}
     </Column>
   );
 }
@@ -175,7 +154,7 @@ export function OrderEditorSheet({route}: SheetScreenProps<'SalesOrderEditor'>):
     return <OrderEditor customerId={customerId} />;
   }
   return (
-    <QuerySheet title={orderEditor.newTitle} query={query}>
+    <QuerySheet title={salesKindNames.order} query={query}>
       {document => (salesDocId ? <OrderEditor draft={document} /> : <OrderEditor copiedDocument={document} />)}
     </QuerySheet>
   );

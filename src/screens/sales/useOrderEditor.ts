@@ -53,9 +53,9 @@ export function useOrderEditor(initialSource: OrderSource): {cart: Cart; editor:
   useEffect(() => loadCart(draft ?? copiedDocument), [loadCart, draft, copiedDocument]);
   useEffect(() => cart.watchPrices(), [cart]);
 
-  async function submitOrder(payload: Payload<'saveSalesOrder'>): Promise<{isQueued: boolean}> {
+  async function submitOrder(payload: Payload<'saveSalesOrder'>): Promise<void> {
     try {
-      return {isQueued: (await submitOperation('saveSalesOrder', payload)) === null};
+      await submitOperation('saveSalesOrder', payload);
     } catch (error) {
       if (error instanceof RefusalError && error.details.reason === 'versionConflict') {
         const currentOrder = error.details.currentRecord as SalesDoc;
@@ -82,12 +82,8 @@ export function useOrderEditor(initialSource: OrderSource): {cart: Cart; editor:
       lines: cart.getPayloadLines(),
     }),
     submit: submitOrder,
-    onSaved({isQueued}) {
-      navigation.dispatch(draft ? StackActions.pop() : StackActions.replace('SalesDocDetail', {salesDocId: id}));
-      if (isQueued) {
-        showToast(orderEditor.queued);
-      }
-    },
+    onSaved: () =>
+      navigation.dispatch(draft ? StackActions.pop() : StackActions.replace('SalesDocDetail', {salesDocId: id})),
   });
 
   const reapply = useAction(orderEditor.loadAction, async (order: SalesDoc) => {

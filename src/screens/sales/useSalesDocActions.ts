@@ -13,6 +13,8 @@ import {requestConfirmation, showToast} from '../../store/overlays';
 import {isAwaitingSync} from './salesRows';
 import {useOverridableOperation} from './useOverridableOperation';
 
+const MAX_BUTTON_COUNT = 2;
+
 interface SalesDocActions {
   buttons: ButtonProps[];
   menuItems: MenuItem[];
@@ -83,9 +85,14 @@ export function useSalesDocActions(document: SalesDoc): SalesDocActions {
     const onPress = (): void => navigation.navigate('CustomerPayment', {customerId, invoiceId: id});
     buttons.push({variant: 'commit', label: recordPayment.title, onPress});
   }
-  if (canManageOrders && document.lines.length > 0) {
+  if (canManageOrders && isOnServer && document.lines.length > 0) {
     const onPress = (): void => navigation.navigate('SalesOrderEditor', {copiedDocId: id});
-    (buttons.length < 2 ? buttons : menuItems).push({label: salesDetail.orderAgain, icon: 'repeat', onPress});
+    const orderAgain = {label: salesDetail.orderAgain, icon: 'repeat', onPress} as const;
+    if (buttons.length < MAX_BUTTON_COUNT) {
+      buttons.push(orderAgain);
+    } else {
+      menuItems.push(orderAgain);
+    }
   }
   return {buttons, menuItems, overrideDialog: confirmation.overrideDialog};
 }
