@@ -9,7 +9,7 @@ test('acceptance check 11: an invited clerk sees only Inventory and Purchases re
   await app.openMore('Team');
 
   await app.pressButton('Invite');
-  await app.getField('Name (optional)').fill('Priya Nair');
+  await app.getField('Name').fill('Priya Nair');
   await app.getField('Email').fill(email);
   await app.pressButton('Role: Cashier');
   await app.getRow('Warehouse clerk').click();

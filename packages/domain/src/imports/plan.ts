@@ -82,13 +82,19 @@ async function inferNotation(
   return {decimalSeparator: getOnlyValue(separators), dateOrder: getOnlyValue(dateOrders)};
 }
 
+/** A record can be named "Total" too, but then another of its cells is a word rather than a figure. */
+function isTotalsRow({cells}: ImportRow): boolean {
+  const [label = '', ...otherTexts] = cells.filter(Boolean).map(getCellText);
+  return TOTAL_LABEL.test(label) && !otherTexts.some(text => /\p{L}/u.test(text) && !/\d/.test(text));
+}
+
 function planRow(table: ImportTable, row: RowReader, planRecord: RowPlanner): RowOutcome {
   const {headers, rows} = table;
   if (headers.every((header, index) => row.getText(index) === header)) {
     return skipRow(row, 'It repeats the header.');
   }
   const isLastRow = row.rowNumber === rows[rows.length - 1]?.rowNumber;
-  if (isLastRow && TOTAL_LABEL.test(getCellText(row.cells.find(Boolean)))) {
+  if (isLastRow && isTotalsRow(row)) {
     return skipRow(row, 'It holds the totals.');
   }
   if (row.cells.slice(headers.length).some(Boolean)) {
