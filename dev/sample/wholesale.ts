@@ -31,7 +31,7 @@ const CLOSED_SHIFTS = [
   {role: 'cashier', daysAgo: 4, variance: 0, note: null},
   {role: 'manager', daysAgo: 3, variance: 200, note: null},
   {role: 'cashier', daysAgo: 2, variance: 0, note: null},
-  {role: 'cashier', daysAgo: 1, variance: -450, note: 'Counted twice. Probably wrong change at lunchtime.'},
+  {role: 'cashier', daysAgo: 1, variance: -450, note: 'Counted twice. Probably wrong change.'},
 ] as const;
 
 function buildPriceBreaks({sku, salePrice, packs: [pack]}: Product, discountBp: number): PriceBreak[] {

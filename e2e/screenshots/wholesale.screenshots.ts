@@ -1,3 +1,5 @@
+import {readFile} from 'node:fs/promises';
+
 import {expect, test} from '../support/app';
 
 test('a cashier’s shift', async ({app}) => {
@@ -19,7 +21,7 @@ test('a cashier’s shift', async ({app}) => {
   await app.takeScreenshot('shifts-count');
   await app.pressButton('Close shift');
   await app.takeScreenshot('shifts-count-confirmation');
-  await app.pressButton('Close with this count');
+  await app.pressButton('Confirm count');
   await expect(app.getButton('Share PDF')).toBeVisible();
   await app.takeScreenshot('shifts-report-offline');
   await app.pressButton('Back');
@@ -33,9 +35,14 @@ test('all shifts', async ({app}) => {
   await app.takeScreenshot('shifts-all');
   await app.getRow('$4.50 short').click();
   await app.takeScreenshot('shifts-report');
+  const download = app.page.waitForEvent('download');
+  await app.pressButton('Share PDF');
+  const report = await readFile(await (await download).path(), 'utf8');
   await app.pressButton('Back');
   await app.getRow('Luis Ortega').click();
   await app.takeScreenshot('shifts-report-open');
+  await app.page.setContent(report);
+  await app.takeScreenshot('shifts-report-pdf');
 });
 
 test('price lists', async ({app}) => {

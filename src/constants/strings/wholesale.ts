@@ -49,7 +49,7 @@ export const shiftForms = {
   note: 'Note',
   confirmCloseTitle: (amount: string): string => `Close with ${amount} counted?`,
   confirmCloseMessage: 'The count can’t be changed afterwards.',
-  confirmClose: 'Close with this count',
+  confirmClose: 'Confirm count',
   countAgain: 'Count again',
 };
 
@@ -100,6 +100,7 @@ export const priceLists = {
 };
 
 export const prices = {
+  searchPlaceholder: 'Name, SKU or barcode',
   add: 'Add price',
   import: 'Import prices',
   product: 'Product',
@@ -111,6 +112,7 @@ export const prices = {
   cost: 'Cost',
   price: 'Price',
   belowCostCount: (count: number): string => `${formatCount(count, 'price is', 'prices are')} below cost.`,
+  belowCostPreview: (count: number): string => `${formatCount(count, 'price')} would be below cost.`,
   belowCostOf: (cost: string): string => `Below the cost of ${cost}`,
   show: 'Show',
   showAll: 'Show all',
@@ -126,7 +128,7 @@ export const prices = {
   addBreak: 'Add quantity break',
   removePrice: 'Remove this price',
   setPrice: 'Set a price',
-  labelledAmount: (label: string, amount: string): string => `${label} ${amount}`,
+  labelledAmount: (label: string, amount: string): string => `${label}\u00a0${amount}`,
   duplicateQty: 'Another price starts here',
 };
 

@@ -13,7 +13,6 @@ import {QuerySheet, Sheet} from '../../components/Sheet';
 import type {TableColumn} from '../../components/Table';
 import {TotalsBar} from '../../components/TotalsBar';
 import {common} from '../../constants/strings/common';
-import {cartText} from '../../constants/strings/pos';
 import {priceLists, prices} from '../../constants/strings/wholesale';
 import {isBelowCost, type PriceRow} from '../../database/priceLists';
 import {toListState} from '../../hooks/useLists';
@@ -78,7 +77,7 @@ function PriceListDetail({priceList}: {priceList: PriceList}): ReactElement {
         <TotalsBar summary={prices.priceCount(list.items.length)} label={prices.otherPrices} amount={percentageRule} />
       }>
       <FilterStrip
-        search={<SearchField placeholder={cartText.productPlaceholder} value={text} onChange={setText} />}
+        search={<SearchField placeholder={prices.searchPlaceholder} value={text} onChange={setText} />}
         actions={
           <>
             <ExportMenu

@@ -58,7 +58,7 @@ export function PriceListDialog({priceList, onClose, onSaved}: PriceListDialogPr
         onSubmit={editor.save}
         {...editor.bindField('discountBp')}
       />
-      {belowCostCount > 0 && <Notice tone="warning" message={prices.belowCostCount(belowCostCount)} />}
+      {belowCostCount > 0 && <Notice tone="warning" message={prices.belowCostPreview(belowCostCount)} />}
     </EditorDialog>
   );
 }

@@ -72,7 +72,7 @@ export function RepricePreview({onApply}: {onApply(request: Repricing): void}): 
         </AppText>
       </Card>
       {isOffline && <Notice tone="neutral" icon="cloud-off-outline" message={repricing.offline} />}
-      {belowCostCount > 0 && <Notice tone="warning" message={prices.belowCostCount(belowCostCount)} />}
+      {belowCostCount > 0 && <Notice tone="warning" message={prices.belowCostPreview(belowCostCount)} />}
     </>
   );
 
