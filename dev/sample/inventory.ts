@@ -48,7 +48,7 @@ export async function addInventorySamples(sample: Sample): Promise<void> {
     {qty: -4, reason: 'damage', note: 'Fridge 2 was left open overnight'},
     {qty: -1, reason: 'loss'},
   ]);
-  const {occurredAt: countedAt} = getBackdatedOptions(0, 40);
+  const countedAt = new Date().toISOString();
   const countLines = products
     .filter(product => product.category === 'Spices')
     .slice(0, COUNT_VARIANCES.length)
