@@ -60,6 +60,19 @@ const QUEUE_SCHEMA = [
     payload TEXT NOT NULL
   )`,
   `CREATE INDEX queue_by_status ON queue (status, sender_id, sequence)`,
+  // An index of referenced_ids, so that finding the dependants of an entry does not scan the queue.
+  `CREATE TABLE queue_references (
+    record_id TEXT NOT NULL,
+    sequence INTEGER NOT NULL,
+    PRIMARY KEY (record_id, sequence)
+  ) WITHOUT ROWID`,
+  `CREATE TRIGGER queue_insert_references AFTER INSERT ON queue BEGIN
+    INSERT INTO queue_references SELECT DISTINCT value, NEW.sequence FROM json_each(NEW.referenced_ids);
+  END`,
+  `CREATE TRIGGER queue_delete_references AFTER DELETE ON queue BEGIN
+    DELETE FROM queue_references
+    WHERE record_id IN (SELECT value FROM json_each(OLD.referenced_ids)) AND sequence = OLD.sequence;
+  END`,
   // An effect adds delta to a field or replaces it with value. change_seq is null until the server acknowledges it.
   `CREATE TABLE pending_effects (
     client_op_id TEXT NOT NULL,

@@ -46,8 +46,10 @@ const BLOCKED_ENTRIES = `
     SELECT sequence, record_id FROM queue WHERE status = 'refused'
     UNION SELECT sequence, record_id FROM queue WHERE status = 'pending' AND sender_id < ?1
     UNION SELECT sequence, record_id FROM queue WHERE status = 'pending' AND sender_id > ?1
-    UNION SELECT q.sequence, q.record_id FROM blocked b CROSS JOIN queue q
-      WHERE q.status = 'pending' AND q.sender_id = ?1 AND q.sequence > b.sequence AND instr(q.referenced_ids, '"' || b.record_id || '"')
+    UNION SELECT q.sequence, q.record_id FROM blocked b
+      CROSS JOIN queue_references r ON r.record_id = b.record_id AND r.sequence > b.sequence
+      CROSS JOIN queue q ON q.sequence = r.sequence
+      WHERE q.status = 'pending' AND q.sender_id = ?1
   )`;
 
 /** Returns the payload's own id and the ids in its `…Id` and `…Ids` fields. */
