@@ -1,5 +1,5 @@
-import {ADJUSTMENT_REASONS, getPack, OPERATIONS, roundQty, type StockAdjustment} from '@cratewell/domain';
-import {useState, type ReactElement} from 'react';
+import {ADJUSTMENT_REASONS, OPERATIONS, roundQty, type StockAdjustment} from '@cratewell/domain';
+import {useRef, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Card} from '../../components/Card';
@@ -28,7 +28,7 @@ import {showToast} from '../../store/overlays';
 import {ProductPickerDialog} from '../../widgets/ProductPickerDialog';
 import {toChoices} from './filterChips';
 import {useOnHand} from './useOnHand';
-import {useStockScanHandler} from './useStockScanHandler';
+import {getChoiceUnits, useStockScanHandler} from './useStockScanHandler';
 
 const REASON_CHOICES = ADJUSTMENT_REASONS.map(reason => ({value: reason, label: adjustmentReasonNames[reason]}));
 const SIGN_CHOICES = [
@@ -75,11 +75,16 @@ export function AdjustStockSheet({route, navigation}: SheetScreenProps<'AdjustSt
   const onHand = useOnHand(product ? [product.id] : [], values.warehouseId)(product?.id ?? '');
   const onHandAfter = roundQty((onHand ?? 0) + values.sign * (values.qty || 0));
 
-  const {handleScan, handleChoice} = useStockScanHandler((choice, qty) => {
-    const earlierQty = choice.product.id === values.productId ? values.qty || 0 : 0;
-    const units = qty * (getPack(choice.product, choice.packId)?.unitCount ?? 1);
-    bindField('productId').onChange(choice.product.id);
-    bindField('qty').onChange(roundQty(earlierQty + units) || null);
+  // Two scans can arrive before the next render.
+  const latestEntry = useRef({productId: values.productId, qty: values.qty});
+  latestEntry.current = {productId: values.productId, qty: values.qty};
+  const {handleScan, handleChoice} = useStockScanHandler((choice, scannedQty) => {
+    const productId = choice.product.id;
+    const earlierQty = productId === latestEntry.current.productId ? latestEntry.current.qty || 0 : 0;
+    const qty = roundQty(earlierQty + getChoiceUnits(choice, scannedQty)) || null;
+    latestEntry.current = {productId, qty};
+    bindField('productId').onChange(productId);
+    bindField('qty').onChange(qty);
   });
 
   return (

@@ -1,4 +1,3 @@
-import {getPack, roundQty} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
 
@@ -37,7 +36,7 @@ import {useLocalQuery} from '../../hooks/useQueries';
 import {useAccess, useFormat} from '../../hooks/useSessionState';
 import {requestConfirmation, showToast} from '../../store/overlays';
 import {CountLineDialog} from './CountLineDialog';
-import {useStockScanHandler} from './useStockScanHandler';
+import {getChoiceUnits, useStockScanHandler} from './useStockScanHandler';
 
 const EXPORT_COLUMNS: ExportColumn<CountRow>[] = [
   {header: inventory.sku, type: 'text', getValue: ({product}) => product.sku},
@@ -99,7 +98,7 @@ export function CountingSheet({draft, submitCount}: CountingSheetProps): ReactEl
     if (category !== null && product.category !== category) {
       showToast(counting.outsideCategory(product.name, category));
     } else {
-      await saveLine(product.id, roundQty(qty * (getPack(product, packId)?.unitCount ?? 1)), {isAdded: true});
+      await saveLine(product.id, getChoiceUnits({product, packId}, qty), {isAdded: true});
       setShowsCounted(true);
     }
   });

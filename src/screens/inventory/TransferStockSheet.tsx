@@ -1,4 +1,4 @@
-import {MAX_DOCUMENT_LINES, OPERATIONS, sumUnitsByProduct, toUnits, type Warehouse} from '@cratewell/domain';
+import {MAX_DOCUMENT_LINES, OPERATIONS, sumUnitsByProduct, type Warehouse} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -120,11 +120,7 @@ function TransferForm({warehouses, firstLines}: {warehouses: Warehouse[]; firstL
       ));
     return {
       title: product.name,
-      details: [
-        describeLineUnit(stockLine, format),
-        line.packId && cartText.unitsInPacks(format.formatQty(toUnits(stockLine))),
-        stockNote,
-      ],
+      details: [describeLineUnit(stockLine, format), stockNote],
       accessory: product.packs.length > 0 && <Icon name="chevron-down" color="primary" />,
       action: (
         <Stepper
