@@ -1,5 +1,5 @@
 import {MAX_DOCUMENT_LINES} from '@cratewell/domain';
-import {chunk, memoize} from 'es-toolkit';
+import {chunk} from 'es-toolkit';
 import {useState} from 'react';
 
 import {reordering} from '../../../constants/strings/purchasing';
@@ -14,7 +14,7 @@ export function useCreateDrafts(
 ): Action<[readonly ReorderGroup[]]> {
   const submitOperation = useSubmitOperation();
   // A retry after a failure repeats each draft's ids, so the server saves it once.
-  const [getIds] = useState(() => memoize((_draftKey: string) => ({id: createId(), clientOpId: createId()})));
+  const [idsByDraft] = useState(() => new Map<string, {id: string; clientOpId: string}>());
   return useAction(reordering.createAction, async (groups: readonly ReorderGroup[]) => {
     const drafts = groups.flatMap(({supplierId, orderedLines}) => {
       const lines = orderedLines.map(({productId, packId, qtyOrdered, unitCost}) => ({
@@ -27,11 +27,13 @@ export function useCreateDrafts(
     });
     const orderIds: string[] = [];
     for (const draft of drafts) {
-      const {id, clientOpId} = getIds(JSON.stringify(draft));
+      const draftKey = JSON.stringify(draft);
+      const {id, clientOpId} = idsByDraft.get(draftKey) ?? {id: createId(), clientOpId: createId()};
+      idsByDraft.set(draftKey, {id, clientOpId});
       await submitOperation('savePurchaseOrder', {...draft, id, version: 0}, {clientOpId});
       orderIds.push(id);
     }
-    getIds.cache.clear();
+    idsByDraft.clear();
     await onCreated(orderIds);
   });
 }
