@@ -89,7 +89,7 @@ export function ExpensesSheet({route, navigation}: SheetScreenProps<'Expenses'>)
         totals && (
           <TotalsBar
             summary={expenses.count(totals.expenseCount)}
-            label={common.total}
+            label={format.formatDateRange(range)}
             amount={format.formatMoney(totals.amount)}
           />
         )
