@@ -235,38 +235,6 @@ export const stockHistory = {
   emptyMessage: 'Start one from the menu on the Inventory tab.',
 };
 
-export const reviews = {
-  title: 'Reviews',
-  adjustments: 'Adjustments',
-  counts: 'Counts',
-  flagged: 'Flagged',
-  emptyTitle: 'Nothing to review',
-  emptyMessages: {
-    adjustments: 'Adjustments that a clerk makes wait here for your approval.',
-    counts: 'Counts that a clerk sends wait here for your approval.',
-    flagged: 'Offline changes that broke a rule are listed here.',
-  },
-  viewProduct: 'View product',
-  approve: 'Approve',
-  reject: 'Reject',
-  decideAction: 'save the decision',
-  approveTitle: 'Approve this?',
-  approveMessage: 'Stock changes at once, and the difference is booked at average cost.',
-  rejectTitle: 'Reject this?',
-  rejectMessage: 'Stock stays as it is. It can’t be approved afterwards.',
-  approved: 'Approved',
-  rejected: 'Rejected',
-  decidedBy: 'Decided by',
-  markReviewed: 'Mark reviewed',
-  markAction: 'mark it reviewed',
-  open: 'Open',
-  problem: 'What happened',
-  deviceTime: 'Made offline',
-  serverTime: 'Reached the server',
-  amount: 'Amount',
-  tab: (name: string, count: number): string => (count > 0 ? `${name} (${count.toLocaleString()})` : name),
-};
-
 export const warehouses = {
   title: 'Warehouses',
   add: 'Add warehouse',

@@ -17,14 +17,8 @@ import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
 import {ActionBar, QuerySheet, ScrollContent, Sheet} from '../../components/Sheet';
 import {IconRow, ValueRow} from '../../components/ValueRow';
-import {
-  adjusting,
-  adjustmentReasonNames,
-  counting,
-  inventory,
-  movementNames,
-  reviews,
-} from '../../constants/strings/inventory';
+import {adjusting, adjustmentReasonNames, counting, inventory, movementNames} from '../../constants/strings/inventory';
+import {reviews} from '../../constants/strings/reviews';
 import {findRecord, queryRecords} from '../../database/records';
 import {useAction, useNewId, useSubmitOperation} from '../../hooks/useAction';
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';

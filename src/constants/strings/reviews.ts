@@ -2,6 +2,38 @@ import type {Flag, RefusalDetails, ReviewItem} from '@cratewell/domain';
 
 import type {Formatter} from '../../format/Formatter';
 
+export const reviews = {
+  title: 'Reviews',
+  adjustments: 'Adjustments',
+  counts: 'Counts',
+  flagged: 'Flagged',
+  emptyTitle: 'Nothing to review',
+  emptyMessages: {
+    adjustments: 'Adjustments that a clerk makes wait here for your approval.',
+    counts: 'Counts that a clerk sends wait here for your approval.',
+    flagged: 'Offline changes that broke a rule are listed here.',
+  },
+  viewProduct: 'View product',
+  approve: 'Approve',
+  reject: 'Reject',
+  decideAction: 'save the decision',
+  approveTitle: 'Approve this?',
+  approveMessage: 'Stock changes at once, and the difference is booked at average cost.',
+  rejectTitle: 'Reject this?',
+  rejectMessage: 'Stock stays as it is. It can’t be approved afterwards.',
+  approved: 'Approved',
+  rejected: 'Rejected',
+  decidedBy: 'Decided by',
+  markReviewed: 'Mark reviewed',
+  markAction: 'mark it reviewed',
+  open: 'Open',
+  problem: 'What happened',
+  deviceTime: 'Made offline',
+  serverTime: 'Reached the server',
+  amount: 'Amount',
+  tab: (name: string, count: number): string => (count > 0 ? `${name} (${count.toLocaleString()})` : name),
+};
+
 export const flagNames: Record<Flag, string> = {
   negativeStock: 'Stock went below zero',
   creditLimitExceeded: 'Over the credit limit',
