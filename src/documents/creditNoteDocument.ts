@@ -1,4 +1,4 @@
-import type {Business, CreditNote} from '@cratewell/domain';
+import type {Business, CreditNote, PaymentMethod} from '@cratewell/domain';
 
 import {paymentMethodNames} from '../constants/strings/common';
 import {invoiceText} from '../constants/strings/pos';
@@ -8,16 +8,18 @@ import type {PrintableDocument} from '../services/types';
 import {buildPricedTable, getCustomerParty, listDocumentTotals, listPresentValues} from './invoiceDocument';
 import {renderPageDocument, type LabelledValue} from './pageDocument';
 
+export function describeRefund(method: PaymentMethod): string {
+  return method === 'account' ? returns.keptAsCredit : returns.refundedBy(paymentMethodNames[method]);
+}
+
 /** Returns a credit note's totals, followed by where its amount went. */
 export function listCreditNoteTotals(creditNote: CreditNote, format: Formatter): LabelledValue[] {
   const {appliedAmount, refundAmount, refundMethod} = creditNote;
-  const refundLabel =
-    refundMethod === 'account' ? returns.keptAsCredit : returns.refundedBy(paymentMethodNames[refundMethod]);
   return [
     ...listDocumentTotals(creditNote, format),
     ...listPresentValues({
       [returns.appliedAmount]: appliedAmount > 0 && format.formatMoney(appliedAmount),
-      [refundLabel]: refundAmount > 0 && format.formatMoney(refundAmount),
+      [describeRefund(refundMethod)]: refundAmount > 0 && format.formatMoney(refundAmount),
     }),
   ];
 }

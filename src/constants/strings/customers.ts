@@ -86,7 +86,7 @@ export const paymentDetail = {
 export const statement = {
   title: 'Statement',
   account: 'Account',
-  periods: {thisMonth: 'This month', lastMonth: 'Last month', last90Days: 'Last 90 days'},
+  periods: {thisMonth: 'This month', lastMonth: 'Last month', last90Days: '90 days'},
   openingBalance: 'Balance brought forward',
   charges: 'Charges',
   credits: 'Payments and credits',

@@ -21,6 +21,7 @@ import {Notice} from '../../components/Notice';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {QuerySheet, Sheet} from '../../components/Sheet';
 import {invoicing, returns, salesDetail, salesKindNames} from '../../constants/strings/sales';
+import {describeRefund} from '../../documents/creditNoteDocument';
 import {listDocumentTotals, listPresentValues} from '../../documents/invoiceDocument';
 import {useNewId} from '../../hooks/useAction';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
@@ -98,9 +99,11 @@ function ReturnForm({invoice, creditNotes}: {invoice: SalesDoc; creditNotes: rea
 
   async function postReturn(): Promise<void> {
     const payload = {id, invoiceId: invoice.id, lines: selections, refundMethod, warehouseId, note, shiftId};
-    const message = returns.confirmMessage(totalText);
+    // On a phone the refund method can be below the fold, so the question repeats it.
+    const refundText = refundAmount > 0 ? `\n${describeRefund(refundMethod)}: ${format.formatMoney(refundAmount)}` : '';
+    const message = returns.confirmMessage(totalText) + refundText;
     if (!can('override')) {
-      operation.requestOverride(payload, returns.needsApproval(totalText));
+      operation.requestOverride(payload, returns.needsApproval(totalText) + refundText);
     } else if (await requestConfirmation({title: returns.confirmTitle, message, confirmLabel: returns.confirmButton})) {
       operation.submit(payload);
     }
