@@ -2,6 +2,8 @@ import {readFile} from 'node:fs/promises';
 
 import {expect, test} from '../support/app';
 
+const PRINTABLE_AREA = {width: 725, height: 1100};
+
 test('a cashier’s shift', async ({app}) => {
   await app.signInToSample('cashier');
   await expect(app.getButton('Shift')).toBeVisible();
@@ -41,6 +43,7 @@ test('all shifts', async ({app}) => {
   await app.pressButton('Back');
   await app.getRow('Luis Ortega').click();
   await app.takeScreenshot('shifts-report-open');
+  await app.page.setViewportSize(PRINTABLE_AREA);
   await app.page.setContent(report);
   await app.takeScreenshot('shifts-report-pdf');
 });

@@ -29,10 +29,10 @@ export function renderShiftReport(
   return renderPageDocument(business, {
     title: shiftReport.title,
     number: format.formatFullDate(shift.date),
-    party: {label: shiftText.status, lines: [describeShiftStatus(shift, format).label, shift.closing?.note ?? null]},
+    party: {label: shiftText.status, lines: [describeShiftStatus(shift, format).label]},
     details,
     tables: [drawer, ...tenders, cashMovements].filter(({rows}) => rows.length > 0).map(buildSectionTable),
-    notes: [describeLateChanges(shift, format), shift.hasUnsentChanges ? shiftReport.unsynced : null],
+    notes: [shift.closing?.note ?? null, describeLateChanges(shift, format), shift.hasUnsentChanges ? shiftReport.unsynced : null],
     signatures: shiftReport.signatures,
   });
 }
