@@ -68,6 +68,7 @@ export const shiftReport = {
   sales: 'Sales',
   salesWithCount: (count: number): string => `Sales (${count.toLocaleString()})`,
   collections: 'Collected on accounts',
+  byTender: 'By tender',
   refunds: 'Refunds',
   cashMovements: 'Cash in and out',
   hiddenUntilCount: 'After the count',
