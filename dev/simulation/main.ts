@@ -7,7 +7,7 @@ import {Simulation} from './Simulation';
 const USAGE = 'Usage: npm run simulate -- [--operations COUNT] [--seed INTEGER]';
 const OPERATIONS_PER_VERIFICATION = 5000;
 const OPERATIONS_PER_PROGRESS_LINE = 500;
-const MAX_OFFLINE_COUNT = 150;
+const MAX_OFFLINE_COUNT = 250;
 
 /** Returns the violations of the first verification that has any. */
 async function runUntilViolation(simulation: Simulation, operationCount: number): Promise<string[]> {

@@ -45,6 +45,10 @@ export function createSqlJsService(loadSqlJs: () => Promise<SqlJsStatic>, storag
           return rows;
         },
         async close() {
+          // As on a device, closing loses an open transaction.
+          if (!isExportable) {
+            database.run('ROLLBACK');
+          }
           const bytes = database.export();
           isExportable = false;
           database.close();
