@@ -1,0 +1,82 @@
+import {HeadlessDevice} from '../../dev/support/HeadlessDevice';
+import {waitUntil} from '../../dev/tooling/processes';
+import {AccessError, ConnectionError, ServerFaultError} from '../../src/api/errors';
+import {countEntries} from '../../src/database/queue';
+import {addProduct, buildLine, buildSale, EmulatorBusiness} from '../support/fixtures';
+
+let business;
+let cashier;
+let product;
+let device;
+
+beforeAll(async () => {
+  business = await EmulatorBusiness.create();
+  cashier = await business.addMember('cashier');
+  product = await addProduct(business);
+});
+
+beforeEach(async () => {
+  device = await HeadlessDevice.start(cashier);
+});
+
+afterEach(() => device.stop());
+
+async function sellProduct() {
+  const sale = buildSale(business, [buildLine(product)]);
+  await device.session.submitOperation('postSale', sale);
+  return sale.id;
+}
+
+function interceptCalls(intercept) {
+  device.interceptRequest = request => (request.name === 'call' ? intercept(request) : request.send());
+}
+
+async function switchMember(member) {
+  await device.manager.signOut();
+  device.interceptRequest = ({send}) => send();
+  device.setNetwork(true);
+  await device.signIn(member);
+}
+
+test("a late access error of one member does not end the next member's session", async () => {
+  let rejectCall;
+  interceptCalls(() => new Promise((_, reject) => (rejectCall = reject)));
+  await sellProduct();
+  await switchMember(business.admin);
+  rejectCall(new AccessError('noAccess'));
+  await device.session.takeOverEntries(cashier.userId);
+  await device.waitForSync();
+  expect(device.manager.store.getState().session?.member.userId).toBe(business.admin.userId);
+});
+
+test('signing out on a full disk leaves nobody signed in', async () => {
+  device.interceptStatement = () => {
+    throw new Error('database or disk is full');
+  };
+  await device.manager.signOut().catch(() => undefined);
+  await expect(device.manager.backend.fetchMembership()).rejects.toMatchObject({problem: 'sessionExpired'});
+});
+
+test('entries that a manager took over but did not send return to their member', async () => {
+  device.setNetwork(false);
+  const saleId = await sellProduct();
+  await switchMember(business.admin);
+  interceptCalls(() => Promise.reject(new ConnectionError('The request was dropped.')));
+  await device.session.takeOverEntries(cashier.userId);
+  await switchMember(cashier);
+  await device.waitForSync();
+  expect((await business.getRecord('salesDocs', saleId)).createdBy).toBe(cashier.userId);
+});
+
+test('an entry set aside during a server outage is sent again at the next start', async () => {
+  interceptCalls(async () => {
+    device.session.retrySync();
+    throw new ServerFaultError('INTERNAL');
+  });
+  const saleId = await sellProduct();
+  await waitUntil(async () => (await countEntries(device.session.database)).refusedCount === 1, 'the refusal', 30_000);
+  interceptCalls(({send}) => send());
+  await device.restart();
+  await device.waitForSync();
+  expect((await business.getRecord('salesDocs', saleId)).status).toBe('paid');
+});
