@@ -67,7 +67,7 @@ function HistorySheet({overview, editAction}: {overview: ProductOverview; editAc
   const list = useRemoteList(QUERIES.stockMovementsByTime({where: {productId, warehouseId: warehouseId ?? undefined}}));
 
   const columns: TableColumn<StockMovement>[] = [
-    {header: inventory.date, width: 160, render: ({occurredAt}) => format.formatDateTime(occurredAt)},
+    {header: inventory.date, width: 176, render: ({occurredAt}) => format.formatDateTime(occurredAt)},
     {
       header: productDetail.movement,
       render: movement => (

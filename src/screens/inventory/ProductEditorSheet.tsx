@@ -122,17 +122,14 @@ function ProductForm({id, title, draft}: {id: string; title: string; draft: Prod
           {...bindField('reorderLevel')}
         />
       </FieldRow>
-      <FieldRow>
-        <SwitchField label={productEditor.active} hint={productEditor.activeHint} {...bindField('active')} />
-        <SwitchField
-          label={productEditor.tracksStock}
-          hint={productEditor.tracksStockHint}
-          {...tracksStock}
-          onChange={value =>
-            !value && draft.hasStock ? showToast(productEditor.hasStock) : tracksStock.onChange(value)
-          }
-        />
-      </FieldRow>
+      <SwitchField label={productEditor.active} hint={productEditor.activeHint} {...bindField('active')} />
+      <SwitchField
+        label={productEditor.tracksStock}
+        hint={productEditor.tracksStockHint}
+        {...tracksStock}
+        onChange={value => (!value && draft.hasStock ? showToast(productEditor.hasStock) : tracksStock.onChange(value))}
+      />
+
       {values.tracksStock && values.openingStock.length > 0 && (
         <Card title={productEditor.openingStock}>
           {values.openingStock.map(({warehouseId}, index) => (

@@ -127,7 +127,7 @@ function useFlaggedRows(onPress: (item: ReviewItem) => void): RowDefinition<Revi
         amount: formatAmount(item),
       }),
       columns: [
-        {header: inventory.date, width: 160, render: formatTime},
+        {header: inventory.date, width: 176, render: formatTime},
         {header: stockHistory.entry, weight: 'medium', render: getTitle},
         {header: reviews.problem, weight: 'medium', color: 'warning', render: listFlagNames},
         {header: inventory.madeBy, width: 140, render: item => getMemberName(item.userId)},

@@ -67,7 +67,7 @@ export function useAdjustmentRows(): RowDefinition<StockAdjustment> {
         badge: getAdjustmentBadge(item),
       }),
       columns: [
-        {header: inventory.date, width: 160, render: item => format.formatDateTime(item.occurredAt)},
+        {header: inventory.date, width: 176, render: item => format.formatDateTime(item.occurredAt)},
         {header: stockHistory.entry, weight: 'medium', render: getTitle},
         {header: inventory.reason, width: 64, render: getReason},
         {header: inventory.warehouse, width: 110, render: item => getWarehouseName(item.warehouseId)},
