@@ -8,7 +8,6 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   'gifted-charts-core',
   '@exodus/bytes',
-  '@exodus/bytes',
 ];
 
 function defineNodeProject(displayName, testMatch, setupFiles = []) {

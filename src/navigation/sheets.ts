@@ -10,7 +10,8 @@ import {SETTINGS_SHEETS} from '../screens/settings/sheets';
 import {WHOLESALE_SHEETS} from '../screens/wholesale/sheets';
 import type {SheetScreens} from './routes';
 
-export const SHEETS: SheetScreens = {
+/** A route without a screen fails the type check here. */
+export const SHEETS: Required<SheetScreens> = {
   ...CUSTOMERS_SHEETS,
   ...DASHBOARD_SHEETS,
   ...IMPORTS_SHEETS,
