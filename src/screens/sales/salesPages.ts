@@ -20,8 +20,11 @@ import type {ListPage} from '../../hooks/useLists';
 import {readPage, type RecordPage} from '../../sync/remoteReads';
 import type {Session} from '../../sync/Session';
 
-/** With the three kinds of `all`, this reaches Firestore's limit of 30 alternatives in a query. */
-const MAX_SEARCHED_CUSTOMERS = 10;
+/**
+ * Firestore allows 100 filters and sort orders in a query's disjunctive normal form. With a date
+ * range, `all` has 12 filters per customer: three kinds, each with four filters.
+ */
+const MAX_SEARCHED_CUSTOMERS = 7;
 
 export type SalesView = keyof typeof salesViewNames;
 export type SalesRecord = SalesDoc | CreditNote;

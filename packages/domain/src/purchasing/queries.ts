@@ -3,10 +3,16 @@ import {defineQuery} from '../query';
 export const PURCHASING_QUERIES = {
   purchaseOrders: defineQuery({
     collection: 'purchaseOrders',
-    filterFields: ['status', 'supplierId', 'warehouseId', 'number'],
+    filterFields: ['status', 'supplierId', 'warehouseId'],
     // The operations of one batch share a time.
     orderBy: ['occurredAt', 'number'],
     direction: 'desc',
+  }),
+  purchaseOrdersByNumber: defineQuery({
+    collection: 'purchaseOrders',
+    filterFields: ['number', 'status', 'warehouseId'],
+    orderBy: [],
+    direction: 'asc',
   }),
   expectedDeliveries: defineQuery({
     collection: 'expectedDeliveries',

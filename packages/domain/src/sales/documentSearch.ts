@@ -28,6 +28,6 @@ export function buildSalesSearchQueries(searchText: string, invoicePrefix: strin
   const filters = [{number: numbers}, {orderNumber: numbers}, {shortReference}, {customerReference: text}];
   return {
     salesDocs: filters.map(where => SALES_QUERIES.salesDocsByReference({where})),
-    creditNotes: SALES_QUERIES.creditNotesByDate({where: {number: numbers}}),
+    creditNotes: SALES_QUERIES.creditNotesByNumber({where: {number: numbers}}),
   };
 }

@@ -23,10 +23,11 @@ export const SALES_QUERIES = {
   }),
   creditNotesByDate: defineQuery({
     collection: 'creditNotes',
-    filterFields: ['customerId', 'invoiceId', 'number'],
+    filterFields: ['customerId', 'invoiceId'],
     orderBy: ['date', 'occurredAt', 'number'],
     direction: 'desc',
   }),
+  creditNotesByNumber: defineQuery({collection: 'creditNotes', filterFields: ['number'], orderBy: [], direction: 'asc'}),
   accountEntriesByDate: defineQuery({
     collection: 'accountEntries',
     filterFields: ['customerId'],

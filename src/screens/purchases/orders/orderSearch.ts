@@ -42,7 +42,7 @@ export async function buildOrderQuery(
   const [, digits] = /^(?:po)?(\d{1,15})$/i.exec(text.replace(/[\s#-]/g, '')) ?? [];
   if (digits) {
     const number = formatDocumentNumber(FIXED_PREFIXES.nextPurchaseOrderNo, Number(digits));
-    return QUERIES.purchaseOrders({where: {...where, number}});
+    return QUERIES.purchaseOrdersByNumber({where: {...where, number}});
   }
   const suppliers = await searchRecords(sql, 'suppliers', {text}, {limit: MAX_MATCHED_SUPPLIERS, offset: 0});
   return suppliers.length > 0
