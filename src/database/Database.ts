@@ -34,6 +34,8 @@ export class Database implements SqlReader {
     // A completed sale must survive a power cut, and deleted costs must not stay in free pages.
     await database.query('PRAGMA synchronous = FULL');
     await database.query('PRAGMA secure_delete = ON');
+    // SQLite finds no writable temporary directory on Android, which large sorts and statement journals need.
+    await database.query('PRAGMA temp_store = MEMORY');
     await database.migrate(migrations);
     return database;
   }
