@@ -1,8 +1,9 @@
 import {useEffect, useId, useRef, useState, type ReactElement, type ReactNode} from 'react';
-import {Modal, Platform, Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {common} from '../constants/strings/common';
 import {colors, radii, sizes, spacing} from '../constants/theme';
+import {useModalVisibility} from '../hooks/useModalVisibility';
 import {registerDialog} from '../store/overlays';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
@@ -28,32 +29,16 @@ export function Menu({items, header, renderAnchor}: MenuProps): ReactElement {
   const window = useWindowDimensions();
   const menuId = useId();
   const anchorRef = useRef<View>(null);
-  const chosenItem = useRef<MenuItem | null>(null);
-  const [isOpen, setIsOpen] = useState(false);
+  const {modalProps, show, hide} = useModalVisibility(false);
   const [position, setPosition] = useState<{top: number; right: number}>({top: sizes.header, right: spacing.gutter});
 
-  useEffect(() => (isOpen ? registerDialog(menuId) : undefined), [isOpen, menuId]);
+  useEffect(() => (modalProps.visible ? registerDialog(menuId) : undefined), [modalProps.visible, menuId]);
 
   function open(): void {
     anchorRef.current?.measureInWindow((x, y, width, height) =>
       setPosition({top: y + height + spacing.xs, right: Math.max(window.width - x - width, spacing.sm)}),
     );
-    setIsOpen(true);
-  }
-
-  function runChosenItem(): void {
-    const item = chosenItem.current;
-    chosenItem.current = null;
-    item?.onPress();
-  }
-
-  function choose(item: MenuItem): void {
-    chosenItem.current = item;
-    setIsOpen(false);
-    // iOS cannot present a dialog or share sheet until the menu is dismissed; Android has no `onDismiss`.
-    if (Platform.OS !== 'ios') {
-      runChosenItem();
-    }
+    show();
   }
 
   return (
@@ -63,12 +48,11 @@ export function Menu({items, header, renderAnchor}: MenuProps): ReactElement {
         transparent
         statusBarTranslucent
         navigationBarTranslucent
-        visible={isOpen}
+        {...modalProps}
         supportedOrientations={['portrait', 'landscape']}
-        onRequestClose={() => setIsOpen(false)}
-        onDismiss={runChosenItem}>
-        <Pressable role="button" aria-label={common.close} onPress={() => setIsOpen(false)} style={styles.scrim} />
-        <ScrollView role="menu" style={[styles.menu, position, {maxHeight: window.height - position.top - spacing.lg}]}>
+        onRequestClose={() => hide()}>
+        <Pressable role="button" aria-label={common.close} onPress={() => hide()} style={styles.scrim} />
+        <ScrollView role="menu" keyboardShouldPersistTaps="handled" style={[styles.menu, position, {maxHeight: window.height - position.top - spacing.lg}]}>
           {header}
           {items.map(
             item =>
@@ -77,7 +61,7 @@ export function Menu({items, header, renderAnchor}: MenuProps): ReactElement {
                   key={item.label}
                   role="menuitem"
                   aria-label={item.label}
-                  onPress={() => choose(item)}
+                  onPress={() => hide(item.onPress)}
                   style={styles.item}>
                   <Icon name={item.icon} color={item.isDestructive ? 'error' : 'primary'} />
                   <AppText size="label" color={item.isDestructive ? 'error' : 'text'} style={styles.label}>

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {common} from '../constants/strings/common';
+import {useModalVisibility} from '../hooks/useModalVisibility';
 import {useOverlays} from '../store/overlays';
 import {AppText} from './AppText';
 import {Button} from './Button';
@@ -11,22 +12,30 @@ export function ConfirmationHost({dialogId}: {dialogId?: string}): ReactElement 
   const confirmation = useOverlays(state =>
     state.dialogIds[state.dialogIds.length - 1] === dialogId ? state.confirmation : null,
   );
+  const {modalProps, show, hide} = useModalVisibility(true);
   if (!confirmation) {
     return null;
   }
   const {title, message, confirmLabel, cancelLabel = common.cancel, isDestructive, resolve} = confirmation;
+  const submitAnswer = (isConfirmed: boolean): void =>
+    hide(() => {
+      resolve(isConfirmed);
+      // The host stays mounted, and must show the next confirmation.
+      show();
+    });
   return (
     <DialogFrame
+      modalProps={modalProps}
       title={title}
-      onClose={() => resolve(false)}
+      onClose={() => submitAnswer(false)}
       actions={
         <>
-          <Button isFlexible variant="outline" label={cancelLabel} onPress={() => resolve(false)} />
+          <Button isFlexible variant="outline" label={cancelLabel} onPress={() => submitAnswer(false)} />
           <Button
             isFlexible
             variant={isDestructive ? 'destructive' : 'primary'}
             label={confirmLabel}
-            onPress={() => resolve(true)}
+            onPress={() => submitAnswer(true)}
           />
         </>
       }>

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {common} from '../constants/strings/common';
 import {colors, radii, sizes, spacing} from '../constants/theme';
+import type {ModalVisibility} from '../hooks/useModalVisibility';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
 import {Row} from './Stack';
@@ -15,6 +16,8 @@ export interface DialogProps {
   actions?: ReactNode;
   /** Gives the content a fixed height and no padding, for a list that scrolls by itself. */
   hasList?: boolean;
+  /** From `useModalVisibility`, for a dialog whose answer also closes the dialog under it. */
+  modalProps?: ModalVisibility['modalProps'];
   children: ReactNode;
 }
 
@@ -24,12 +27,14 @@ export function DialogFrame({
   onClose,
   actions,
   hasList = false,
+  modalProps,
   children,
   overlay,
 }: DialogProps & {overlay?: ReactNode}): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     <Modal
+      {...modalProps}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

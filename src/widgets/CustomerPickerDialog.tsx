@@ -11,6 +11,7 @@ import {searchRecords} from '../database/search';
 import {useNewId, useSubmitOperation} from '../hooks/useAction';
 import {useEditor} from '../hooks/useEditor';
 import {useLocalList} from '../hooks/useLists';
+import {useModalVisibility} from '../hooks/useModalVisibility';
 import {useFormat} from '../hooks/useSessionState';
 
 interface CustomerPickerDialogProps {
@@ -32,16 +33,18 @@ function QuickAddDialog({
 }): ReactElement {
   const id = useNewId();
   const submitOperation = useSubmitOperation();
+  const {modalProps, hide} = useModalVisibility(true);
   const editor = useEditor({
     actionName: customerStrip.addAction,
     schema: OPERATIONS.saveCustomer.schema,
     initialValues: {name: initialName, phone: ''},
     toRequest: values => ({id, version: 0, ...values}),
     submit: payload => submitOperation('saveCustomer', payload),
-    onSaved: () => onAdded(id),
+    onSaved: () => hide(() => onAdded(id)),
   });
   return (
     <Dialog
+      modalProps={modalProps}
       title={customerStrip.add}
       onClose={onClose}
       actions={<Button isFlexible label={customerStrip.addButton} isBusy={editor.isSaving} onPress={editor.save} />}>

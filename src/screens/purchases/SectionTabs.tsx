@@ -21,6 +21,7 @@ export function SectionTabs<Value>({choices, value, onChange}: SectionTabsProps<
       horizontal
       role="tablist"
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       style={styles.row}
       contentContainerStyle={{paddingLeft: left + spacing.xs, paddingRight: right + spacing.xs}}>
       {choices.map(choice => {
