@@ -2,17 +2,23 @@ import {Roboto_400Regular} from '@expo-google-fonts/roboto/400Regular';
 import {Roboto_500Medium} from '@expo-google-fonts/roboto/500Medium';
 import {Roboto_700Bold} from '@expo-google-fonts/roboto/700Bold';
 import iconFont from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import {noop} from 'es-toolkit';
 import {useFonts} from 'expo-font';
 import {useEffect, useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {initialWindowMetrics, SafeAreaProvider} from 'react-native-safe-area-context';
 
 import {EmptyState} from './components/EmptyState';
 import {states} from './constants/strings/common';
+import {colors} from './constants/theme';
 import {AppShell} from './navigation/AppShell';
 import type {Services} from './services/types';
 import {SessionManager, type CreateBackend} from './sync/SessionManager';
 
 const FONT_FILES = {Roboto_400Regular, Roboto_500Medium, Roboto_700Bold, MaterialDesignIcons: iconFont};
+
+/** Android remounts the app when the font size or language changes, and a database opens only after it has closed. */
+let previousShutdown: Promise<void> = Promise.resolve();
 
 interface AppProps {
   services: Services;
@@ -25,20 +31,20 @@ export function App({services, createBackend}: AppProps): ReactElement {
   const [startResult, setStartResult] = useState<SessionManager | Error | null>(null);
 
   useEffect(() => {
-    const started = SessionManager.start(services, createBackend);
+    const started = previousShutdown.then(() => SessionManager.start(services, createBackend));
     started.then(setStartResult, (error: unknown) =>
       setStartResult(error instanceof Error ? error : new Error(String(error))),
     );
-    return () =>
-      void started.then(
-        manager => manager.stop(),
-        () => undefined,
-      );
+    return () => {
+      previousShutdown = started.then(manager => manager.stop()).catch(noop);
+    };
   }, [services, createBackend]);
 
   const isReady = areFontsLoaded || fontError !== null;
   return (
-    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+    <SafeAreaProvider
+      initialMetrics={initialWindowMetrics}
+      style={isReady && startResult ? styles.page : styles.splash}>
       {isReady && startResult instanceof SessionManager && <AppShell services={services} manager={startResult} />}
       {isReady && startResult instanceof Error && (
         <EmptyState
@@ -51,3 +57,8 @@ export function App({services, createBackend}: AppProps): ReactElement {
     </SafeAreaProvider>
   );
 }
+
+const styles = StyleSheet.create({
+  splash: {backgroundColor: colors.primary},
+  page: {backgroundColor: colors.page},
+});

@@ -52,7 +52,10 @@ export function Menu({items, header, renderAnchor}: MenuProps): ReactElement {
         supportedOrientations={['portrait', 'landscape']}
         onRequestClose={() => hide()}>
         <Pressable role="button" aria-label={common.close} onPress={() => hide()} style={styles.scrim} />
-        <ScrollView role="menu" keyboardShouldPersistTaps="handled" style={[styles.menu, position, {maxHeight: window.height - position.top - spacing.lg}]}>
+        <ScrollView
+          role="menu"
+          keyboardShouldPersistTaps="handled"
+          style={[styles.menu, position, {maxHeight: window.height - position.top - spacing.lg}]}>
           {header}
           {items.map(
             item =>

@@ -27,7 +27,12 @@ export const SALES_QUERIES = {
     orderBy: ['date', 'occurredAt', 'number'],
     direction: 'desc',
   }),
-  creditNotesByNumber: defineQuery({collection: 'creditNotes', filterFields: ['number'], orderBy: [], direction: 'asc'}),
+  creditNotesByNumber: defineQuery({
+    collection: 'creditNotes',
+    filterFields: ['number'],
+    orderBy: [],
+    direction: 'asc',
+  }),
   accountEntriesByDate: defineQuery({
     collection: 'accountEntries',
     filterFields: ['customerId'],

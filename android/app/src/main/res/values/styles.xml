@@ -1,6 +1,7 @@
 <resources xmlns:tools="http://schemas.android.com/tools">
   <style name="AppTheme" parent="Theme.AppCompat.Light.NoActionBar">
     <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+    <item name="android:windowBackground">@color/colorPrimary</item>
     <item name="colorPrimary">@color/colorPrimary</item>
     <item name="colorAccent">@color/colorPrimary</item>
     <item name="android:statusBarColor">@android:color/transparent</item>
