@@ -1,4 +1,4 @@
-import {AGEING_BUCKETS, calculateAccountAgeing, foldText, type Ageing, type AgeingBucket} from '@cratewell/domain';
+import {type Ageing, AGEING_BUCKETS, type AgeingBucket, calculateAccountAgeing, matchesSearch} from '@cratewell/domain';
 import {sumBy} from 'es-toolkit';
 import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
@@ -96,10 +96,13 @@ export function AgeingSheet({collection, title, nameHeader, empty, onPress}: Age
       ...calculateAccountAgeing(account, today),
     })),
   );
-  const rows = useMemo(() => {
-    const searchText = foldText(text.trim());
-    return query.data?.filter(row => (!isOverdueOnly || row.overdue > 0) && foldText(row.name).includes(searchText));
-  }, [query.data, text, isOverdueOnly]);
+  const rows = useMemo(
+    () =>
+      query.data?.filter(
+        row => (!isOverdueOnly || row.overdue > 0) && (text === '' || matchesSearch(text, [row.name])),
+      ),
+    [query.data, text, isOverdueOnly],
+  );
   const list = toListState(rows, query);
   const totals = sumRows(list.items);
   const columns = buildColumns(nameHeader, format);

@@ -3,8 +3,7 @@ import type {ReactElement} from 'react';
 import {z} from 'zod';
 
 import {AppText} from '../components/AppText';
-import {Button} from '../components/Button';
-import {Dialog} from '../components/Dialog';
+import {EditorDialog} from '../components/EditorDialog';
 import {ValueRow} from '../components/ValueRow';
 import {recordPayment} from '../constants/strings/accounts';
 import {useEditor} from '../hooks/useEditor';
@@ -41,22 +40,15 @@ export function RecordPaymentDialog({
   });
   const amount = editor.values.amount || 0;
   return (
-    <Dialog
+    <EditorDialog
       title={recordPayment.title}
-      onClose={onClose}
-      actions={
-        <Button
-          isFlexible
-          variant="commit"
-          label={recordPayment.submit(format.formatMoney(amount))}
-          isBusy={editor.isSaving}
-          onPress={editor.save}
-        />
-      }>
+      editor={editor}
+      saveButton={{variant: 'commit', label: recordPayment.submit(format.formatMoney(amount))}}
+      onClose={onClose}>
       <AppText color="textSecondary">{subject}</AppText>
       <ValueRow emphasis="strong" label={recordPayment.outstanding} value={format.formatMoney(outstandingAmount)} />
       <PaymentFields method={editor.bindField('method')} amount={editor.bindField('amount')} />
       <ValueRow label={recordPayment.remaining} value={format.formatMoney(Math.max(outstandingAmount - amount, 0))} />
-    </Dialog>
+    </EditorDialog>
   );
 }

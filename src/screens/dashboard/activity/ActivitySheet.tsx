@@ -12,11 +12,9 @@ import {Sheet} from '../../../components/Sheet';
 import type {TableColumn} from '../../../components/Table';
 import {ValueRow} from '../../../components/ValueRow';
 import {activity} from '../../../constants/strings/activity';
-import {listRecords} from '../../../database/records';
 import type {ExportColumn} from '../../../documents/tableExport';
 import {useRemoteList} from '../../../hooks/useLists';
-import {useMemberName, useMemberProfiles} from '../../../hooks/useLookups';
-import {useLocalQuery} from '../../../hooks/useQueries';
+import {useMemberName, useMemberProfiles, usePriceLists} from '../../../hooks/useLookups';
 import {useFormat} from '../../../hooks/useSessionState';
 import {describeEvent, type ActivityContext} from './describeEvent';
 
@@ -39,9 +37,7 @@ const TYPE_CHOICES = [
 ];
 
 function useActivityContext(): ActivityContext {
-  const {data: priceLists = []} = useLocalQuery(['activityPriceLists'], ['priceLists'], sql =>
-    listRecords(sql, 'priceLists'),
-  );
+  const priceLists = usePriceLists();
   return {
     format: useFormat(),
     getMemberName: useMemberName(),
