@@ -10,13 +10,13 @@ import type {DialogProps} from './DialogFrame';
 import {ConflictNotice} from './EditorSheet';
 import {FieldOrder} from './fields/FieldOrder';
 
-interface EditorDialogProps extends Pick<DialogProps, 'title' | 'onClose' | 'children'> {
+interface EditorDialogProps extends Pick<DialogProps, 'title' | 'onClose' | 'modalProps' | 'children'> {
   editor: Pick<Editor<never>, 'save' | 'isSaving' | 'conflict' | 'hasUnsavedInput'>;
   saveButton?: Partial<ButtonProps>;
 }
 
 /** A short form in a dialog, which asks before it closes with unsaved input. */
-export function EditorDialog({title, editor, saveButton, onClose, children}: EditorDialogProps): ReactElement {
+export function EditorDialog({editor, saveButton, onClose, children, ...dialogProps}: EditorDialogProps): ReactElement {
   async function confirmAndClose(): Promise<void> {
     if (!editor.hasUnsavedInput || (await requestConfirmation(DISCARD_QUESTION))) {
       onClose();
@@ -25,7 +25,7 @@ export function EditorDialog({title, editor, saveButton, onClose, children}: Edi
 
   return (
     <Dialog
-      title={title}
+      {...dialogProps}
       onClose={confirmAndClose}
       actions={
         <Button isFlexible label={common.save} isBusy={editor.isSaving} onPress={editor.save} {...saveButton} />

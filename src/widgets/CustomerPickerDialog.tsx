@@ -2,8 +2,7 @@ import {OPERATIONS} from '@cratewell/domain';
 import {useState, type ReactElement} from 'react';
 
 import {Button} from '../components/Button';
-import {Dialog} from '../components/Dialog';
-import {FieldOrder} from '../components/fields/FieldOrder';
+import {EditorDialog} from '../components/EditorDialog';
 import {TextField} from '../components/fields/TextField';
 import {SearchDialog} from '../components/PickerDialog';
 import {customerStrip} from '../constants/strings/pos';
@@ -43,22 +42,21 @@ function QuickAddDialog({
     onSaved: () => hide(() => onAdded(id)),
   });
   return (
-    <Dialog
+    <EditorDialog
       modalProps={modalProps}
       title={customerStrip.add}
-      onClose={onClose}
-      actions={<Button isFlexible label={customerStrip.addButton} isBusy={editor.isSaving} onPress={editor.save} />}>
-      <FieldOrder>
-        <TextField autoFocus label={customerStrip.name} autoCapitalize="words" {...editor.bindField('name')} />
-        <TextField
-          isOptional
-          label={customerStrip.phone}
-          inputMode="tel"
-          onSubmit={editor.save}
-          {...editor.bindField('phone')}
-        />
-      </FieldOrder>
-    </Dialog>
+      editor={editor}
+      saveButton={{label: customerStrip.addButton}}
+      onClose={onClose}>
+      <TextField autoFocus label={customerStrip.name} autoCapitalize="words" {...editor.bindField('name')} />
+      <TextField
+        isOptional
+        label={customerStrip.phone}
+        inputMode="tel"
+        onSubmit={editor.save}
+        {...editor.bindField('phone')}
+      />
+    </EditorDialog>
   );
 }
 
