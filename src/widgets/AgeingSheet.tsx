@@ -25,6 +25,7 @@ import {toListState} from '../hooks/useLists';
 import {useLocalQuery} from '../hooks/useQueries';
 import {useFormat} from '../hooks/useSessionState';
 import {AgeingRows} from './AccountCards';
+import {getOverdueBadge} from './badges';
 
 interface AgeingRow extends Ageing {
   id: string;
@@ -141,8 +142,7 @@ export function AgeingSheet({collection, title, nameHeader, empty, onPress}: Age
           title: row.name,
           details: [ageingBucketNames[AGEING_BUCKETS.filter(bucket => row[bucket] > 0).pop() ?? 'notDue']],
           amount: format.formatMoney(row.total),
-          badge:
-            row.overdue > 0 ? {label: accounts.amountOverdue(format.formatMoney(row.overdue)), tone: 'error'} : null,
+          badge: getOverdueBadge(row.overdue, format),
         })}
         onPress={row => onPress(row.id)}
         isFiltered={text !== '' || isOverdueOnly}

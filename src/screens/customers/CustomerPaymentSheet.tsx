@@ -25,7 +25,7 @@ import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {showToast} from '../../store/overlays';
 import type {RecordPage} from '../../sync/remoteReads';
-import {getDueBadge} from '../../widgets/dueBadge';
+import {getDueBadge} from '../../widgets/badges';
 import {PaymentFields} from '../../widgets/PaymentFields';
 import {getSalesDocNumber} from '../sales/salesRows';
 import {previewPayment, type PaymentValues} from './paymentPreview';

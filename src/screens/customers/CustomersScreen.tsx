@@ -1,6 +1,5 @@
 import {calculateAccountAgeing, type Customer} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
-import {sumBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 
 import {AddButton} from '../../components/AddButton';
@@ -14,20 +13,19 @@ import type {RowSummary} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import type {TableColumn} from '../../components/Table';
-import {TotalsBar} from '../../components/TotalsBar';
 import {accounts} from '../../constants/strings/accounts';
 import {common} from '../../constants/strings/common';
 import {customerEditor, customerList} from '../../constants/strings/customers';
 import {customerStrip} from '../../constants/strings/pos';
 import {listOwingAccounts} from '../../database/accounts';
-import {countCachedRecords} from '../../database/cache';
 import type {SqlReader} from '../../database/Database';
 import {searchRecords, type OffsetPage} from '../../database/search';
 import type {Formatter} from '../../format/Formatter';
 import {useLocalList} from '../../hooks/useLists';
 import {usePriceLists} from '../../hooks/useLookups';
-import {useLocalQuery} from '../../hooks/useQueries';
 import {useAccess, useFormat} from '../../hooks/useSessionState';
+import {AccountTotalsBar} from '../../widgets/AccountTotalsBar';
+import {getOverdueBadge} from '../../widgets/badges';
 import {buildCustomerTable} from './customerExport';
 
 const VIEW_CHOICES = [
@@ -62,7 +60,7 @@ function getSummary(customer: Customer, format: Formatter, today: string): RowSu
     details: [customer.phone ?? customer.email],
     amount: format.formatMoney(customer.balance),
     amountColor: customer.balance < 0 ? 'success' : 'text',
-    badge: overdue > 0 ? {label: accounts.amountOverdue(format.formatMoney(overdue)), tone: 'error'} : null,
+    badge: getOverdueBadge(overdue, format),
   };
 }
 
@@ -107,21 +105,6 @@ function buildColumns(format: Formatter, today: string): TableColumn<Customer>[]
   ];
 }
 
-function CustomerTotals(): ReactElement | null {
-  const format = useFormat();
-  const {data: totals} = useLocalQuery(['customerTotals'], ['customers'], async sql => ({
-    customerCount: await countCachedRecords(sql, ['customers']),
-    owedAmount: sumBy(await listOwingAccounts(sql, 'customers'), customer => customer.balance),
-  }));
-  return totals?.customerCount ? (
-    <TotalsBar
-      summary={customerList.count(totals.customerCount)}
-      label={accounts.totalOwed}
-      amount={format.formatMoney(totals.owedAmount)}
-    />
-  ) : null;
-}
-
 export function CustomersScreen(): ReactElement {
   const navigation = useNavigation();
   const format = useFormat();
@@ -141,7 +124,12 @@ export function CustomersScreen(): ReactElement {
     onPress: () => navigation.navigate('Import', {type: 'customers'}),
   } as const;
   return (
-    <Screen footer={!isFiltered && <CustomerTotals />}>
+    <Screen
+      footer={
+        !isFiltered && (
+          <AccountTotalsBar collection="customers" label={accounts.totalOwed} describeCount={customerList.count} />
+        )
+      }>
       <FilterStrip
         search={<SearchField placeholder={customerStrip.searchPlaceholder} value={text} onChange={setText} />}
         filters={<ChoiceChips<CustomerView> choices={VIEW_CHOICES} value={view} onChange={setView} />}

@@ -9,15 +9,13 @@ import {sumBy} from 'es-toolkit';
 
 import type {BadgeProps} from '../../components/Badge';
 import {accounts} from '../../constants/strings/accounts';
-import {common, paymentMethodNames} from '../../constants/strings/common';
+import {paymentMethodNames} from '../../constants/strings/common';
 import {accountEntryNames, customerDetail} from '../../constants/strings/customers';
 import type {Formatter} from '../../format/Formatter';
 import type {RecordPage} from '../../sync/remoteReads';
 import type {AccountHistoryRow} from '../../widgets/accountHistory';
-import {getDueBadge} from '../../widgets/dueBadge';
+import {getDueBadge, WAITING_BADGE} from '../../widgets/badges';
 import type {HistoryEntry} from './accountReads';
-
-const QUEUED_BADGE: BadgeProps = {label: common.waitingToSync, tone: 'warning'};
 
 /** What a row opens. */
 export type HistoryTarget = {kind: 'salesDoc' | 'creditNote' | 'payment'; id: string} | {kind: 'queue'};
@@ -62,7 +60,7 @@ export function buildHistoryRows(
 
   function getBadge({type, refId, changeSeq}: HistoryEntry): BadgeProps | null {
     if (changeSeq === 0) {
-      return QUEUED_BADGE;
+      return WAITING_BADGE;
     }
     if (type !== 'invoice' && type !== 'openingBalance') {
       return type === 'payment' && reversedIds.has(refId) ? {label: customerDetail.reversed, tone: 'neutral'} : null;

@@ -22,7 +22,8 @@ import {usePagedList, useRemoteList, type ListState} from '../../hooks/useLists'
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
-import {mergeParts, useAdjustmentRows, WAITING_BADGE, type RowDefinition} from './adjustmentRows';
+import {WAITING_BADGE} from '../../widgets/badges';
+import {mergeParts, type RowDefinition, useAdjustmentRows} from './adjustmentRows';
 
 interface TabbedListProps<Item> {
   title: string;

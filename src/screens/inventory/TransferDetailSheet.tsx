@@ -16,7 +16,7 @@ import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useRecord} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
-import {WAITING_BADGE} from './adjustmentRows';
+import {WAITING_BADGE} from '../../widgets/badges';
 
 export function TransferDetailSheet({route, navigation}: SheetScreenProps<'TransferDetail'>): ReactElement {
   const format = useFormat();

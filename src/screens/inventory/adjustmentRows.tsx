@@ -4,7 +4,6 @@ import {sumBy} from 'es-toolkit';
 
 import {Badge, type BadgeProps} from '../../components/Badge';
 import type {DataListProps} from '../../components/DataList';
-import {common} from '../../constants/strings/common';
 import {
   adjustmentReasonNames,
   adjustmentStatusNames,
@@ -16,6 +15,7 @@ import type {Tone} from '../../constants/theme';
 import type {ExportColumn} from '../../documents/tableExport';
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useFormat} from '../../hooks/useSessionState';
+import {WAITING_BADGE} from '../../widgets/badges';
 
 const STATUS_TONES: Record<AdjustmentStatus, Tone> = {
   pending: 'warning',
@@ -23,8 +23,6 @@ const STATUS_TONES: Record<AdjustmentStatus, Tone> = {
   applied: 'success',
   rejected: 'error',
 };
-
-export const WAITING_BADGE: BadgeProps = {label: common.waitingToSync, tone: 'warning'};
 
 export function getAdjustmentBadge({status, changeSeq}: StockAdjustment): BadgeProps {
   return changeSeq === 0 ? WAITING_BADGE : {label: adjustmentStatusNames[status], tone: STATUS_TONES[status]};

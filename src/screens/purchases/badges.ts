@@ -11,7 +11,7 @@ import type {BadgeProps} from '../../components/Badge';
 import {orderDetail, purchaseOrderStatusNames, purchases} from '../../constants/strings/purchasing';
 import type {Tone} from '../../constants/theme';
 import type {Formatter} from '../../format/Formatter';
-import {getDueBadge} from '../../widgets/dueBadge';
+import {getDueBadge} from '../../widgets/badges';
 
 const STATUS_TONES: Record<PurchaseOrderStatus, Tone> = {
   draft: 'neutral',

@@ -5,6 +5,7 @@ import {accounts} from '../../constants/strings/accounts';
 import {common} from '../../constants/strings/common';
 import {salesKindNames, salesStatusNames} from '../../constants/strings/sales';
 import type {Tone} from '../../constants/theme';
+import {WAITING_BADGE} from '../../widgets/badges';
 import {isCreditNote, type SalesRecord} from './salesPages';
 
 const STATUS_TONES: Record<SalesStatus, Tone> = {
@@ -43,7 +44,7 @@ export function getSalesDocNumber(document: SalesDoc): string {
 
 export function getSalesDocBadge(document: SalesDoc, today: string): BadgeProps {
   if (isAwaitingSync(document)) {
-    return {label: common.waitingToSync, tone: 'warning'};
+    return WAITING_BADGE;
   }
   return isOverdue(document, today)
     ? {label: accounts.overdue, tone: 'error'}

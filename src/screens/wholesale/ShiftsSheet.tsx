@@ -12,13 +12,13 @@ import {MetaText} from '../../components/MetaText';
 import {PickerChip} from '../../components/PickerDialog';
 import {Skeleton} from '../../components/Skeleton';
 import {ValueRow} from '../../components/ValueRow';
-import {common} from '../../constants/strings/common';
 import {shiftForms, shiftReport, shiftText} from '../../constants/strings/wholesale';
 import type {CurrentShift} from '../../database/shifts';
 import {useMemberProfiles, useWarehouseName} from '../../hooks/useLookups';
 import {useOpenShiftId} from '../../hooks/useOpenShiftId';
 import {useAccess, useFormat, useMember} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
+import {WAITING_BADGE} from '../../widgets/badges';
 import {CashMovementDialog, CloseShiftDialog, OpenShiftDialog} from './shiftDialogs';
 import {useShift, useShiftList} from './useShifts';
 import {useShiftTables} from './useShiftTables';
@@ -44,11 +44,7 @@ function OwnShiftCard({shift}: {shift: CurrentShift | null | undefined}): ReactE
     );
   }
   const {saleCount, cashIn, cashOut} = shift.totals;
-  const badge = shift.hasUnsentChanges ? (
-    <Badge label={common.waitingToSync} tone="warning" />
-  ) : (
-    <Badge label={shiftText.open} tone="info" />
-  );
+  const badge = shift.hasUnsentChanges ? <Badge {...WAITING_BADGE} /> : <Badge label={shiftText.open} tone="info" />;
   return (
     <Card title={shiftText.ownShift} accessory={badge}>
       <AppText size="figure" weight="bold">

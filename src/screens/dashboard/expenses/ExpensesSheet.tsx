@@ -11,7 +11,7 @@ import {PickerChip} from '../../../components/PickerDialog';
 import {Sheet} from '../../../components/Sheet';
 import type {TableColumn} from '../../../components/Table';
 import {TotalsBar} from '../../../components/TotalsBar';
-import {common, paymentMethodNames} from '../../../constants/strings/common';
+import {paymentMethodNames} from '../../../constants/strings/common';
 import {expenses} from '../../../constants/strings/expenses';
 import type {ExportColumn} from '../../../documents/tableExport';
 import type {Formatter} from '../../../format/Formatter';
@@ -19,6 +19,7 @@ import {useRemoteList} from '../../../hooks/useLists';
 import {useMemberName} from '../../../hooks/useLookups';
 import {useFormat} from '../../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../../navigation/routes';
+import {WAITING_BADGE} from '../../../widgets/badges';
 import {PeriodChips} from '../PeriodChips';
 import {useReport} from '../useFigures';
 import {useExpenseCategories} from './useExpenseCategories';
@@ -27,7 +28,7 @@ function getBadge({status, changeSeq}: Expense): BadgeProps | null {
   if (status === 'voided') {
     return {label: expenses.voided, tone: 'neutral'};
   }
-  return changeSeq === 0 ? {label: common.waitingToSync, tone: 'warning'} : null;
+  return changeSeq === 0 ? WAITING_BADGE : null;
 }
 
 function renderBadge(expense: Expense): ReactElement | null {

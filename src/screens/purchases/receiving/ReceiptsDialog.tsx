@@ -4,16 +4,16 @@ import type {ReactElement} from 'react';
 import type {BadgeProps} from '../../../components/Badge';
 import {DataList} from '../../../components/DataList';
 import {Dialog} from '../../../components/Dialog';
-import {common} from '../../../constants/strings/common';
 import {receiving} from '../../../constants/strings/purchasing';
 import {describeLineUnit} from '../../../format/lines';
 import {useRemoteList} from '../../../hooks/useLists';
 import {useMemberName} from '../../../hooks/useLookups';
 import {useFormat} from '../../../hooks/useSessionState';
+import {WAITING_BADGE} from '../../../widgets/badges';
 
 function getReceiptBadge({changeSeq, flags}: GoodsReceipt): BadgeProps | null {
   if (changeSeq === 0) {
-    return {label: common.waitingToSync, tone: 'warning'};
+    return WAITING_BADGE;
   }
   return flags.length > 0 ? {label: receiving.flagged, tone: 'error'} : null;
 }

@@ -1,6 +1,5 @@
 import {calculateAccountAgeing, type Supplier} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
-import {sumBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 
 import {AddButton} from '../../../components/AddButton';
@@ -11,31 +10,13 @@ import {ExportMenu} from '../../../components/ExportMenu';
 import {FilterStrip} from '../../../components/FilterStrip';
 import {Screen} from '../../../components/Screen';
 import {SearchField} from '../../../components/SearchField';
-import {TotalsBar} from '../../../components/TotalsBar';
-import {accounts} from '../../../constants/strings/accounts';
 import {common, formatCount} from '../../../constants/strings/common';
 import {purchases, supplierText} from '../../../constants/strings/purchasing';
-import {listOwingAccounts} from '../../../database/accounts';
-import {countCachedRecords} from '../../../database/cache';
-import {useLocalQuery} from '../../../hooks/useQueries';
 import {useAccess, useFormat} from '../../../hooks/useSessionState';
+import {AccountTotalsBar} from '../../../widgets/AccountTotalsBar';
+import {getOverdueBadge} from '../../../widgets/badges';
 import {SUPPLIER_TABLE} from './supplierExport';
 import {useSupplierSearch} from './useSupplierSearch';
-
-function SupplierTotals(): ReactElement | null {
-  const format = useFormat();
-  const {data: totals} = useLocalQuery(['supplierTotals'], ['suppliers'], async sql => ({
-    supplierCount: await countCachedRecords(sql, ['suppliers']),
-    balance: sumBy(await listOwingAccounts(sql, 'suppliers'), supplier => supplier.balance),
-  }));
-  return totals?.supplierCount ? (
-    <TotalsBar
-      summary={formatCount(totals.supplierCount, 'supplier')}
-      label={supplierText.youOwe}
-      amount={format.formatMoney(totals.balance)}
-    />
-  ) : null;
-}
 
 export function SupplierList(): ReactElement {
   const navigation = useNavigation();
@@ -51,14 +32,20 @@ export function SupplierList(): ReactElement {
   } as const;
   const importActions = can('editProducts') ? [importAction] : [];
   const formatBalance = ({balance}: Supplier): string => (balance ? format.formatMoney(balance) : common.emptyValue);
-
-  function getOverdueBadge(supplier: Supplier): BadgeProps | null {
-    const {overdue} = calculateAccountAgeing(supplier, format.getToday());
-    return overdue > 0 ? {label: accounts.amountOverdue(format.formatMoney(overdue)), tone: 'error'} : null;
-  }
+  const getBadge = (supplier: Supplier): BadgeProps | null =>
+    getOverdueBadge(calculateAccountAgeing(supplier, format.getToday()).overdue, format);
 
   return (
-    <Screen footer={<SupplierTotals />}>
+    <Screen
+      footer={
+        text === '' && (
+          <AccountTotalsBar
+            collection="suppliers"
+            label={supplierText.youOwe}
+            describeCount={count => formatCount(count, 'supplier')}
+          />
+        )
+      }>
       <FilterStrip
         search={<SearchField placeholder={supplierText.searchPlaceholder} value={text} onChange={setText} />}
         filters={
@@ -79,7 +66,7 @@ export function SupplierList(): ReactElement {
           title: supplier.name,
           details: [supplier.phone ?? supplier.email],
           amount: formatBalance(supplier),
-          badge: getOverdueBadge(supplier),
+          badge: getBadge(supplier),
         })}
         columns={[
           {header: supplierText.name, weight: 'medium', render: supplier => supplier.name},
@@ -89,7 +76,7 @@ export function SupplierList(): ReactElement {
             header: '',
             width: 150,
             render: supplier => {
-              const badge = getOverdueBadge(supplier);
+              const badge = getBadge(supplier);
               return badge && <Badge {...badge} />;
             },
           },

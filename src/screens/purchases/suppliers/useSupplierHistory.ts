@@ -8,7 +8,7 @@ import {getServerTopics, useSessionQuery} from '../../../hooks/useQueries';
 import {useFormat} from '../../../hooks/useSessionState';
 import {readPage} from '../../../sync/remoteReads';
 import type {AccountHistoryRow} from '../../../widgets/accountHistory';
-import {getDueBadge} from '../../../widgets/dueBadge';
+import {getDueBadge} from '../../../widgets/badges';
 
 const MAX_OPEN_BILLS = 500;
 
