@@ -52,6 +52,10 @@ export interface Choice<Value> {
   label: string;
 }
 
+export function toChoices(records: readonly {id: string; name: string}[]): Choice<string>[] {
+  return records.map(({id, name}) => ({value: id, label: name}));
+}
+
 /** Chips of which exactly one is selected. Place them in a `ChipRow` or a `Row`. */
 export function ChoiceChips<Value>({
   choices,

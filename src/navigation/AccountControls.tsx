@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 
 import {Menu} from '../components/ActionMenu';
 import {AppText} from '../components/AppText';
+import {toChoices} from '../components/Chip';
 import {HeaderPill} from '../components/Header';
 import {MetaText} from '../components/MetaText';
 import {PickerDialog} from '../components/PickerDialog';
@@ -95,7 +96,7 @@ export function AccountControls(): ReactElement {
       {isSwitching && (
         <PickerDialog
           title={account.switchWarehouse}
-          choices={warehouses.map(({id, name}) => ({value: id, label: name}))}
+          choices={toChoices(warehouses)}
           value={warehouseId}
           onChange={selectWarehouse.run}
           onClose={() => setIsSwitching(false)}

@@ -9,6 +9,7 @@ import {
 import {useState, type ReactElement} from 'react';
 
 import {Button, type ButtonProps} from '../components/Button';
+import {toChoices} from '../components/Chip';
 import {Dialog} from '../components/Dialog';
 import {FieldOrder} from '../components/fields/FieldOrder';
 import {SelectField} from '../components/fields/SelectField';
@@ -127,7 +128,7 @@ export function OverrideDialog<Name extends OperationName>({
             <>
               <SelectField
                 label={overrideText.manager}
-                choices={managers.map(({id, name}) => ({value: id, label: name}))}
+                choices={toChoices(managers)}
                 value={managerId}
                 onChange={setChosenManagerId}
                 error={errors.manager}

@@ -4,6 +4,7 @@ import {omit, pick} from 'es-toolkit';
 import type {ReactElement} from 'react';
 
 import {AppText} from '../../components/AppText';
+import {toChoices} from '../../components/Chip';
 import {EditorSheet} from '../../components/EditorSheet';
 import {FieldRow} from '../../components/fields/Field';
 import {NumberField} from '../../components/fields/NumberField';
@@ -30,10 +31,7 @@ function toValues(customer: Customer): CustomerValues {
 }
 
 function TermFields({editor}: {editor: Editor<CustomerValues>}): ReactElement {
-  const priceListChoices = [
-    {value: null, label: customerEditor.standardPrices},
-    ...usePriceLists().map(({id, name}) => ({value: id, label: name})),
-  ];
+  const priceListChoices = [{value: null, label: customerEditor.standardPrices}, ...toChoices(usePriceLists())];
   return (
     <>
       <AppText role="heading" size="label" weight="bold" color="primary">

@@ -6,6 +6,7 @@ import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {toChoices} from '../../components/Chip';
 import {FieldRow} from '../../components/fields/Field';
 import {SelectField} from '../../components/fields/SelectField';
 import {Icon, type IconName} from '../../components/Icon';
@@ -135,7 +136,7 @@ export function FileStep({header, flow, problem, target, onChangeTarget}: FileSt
         {type === 'prices' && (
           <SelectField
             label={imports.priceList}
-            choices={priceLists.map(({id, name}) => ({value: id, label: name}))}
+            choices={toChoices(priceLists)}
             value={priceListId}
             onChange={id => onChangeTarget({...target, priceListId: id})}
             isDisabled={priceLists.length === 0}

@@ -3,7 +3,7 @@ import {useRef, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Card} from '../../components/Card';
-import {ChoiceChips} from '../../components/Chip';
+import {ChoiceChips, toChoices} from '../../components/Chip';
 import {EditorSheet} from '../../components/EditorSheet';
 import {ButtonField} from '../../components/fields/ButtonField';
 import {Field, FieldRow} from '../../components/fields/Field';
@@ -26,7 +26,6 @@ import {useAccess, useFormat, useWarehouseId} from '../../hooks/useSessionState'
 import type {SheetScreenProps} from '../../navigation/routes';
 import {showToast} from '../../store/overlays';
 import {ProductPickerDialog} from '../../widgets/ProductPickerDialog';
-import {toChoices} from './filterChips';
 import {useOnHand} from './useOnHand';
 import {getChoiceUnits, useStockScanHandler} from './useStockScanHandler';
 

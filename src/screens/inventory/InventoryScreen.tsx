@@ -22,8 +22,8 @@ import {useLocalQuery} from '../../hooks/useQueries';
 import {useScanHandler} from '../../hooks/useScanHandler';
 import {useAccess, useFormat, useWarehouseId} from '../../hooks/useSessionState';
 import type {TabRoutes} from '../../navigation/routes';
+import {CategoryChip, WarehouseChip} from '../../widgets/filterChips';
 import {useFirstProductState} from '../../widgets/useFirstProductState';
-import {CategoryChip, WarehouseChip} from './filterChips';
 import {getProductSummary, listProductColumns} from './productColumns';
 import {listProductExportColumns} from './productExport';
 

@@ -23,7 +23,7 @@ import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useAccess, useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
-import {WarehouseChip} from './filterChips';
+import {WarehouseChip} from '../../widgets/filterChips';
 import {ProductCards, type ProductOverview} from './ProductCards';
 import {useOpenDocument} from './useOpenDocument';
 

@@ -2,6 +2,7 @@ import {useState, type ReactElement} from 'react';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
+import {toChoices} from '../../components/Chip';
 import {FieldRow} from '../../components/fields/Field';
 import {SelectField} from '../../components/fields/SelectField';
 import {ActionBar, QuerySheet, ScrollContent, Sheet} from '../../components/Sheet';
@@ -12,8 +13,8 @@ import {useSession} from '../../hooks/contexts';
 import {useAction} from '../../hooks/useAction';
 import {useAssignedWarehouses} from '../../hooks/useLookups';
 import {useWarehouseId} from '../../hooks/useSessionState';
+import {useCategoryChoices} from '../../widgets/filterChips';
 import {CountingSheet} from './CountingSheet';
-import {toChoices, useCategoryChoices} from './filterChips';
 import {useCountDraft, useSubmitCount} from './useCountDraft';
 
 function CountStartSheet(): ReactElement {

@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {Button} from '../../components/Button';
+import {toChoices} from '../../components/Chip';
 import {Dialog} from '../../components/Dialog';
 import {ConflictNotice} from '../../components/EditorSheet';
 import {DateField} from '../../components/fields/DateField';
@@ -40,7 +41,7 @@ function OrderFields({editor}: Pick<OrderPartProps, 'editor'>): ReactElement {
       {warehouses.length > 1 && (
         <SelectField
           label={orderEditor.shipFrom}
-          choices={warehouses.map(({id, name}) => ({value: id, label: name}))}
+          choices={toChoices(warehouses)}
           {...editor.bindField('warehouseId')}
         />
       )}

@@ -5,7 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
-import {Chip} from '../../components/Chip';
+import {Chip, toChoices} from '../../components/Chip';
 import {DetailSheet} from '../../components/DetailSheet';
 import {ExportMenu} from '../../components/ExportMenu';
 import {MetaText} from '../../components/MetaText';
@@ -93,9 +93,7 @@ export function ShiftsSheet({navigation}: SheetScreenProps<'Shifts'>): ReactElem
         title={shiftText.member}
         choices={[
           {value: null, label: shiftText.everyone},
-          ...profiles
-            .filter(profile => hasPermission(profile.role, 'sell'))
-            .map(({id, name}) => ({value: id, label: name})),
+          ...toChoices(profiles.filter(profile => hasPermission(profile.role, 'sell'))),
         ]}
         value={chosenUserId}
         isSelected={chosenUserId !== null}

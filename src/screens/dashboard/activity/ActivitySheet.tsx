@@ -2,6 +2,7 @@ import {getBusinessDate, QUERIES, type AuditEvent} from '@cratewell/domain';
 import {useState, type ReactElement} from 'react';
 
 import {AppText} from '../../../components/AppText';
+import {toChoices} from '../../../components/Chip';
 import {DataList} from '../../../components/DataList';
 import {Dialog} from '../../../components/Dialog';
 import {ExportMenu} from '../../../components/ExportMenu';
@@ -102,7 +103,7 @@ function EventDialog({
 
 export function ActivitySheet(): ReactElement {
   const context = useActivityContext();
-  const memberChoices = useMemberProfiles().map(({id, name}) => ({value: id, label: name}));
+  const memberChoices = toChoices(useMemberProfiles());
   const [type, setType] = useState<EventType>();
   const [userId, setUserId] = useState<string>();
   const [openEvent, setOpenEvent] = useState<AuditEvent | null>(null);

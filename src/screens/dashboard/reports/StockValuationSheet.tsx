@@ -14,7 +14,7 @@ import {useWarehouseName} from '../../../hooks/useLookups';
 import {useLocalQuery} from '../../../hooks/useQueries';
 import {useFormat} from '../../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../../navigation/routes';
-import {CategoryChip, WarehouseChip} from '../../inventory/filterChips';
+import {CategoryChip, WarehouseChip} from '../../../widgets/filterChips';
 import {toTableColumns, type ReportColumn} from './reportColumns';
 
 const TOPICS = ['products', 'stockLevels', 'productCosts', 'warehouses'] as const;

@@ -4,6 +4,7 @@ import {sumBy} from 'es-toolkit';
 import type {ReactElement, ReactNode} from 'react';
 
 import {AppText} from '../../../components/AppText';
+import {toChoices} from '../../../components/Chip';
 import {EditorSheet} from '../../../components/EditorSheet';
 import {DateField} from '../../../components/fields/DateField';
 import {FieldRow} from '../../../components/fields/Field';
@@ -95,7 +96,7 @@ function OrderForm({order, initialValues}: {order: PurchaseOrder | null; initial
         <SupplierField {...supplierField} onChange={chooseSupplier} />
         <SelectField
           label={orderEditor.deliverTo}
-          choices={warehouses.map(warehouse => ({value: warehouse.id, label: warehouse.name}))}
+          choices={toChoices(warehouses)}
           {...editor.bindField('warehouseId')}
         />
         <DateField isOptional label={orderEditor.expectedDate} {...editor.bindField('expectedDate')} />

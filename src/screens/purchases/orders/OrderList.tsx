@@ -5,7 +5,7 @@ import {useState, type ReactElement} from 'react';
 
 import {AddButton} from '../../../components/AddButton';
 import {Badge} from '../../../components/Badge';
-import {ChoiceChips, type Choice} from '../../../components/Chip';
+import {type Choice, ChoiceChips, toChoices} from '../../../components/Chip';
 import {DataList} from '../../../components/DataList';
 import {ExportMenu} from '../../../components/ExportMenu';
 import {FilterStrip} from '../../../components/FilterStrip';
@@ -128,10 +128,7 @@ export function OrderList({status, onChangeStatus, onShowSuggestions}: OrderList
             {warehouses.length > 1 && (
               <PickerChip
                 title={purchases.warehouse}
-                choices={[
-                  {value: null, label: purchases.allWarehouses},
-                  ...warehouses.map(({id, name}) => ({value: id, label: name})),
-                ]}
+                choices={[{value: null, label: purchases.allWarehouses}, ...toChoices(warehouses)]}
                 value={warehouseId}
                 isSelected={warehouseId !== null}
                 onChange={setWarehouseId}

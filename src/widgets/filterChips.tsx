@@ -1,18 +1,14 @@
 import type {ReactElement} from 'react';
 
-import type {Choice} from '../../components/Chip';
-import {PickerChip} from '../../components/PickerDialog';
-import {inventory} from '../../constants/strings/inventory';
-import {useCategories, useWarehouses} from '../../hooks/useLookups';
+import {type Choice, toChoices} from '../components/Chip';
+import {PickerChip} from '../components/PickerDialog';
+import {inventory} from '../constants/strings/inventory';
+import {useCategories, useWarehouses} from '../hooks/useLookups';
 
 interface FilterChipProps {
   /** Null for all. */
   value: string | null;
   onChange(value: string | null): void;
-}
-
-export function toChoices(records: readonly {id: string; name: string}[]): Choice<string>[] {
-  return records.map(({id, name}) => ({value: id, label: name}));
 }
 
 export function useCategoryChoices(emptyLabel = inventory.allCategories): Choice<string | null>[] {
