@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import type {ColorName} from '../constants/theme';
+import type {LabelledValue} from '../format/LabelledValue';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Row} from './Stack';
@@ -28,6 +29,12 @@ export function ValueRow({label, value, color = 'text', emphasis}: ValueRowProps
       </AppText>
     </Row>
   );
+}
+
+export function ValueRows({values}: {values: readonly LabelledValue[]}): ReactElement[] {
+  return values.map(({label, value, isEmphasized}, index) => (
+    <ValueRow key={index} label={label} value={value} emphasis={isEmphasized ? 'strong' : undefined} />
+  ));
 }
 
 /** One fact after an icon, such as a phone number. */

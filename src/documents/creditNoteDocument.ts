@@ -4,9 +4,10 @@ import {paymentMethodNames} from '../constants/strings/common';
 import {invoiceText} from '../constants/strings/pos';
 import {returns, salesKindNames, salesList} from '../constants/strings/sales';
 import type {Formatter} from '../format/Formatter';
+import type {LabelledValue} from '../format/LabelledValue';
 import type {PrintableDocument} from '../services/types';
 import {buildPricedTable, getCustomerParty, listDocumentTotals, listPresentValues} from './invoiceDocument';
-import {renderPageDocument, type LabelledValue} from './pageDocument';
+import {renderPageDocument} from './pageDocument';
 
 export function describeRefund(method: PaymentMethod): string {
   return method === 'account' ? returns.keptAsCredit : returns.refundedBy(paymentMethodNames[method]);

@@ -2,6 +2,7 @@ import type {Business} from '@cratewell/domain';
 
 import {invoiceText} from '../constants/strings/pos';
 import {colors} from '../constants/theme';
+import type {LabelledValue} from '../format/LabelledValue';
 import type {PrintableDocument} from '../services/types';
 import {toFileName} from './fileName';
 import {html, Html, type HtmlValue} from './html';
@@ -10,12 +11,6 @@ const MARGIN = 36;
 const A4 = {width: 595, height: 842, margin: MARGIN};
 const LETTER = {width: 612, height: 792, margin: MARGIN};
 const LETTER_CURRENCIES = ['USD', 'CAD', 'MXN', 'PHP', 'CLP', 'COP'];
-
-export interface LabelledValue {
-  label: string;
-  value: string;
-  isEmphasized?: boolean;
-}
 
 export interface PageTable {
   title?: string;

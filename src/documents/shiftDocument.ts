@@ -4,10 +4,11 @@ import {common, paymentMethodNames} from '../constants/strings/common';
 import {shiftForms, shiftReport, shiftText} from '../constants/strings/wholesale';
 import type {CurrentShift} from '../database/shifts';
 import type {Formatter} from '../format/Formatter';
+import type {LabelledValue} from '../format/LabelledValue';
 import {describeLateChanges, describeShiftStatus, getShiftSections, type ShiftSection} from '../format/shifts';
 import type {PrintableDocument} from '../services/types';
 import {html, type HtmlValue} from './html';
-import {renderPageDocument, type LabelledValue, type PageTable} from './pageDocument';
+import {type PageTable, renderPageDocument} from './pageDocument';
 
 function renderCell(text: string, isEmphasized = false): HtmlValue {
   return isEmphasized ? html`<b>${text}</b>` : text;

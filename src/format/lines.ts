@@ -3,6 +3,7 @@ import {settleTenders, summarizeTax, type ProductSnapshot, type SalesDoc} from '
 import {common, paymentMethodNames} from '../constants/strings/common';
 import {cartText, receipt} from '../constants/strings/pos';
 import type {Formatter} from './Formatter';
+import type {LabelledValue} from './LabelledValue';
 
 /** Returns what one of a line's quantity is: "case of 24", or the product's unit. */
 export function describeLineUnit(
@@ -17,14 +18,8 @@ export function describeLine(line: ProductSnapshot & {qty: number}, format: Form
   return `${format.formatQty(line.qty)} × ${line.name}${line.packName ? `, ${describeLineUnit(line, format)}` : ''}`;
 }
 
-export interface ReceiptRow {
-  label: string;
-  value: string;
-  isEmphasized?: boolean;
-}
-
 /** Returns the rows under a receipt's lines, on screen and on paper. */
-export function listReceiptTotals(invoice: SalesDoc, format: Formatter): ReceiptRow[] {
+export function listReceiptTotals(invoice: SalesDoc, format: Formatter): LabelledValue[] {
   const {change} = settleTenders(invoice.total, invoice.tenders);
   const taxRows = summarizeTax(invoice.lines).filter(({taxRateBp}) => taxRateBp > 0);
   return [

@@ -5,11 +5,11 @@ import {common, paymentMethodNames} from '../constants/strings/common';
 import {shiftReport, shiftText} from '../constants/strings/wholesale';
 import type {Tone} from '../constants/theme';
 import type {Formatter} from './Formatter';
-import type {ReceiptRow} from './lines';
+import type {LabelledValue} from './LabelledValue';
 
 export interface ShiftSection {
   title: string;
-  rows: ReceiptRow[];
+  rows: LabelledValue[];
 }
 
 /** Returns "Open", "Balanced", or how far the drawer is short or over. */
@@ -44,7 +44,7 @@ export function listShiftDetails(
   {userId, occurredAt, closing}: Shift,
   {getMemberName, warehouseName}: {getMemberName(userId: string): string; warehouseName: string},
   format: Formatter,
-): ReceiptRow[] {
+): LabelledValue[] {
   return [
     {label: shiftText.member, value: getMemberName(userId)},
     {label: shiftText.warehouse, value: warehouseName},
@@ -63,10 +63,10 @@ export function getShiftSections(
 ): {drawer: ShiftSection; tenders: ShiftSection[]; cashMovements: ShiftSection} {
   const {openingFloat, totals, closing} = shift;
   // Adding zero turns the -0 of an empty outflow into 0.
-  const createRow = (label: string, amount: number): ReceiptRow => ({label, value: format.formatMoney(amount + 0)});
-  const createCashRow = (label: string, amount: number): ReceiptRow =>
+  const createRow = (label: string, amount: number): LabelledValue => ({label, value: format.formatMoney(amount + 0)});
+  const createCashRow = (label: string, amount: number): LabelledValue =>
     closing ? createRow(label, amount) : {label, value: shiftReport.hiddenUntilCount};
-  const createTotalRows = (label: string, amount: number): ReceiptRow[] =>
+  const createTotalRows = (label: string, amount: number): LabelledValue[] =>
     closing ? [{...createRow(label, amount), isEmphasized: true}] : [];
   const createTenderSection = (title: string, amounts: Partial<Record<PaymentMethod, number>>): ShiftSection => ({
     title,

@@ -67,6 +67,4 @@ export const activity = {
   breakPrice: (unit: string, minQty: string): string => `Price per ${unit} from ${minQty}`,
   namedTaxRate: (name: string): string => `${name} tax rate`,
   dayCount: (count: number): string => formatCount(count, 'day'),
-  yes: 'Yes',
-  no: 'No',
 };

@@ -5,6 +5,10 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${count.toLocaleString()} ${count === 1 ? singular : plural}`;
 }
 
+export function formatYesOrNo(value: boolean): string {
+  return value ? 'Yes' : 'No';
+}
+
 export const common = {
   appName: 'Cratewell',
   all: 'All',

@@ -20,8 +20,6 @@ export const customerList = {
   emptyMessage: 'Keep their details, sell on account and see what they owe.',
   count: (count: number): string => formatCount(count, 'customer'),
   overLimit: 'Over limit',
-  yes: 'Yes',
-  no: 'No',
 };
 
 export const customerDetail = {

@@ -44,8 +44,6 @@ export const inventory = {
   status: 'Status',
   value: 'Value',
   details: 'Details',
-  yes: 'Yes',
-  no: 'No',
   counting: 'Counting…',
   noLowStockTitle: 'Nothing is running low',
   noLowStockMessage: 'Every product is above its reorder level.',

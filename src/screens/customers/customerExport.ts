@@ -1,6 +1,7 @@
 import {calculateAccountAgeing, IMPORT_HEADERS, type Customer, type PriceList} from '@cratewell/domain';
 
 import {accounts} from '../../constants/strings/accounts';
+import {formatYesOrNo} from '../../constants/strings/common';
 import {customerList} from '../../constants/strings/customers';
 import type {ExportTable} from '../../documents/tableExport';
 
@@ -30,7 +31,7 @@ export function buildCustomerTable(priceLists: readonly PriceList[], today: stri
         header: HEADERS.taxExempt,
         type: 'text',
         isSpreadsheetOnly: true,
-        getValue: ({taxExempt}) => (taxExempt ? customerList.yes : customerList.no),
+        getValue: ({taxExempt}) => formatYesOrNo(taxExempt),
       },
       {header: accounts.balance, type: 'money', getValue: customer => customer.balance},
       {header: accounts.overdue, type: 'money', getValue: customer => calculateAccountAgeing(customer, today).overdue},

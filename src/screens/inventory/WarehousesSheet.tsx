@@ -10,6 +10,7 @@ import {HeaderAction} from '../../components/Header';
 import {Icon} from '../../components/Icon';
 import {Sheet} from '../../components/Sheet';
 import {TotalsBar} from '../../components/TotalsBar';
+import {formatYesOrNo} from '../../constants/strings/common';
 import {inventory, warehouses} from '../../constants/strings/inventory';
 import {getProductTotals} from '../../database/productStock';
 import {listRecords} from '../../database/records';
@@ -25,7 +26,7 @@ type ValuedWarehouse = Warehouse & {stockValue: number};
 
 const EXPORT_COLUMNS: ExportColumn<ValuedWarehouse>[] = [
   {header: inventory.name, type: 'text', getValue: ({name}) => name},
-  {header: warehouses.active, type: 'text', getValue: ({active}) => (active ? inventory.yes : inventory.no)},
+  {header: warehouses.active, type: 'text', getValue: ({active}) => formatYesOrNo(active)},
   {header: inventory.stockValue, type: 'money', getValue: ({stockValue}) => stockValue},
 ];
 

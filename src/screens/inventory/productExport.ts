@@ -1,5 +1,6 @@
 import {getAvailableQty, IMPORT_HEADERS} from '@cratewell/domain';
 
+import {formatYesOrNo} from '../../constants/strings/common';
 import {inventory} from '../../constants/strings/inventory';
 import type {ProductStock} from '../../database/productStock';
 import type {ExportColumn} from '../../documents/tableExport';
@@ -10,10 +11,6 @@ const COST_COLUMNS: ExportColumn<ProductStock>[] = [
   {header: HEADERS.avgCost, isSpreadsheetOnly: true, type: 'money', getValue: ({avgCost}) => avgCost},
   {header: inventory.stockValue, type: 'money', getValue: ({stockValue}) => stockValue},
 ];
-
-function toYesOrNo(value: boolean): string {
-  return value ? inventory.yes : inventory.no;
-}
 
 /** Returns the columns of the product export. The importer reads its headers, so the file imports back unchanged. */
 export function listProductExportColumns(canViewCost: boolean): ExportColumn<ProductStock>[] {
@@ -40,8 +37,13 @@ export function listProductExportColumns(canViewCost: boolean): ExportColumn<Pro
       header: HEADERS.tracksStock,
       isSpreadsheetOnly: true,
       type: 'text',
-      getValue: ({product}) => toYesOrNo(product.tracksStock),
+      getValue: ({product}) => formatYesOrNo(product.tracksStock),
     },
-    {header: HEADERS.active, isSpreadsheetOnly: true, type: 'text', getValue: ({product}) => toYesOrNo(product.active)},
+    {
+      header: HEADERS.active,
+      isSpreadsheetOnly: true,
+      type: 'text',
+      getValue: ({product}) => formatYesOrNo(product.active),
+    },
   ];
 }

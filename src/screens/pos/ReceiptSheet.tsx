@@ -11,7 +11,7 @@ import {IconDisc} from '../../components/EmptyState';
 import {MetaText} from '../../components/MetaText';
 import {ActionBar, QuerySheet, ScrollContent, Sheet} from '../../components/Sheet';
 import {Column, Row} from '../../components/Stack';
-import {ValueRow} from '../../components/ValueRow';
+import {ValueRows} from '../../components/ValueRow';
 import {common, exporting} from '../../constants/strings/common';
 import {receipt} from '../../constants/strings/pos';
 import {colors} from '../../constants/theme';
@@ -58,9 +58,7 @@ function ReceiptCard({invoice}: {invoice: SalesDoc}): ReactElement {
         </Row>
       ))}
       <View style={styles.rule} />
-      {listReceiptTotals(invoice, format).map(({label, value, isEmphasized}) => (
-        <ValueRow key={label} label={label} value={value} emphasis={isEmphasized ? 'strong' : undefined} />
-      ))}
+      <ValueRows values={listReceiptTotals(invoice, format)} />
     </Card>
   );
 }

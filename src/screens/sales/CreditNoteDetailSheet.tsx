@@ -6,7 +6,7 @@ import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {DetailSheet} from '../../components/DetailSheet';
 import {QuerySheet} from '../../components/Sheet';
-import {IconRow} from '../../components/ValueRow';
+import {IconRow, ValueRows} from '../../components/ValueRow';
 import {accounts} from '../../constants/strings/accounts';
 import {invoiceText} from '../../constants/strings/pos';
 import {returns, salesDetail, salesKindNames} from '../../constants/strings/sales';
@@ -16,10 +16,10 @@ import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useRecord} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
-import {SummaryCard, ValueRows} from './DocumentCards';
 import {DocumentsAction, type DocumentChoice} from './DocumentsAction';
 import {buildLineList} from './lineList';
 import {CREDIT_NOTE_BADGE} from './salesRows';
+import {SummaryCard} from './SummaryCard';
 
 function CreditNoteDetail({creditNote}: {creditNote: CreditNote}): ReactElement {
   const navigation = useNavigation();

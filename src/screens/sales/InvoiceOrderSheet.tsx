@@ -12,6 +12,7 @@ import {useState, type ReactElement} from 'react';
 import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
 import {QuerySheet} from '../../components/Sheet';
+import {ValueRows} from '../../components/ValueRow';
 import {cartText} from '../../constants/strings/pos';
 import {invoicing, salesDetail} from '../../constants/strings/sales';
 import {getStockByProduct} from '../../database/catalog';
@@ -22,7 +23,6 @@ import {useLocalQuery, useRecord} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {requestConfirmation, showToast} from '../../store/overlays';
-import {ValueRows} from './DocumentCards';
 import {LineSelectionSheet, type SelectableLine} from './LineSelectionSheet';
 import {useOverridableOperation} from './useOverridableOperation';
 

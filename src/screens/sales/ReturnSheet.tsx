@@ -20,6 +20,7 @@ import {TextField} from '../../components/fields/TextField';
 import {Notice} from '../../components/Notice';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {QuerySheet, Sheet} from '../../components/Sheet';
+import {ValueRows} from '../../components/ValueRow';
 import {invoicing, returns, salesDetail, salesKindNames} from '../../constants/strings/sales';
 import {describeRefund} from '../../documents/creditNoteDocument';
 import {listDocumentTotals, listPresentValues} from '../../documents/invoiceDocument';
@@ -32,7 +33,6 @@ import {useAccess, useFormat, useIsOffline, useWarehouseId} from '../../hooks/us
 import type {SheetScreenProps} from '../../navigation/routes';
 import {requestConfirmation} from '../../store/overlays';
 import {MONEY_METHOD_CHOICES} from '../../widgets/PaymentFields';
-import {ValueRows} from './DocumentCards';
 import {LineSelectionSheet, type SelectableLine} from './LineSelectionSheet';
 import {useInvoiceActivity} from './useInvoiceActivity';
 import {useOverridableOperation} from './useOverridableOperation';

@@ -8,7 +8,7 @@ import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
 import {ActionBar, QuerySheet, ScrollContent, Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
-import {ValueRow} from '../../components/ValueRow';
+import {ValueRows} from '../../components/ValueRow';
 import {exporting} from '../../constants/strings/common';
 import {shiftForms, shiftReport} from '../../constants/strings/wholesale';
 import {colors, radii, spacing, tones} from '../../constants/theme';
@@ -37,9 +37,7 @@ function SectionCard({section: {title, rows}, children}: {section: ShiftSection;
   return (
     rows.length > 0 && (
       <Card title={title}>
-        {rows.map(({label, value, isEmphasized}, index) => (
-          <ValueRow key={index} label={label} value={value} emphasis={isEmphasized ? 'strong' : undefined} />
-        ))}
+        <ValueRows values={rows} />
         {children}
       </Card>
     )

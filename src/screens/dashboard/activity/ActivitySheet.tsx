@@ -11,7 +11,7 @@ import type {IconName} from '../../../components/Icon';
 import {PickerChip} from '../../../components/PickerDialog';
 import {Sheet} from '../../../components/Sheet';
 import type {TableColumn} from '../../../components/Table';
-import {ValueRow} from '../../../components/ValueRow';
+import {ValueRow, ValueRows} from '../../../components/ValueRow';
 import {activity} from '../../../constants/strings/activity';
 import type {ExportColumn} from '../../../documents/tableExport';
 import {useRemoteList} from '../../../hooks/useLists';
@@ -94,9 +94,7 @@ function EventDialog({
       </AppText>
       <ValueRow label={activity.who} value={context.getMemberName(event.userId)} />
       <ValueRow label={activity.when} value={context.format.formatDateTime(event.createdAt)} />
-      {facts.map((fact, index) => (
-        <ValueRow key={index} {...fact} />
-      ))}
+      <ValueRows values={facts} />
     </Dialog>
   );
 }

@@ -1,9 +1,10 @@
 import type {AuditChange, AuditEvent, AuditValue, OperationName, Role} from '@cratewell/domain';
 
 import {activity} from '../../../constants/strings/activity';
-import {common, roleNames} from '../../../constants/strings/common';
+import {common, formatYesOrNo, roleNames} from '../../../constants/strings/common';
 import {operationNames, sync} from '../../../constants/strings/shell';
 import type {Formatter} from '../../../format/Formatter';
+import type {LabelledValue} from '../../../format/LabelledValue';
 
 export interface ActivityContext {
   format: Formatter;
@@ -14,14 +15,14 @@ export interface ActivityContext {
 export interface EventDescription {
   title: string;
   /** Each change with its values before and after, then the manager and the reason. */
-  facts: {label: string; value: string}[];
+  facts: LabelledValue[];
 }
 
 type FormatValue = (value: NonNullable<AuditValue>, context: ActivityContext) => string;
 
 const formatMoney: FormatValue = (value, {format}) => format.formatMoney(Number(value));
 const formatPercent: FormatValue = (value, {format}) => format.formatPercent(Number(value));
-const formatBoolean: FormatValue = value => (value ? activity.yes : activity.no);
+const formatBoolean: FormatValue = value => formatYesOrNo(Boolean(value));
 const formatText: FormatValue = value => String(value);
 
 const VALUE_FORMATS: Record<keyof typeof activity.fields, FormatValue> = {
@@ -70,7 +71,7 @@ function resolveField(field: string, format: Formatter): {label: string; formatV
   }
 }
 
-function describeChange({field, before, after}: AuditChange, context: ActivityContext): EventDescription['facts'][0] {
+function describeChange({field, before, after}: AuditChange, context: ActivityContext): LabelledValue {
   const {label, formatValue} = resolveField(field, context.format);
   const describeValue = (value: AuditValue): string => (value === null ? common.none : formatValue(value, context));
   return {label, value: activity.change(describeValue(before), describeValue(after))};

@@ -9,17 +9,11 @@ import {Card} from '../../components/Card';
 import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Stack';
 import {Touchable} from '../../components/Touchable';
-import {ValueRow} from '../../components/ValueRow';
+import {ValueRows} from '../../components/ValueRow';
 import {common} from '../../constants/strings/common';
 import {salesDetail} from '../../constants/strings/sales';
 import {sizes, spacing} from '../../constants/theme';
-import type {LabelledValue} from '../../documents/pageDocument';
-
-export function ValueRows({values}: {values: readonly LabelledValue[]}): ReactElement[] {
-  return values.map(({label, value, isEmphasized}) => (
-    <ValueRow key={label} label={label} value={value} emphasis={isEmphasized ? 'strong' : undefined} />
-  ));
-}
+import type {LabelledValue} from '../../format/LabelledValue';
 
 interface SummaryCardProps {
   document: Pick<SalesDoc, 'customerId' | 'customerName'>;
