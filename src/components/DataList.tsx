@@ -1,9 +1,10 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {common, states} from '../constants/strings/common';
 import {useIsWide} from '../hooks/useIsWide';
 import type {ListState} from '../hooks/useLists';
+import {usePullToRefresh} from '../hooks/usePullToRefresh';
 import {EmptyState, type EmptyStateProps} from './EmptyState';
 import {ListRow, type RowSummary} from './ListRow';
 import {Notice} from './Notice';
@@ -65,13 +66,8 @@ export function DataList<Item>({
   ...statusProps
 }: DataListProps<Item>): ReactElement {
   const tableColumns = useIsWide() ? columns : undefined;
-  const [isRefreshing, setIsRefreshing] = useState(false);
+  const pullToRefresh = usePullToRefresh(list.refresh);
   const hasRows = list.items.length > 0;
-
-  function refresh(): void {
-    setIsRefreshing(true);
-    void list.refresh().finally(() => setIsRefreshing(false));
-  }
 
   function renderItem({item}: {item: Item}): ReactElement {
     const pressItem = onPress && (() => onPress(item));
@@ -92,7 +88,7 @@ export function DataList<Item>({
           isBanner
           tone="error"
           message={states.loadFailedTitle}
-          actions={[{label: common.retry, onPress: refresh}]}
+          actions={[{label: common.retry, onPress: pullToRefresh.onRefresh}]}
         />
       );
     }
@@ -123,8 +119,7 @@ export function DataList<Item>({
           </>
         }
         onEndReached={list.loadMore}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+        {...pullToRefresh}
       />
     </View>
   );

@@ -13,7 +13,7 @@ import {
 
 import type {SqlReader} from './Database';
 import {tags} from './recordIndex';
-import {getRecords, listRecords, selectRecords} from './records';
+import {getRecords, listRecordsByName, selectRecords} from './records';
 import {searchRecords} from './search';
 
 export interface PriceListSummary extends PriceList {
@@ -72,13 +72,11 @@ async function countByPriceList(sql: SqlReader, condition: string): Promise<Map<
 export async function listPriceListSummaries(sql: SqlReader): Promise<PriceListSummary[]> {
   const productCounts = await countByPriceList(sql, `collection = 'prices' AND data -> 'priceBreaks' != '[]'`);
   const customerCounts = await countByPriceList(sql, `collection = 'customers'`);
-  return (await listRecords(sql, 'priceLists'))
-    .map(priceList => ({
-      ...priceList,
-      productCount: productCounts.get(priceList.id) ?? 0,
-      customerCount: customerCounts.get(priceList.id) ?? 0,
-    }))
-    .sort((a, b) => a.name.localeCompare(b.name));
+  return (await listRecordsByName(sql, 'priceLists')).map(priceList => ({
+    ...priceList,
+    productCount: productCounts.get(priceList.id) ?? 0,
+    customerCount: customerCounts.get(priceList.id) ?? 0,
+  }));
 }
 
 /**

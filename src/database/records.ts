@@ -80,6 +80,14 @@ export function listRecords<Collection extends CollectionName>(
   return selectRecords(sql, collection, 'SELECT data FROM records WHERE collection = ?', [collection]);
 }
 
+/** As `listRecords`, in the order of their names. */
+export async function listRecordsByName<Collection extends 'warehouses' | 'members' | 'memberProfiles' | 'priceLists'>(
+  sql: SqlReader,
+  collection: Collection,
+): Promise<Records[Collection][]> {
+  return (await listRecords(sql, collection)).sort((a, b) => a.name.localeCompare(b.name));
+}
+
 /** Returns the provisional records whose operations the server has not acknowledged, newest first. */
 export function listPendingRecords<Collection extends CollectionName>(
   sql: SqlReader,

@@ -106,6 +106,16 @@ export function useLocalList<Item>(
   );
 }
 
+/** Returns the cursor after a full page of `limit` records, or null when `records` are the last page. */
+export function getNextCursor<Collection extends CollectionName>(
+  query: RecordQuery<Collection>,
+  records: readonly Records[Collection][],
+  limit: number,
+): FieldValue[] | null {
+  const lastRecord = records[limit - 1];
+  return lastRecord ? getCursor(query, lastRecord) : null;
+}
+
 export async function readQueryPage<Collection extends CollectionName>(
   session: Session,
   query: RecordQuery<Collection>,
@@ -113,8 +123,7 @@ export async function readQueryPage<Collection extends CollectionName>(
   limit: number,
 ): Promise<ListPage<Records[Collection], FieldValue[]>> {
   const page = await readPage(session, query, {limit, after: after ?? undefined});
-  const lastRecord = page.items[limit - 1];
-  return {...page, nextCursor: lastRecord ? getCursor(query, lastRecord) : null};
+  return {...page, nextCursor: getNextCursor(query, page.items, limit)};
 }
 
 /** Pages through a declared Firestore query, and through the cache when the server does not answer. */

@@ -5,7 +5,7 @@ import {useCallback, useMemo} from 'react';
 import {common} from '../constants/strings/common';
 import {listCategories} from '../database/catalog';
 import {countEntries, type QueueCounts} from '../database/queue';
-import {listRecords} from '../database/records';
+import {listRecordsByName} from '../database/records';
 import {useLocalQuery} from './useQueries';
 import {useMember} from './useSessionState';
 
@@ -14,9 +14,7 @@ const NO_ITEMS: never[] = [];
 function useNamedRecords<Collection extends 'warehouses' | 'memberProfiles' | 'priceLists'>(
   collection: Collection,
 ): UseQueryResult<Records[Collection][]> {
-  return useLocalQuery(['all', collection], [collection], async sql =>
-    (await listRecords(sql, collection)).sort((a, b) => a.name.localeCompare(b.name)),
-  );
+  return useLocalQuery(['all', collection], [collection], sql => listRecordsByName(sql, collection));
 }
 
 /** Every warehouse by name, inactive ones included. */

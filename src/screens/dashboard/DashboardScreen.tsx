@@ -16,6 +16,7 @@ import {dashboard} from '../../constants/strings/dashboard';
 import {spacing} from '../../constants/theme';
 import {useSession} from '../../hooks/contexts';
 import {useIsWide} from '../../hooks/useIsWide';
+import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useFormat} from '../../hooks/useSessionState';
 import {MetricCards, MetricSkeleton} from './MetricCards';
 import {describeComparison} from './metrics';
@@ -67,15 +68,12 @@ export function DashboardScreen(): ReactElement {
   const format = useFormat();
   const isWide = useIsWide();
   const [period, setPeriod] = useState<Period>('last30Days');
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const query = useDashboard(period);
   const figures = query.data?.response;
-
-  function refresh(): void {
-    setIsRefreshing(true);
+  const pullToRefresh = usePullToRefresh(() => {
     session.retrySync();
-    void query.refetch().finally(() => setIsRefreshing(false));
-  }
+    return query.refetch();
+  });
 
   const dates = isWide && (
     <AppText color="textSecondary">
@@ -89,9 +87,7 @@ export function DashboardScreen(): ReactElement {
       {!figures && query.error ? (
         <LoadError error={query.error} onRetry={query.refetch} />
       ) : (
-        <ScrollView
-          contentContainerStyle={styles.content}
-          refreshControl={<RefreshControl refreshing={isRefreshing} onRefresh={refresh} />}>
+        <ScrollView contentContainerStyle={styles.content} refreshControl={<RefreshControl {...pullToRefresh} />}>
           <SetUpChecklist />
           {figures ? <Figures figures={figures} period={period} /> : <MetricSkeleton />}
         </ScrollView>

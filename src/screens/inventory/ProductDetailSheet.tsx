@@ -16,7 +16,7 @@ import {getStockByProduct, NO_STOCK} from '../../database/catalog';
 import type {SqlReader} from '../../database/Database';
 import {findProductStock} from '../../database/productStock';
 import {listQueuedMovements} from '../../database/queuedMovements';
-import {listRecords} from '../../database/records';
+import {listRecordsByName} from '../../database/records';
 import type {ExportColumn} from '../../documents/tableExport';
 import {useRemoteList} from '../../hooks/useLists';
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
@@ -32,7 +32,7 @@ async function readOverview(sql: SqlReader, productId: string): Promise<ProductO
   if (!productStock) {
     return null;
   }
-  const warehouses = (await listRecords(sql, 'warehouses')).sort((a, b) => a.name.localeCompare(b.name));
+  const warehouses = await listRecordsByName(sql, 'warehouses');
   const levels = await Promise.all(
     warehouses.map(async warehouse => ({
       warehouse,

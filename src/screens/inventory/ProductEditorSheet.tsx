@@ -15,7 +15,7 @@ import {common} from '../../constants/strings/common';
 import {inventory, productEditor} from '../../constants/strings/inventory';
 import type {SqlReader} from '../../database/Database';
 import {findProductStock} from '../../database/productStock';
-import {listRecords} from '../../database/records';
+import {listRecordsByName} from '../../database/records';
 import {useNewId, useSubmitOperation} from '../../hooks/useAction';
 import {useEditor} from '../../hooks/useEditor';
 import {useWarehouseName} from '../../hooks/useLookups';
@@ -51,9 +51,8 @@ async function readProductDraft(sql: SqlReader, productId: string): Promise<Prod
 }
 
 async function createProductDraft(sql: SqlReader, defaults: Partial<ProductValues>): Promise<ProductDraft> {
-  const openingStock = (await listRecords(sql, 'warehouses'))
+  const openingStock = (await listRecordsByName(sql, 'warehouses'))
     .filter(warehouse => warehouse.active)
-    .sort((a, b) => a.name.localeCompare(b.name))
     .map(warehouse => ({warehouseId: warehouse.id, qty: null}));
   const values = {...PRODUCT_DEFAULTS, salePrice: null, avgCost: null, openingStock, ...defaults};
   return {values, version: 0, hasStock: false};

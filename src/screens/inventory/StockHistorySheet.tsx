@@ -1,11 +1,4 @@
-import {
-  getCursor,
-  groupAdjustments,
-  QUERIES,
-  type FieldValue,
-  type StockAdjustment,
-  type StockTransfer,
-} from '@cratewell/domain';
+import {type FieldValue, groupAdjustments, QUERIES, type StockAdjustment, type StockTransfer} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
 import {uniqBy} from 'es-toolkit';
 import {useState, type ReactElement, type ReactNode} from 'react';
@@ -18,7 +11,7 @@ import {FilterStrip} from '../../components/FilterStrip';
 import {Sheet} from '../../components/Sheet';
 import {inventory, stockHistory, transferring} from '../../constants/strings/inventory';
 import {listPendingRecords, queryRecords} from '../../database/records';
-import {usePagedList, useRemoteList, type ListState} from '../../hooks/useLists';
+import {getNextCursor, type ListState, usePagedList, useRemoteList} from '../../hooks/useLists';
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
@@ -54,8 +47,7 @@ function AdjustmentHistory({tabs}: {tabs: ReactNode}): ReactElement {
     ['stockAdjustments'],
     async ({database}, after, limit) => {
       const items = await queryRecords(database, query, {limit, after: after ?? undefined});
-      const lastItem = items[limit - 1];
-      return {items, isFromCache: false, nextCursor: lastItem ? getCursor(query, lastItem) : null};
+      return {items, isFromCache: false, nextCursor: getNextCursor(query, items, limit)};
     },
   );
   return (

@@ -23,7 +23,7 @@ import {Stepper} from '../../components/Stepper';
 import {inventory, transferring} from '../../constants/strings/inventory';
 import {cartText} from '../../constants/strings/pos';
 import {colors, spacing} from '../../constants/theme';
-import {findRecord, listRecords} from '../../database/records';
+import {findRecord, listRecordsByName} from '../../database/records';
 import {describeLineUnit} from '../../format/lines';
 import {useNewId, useSubmitOperation} from '../../hooks/useAction';
 import {useEditor} from '../../hooks/useEditor';
@@ -206,9 +206,9 @@ export function TransferStockSheet({route}: SheetScreenProps<'TransferStock'>): 
   const {productId} = route.params;
   const query = useLocalQuery(['transferStart', productId], ['warehouses', 'products'], async sql => {
     const product = await findRecord(sql, 'products', productId);
-    const warehouses = (await listRecords(sql, 'warehouses')).filter(warehouse => warehouse.active);
+    const warehouses = (await listRecordsByName(sql, 'warehouses')).filter(warehouse => warehouse.active);
     return {
-      warehouses: warehouses.sort((a, b) => a.name.localeCompare(b.name)),
+      warehouses,
       firstLines: product ? [{product, packId: null, qty: 1}] : [],
     };
   });

@@ -1,4 +1,5 @@
 import {OPERATIONS, type Warehouse} from '@cratewell/domain';
+import {partition, sumBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 
 import {DataList} from '../../components/DataList';
@@ -13,7 +14,7 @@ import {TotalsBar} from '../../components/TotalsBar';
 import {formatYesOrNo} from '../../constants/strings/common';
 import {inventory, warehouses} from '../../constants/strings/inventory';
 import {getProductTotals} from '../../database/productStock';
-import {listRecords} from '../../database/records';
+import {listRecordsByName} from '../../database/records';
 import type {ExportColumn} from '../../documents/tableExport';
 import {useNewId, useSubmitOperation} from '../../hooks/useAction';
 import {useEditor} from '../../hooks/useEditor';
@@ -62,9 +63,7 @@ export function WarehousesSheet(): ReactElement {
   const [editing, setEditing] = useState<{warehouse?: Warehouse} | null>(null);
   const format = useFormat();
   const query = useLocalQuery(['warehouseValues'], ['warehouses', 'stockLevels', 'productCosts'], async sql => {
-    const records = (await listRecords(sql, 'warehouses')).sort(
-      (a, b) => Number(b.active) - Number(a.active) || a.name.localeCompare(b.name),
-    );
+    const records = partition(await listRecordsByName(sql, 'warehouses'), ({active}) => active).flat();
     return Promise.all(
       records.map(async (warehouse): Promise<ValuedWarehouse> => {
         const {stockValue} = await getProductTotals(sql, {warehouseId: warehouse.id});
@@ -87,7 +86,7 @@ export function WarehousesSheet(): ReactElement {
           <TotalsBar
             summary={warehouses.count(query.data.length)}
             label={inventory.stockValue}
-            amount={format.formatMoney(query.data.reduce((total, {stockValue}) => total + stockValue, 0))}
+            amount={format.formatMoney(sumBy(query.data, ({stockValue}) => stockValue))}
           />
         )
       }>

@@ -16,7 +16,7 @@ import {orderBy, uniqBy} from 'es-toolkit';
 import type {salesViewNames} from '../../constants/strings/sales';
 import {listPendingRecords} from '../../database/records';
 import {searchRecords} from '../../database/search';
-import type {ListPage} from '../../hooks/useLists';
+import {getNextCursor, type ListPage} from '../../hooks/useLists';
 import {readPage, type RecordPage} from '../../sync/remoteReads';
 import type {Session} from '../../sync/Session';
 
@@ -98,8 +98,7 @@ async function readMergedPage(
   const page = await readEach(session, queries, after, limit);
   const getSortKey = (record: SalesRecord): string => getCursor(query, record).join(' ');
   const items = orderBy(page.items, [getSortKey], [query.direction]).slice(0, limit);
-  const lastRecord = items[limit - 1];
-  return {...page, items, nextCursor: lastRecord ? getCursor(query, lastRecord) : null};
+  return {...page, items, nextCursor: getNextCursor(query, items, limit)};
 }
 
 async function buildListQueries(session: Session, filter: SalesFilter, today: string): Promise<SalesQuery[]> {

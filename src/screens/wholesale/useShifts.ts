@@ -1,8 +1,8 @@
-import {getCursor, QUERIES, type FieldValue} from '@cratewell/domain';
+import {type FieldValue, QUERIES} from '@cratewell/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 
 import {findCurrentShift, listCurrentShifts, type CurrentShift} from '../../database/shifts';
-import {usePagedList, type ListState} from '../../hooks/useLists';
+import {getNextCursor, type ListState, usePagedList} from '../../hooks/useLists';
 import {useSessionQuery} from '../../hooks/useQueries';
 
 const SHIFT_TOPICS = ['shifts', 'queue'] as const;
@@ -22,11 +22,10 @@ export function useShiftList(userId: string | null, isOpenOnly: boolean): ListSt
     async ({database}, after, limit) => {
       const page = {limit, after: after ?? undefined};
       const shifts = await database.transact(transaction => listCurrentShifts(transaction, query, page));
-      const lastShift = shifts[limit - 1];
       return {
         items: shifts.filter(shift => !isOpenOnly || shift.status === 'open'),
         isFromCache: false,
-        nextCursor: lastShift ? getCursor(query, lastShift) : null,
+        nextCursor: getNextCursor(query, shifts, limit),
       };
     },
     {keepsPreviousData: true},

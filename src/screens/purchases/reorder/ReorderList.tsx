@@ -19,6 +19,7 @@ import {describeLineUnit} from '../../../format/lines';
 import {useIsWide} from '../../../hooks/useIsWide';
 import {toListState} from '../../../hooks/useLists';
 import {useWarehouseName} from '../../../hooks/useLookups';
+import {usePullToRefresh} from '../../../hooks/usePullToRefresh';
 import {useFormat} from '../../../hooks/useSessionState';
 import {showToast} from '../../../store/overlays';
 import {groupBySupplier, type ChosenLine, type ReorderGroup} from './reorderGroups';
@@ -52,12 +53,12 @@ export function ReorderList({warehouseId, onShowDrafts}: {warehouseId: string; o
   const warehouseName = useWarehouseName()(warehouseId);
   const query = useReorderLines(warehouseId);
   const [qtyByProductId, setQtyByProductId] = useState<ReadonlyMap<string, number>>(new Map());
-  const [isRefreshing, setIsRefreshing] = useState(false);
   const {lines = [], salesDayCount = 0} = query.data ?? {};
   const groups = groupBySupplier(lines, qtyByProductId);
   const readyGroups = groups.filter(group => group.supplierId !== null && group.orderedLines.length > 0);
   const list = toListState(query.data && groups.flatMap(group => group.lines), query);
 
+  const pullToRefresh = usePullToRefresh(list.refresh);
   const createDrafts = useCreateDrafts(warehouseId, async orderIds => {
     // The list must show the new drafts before its buttons work again.
     await query.refetch();
@@ -81,11 +82,6 @@ export function ReorderList({warehouseId, onShowDrafts}: {warehouseId: string; o
 
   function changeQty(productId: string, qty: number): void {
     setQtyByProductId(current => new Map(current).set(productId, qty));
-  }
-
-  function refresh(): void {
-    setIsRefreshing(true);
-    void list.refresh().finally(() => setIsRefreshing(false));
   }
 
   const columns = buildReorderColumns(format, salesDayCount, changeQty);
@@ -137,8 +133,7 @@ export function ReorderList({warehouseId, onShowDrafts}: {warehouseId: string; o
         keyExtractor={item => ('lines' in item ? `supplier:${item.supplierId}` : item.productId)}
         getItemType={item => ('lines' in item ? 'group' : 'line')}
         renderItem={renderItem}
-        refreshing={isRefreshing}
-        onRefresh={refresh}
+        {...pullToRefresh}
       />
     </Screen>
   );
