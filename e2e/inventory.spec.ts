@@ -26,7 +26,7 @@ async function getOnHand(warehouseId) {
   return (await getStockLevel(business, product, warehouseId)).onHand;
 }
 
-test('a cashier has no Dashboard tab, and the product detail shows no cost', async ({app}) => {
+test('acceptance check 2: a cashier has no Dashboard tab, and the product detail shows no cost', async ({app}) => {
   await app.signIn(await business.addMember('cashier'));
   await app.getTab('Inventory').click();
   await expect(app.getText('1 product')).toBeVisible();
@@ -38,7 +38,10 @@ test('a cashier has no Dashboard tab, and the product detail shows no cost', asy
   await expect(app.front).not.toContainText(/cost|margin|stock value|6\.37|637/i);
 });
 
-test('the second save of a product gets a conflict toast and the fresh values', async ({app, browser}, testInfo) => {
+test('acceptance check 10: the second save of a product gets a conflict toast and the fresh values', async ({
+  app,
+  browser,
+}, testInfo) => {
   const otherPage = await browser.newPage();
   const otherApp = new AppDriver(otherPage, testInfo.project.name);
   await Promise.all([openProduct(app, business.admin), openProduct(otherApp, await business.addMember('manager'))]);

@@ -3,28 +3,21 @@ import {sumBy} from 'es-toolkit';
 import {useState, type ReactElement, type ReactNode} from 'react';
 
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ChoiceChips} from '../../components/Chip';
 import {DetailSheet} from '../../components/DetailSheet';
 import {ExportMenu} from '../../components/ExportMenu';
 import {Notice} from '../../components/Notice';
-import {QuerySheet} from '../../components/Sheet';
 import {Row} from '../../components/Stack';
 import type {TableColumn} from '../../components/Table';
 import {ValueRow} from '../../components/ValueRow';
 import {common} from '../../constants/strings/common';
 import {counting, inventory} from '../../constants/strings/inventory';
 import type {ColorName} from '../../constants/theme';
-import {getCountDraft} from '../../database/countDraft';
 import type {ExportColumn} from '../../documents/tableExport';
-import {useNewId} from '../../hooks/useAction';
 import {toListState} from '../../hooks/useLists';
-import {useWarehouseName} from '../../hooks/useLookups';
-import {useSessionQuery} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
-import {previewCountDraft, type CountReport, type VarianceLine} from '../../sync/stockCounts';
-import {useSubmitCount} from './useCountDraft';
+import type {CountReport, VarianceLine} from '../../sync/stockCounts';
 
 const EXPORT_COLUMNS: ExportColumn<VarianceLine>[] = [
   {header: inventory.sku, type: 'text', getValue: line => line.sku},
@@ -155,41 +148,5 @@ export function CountReportSheet({title, query, summary, buttons}: CountReportSh
           : {icon: 'cloud-sync-outline', tone: 'warning', title: common.waitingToSync},
       }}
     />
-  );
-}
-
-/** Shows a manager what their own count will change, before it is applied. */
-export function CountPreviewSheet(): ReactElement {
-  const getWarehouseName = useWarehouseName();
-  const submitCount = useSubmitCount();
-  // Read once for each opening: sending the count empties the draft while this sheet is still shown.
-  const query = useSessionQuery(['countPreview', useNewId()], [], async session => {
-    const draft = await getCountDraft(session.database, session.member.userId);
-    return draft && {draft, report: await previewCountDraft(session, draft)};
-  });
-  return (
-    <QuerySheet title={counting.title} query={query}>
-      {({draft, report}) => (
-        <CountReportSheet
-          title={counting.countOf(draft.category)}
-          query={{...query, data: report}}
-          summary={
-            <Card title={inventory.details}>
-              <ValueRow label={inventory.warehouse} value={getWarehouseName(draft.warehouseId)} />
-              <ValueRow label={counting.counted} value={inventory.productCount(report.lines.length)} />
-            </Card>
-          }
-          buttons={
-            <Button
-              isFlexible
-              variant="commit"
-              label={counting.apply}
-              isBusy={submitCount.isRunning}
-              onPress={() => submitCount.run(draft, report.lines.length)}
-            />
-          }
-        />
-      )}
-    </QuerySheet>
   );
 }

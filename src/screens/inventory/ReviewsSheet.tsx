@@ -1,8 +1,7 @@
 import {
-  groupAdjustments,
+  type CollectionName,
   OPEN_ADJUSTMENT_STATUSES,
   QUERIES,
-  type CollectionName,
   type ReviewItem,
   type StockAdjustment,
 } from '@cratewell/domain';
@@ -24,8 +23,8 @@ import {toListState} from '../../hooks/useLists';
 import {useMemberName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
-import {mergeParts, useAdjustmentRows, type RowDefinition} from './adjustmentRows';
-import {TabbedList} from './StockHistorySheet';
+import {type RowDefinition, toDecisions, useAdjustmentRows} from './adjustmentRows';
+import {TabbedList} from './TabbedList';
 import {useOpenDocument} from './useOpenDocument';
 
 const TABS = ['adjustments', 'counts', 'flagged'] as const;
@@ -54,7 +53,7 @@ interface OpenReviews {
 
 async function readOpenReviews(sql: SqlReader): Promise<OpenReviews> {
   const parts = await queryRecords(sql, QUERIES.stockAdjustmentsByTime({where: {status: OPEN_ADJUSTMENT_STATUSES}}));
-  const decisions = groupAdjustments(parts).flatMap(mergeParts);
+  const decisions = toDecisions(parts);
   return {
     adjustments: decisions.filter(({countId}) => countId === null),
     counts: decisions.filter(({countId}) => countId !== null),

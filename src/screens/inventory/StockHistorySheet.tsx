@@ -1,44 +1,19 @@
-import {type FieldValue, groupAdjustments, QUERIES, type StockAdjustment, type StockTransfer} from '@cratewell/domain';
+import {type FieldValue, QUERIES, type StockAdjustment, type StockTransfer} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
 import {uniqBy} from 'es-toolkit';
 import {useState, type ReactElement, type ReactNode} from 'react';
 
 import {ChoiceChips} from '../../components/Chip';
-import {DataList} from '../../components/DataList';
-import type {EmptyStateProps} from '../../components/EmptyState';
-import {ExportMenu} from '../../components/ExportMenu';
-import {FilterStrip} from '../../components/FilterStrip';
 import {Sheet} from '../../components/Sheet';
 import {inventory, stockHistory, transferring} from '../../constants/strings/inventory';
 import {listPendingRecords, queryRecords} from '../../database/records';
-import {getNextCursor, type ListState, usePagedList, useRemoteList} from '../../hooks/useLists';
+import {getNextCursor, usePagedList, useRemoteList} from '../../hooks/useLists';
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
 import {WAITING_BADGE} from '../../widgets/badges';
-import {mergeParts, type RowDefinition, useAdjustmentRows} from './adjustmentRows';
-
-interface TabbedListProps<Item> {
-  title: string;
-  tabs: ReactNode;
-  list: ListState<Item>;
-  rows: RowDefinition<Item>;
-  empty: EmptyStateProps;
-}
-
-/** One tab of a sheet: the tabs, the export menu and the list. */
-export function TabbedList<Item>({title, tabs, list, rows, empty}: TabbedListProps<Item>): ReactElement {
-  return (
-    <>
-      <FilterStrip filters={tabs} actions={<ExportMenu list={list} table={{title, columns: rows.exportColumns}} />} />
-      <DataList list={list} empty={empty} {...rows.rowProps} />
-    </>
-  );
-}
-
-function toDecisions(parts: readonly StockAdjustment[]): StockAdjustment[] {
-  return groupAdjustments(parts).flatMap(mergeParts);
-}
+import {type RowDefinition, toDecisions, useAdjustmentRows} from './adjustmentRows';
+import {TabbedList} from './TabbedList';
 
 function AdjustmentHistory({tabs}: {tabs: ReactNode}): ReactElement {
   const query = QUERIES.stockAdjustmentsByTime();

@@ -1,4 +1,9 @@
-import {OPEN_ADJUSTMENT_STATUSES, type AdjustmentStatus, type StockAdjustment} from '@cratewell/domain';
+import {
+  type AdjustmentStatus,
+  groupAdjustments,
+  OPEN_ADJUSTMENT_STATUSES,
+  type StockAdjustment,
+} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
 import {sumBy} from 'es-toolkit';
 
@@ -32,6 +37,11 @@ export function getAdjustmentBadge({status, changeSeq}: StockAdjustment): BadgeP
 export function mergeParts(parts: readonly StockAdjustment[]): StockAdjustment[] {
   const leadingPart = parts.find(part => OPEN_ADJUSTMENT_STATUSES.includes(part.status)) ?? parts[0];
   return leadingPart ? [{...leadingPart, productCount: sumBy(parts, part => part.productCount)}] : [];
+}
+
+/** Returns one record for each decision: a single adjustment, or a whole count. */
+export function toDecisions(parts: readonly StockAdjustment[]): StockAdjustment[] {
+  return groupAdjustments(parts).flatMap(mergeParts);
 }
 
 export interface RowDefinition<Item> {

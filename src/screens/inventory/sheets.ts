@@ -1,7 +1,7 @@
 import type {SheetScreens} from '../../navigation/routes';
 import {AdjustmentDetailSheet} from './AdjustmentDetailSheet';
 import {AdjustStockSheet} from './AdjustStockSheet';
-import {CountPreviewSheet} from './CountReportSheet';
+import {CountPreviewSheet} from './CountPreviewSheet';
 import {ProductDetailSheet} from './ProductDetailSheet';
 import {ProductEditorSheet} from './ProductEditorSheet';
 import {ReviewsSheet} from './ReviewsSheet';
