@@ -1,3 +1,4 @@
+import {identity} from 'es-toolkit';
 import {z} from 'zod';
 
 import {RefusalError} from './errors';
@@ -14,9 +15,16 @@ function createTextSchema(maxLength: number): z.ZodString {
   return z.string().trim().max(maxLength, {abort: true}).regex(WELL_FORMED_TEXT, 'must be well-formed Unicode');
 }
 
+/** Whether no two of `items` have the same key. */
+export function areDistinct<Item>(items: readonly Item[], getKey: (item: Item) => unknown = identity): boolean {
+  return new Set(items.map(getKey)).size === items.length;
+}
+
 export const idSchema = z.string().regex(/^[A-Za-z0-9-]{1,64}$/, 'must be 1 to 64 letters, digits or hyphens');
 export const userIdSchema = z.string().regex(/^[A-Za-z0-9][\w-]{0,127}$/, 'must be a user id');
 export const versionSchema = z.int().min(0);
+/** Names a record at the version that the user saw. */
+export const recordVersionSchema = z.strictObject({id: idSchema, version: versionSchema});
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
 export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
@@ -35,6 +43,7 @@ export const signedQtySchema = z
 export const nonNegativeQtySchema = signedQtySchema.min(0);
 export const qtySchema = signedQtySchema.positive();
 export const overrideSchema = z.strictObject({reason: nameSchema});
+export const paymentTermsDaysSchema = z.int().min(0).max(365);
 export const paymentMethodSchema = z.enum(['cash', 'card', 'bank']);
 
 /** Optional text. Omitted keeps the stored value; null and the empty string clear it. */

@@ -1,8 +1,8 @@
 import {z} from 'zod';
 
 import {isTimeZone} from '../dates';
-import {createListSchema, nameSchema, rateBpSchema} from '../schemas';
-import type {Business, BusinessSettings, TaxRate} from './records';
+import {areDistinct, createListSchema, nameSchema, rateBpSchema} from '../schemas';
+import type {Business, BusinessSettings} from './records';
 
 const MAX_PREFIX_LENGTH = 20;
 const MAX_TAX_RATES = 50;
@@ -44,10 +44,6 @@ export function isReservedPrefix(prefix: string): boolean {
   return Object.values<string>(FIXED_PREFIXES).includes(stem);
 }
 
-function hasUniqueNames(taxRates: readonly TaxRate[]): boolean {
-  return new Set(taxRates.map(({name}) => name.toLowerCase())).size === taxRates.length;
-}
-
 export const invoicePrefixSchema = nameSchema
   .max(MAX_PREFIX_LENGTH)
   .refine(prefix => !isReservedPrefix(prefix), `must differ from ${Object.values(FIXED_PREFIXES).join(', ')}`);
@@ -56,7 +52,7 @@ export const taxRatesSchema = createListSchema(
   z.strictObject({name: nameSchema, rateBp: rateBpSchema}),
   0,
   MAX_TAX_RATES,
-).refine(hasUniqueNames, 'must have unique names');
+).refine(taxRates => areDistinct(taxRates, ({name}) => name.toLowerCase()), 'must have unique names');
 
 /** Hermes has no list of currencies, so on a device only the form of the code is checked. */
 function isCurrency(code: string): boolean {

@@ -2,6 +2,7 @@ import {z} from 'zod';
 
 import type {OperationDefinition} from '../definitions';
 import {
+  areDistinct,
   createLinesSchema,
   createListSchema,
   idSchema,
@@ -37,7 +38,7 @@ const countLinesSchema = createLinesSchema(
     countedAt: timestampSchema,
   }),
 ).refine(
-  lines => new Set(lines.map(line => `${line.productId}/${line.packId ?? ''}`)).size === lines.length,
+  lines => areDistinct(lines, line => `${line.productId}/${line.packId ?? ''}`),
   'must have distinct pairs of productId and packId',
 );
 
@@ -63,7 +64,7 @@ export const INVENTORY_OPERATIONS = {
       avgCost: priceSchema.nullish(),
       tracksStock: z.boolean().nullish(),
       packs: createListSchema(packSchema, 0, MAX_PACKS)
-        .refine(packs => new Set(packs.map(pack => pack.id)).size === packs.length, 'must have distinct ids')
+        .refine(packs => areDistinct(packs, pack => pack.id), 'must have distinct ids')
         .nullish(),
       openingStock: createListSchema(
         z.strictObject({warehouseId: idSchema, qty: nonNegativeQtySchema}),

@@ -19,12 +19,6 @@ export const INVENTORY_QUERIES = {
     orderBy: ['occurredAt'],
     direction: 'desc',
   }),
-  stockCountPartsByCount: defineQuery({
-    collection: 'stockCountParts',
-    filterFields: ['countId'],
-    orderBy: [],
-    direction: 'asc',
-  }),
   stockTransfersByTime: defineQuery({
     collection: 'stockTransfers',
     filterFields: ['fromWarehouseId', 'toWarehouseId'],

@@ -3,6 +3,7 @@ import {z} from 'zod';
 import type {OperationDefinition} from '../definitions';
 import {
   amountSchema,
+  areDistinct,
   createLinesSchema,
   dateSchema,
   idSchema,
@@ -12,9 +13,11 @@ import {
   optionalNameSchema,
   optionalNoteSchema,
   paymentMethodSchema,
+  paymentTermsDaysSchema,
   positiveAmountSchema,
   priceSchema,
   qtySchema,
+  recordVersionSchema,
   versionSchema,
 } from '../schemas';
 
@@ -32,8 +35,6 @@ const receiptLineSchema = z.strictObject({
   previousQtyReceived: nonNegativeQtySchema.nullish(),
 });
 
-const orderReferenceSchema = z.strictObject({id: idSchema, version: versionSchema});
-
 export const PURCHASING_OPERATIONS = {
   saveSupplier: {
     schema: z.strictObject({
@@ -43,13 +44,13 @@ export const PURCHASING_OPERATIONS = {
       phone: optionalNameSchema,
       email: optionalEmailSchema,
       address: optionalNoteSchema,
-      paymentTermsDays: z.int().min(0).max(365).nullish(),
+      paymentTermsDays: paymentTermsDaysSchema.nullish(),
     }),
     permission: 'purchase',
     offline: 'never',
   },
   savePurchaseOrder: {
-    schema: orderReferenceSchema.extend({
+    schema: recordVersionSchema.extend({
       supplierId: idSchema,
       warehouseId: idSchema,
       lines: createLinesSchema(purchaseLineSchema),
@@ -60,14 +61,14 @@ export const PURCHASING_OPERATIONS = {
     offline: 'never',
     warehouseField: 'warehouseId',
   },
-  sendPurchaseOrder: {schema: orderReferenceSchema, permission: 'purchase', offline: 'never'},
-  cancelPurchaseOrder: {schema: orderReferenceSchema, permission: 'purchase', offline: 'never'},
+  sendPurchaseOrder: {schema: recordVersionSchema, permission: 'purchase', offline: 'never'},
+  cancelPurchaseOrder: {schema: recordVersionSchema, permission: 'purchase', offline: 'never'},
   receivePurchaseOrder: {
     schema: z.strictObject({
       id: idSchema,
       purchaseOrderId: idSchema,
       lines: createLinesSchema(receiptLineSchema).refine(
-        lines => new Set(lines.map(line => line.lineIndex)).size === lines.length,
+        lines => areDistinct(lines, line => line.lineIndex),
         'must have distinct lineIndex values',
       ),
     }),

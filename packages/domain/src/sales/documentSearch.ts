@@ -1,5 +1,6 @@
 import {uniq} from 'es-toolkit';
 
+import {FIXED_PREFIXES} from '../business/settings';
 import {formatDocumentNumber} from '../codes';
 import type {RecordQuery} from '../query';
 import {SALES_QUERIES} from './queries';
@@ -12,7 +13,9 @@ export interface SalesSearchQueries {
 /** `42` stands for that number in every series, and `so-42` for `SO-000042`. */
 function listNumberCandidates(text: string, invoicePrefix: string): string[] {
   const [, typedPrefix = '', digits] = /^(.*?)(\d{1,15})$/.exec(text.toUpperCase().replace(/[\s#-]/g, '')) ?? [];
-  const prefixes = [invoicePrefix, 'SO-', 'CN-'].filter(prefix => prefix.toUpperCase().startsWith(typedPrefix));
+  const prefixes = [invoicePrefix, FIXED_PREFIXES.nextOrderNo, FIXED_PREFIXES.nextCreditNoteNo].filter(prefix =>
+    prefix.toUpperCase().startsWith(typedPrefix),
+  );
   const numbers = digits ? prefixes.map(prefix => formatDocumentNumber(prefix, Number(digits))) : [];
   return uniq([text, text.toUpperCase(), ...numbers]);
 }

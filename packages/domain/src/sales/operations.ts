@@ -3,6 +3,7 @@ import {z} from 'zod';
 import type {OperationDefinition} from '../definitions';
 import {
   amountSchema,
+  areDistinct,
   createLinesSchema,
   createListSchema,
   dateSchema,
@@ -13,19 +14,16 @@ import {
   optionalNoteSchema,
   overrideSchema,
   paymentMethodSchema,
+  paymentTermsDaysSchema,
   positiveAmountSchema,
   qtySchema,
+  recordVersionSchema,
   versionSchema,
 } from '../schemas';
 import {MAX_PAYMENT_DOCUMENTS} from './payments';
 import {salesLinesSchema} from './salesDocs';
 
-const orderVersionSchema = z.strictObject({id: idSchema, version: versionSchema});
 const lineSelectionSchema = z.strictObject({lineIndex: z.int().min(0), qty: qtySchema});
-
-function areDistinct(values: readonly unknown[]): boolean {
-  return new Set(values).size === values.length;
-}
 
 export const SALES_OPERATIONS = {
   saveCustomer: {
@@ -38,7 +36,7 @@ export const SALES_OPERATIONS = {
       taxId: optionalNameSchema,
       address: optionalNoteSchema,
       creditLimit: amountSchema.nullish(),
-      paymentTermsDays: z.int().min(0).max(365).nullish(),
+      paymentTermsDays: paymentTermsDaysSchema.nullish(),
       priceListId: idSchema.nullish(),
       taxExempt: z.boolean().nullish(),
     }),
@@ -46,7 +44,7 @@ export const SALES_OPERATIONS = {
     offline: 'createOnly',
   },
   saveSalesOrder: {
-    schema: orderVersionSchema.extend({
+    schema: recordVersionSchema.extend({
       warehouseId: idSchema,
       customerId: idSchema,
       lines: salesLinesSchema,
@@ -59,29 +57,31 @@ export const SALES_OPERATIONS = {
     warehouseField: 'warehouseId',
   },
   confirmSalesOrder: {
-    schema: orderVersionSchema.extend({override: overrideSchema.nullish()}),
+    schema: recordVersionSchema.extend({override: overrideSchema.nullish()}),
     permission: 'manageSalesOrders',
     offline: 'never',
   },
   invoiceSalesOrder: {
-    schema: orderVersionSchema.extend({
+    schema: recordVersionSchema.extend({
       override: overrideSchema.nullish(),
       lines: createLinesSchema(lineSelectionSchema)
-        .refine(lines => areDistinct(lines.map(line => line.lineIndex)), 'must have distinct lineIndex values')
+        .refine(lines => areDistinct(lines, line => line.lineIndex), 'must have distinct lineIndex values')
         .nullish(),
       backorderId: idSchema.nullish(),
     }),
     permission: 'manageSalesOrders',
     offline: 'never',
   },
-  cancelSalesOrder: {schema: orderVersionSchema, permission: 'manageSalesOrders', offline: 'never'},
+  cancelSalesOrder: {schema: recordVersionSchema, permission: 'manageSalesOrders', offline: 'never'},
   recordCustomerPayment: {
     schema: z.strictObject({
       id: idSchema,
       customerId: idSchema,
       method: paymentMethodSchema,
       amount: positiveAmountSchema,
-      docIds: createListSchema(idSchema, 0, MAX_PAYMENT_DOCUMENTS).refine(areDistinct, 'must be distinct').nullish(),
+      docIds: createListSchema(idSchema, 0, MAX_PAYMENT_DOCUMENTS)
+        .refine(ids => areDistinct(ids), 'must be distinct')
+        .nullish(),
       keepAsCredit: z.boolean().nullish(),
       shiftId: idSchema.nullish(),
     }),

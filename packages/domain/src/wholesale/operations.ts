@@ -3,6 +3,7 @@ import {z} from 'zod';
 import type {OperationDefinition} from '../definitions';
 import {
   amountSchema,
+  areDistinct,
   createLinesSchema,
   createListSchema,
   idSchema,
@@ -34,7 +35,7 @@ export const WHOLESALE_OPERATIONS = {
       productId: idSchema,
       version: versionSchema,
       priceBreaks: createListSchema(priceBreakSchema, 0, MAX_PRICE_BREAKS).refine(
-        priceBreaks => new Set(priceBreaks.map(getPriceBreakKey)).size === priceBreaks.length,
+        priceBreaks => areDistinct(priceBreaks, getPriceBreakKey),
         'must have distinct minQty values for each packId',
       ),
     }),

@@ -8,10 +8,4 @@ export const WHOLESALE_QUERIES = {
     orderBy: ['occurredAt'],
     direction: 'desc',
   }),
-  prices: defineQuery({
-    collection: 'prices',
-    filterFields: ['priceListId', 'productId'],
-    orderBy: [],
-    direction: 'asc',
-  }),
 };
