@@ -6,11 +6,12 @@ import {getChromiumOptions, PREVIEW_URL} from './dev/tooling/previewServer';
 Object.assign(process.env, EMULATOR_ENVIRONMENT);
 
 const SIZES = {
-  tablet: {width: 1280, height: 800},
-  phone: {width: 390, height: 844},
-  'tablet-portrait': {width: 800, height: 1280},
-  'phone-small': {width: 360, height: 740},
-  'phone-landscape': {width: 844, height: 390},
+  tablet: {viewport: {width: 1280, height: 800}},
+  phone: {viewport: {width: 390, height: 844}},
+  'tablet-portrait': {viewport: {width: 800, height: 1280}},
+  'phone-small': {viewport: {width: 360, height: 740}},
+  'phone-large-text': {viewport: {width: 360, height: 740}, fontScale: 1.3},
+  'phone-landscape': {viewport: {width: 844, height: 390}},
 };
 
 export default defineConfig({
@@ -29,13 +30,13 @@ export default defineConfig({
     launchOptions: getChromiumOptions(),
   },
   projects: [
-    ...['tablet', 'phone'].map(name => ({name, testMatch: '*.spec.ts', use: {viewport: SIZES[name]}})),
+    ...['tablet', 'phone'].map(name => ({name, testMatch: '*.spec.ts', use: SIZES[name]})),
     {name: 'sample', testMatch: 'screenshots/sample.setup.ts'},
-    ...Object.entries(SIZES).map(([name, viewport]) => ({
+    ...Object.entries(SIZES).map(([name, use]) => ({
       name: `screenshots-${name}`,
       testMatch: '*.screenshots.ts',
       dependencies: ['sample'],
-      use: {viewport},
+      use,
     })),
   ],
 });

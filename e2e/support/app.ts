@@ -2,6 +2,7 @@ import {test as base, expect} from '@playwright/test';
 
 import {SAMPLE_LOGINS} from '../../dev/sample/logins';
 import {TEST_PASSWORD} from '../../dev/support/ApiClient';
+import {scaleText} from './scaleText';
 
 /** Drives the preview as a user does. Screens stay mounted behind the front one, so locators match only what is visible. */
 export class AppDriver {
@@ -140,7 +141,11 @@ export class AppDriver {
 }
 
 export const test = base.extend({
-  async app({page}, provide, testInfo) {
+  fontScale: [1, {option: true}],
+  async app({page, fontScale}, provide, testInfo) {
+    if (fontScale !== 1) {
+      await page.addInitScript(scaleText, fontScale);
+    }
     const pageErrors = [];
     page.on('pageerror', error => pageErrors.push(error.stack));
     await provide(new AppDriver(page, testInfo.project.name));

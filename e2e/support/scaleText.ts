@@ -1,0 +1,26 @@
+/**
+ * Runs in the page before the app, and multiplies every font size and line height by `fontScale`, as a device's
+ * text size setting does. Icons keep their size. `useWindowDimensions().fontScale` stays 1 in a browser.
+ */
+export function scaleText(fontScale) {
+  const scaleLength = length => `calc(${length} * ${fontScale})`;
+  const {insertRule} = CSSStyleSheet.prototype;
+  CSSStyleSheet.prototype.insertRule = function insertScaledRule(rule, index) {
+    const scaledRule = rule.replace(/(?<=(font-size|line-height):\s*)[\d.]+px/g, scaleLength);
+    return insertRule.call(this, scaledRule, index);
+  };
+
+  const originalLengthPattern = /^[\d.]+px$/;
+  const scaleInlineStyle = ({style}) => {
+    if (style.fontFamily.includes('MaterialDesignIcons')) {
+      return;
+    }
+    for (const property of ['fontSize', 'lineHeight'].filter(name => originalLengthPattern.test(style[name]))) {
+      style[property] = scaleLength(style[property]);
+    }
+  };
+  new MutationObserver(() => document.querySelectorAll('[style*="font-size"]').forEach(scaleInlineStyle)).observe(
+    document,
+    {subtree: true, childList: true, attributeFilter: ['style']},
+  );
+}
