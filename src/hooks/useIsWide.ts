@@ -10,3 +10,9 @@ export function useIsWide(): boolean {
   const {width, height} = useWindowDimensions();
   return width >= sizes.wideLayout && height >= MIN_WIDE_LAYOUT_HEIGHT;
 }
+
+/** True for a phone on its side, where a pinned footer would leave no room for the content. */
+export function useIsShort(): boolean {
+  const {width, height} = useWindowDimensions();
+  return width > height && height < MIN_WIDE_LAYOUT_HEIGHT;
+}

@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
+import {Button, ButtonRow} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Stack';
 import {common} from '../../constants/strings/common';
@@ -72,7 +72,7 @@ export function CartCheckout({onHeld}: {onHeld?(): void}): ReactElement {
   return (
     <Column style={styles.checkout}>
       <CartTotals cart={cart} />
-      <Row>
+      <ButtonRow>
         <Button
           isLarge
           variant="dark"
@@ -90,7 +90,7 @@ export function CartCheckout({onHeld}: {onHeld?(): void}): ReactElement {
           isDisabled={isEmpty}
           onPress={() => navigation.navigate('Payment')}
         />
-      </Row>
+      </ButtonRow>
     </Column>
   );
 }

@@ -1,15 +1,36 @@
 import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 
 import {Sheet} from '../../components/Sheet';
+import {Column, Row} from '../../components/Stack';
 import {cartText} from '../../constants/strings/pos';
+import {colors} from '../../constants/theme';
+import {useIsShort} from '../../hooks/useIsWide';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {CartCheckout, CartContent} from './CartPane';
 
 /** The cart of a narrow window, which has no room for a second pane. */
 export function CartSheet({navigation}: SheetScreenProps<'Cart'>): ReactElement {
+  const isShort = useIsShort();
+  const checkout = <CartCheckout onHeld={navigation.goBack} />;
   return (
-    <Sheet title={cartText.title} background="surface" footer={<CartCheckout onHeld={navigation.goBack} />}>
-      <CartContent />
+    <Sheet title={cartText.title} background="surface" footer={!isShort && checkout}>
+      <Row gap="none" isFlexible style={styles.panes}>
+        <Column gap="none" isFlexible>
+          <CartContent />
+        </Column>
+        {isShort && (
+          <ScrollView style={styles.checkoutPane} contentContainerStyle={styles.checkoutContent}>
+            {checkout}
+          </ScrollView>
+        )}
+      </Row>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  panes: {alignItems: 'stretch'},
+  checkoutPane: {flexGrow: 0, width: '42%', borderLeftWidth: 1, borderColor: colors.primaryRule},
+  checkoutContent: {flexGrow: 1, justifyContent: 'flex-end'},
+});

@@ -1,16 +1,12 @@
 import type {TenderMethod} from '@cratewell/domain';
 import {useState, type ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
 import {Sheet} from '../../components/Sheet';
-import {Column} from '../../components/Stack';
 import {common} from '../../constants/strings/common';
 import {cartText, customerStrip, payment, pos} from '../../constants/strings/pos';
-import {colors, spacing} from '../../constants/theme';
 import {usePosCart} from '../../hooks/contexts';
 import {useAction} from '../../hooks/useAction';
 import {useIsWide} from '../../hooks/useIsWide';
@@ -19,8 +15,10 @@ import type {SheetScreenProps} from '../../navigation/routes';
 import {showToast} from '../../store/overlays';
 import {CustomerPickerDialog} from '../../widgets/CustomerPickerDialog';
 import {OverrideDialog} from '../../widgets/OverrideDialog';
+import {Keypad} from './Keypad';
+import {PaymentLayout} from './PaymentLayout';
 import {BalancePanel, TenderRows, TotalPanel} from './PaymentSummary';
-import {summarizeTenders, type TenderEntry} from './tenderEntry';
+import {setTenderText, summarizeTenders, type TenderEntry} from './tenderEntry';
 import {TenderInput} from './TenderInput';
 import {useCheckout} from './useCheckout';
 
@@ -86,46 +84,21 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
     />
   );
 
+  const keypad = (
+    <Keypad text={entry.texts[entry.method] ?? ''} onChange={text => changeEntry(setTenderText(entry, text))} />
+  );
+  const tenderRows = (
+    <TenderRows
+      tenders={tenders.filter(tender => isWide || tender.method !== entry.method)}
+      entry={entry}
+      onRemove={removeTender}
+    />
+  );
+  const slots = {totalPanel, tenderRows, tenderInput, keypad, notice, completeButton};
+
   return (
-    <Sheet
-      title={payment.title}
-      footer={
-        !isWide && (
-          <Column gap="sm" style={styles.footer}>
-            {notice}
-            <BalancePanel settlement={settlement} />
-            {completeButton}
-          </Column>
-        )
-      }>
-      {isWide ? (
-        <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.panes}>
-          <Column gap="gutter" style={styles.summaryPane}>
-            {totalPanel}
-            <Card title={payment.payments} style={styles.flexible}>
-              <View style={styles.flexible}>
-                <TenderRows tenders={tenders} entry={entry} onRemove={removeTender} />
-              </View>
-              {notice}
-              <BalancePanel settlement={settlement} />
-            </Card>
-          </Column>
-          <Column style={styles.entryPane}>
-            {tenderInput}
-            {completeButton}
-          </Column>
-        </ScrollView>
-      ) : (
-        <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.column}>
-          {totalPanel}
-          <TenderRows
-            tenders={tenders.filter(tender => tender.method !== entry.method)}
-            entry={entry}
-            onRemove={removeTender}
-          />
-          {tenderInput}
-        </ScrollView>
-      )}
+    <Sheet title={payment.title}>
+      <PaymentLayout {...slots} balancePanel={<BalancePanel settlement={settlement} />} />
       {isPickingCustomer && (
         <CustomerPickerDialog
           noCustomerLabel={customerStrip.walkIn}
@@ -145,27 +118,3 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  panes: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: 1088,
-    maxHeight: 860,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    gap: spacing.lg,
-    padding: spacing.lg,
-  },
-  summaryPane: {flex: 7},
-  entryPane: {flex: 10},
-  flexible: {flexGrow: 1},
-  column: {flexGrow: 1, gap: spacing.sm, padding: spacing.gutter, paddingBottom: spacing.sm},
-  footer: {
-    paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
-    borderTopWidth: 1,
-    borderColor: colors.divider,
-    backgroundColor: colors.surface,
-  },
-});

@@ -3,7 +3,7 @@ import {useEffect, useRef, type ReactElement} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
 
 import {AppText} from '../../components/AppText';
-import {Button} from '../../components/Button';
+import {Button, ButtonRow} from '../../components/Button';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {Row} from '../../components/Stack';
 import {paymentMethodNames} from '../../constants/strings/common';
@@ -12,8 +12,7 @@ import {colors, fonts, radii, spacing, textSizes} from '../../constants/theme';
 import {useIsWide} from '../../hooks/useIsWide';
 import {useFormat} from '../../hooks/useSessionState';
 import {useOverlays} from '../../store/overlays';
-import {Keypad} from './Keypad';
-import type {TenderEntry} from './tenderEntry';
+import {setTenderText, type TenderEntry} from './tenderEntry';
 
 export const TENDER_ICONS = {cash: 'cash', card: 'credit-card-outline', account: 'book-account-outline'} as const;
 
@@ -24,7 +23,7 @@ interface TenderInputProps {
   onSubmit(): void;
 }
 
-/** The method, its amount, quick cash amounts and the keypad. A hardware keyboard types into the amount. */
+/** The method, its amount and quick cash amounts. A hardware keyboard types into the amount. */
 export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputProps): ReactElement {
   const format = useFormat();
   const isWide = useIsWide();
@@ -32,7 +31,7 @@ export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputP
   const isCovered = useOverlays(state => state.dialogIds.length > 0);
   const {method} = entry;
   const text = entry.texts[method] ?? '';
-  const changeText = (newText: string): void => onChange({method, texts: {...entry.texts, [method]: newText}});
+  const changeText = (newText: string): void => onChange(setTenderText(entry, newText));
   const cashAmounts = method === 'cash' ? getQuickCashAmounts(amountDue, format.currency).slice(0, isWide ? 3 : 2) : [];
 
   useEffect(() => {
@@ -69,7 +68,7 @@ export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputP
           style={[styles.amount, isWide && styles.largeAmount]}
         />
       </Row>
-      <Row>
+      <ButtonRow>
         <Button
           isFlexible
           variant="tonal"
@@ -85,8 +84,7 @@ export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputP
             onPress={() => changeText(format.formatMoneyInput(amount))}
           />
         ))}
-      </Row>
-      <Keypad text={text} onChange={changeText} />
+      </ButtonRow>
     </>
   );
 }

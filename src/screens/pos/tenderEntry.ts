@@ -72,3 +72,8 @@ export function summarizeTenders(
     : findProblem(settlement, customer, format);
   return {tenders, settlement, amountDue, problem};
 }
+
+/** Returns `entry` with `text` as the amount of the method that is being edited. */
+export function setTenderText(entry: TenderEntry, text: string): TenderEntry {
+  return {...entry, texts: {...entry.texts, [entry.method]: text}};
+}
