@@ -4,6 +4,8 @@ import {SAMPLE_LOGINS} from '../../dev/sample/logins';
 import {TEST_PASSWORD} from '../../dev/support/ApiClient';
 import {scaleText} from './scaleText';
 
+const FIRST_SYNC_TIMEOUT_MS = 60_000;
+
 /** Drives the preview as a user does. Screens stay mounted behind the front one, so locators match only what is visible. */
 export class AppDriver {
   constructor(page, projectName) {
@@ -70,9 +72,9 @@ export class AppDriver {
   async signIn({email}, warehouseName) {
     await this.submitSignIn(email);
     if (warehouseName) {
-      await this.getRow(warehouseName).click();
+      await this.getRow(warehouseName).click({timeout: FIRST_SYNC_TIMEOUT_MS});
     }
-    await expect(this.getButton('Account')).toBeVisible();
+    await expect(this.getButton('Account')).toBeVisible({timeout: FIRST_SYNC_TIMEOUT_MS});
   }
 
   signInToSample(role) {

@@ -1,9 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, type StyleProp, type ViewStyle} from 'react-native';
+import {StyleSheet, type StyleProp, type ViewProps, type ViewStyle} from 'react-native';
 import {Button as PaperButton} from 'react-native-paper';
 
 import {colors, fonts, radii, sizes, spacing, textSizes, type ColorName} from '../constants/theme';
+import {useIsWide} from '../hooks/useIsWide';
 import {Icon, type IconName} from './Icon';
+import {Row} from './Stack';
 
 const VARIANTS = {
   primary: {background: 'primary', text: 'onPrimary'},
@@ -22,7 +24,7 @@ export interface ButtonProps {
   variant?: keyof typeof VARIANTS;
   icon?: IconName;
   isLarge?: boolean;
-  /** Shares the free width of a row with other flexible buttons. */
+  /** Shares a row with other flexible buttons: equally in a wide window, and by label width otherwise. */
   isFlexible?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
@@ -41,6 +43,7 @@ export function Button({
   style,
 }: ButtonProps): ReactElement {
   const {background, text} = VARIANTS[variant];
+  const flexibleStyle = useIsWide() ? styles.equalWidth : styles.labelWidth;
   const height = variant === 'text' ? sizes.touchTarget : isLarge ? sizes.largeControl : sizes.control;
   return (
     <PaperButton
@@ -53,7 +56,7 @@ export function Button({
       loading={isBusy}
       disabled={isDisabled}
       onPress={() => !isBusy && onPress()}
-      style={[styles.button, variant === 'outline' && styles.outline, isFlexible && styles.flexible, style]}
+      style={[styles.button, variant === 'outline' && styles.outline, isFlexible && flexibleStyle, style]}
       contentStyle={{
         minHeight: variant === 'outline' ? height - 2 : height,
         paddingHorizontal: variant === 'text' || isFlexible ? 0 : spacing.sm,
@@ -64,10 +67,17 @@ export function Button({
   );
 }
 
+/** Buttons side by side. One whose label does not fit moves to the next line, instead of being truncated. */
+export function ButtonRow({style, ...props}: ViewProps): ReactElement {
+  return <Row {...props} style={[styles.row, style]} />;
+}
+
 const styles = StyleSheet.create({
+  row: {flexWrap: 'wrap'},
   button: {borderRadius: radii.control},
   outline: {borderWidth: 1, borderColor: colors.primaryRule},
-  flexible: {flex: 1},
+  equalWidth: {flex: 1},
+  labelWidth: {flexGrow: 1, flexShrink: 1},
   label: {
     fontFamily: fonts.medium,
     letterSpacing: 0,

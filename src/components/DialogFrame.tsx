@@ -6,6 +6,7 @@ import {common} from '../constants/strings/common';
 import {colors, radii, sizes, spacing} from '../constants/theme';
 import type {ModalVisibility} from '../hooks/useModalVisibility';
 import {AppText} from './AppText';
+import {ButtonRow} from './Button';
 import {IconButton} from './IconButton';
 import {Row} from './Stack';
 
@@ -58,7 +59,7 @@ export function DialogFrame({
                 {children}
               </ScrollView>
             )}
-            {actions && <Row style={[styles.actions, hasList && styles.listActions]}>{actions}</Row>}
+            {actions && <ButtonRow style={[styles.actions, hasList && styles.listActions]}>{actions}</ButtonRow>}
           </View>
           {overlay}
         </View>

@@ -1,9 +1,8 @@
 import type {ReactElement} from 'react';
 
-import {Button} from './Button';
+import {Button, ButtonRow} from './Button';
 import type {Choice} from './Chip';
 import type {IconName} from './Icon';
-import {Row} from './Stack';
 
 interface SegmentedControlProps<Value> {
   choices: readonly (Choice<Value> & {icon?: IconName})[];
@@ -20,7 +19,7 @@ export function SegmentedControl<Value>({
   isLarge,
 }: SegmentedControlProps<Value>): ReactElement {
   return (
-    <Row>
+    <ButtonRow>
       {choices.map(choice => (
         <Button
           key={choice.label}
@@ -32,6 +31,6 @@ export function SegmentedControl<Value>({
           onPress={() => onChange(choice.value)}
         />
       ))}
-    </Row>
+    </ButtonRow>
   );
 }

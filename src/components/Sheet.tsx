@@ -5,6 +5,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {common} from '../constants/strings/common';
 import {colors, sizes, spacing} from '../constants/theme';
 import {AppText} from './AppText';
+import {ButtonRow} from './Button';
 import {Header} from './Header';
 import {IconButton} from './IconButton';
 import {QueryView, type QueryViewProps} from './QueryView';
@@ -69,7 +70,7 @@ export function ActionBar({
 }): ReactElement {
   return (
     <View style={styles.actionBar}>
-      <Row style={[styles.centered, styles.actions, {maxWidth}]}>{children}</Row>
+      <ButtonRow style={[styles.centered, styles.actions, {maxWidth}]}>{children}</ButtonRow>
     </View>
   );
 }

@@ -13,12 +13,16 @@ export function TotalsBar({summary, label, amount}: {summary: string; label?: st
     <Row
       gap="md"
       style={[styles.bar, {marginBottom: -bottom, paddingBottom: bottom, minHeight: sizes.control + bottom}]}>
-      <AppText weight="medium" color="onPrimary" numberOfLines={1} style={styles.summary}>
-        {summary}
-      </AppText>
-      <AppText weight="medium" color="onPrimaryMuted" numberOfLines={1} style={styles.label}>
-        {label}
-      </AppText>
+      <Row gap="none" isFlexible style={styles.captions}>
+        <AppText weight="medium" color="onPrimary" numberOfLines={2} style={styles.caption}>
+          {summary}
+        </AppText>
+        {Boolean(label) && (
+          <AppText weight="medium" color="onPrimaryMuted" numberOfLines={1} style={styles.caption}>
+            {label}
+          </AppText>
+        )}
+      </Row>
       <AppText size="title" weight="bold" color="onPrimary">
         {amount}
       </AppText>
@@ -28,6 +32,6 @@ export function TotalsBar({summary, label, amount}: {summary: string; label?: st
 
 const styles = StyleSheet.create({
   bar: {paddingHorizontal: spacing.gutter, backgroundColor: colors.primary},
-  summary: {flexGrow: 1, flexShrink: 1},
-  label: {flexShrink: 2},
+  captions: {flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md, paddingVertical: spacing.xs},
+  caption: {flexShrink: 1},
 });

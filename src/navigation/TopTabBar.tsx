@@ -19,6 +19,8 @@ import {TABS} from './tabs';
 
 /** From this width, at normal text size, all seven tabs fit in the header row with their icons. */
 const ICON_TABS_WIDTH = 1200;
+/** Below this width, at normal text size, the app's name would truncate the warehouse's. */
+const APP_NAME_WIDTH = 380;
 /** How much of the previous tab stays visible when the row scrolls to the active one. */
 const SCROLL_MARGIN = 96;
 
@@ -68,16 +70,19 @@ function TabRow({state, navigation, isInline}: BottomTabBarProps & {isInline: bo
 
 /** The header of the tabs: the mark, the role's tabs, the account controls and the sync banner. */
 export function TopTabBar(props: BottomTabBarProps): ReactElement {
-  const isInline = useWindowDimensions().width >= sizes.wideLayout;
+  const {width, fontScale} = useWindowDimensions();
+  const isInline = width >= sizes.wideLayout;
   const tabRow = <TabRow {...props} isInline={isInline} />;
   return (
     <View>
       <Header>
         <Row gap="xs" style={styles.brandRow}>
           <Logo size={28} isOnPrimary />
-          <AppText size="title" weight="medium" color="onPrimary" style={styles.brand}>
-            {common.appName}
-          </AppText>
+          {width >= APP_NAME_WIDTH * fontScale && (
+            <AppText size="title" weight="medium" color="onPrimary" style={styles.brand}>
+              {common.appName}
+            </AppText>
+          )}
           {isInline ? tabRow : <View style={styles.flexible} />}
           <AccountControls />
         </Row>
