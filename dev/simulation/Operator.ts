@@ -15,7 +15,7 @@ import {NoSubjectError, Scene, type GeneratedOperation} from './workload/Scene';
 
 const SYNC_TIMEOUT_MS = 300_000;
 
-function isStorageFailure(error: unknown): boolean {
+export function isStorageFailure(error: unknown): boolean {
   return error instanceof StorageFaultError || error instanceof ClosedDatabaseError;
 }
 
@@ -42,11 +42,14 @@ export class Operator {
       const {injectsFaults, hasNetwork} = faultyDevice;
       faultyDevice.injectsFaults = false;
       faultyDevice.setNetwork(true);
-      await faultyDevice.waitForLateRequests();
-      await faultyDevice.device.manager.signOut();
-      await faultyDevice.device.signIn(member, SYNC_TIMEOUT_MS);
-      faultyDevice.injectsFaults = injectsFaults;
-      faultyDevice.setNetwork(hasNetwork);
+      try {
+        await faultyDevice.waitForLateRequests();
+        await faultyDevice.device.manager.signOut();
+        await faultyDevice.device.signIn(member, SYNC_TIMEOUT_MS);
+      } finally {
+        faultyDevice.injectsFaults = injectsFaults;
+        faultyDevice.setNetwork(hasNetwork);
+      }
     }
   }
 

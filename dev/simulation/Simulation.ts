@@ -2,13 +2,14 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 import type {OperationName, Role} from '@cratewell/domain';
 
+import {ApiClient, ApiError} from '../support/ApiClient';
 import {EmulatorBusiness} from '../support/EmulatorBusiness';
 import {HeadlessDevice} from '../support/HeadlessDevice';
 import {SeededRandom} from '../support/random';
 import {waitUntil} from '../tooling/processes';
 import {FaultyDevice} from './FaultyDevice';
 import {Model} from './Model';
-import {Operator} from './Operator';
+import {isStorageFailure, Operator} from './Operator';
 import {listViolations} from './verify';
 import {GENERATORS, pickOperation} from './workload';
 
@@ -18,6 +19,12 @@ const CLOCK_OFFSETS_MS = [0, 0, 0, 60_000, -60_000, DAY_MS, -3 * DAY_MS, -200 * 
 const SYNC_TIMEOUT_MS = 300_000;
 const MAX_COVERAGE_PASSES = 4;
 
+function ignoreStorageFailure(error: unknown): void {
+  if (!isStorageFailure(error)) {
+    throw error;
+  }
+}
+
 /** Several devices trading in one business under injected faults. The seed fixes the choices, but not the timing. */
 export class Simulation {
   submittedCount = 0;
@@ -26,13 +33,13 @@ export class Simulation {
   private readonly incidents: Record<string, (operator: Operator) => Promise<unknown>> = {
     'crash during a write': async operator => {
       operator.faultyDevice.failStorageAfter(this.random.getInteger(0, 25));
-      await this.performOperations(operator, 2, {isQueueableOnly: true});
+      await this.performOperations(operator, 2, {isQueueableOnly: true}).catch(ignoreStorageFailure);
       await operator.faultyDevice.device.crashAndRestart();
     },
-    'role change': operator => this.setRole(operator, this.random.pickItem(STAFF_ROLES)),
-    'deactivation and reactivation': async ({faultyDevice: {member}}) => {
-      await this.business.admin.call('setRole', {userId: member.userId, active: false});
-      await this.business.admin.call('setRole', {userId: member.userId, active: true});
+    'role change': operator => this.changeMember(operator, {role: this.random.pickItem(STAFF_ROLES)}),
+    'deactivation and reactivation': async operator => {
+      await this.changeMember(operator, {active: false});
+      await this.changeMember(operator, {active: true});
     },
     'clock change': async ({faultyDevice}) => {
       faultyDevice.clockOffsetMs = this.random.pickItem(CLOCK_OFFSETS_MS);
@@ -111,7 +118,7 @@ export class Simulation {
         const [name, causeIncident] = this.random.pickItem(Object.entries(this.incidents));
         this.model.countEvent(`fault: ${name}`);
         await operator.ensureSignedIn();
-        await causeIncident(operator);
+        await causeIncident(operator).catch(ignoreStorageFailure);
       }
       // An offline device sends its queue while the others go on working.
       operator.faultyDevice.setNetwork(true);
@@ -159,12 +166,21 @@ export class Simulation {
     }
   }
 
-  private async setRole({faultyDevice}: Operator, role: Role): Promise<void> {
-    await this.business.admin.call('setRole', {userId: faultyDevice.member.userId, role});
+  /** Repeats the call while it contends with the devices' batches. Signing in each time keeps the token fresh. */
+  private async changeMember(operator: Operator, changes: {role: Role} | {active: boolean}): Promise<void> {
+    try {
+      const admin = await ApiClient.signIn(this.business.admin.email);
+      await admin.call('setRole', {userId: operator.faultyDevice.member.userId, ...changes});
+    } catch (error) {
+      if (!(error instanceof ApiError && error.code === 'aborted')) {
+        throw error;
+      }
+      await this.changeMember(operator, changes);
+    }
   }
 
   private async setRoleAndWait(operator: Operator, role: Role): Promise<void> {
-    await this.setRole(operator, role);
+    await this.changeMember(operator, {role});
     const hasRole = async (): Promise<boolean> => {
       await operator.ensureSignedIn();
       return operator.session.member.role === role;
@@ -177,7 +193,7 @@ export class Simulation {
     const {device, member} = operator.faultyDevice;
     await device.manager.signOut();
     await operator.ensureSignedIn(this.business.admin);
-    await operator.session.takeOverEntries(member.userId);
+    await operator.session.takeOverEntries(member.userId).catch(ignoreStorageFailure);
     await sleep(this.random.getInteger(0, 500));
     await device.manager.signOut();
   }

@@ -81,8 +81,11 @@ export class SyncLoop {
     this.wake();
   }
 
-  /** Runs `task` between two steps, when no page is in flight. */
+  /** Runs `task` between two steps, when no page is in flight, or after the last one. */
   runBetweenSteps(task: () => Promise<void>): Promise<void> {
+    if (this.isStopped) {
+      return task();
+    }
     return new Promise((resolve, reject) => {
       this.pendingTasks.push(() => task().then(resolve, reject));
       this.wake();
@@ -92,9 +95,7 @@ export class SyncLoop {
   private async run(): Promise<void> {
     while (!this.isStopped) {
       this.isWakeRequested = false;
-      for (const task of this.pendingTasks.splice(0)) {
-        await task();
-      }
+      await this.runPendingTasks();
       try {
         if (this.hasNetwork && (await this.runStep())) {
           this.failureCount = 0;
@@ -106,6 +107,13 @@ export class SyncLoop {
         await this.handleFailure(error);
         await this.waitForWake(getRetryDelayMs(++this.failureCount));
       }
+    }
+    await this.runPendingTasks();
+  }
+
+  private async runPendingTasks(): Promise<void> {
+    for (const task of this.pendingTasks.splice(0)) {
+      await task();
     }
   }
 

@@ -7,7 +7,7 @@ export const STOCK_GENERATORS: Generators = {
   async adjustStock(scene) {
     const {id, warehouseId} = scene;
     const {id: productId} = await scene.pickCached('products');
-    const qty = scene.pickItem([-2, -0.5, 20, 60]);
+    const qty = scene.pickItem([-2, -0.5, 60, 200]);
     return {
       payload: {id, warehouseId, productId, qty, reason: 'other'},
       // Whether it applies depends on a role and a review, so the model follows the record and not the stock.
@@ -17,7 +17,7 @@ export const STOCK_GENERATORS: Generators = {
   async postStockCount(scene) {
     const lines = uniqBy(await scene.pickProducts(), product => product.id).map(product => ({
       productId: product.id,
-      countedQty: scene.random.getInteger(20, 200),
+      countedQty: scene.random.getInteger(100, 600),
       countedAt: scene.now,
     }));
     const [countId] = scene.hasChance(0.3) ? scene.model.listRecordIds('postStockCount').slice(-1) : [];
