@@ -10,6 +10,11 @@ export function scaleText(fontScale) {
     return insertRule.call(this, scaledRule, index);
   };
 
+  // Text does not shrink beside its siblings on a device, so a browser would hide the overflow that large text causes.
+  const deviceTextRules = new CSSStyleSheet();
+  deviceTextRules.replaceSync(':where(div[dir="auto"], h1) {flex-shrink: 0; max-width: 100%}');
+  document.adoptedStyleSheets = [deviceTextRules];
+
   const originalLengthPattern = /^[\d.]+px$/;
   const scaleInlineStyle = ({style}) => {
     if (style.fontFamily.includes('MaterialDesignIcons')) {

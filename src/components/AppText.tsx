@@ -27,5 +27,5 @@ export function AppText({
 }
 
 const styles = StyleSheet.create({
-  text: {fontVariant: ['tabular-nums']},
+  text: {minWidth: 0, fontVariant: ['tabular-nums']},
 });

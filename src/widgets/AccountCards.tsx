@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 
 import {AppText} from '../components/AppText';
 import {Card} from '../components/Card';
+import {HeadlineAmount} from '../components/HeadlineAmount';
 import {ProgressBar} from '../components/ProgressBar';
 import {Column, Row} from '../components/Stack';
 import {ValueRow} from '../components/ValueRow';
@@ -50,9 +51,7 @@ export function BalanceCard({balance, label = accounts.balance, creditLimit}: Ba
         <AppText size="caption" weight="medium" color="textSecondary">
           {balance < 0 ? accounts.inCredit : label}
         </AppText>
-        <AppText size="display" weight="bold" color={balance < 0 ? 'success' : 'text'}>
-          {format.formatMoney(Math.abs(balance))}
-        </AppText>
+        <HeadlineAmount amount={format.formatMoney(Math.abs(balance))} color={balance < 0 ? 'success' : 'text'} />
       </Column>
       {creditLimit === 0 && (
         <AppText size="caption" color="textSecondary">

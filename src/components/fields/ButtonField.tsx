@@ -39,7 +39,7 @@ export function ButtonField({
           disabled={isDisabled}
           onPress={() => onPress()}
           style={styles.button}>
-          <AppText color={text === null ? 'textSecondary' : 'text'} numberOfLines={1} style={styles.text}>
+          <AppText color={text === null ? 'textSecondary' : 'text'} numberOfLines={2} style={styles.text}>
             {text ?? placeholder}
           </AppText>
           {!isDisabled && <Icon name={icon} color="primary" />}

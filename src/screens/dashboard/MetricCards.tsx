@@ -16,12 +16,15 @@ import {useBusiness, useFormat} from '../../hooks/useSessionState';
 import {describeComparison, describeMetric, METRIC_NAMES, type Metric, type MetricName} from './metrics';
 
 const MIN_FOUR_COLUMN_WIDTH = 720;
+/** The characters of a figure that fit a card of the usual width. */
+const MAX_FIGURE_LENGTH = 11;
 
-function CardGrid({cards}: {cards: ReactNode[]}): ReactElement {
+function CardGrid({cards, hasLongFigures}: {cards: ReactNode[]; hasLongFigures?: boolean}): ReactElement {
   const {width, fontScale} = useWindowDimensions();
+  const columnCount = width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? 4 : 2;
   return (
     <Column>
-      {chunk(cards, width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? 4 : 2).map((rowCards, index) => (
+      {chunk(cards, hasLongFigures ? columnCount / 2 : columnCount).map((rowCards, index) => (
         <Row key={index} gap="md" style={styles.gridRow}>
           {rowCards}
         </Row>
@@ -113,6 +116,7 @@ function LowStockCard(): ReactElement {
 export function MetricCards({figures, period}: {figures: Dashboard; period: Period}): ReactElement {
   const navigation = useNavigation();
   const format = useFormat();
+  const isWide = useIsWide();
   const openInvoices = (): void =>
     navigation.navigate('Tabs', {screen: 'Sales', params: {invoiceRange: figures.range}});
   const openMargins = (): void => navigation.navigate('Report', {type: 'salesByProduct', period});
@@ -125,15 +129,19 @@ export function MetricCards({figures, period}: {figures: Dashboard; period: Peri
     invoiceCount: openInvoices,
     averageSale: () => navigation.navigate('Report', {type: 'salesByCustomer', period}),
   };
-  const metricCards = METRIC_NAMES.map(name => (
+  const metrics = METRIC_NAMES.map(name => ({name, metric: describeMetric(name, figures, format)}));
+  const hasLongFigures = metrics.some(({metric}) => metric.value.length > MAX_FIGURE_LENGTH);
+  const metricCards = metrics.map(({name, metric}) => (
     <MetricCard
       key={name}
-      metric={describeMetric(name, figures, format)}
+      metric={metric}
       comparison={describeComparison(period, figures)}
       onPress={drillDowns[name]}
     />
   ));
-  return <CardGrid cards={[...metricCards, <LowStockCard key="lowStock" />]} />;
+  return (
+    <CardGrid cards={[...metricCards, <LowStockCard key="lowStock" />]} hasLongFigures={hasLongFigures && !isWide} />
+  );
 }
 
 /** The outline of the dashboard while it loads. */

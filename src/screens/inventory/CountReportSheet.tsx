@@ -4,6 +4,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
+import {HeadlineAmount} from '../../components/HeadlineAmount';
 import {ChoiceChips} from '../../components/Chip';
 import {DetailSheet} from '../../components/DetailSheet';
 import {ExportMenu} from '../../components/ExportMenu';
@@ -45,9 +46,10 @@ function ValueCard({lines}: {lines: readonly VarianceLine[]}): ReactElement {
       <AppText size="caption" weight="medium" color="textSecondary">
         {counting.netValue}
       </AppText>
-      <AppText size="display" weight="bold" color={getChangeColor(missingValue + foundValue)}>
-        {format.formatMoney(missingValue + foundValue)}
-      </AppText>
+      <HeadlineAmount
+        amount={format.formatMoney(missingValue + foundValue)}
+        color={getChangeColor(missingValue + foundValue)}
+      />
       <ValueRow label={counting.missingValue} value={format.formatMoney(missingValue)} />
       <ValueRow label={counting.foundValue} value={format.formatMoney(foundValue)} />
     </Card>

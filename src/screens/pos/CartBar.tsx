@@ -30,7 +30,7 @@ export function CartBar(): ReactElement {
       onPress={() => navigation.navigate('Cart')}
       style={[styles.bar, {minHeight: BAR_HEIGHT + bottom, paddingBottom: bottom, marginBottom: -bottom}]}>
       <Icon name="cart-outline" size={22} color="onPrimary" />
-      <Column gap="none" isFlexible>
+      <Column gap="none" isFlexible style={styles.labels}>
         <AppText size="label" weight="medium" color="onPrimary">
           {pos.viewCart(lines.length)}
         </AppText>
@@ -45,6 +45,7 @@ export function CartBar(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  labels: {paddingVertical: spacing.xs},
   bar: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -94,7 +94,7 @@ const styles = StyleSheet.create({
   shortPanes: {alignItems: 'stretch', paddingHorizontal: spacing.sm},
   half: {flex: 1},
   shortPane: {flexGrow: 1, gap: spacing.sm, padding: spacing.sm},
-  column: {flexGrow: 1, gap: spacing.sm, padding: spacing.gutter, paddingBottom: spacing.sm},
+  column: {flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm},
   footer: {
     paddingHorizontal: spacing.gutter,
     paddingVertical: spacing.md,

@@ -20,10 +20,16 @@ export function TotalPanel({total, summary}: {total: number; summary: string}): 
   return (
     <Column gap="none" style={[styles.totalPanel, isWide && styles.wideTotalPanel]}>
       {isWide && <AppText color="onPrimaryMuted">{payment.totalToPay}</AppText>}
-      <AppText size="display" weight="bold" color="onPrimary" style={isWide && styles.wideTotal}>
+      <AppText
+        size="display"
+        weight="bold"
+        color="onPrimary"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={isWide && styles.wideTotal}>
         {format.formatMoney(total)}
       </AppText>
-      <AppText color="onPrimaryMuted" numberOfLines={2}>
+      <AppText color="onPrimaryMuted" numberOfLines={isWide ? 2 : 1}>
         {summary}
       </AppText>
     </Column>
@@ -79,7 +85,7 @@ export function BalancePanel({settlement: {remaining, change}}: {settlement: Set
 const styles = StyleSheet.create({
   totalPanel: {
     paddingHorizontal: spacing.gutter,
-    paddingVertical: spacing.md,
+    paddingVertical: spacing.sm,
     borderRadius: radii.card,
     backgroundColor: colors.primary,
   },

@@ -16,6 +16,9 @@ import {setTenderText, type TenderEntry} from './tenderEntry';
 
 export const TENDER_ICONS = {cash: 'cash', card: 'credit-card-outline', account: 'book-account-outline'} as const;
 
+/** From this many characters, the row has room for one quick cash amount fewer. */
+const LONG_AMOUNT_LENGTH = 10;
+
 interface TenderInputProps {
   entry: TenderEntry;
   amountDue: number;
@@ -32,7 +35,9 @@ export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputP
   const {method} = entry;
   const text = entry.texts[method] ?? '';
   const changeText = (newText: string): void => onChange(setTenderText(entry, newText));
-  const cashAmounts = method === 'cash' ? getQuickCashAmounts(amountDue, format.currency).slice(0, isWide ? 3 : 2) : [];
+  const cashAmountCount = (isWide ? 3 : 2) - (format.formatMoney(amountDue).length >= LONG_AMOUNT_LENGTH ? 1 : 0);
+  const cashAmounts =
+    method === 'cash' ? getQuickCashAmounts(amountDue, format.currency).slice(0, cashAmountCount) : [];
 
   useEffect(() => {
     if (!isCovered) {
