@@ -36,7 +36,16 @@ runCommand(async () => {
   await requireFreePort(METRO_PORT, 'Metro');
   const metro = spawn(
     process.execPath,
-    ['node_modules/expo/bin/cli', 'start', '--dev-client', '--localhost', '--port', String(METRO_PORT)],
+    [
+      'node_modules/expo/bin/cli',
+      'start',
+      '--dev-client',
+      '--scheme',
+      'com.cratewell.app',
+      '--localhost',
+      '--port',
+      String(METRO_PORT),
+    ],
     {
       env: {...process.env, ...EXPO_ENVIRONMENT, EXPO_PUBLIC_FOLDER: dirname(PREVIEW_PAGE_PATH)},
       stdio: ['ignore', 'inherit', 'inherit'],
