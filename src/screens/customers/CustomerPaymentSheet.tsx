@@ -16,6 +16,7 @@ import {ValueRow} from '../../components/ValueRow';
 import {recordPayment} from '../../constants/strings/accounts';
 import {customerDetail, customerPayment} from '../../constants/strings/customers';
 import {payment} from '../../constants/strings/pos';
+import {getSalesDocNumber} from '../../format/salesDocs';
 import {useNewId, useSubmitOperation} from '../../hooks/useAction';
 import {useEditor} from '../../hooks/useEditor';
 import {toListState} from '../../hooks/useLists';
@@ -27,7 +28,6 @@ import {showToast} from '../../store/overlays';
 import type {RecordPage} from '../../sync/remoteReads';
 import {getDueBadge} from '../../widgets/badges';
 import {PaymentFields} from '../../widgets/PaymentFields';
-import {getSalesDocNumber} from '../sales/salesRows';
 import {previewPayment, type PaymentValues} from './paymentPreview';
 import {useOpenInvoices} from './useAccountLists';
 

@@ -13,11 +13,16 @@ import {productEditor} from '../../constants/strings/inventory';
 import type {Editor} from '../../hooks/useEditor';
 import {createId} from '../../sync/createId';
 import {BarcodeField} from './BarcodeField';
-import {BelowCostNotice} from './ProductCards';
+import {BelowCostNotice} from './BelowCostNotice';
 import type {ProductValues} from './productForm';
 
+interface PackFieldsProps {
+  productId: string;
+  editor: Editor<ProductValues>;
+}
+
 /** The product editor's cases and pallets. */
-export function PackFields({editor: {values, bindField}}: {editor: Editor<ProductValues>}): ReactElement {
+export function PackFields({productId, editor: {values, bindField}}: PackFieldsProps): ReactElement {
   const {value: packs, onChange: changePacks} = bindField('packs');
 
   function addPack(): void {
@@ -58,7 +63,7 @@ export function PackFields({editor: {values, bindField}}: {editor: Editor<Produc
             <NumberField kind="money" label={productEditor.packPrice} {...bindField(`packs.${index}.salePrice`)} />
             <BarcodeField label={productEditor.packBarcode} {...bindField(`packs.${index}.barcode`)} />
           </FieldRow>
-          <BelowCostNotice prices={[pack]} avgCost={values.avgCost} />
+          <BelowCostNotice productId={productId} prices={[pack]} avgCost={values.avgCost} />
         </Column>
       ))}
     </Card>

@@ -15,6 +15,7 @@ import type {ProductStock} from '../../database/productStock';
 import type {Formatter} from '../../format/Formatter';
 import {describeInPacks} from '../../format/packs';
 import {useFormat} from '../../hooks/useSessionState';
+import {BelowCostNotice} from './BelowCostNotice';
 import {getStockBadge} from './productColumns';
 
 export interface ProductOverview extends ProductStock {
@@ -87,26 +88,6 @@ function StockCards({overview}: {overview: ProductOverview}): ReactElement {
   );
 }
 
-/** Warns of the first of a product's prices that is below its cost. */
-export function BelowCostNotice({
-  prices,
-  avgCost,
-}: {
-  prices: readonly {salePrice: number | null; unitCount: number | null}[];
-  avgCost: number | null;
-}): ReactElement | null {
-  const format = useFormat();
-  const loss = prices
-    .map(({salePrice, unitCount}) => ({price: salePrice ?? Infinity, cost: (avgCost ?? 0) * (unitCount ?? 0)}))
-    .find(({price, cost}) => price < cost);
-  return loss ? (
-    <Notice
-      tone="warning"
-      message={productEditor.belowCost(format.formatMoney(loss.price), format.formatMoney(loss.cost))}
-    />
-  ) : null;
-}
-
 /** The summary of a product's detail sheet. Cost shows only when the cache holds it, which depends on the role. */
 export function ProductCards({overview}: {overview: ProductOverview}): ReactElement {
   const format = useFormat();
@@ -142,7 +123,7 @@ export function ProductCards({overview}: {overview: ProductOverview}): ReactElem
         {stockValue !== null && product.tracksStock && (
           <ValueRow label={inventory.stockValue} value={format.formatMoney(stockValue)} />
         )}
-        <BelowCostNotice prices={[{salePrice, unitCount: 1}, ...packs]} avgCost={avgCost} />
+        <BelowCostNotice productId={product.id} prices={[{salePrice, unitCount: 1}, ...packs]} avgCost={avgCost} />
       </Card>
       <Card title={inventory.details}>
         {facts.map(([label, value], index) => value !== null && <ValueRow key={index} label={label} value={value} />)}

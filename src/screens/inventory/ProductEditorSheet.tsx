@@ -25,8 +25,8 @@ import type {SheetScreenProps} from '../../navigation/routes';
 import {showToast} from '../../store/overlays';
 import {useCategoryChoices} from '../../widgets/filterChips';
 import {BarcodeField} from './BarcodeField';
+import {BelowCostNotice} from './BelowCostNotice';
 import {PackFields} from './PackFields';
-import {BelowCostNotice} from './ProductCards';
 import {getRefusedProductField, toProductRequest, toProductValues, type ProductValues} from './productForm';
 
 const UNIT_CHOICES = productEditor.units.map(unit => ({value: unit, label: unit}));
@@ -111,7 +111,7 @@ function ProductForm({id, title, draft}: {id: string; title: string; draft: Prod
         <NumberField kind="money" label={productEditor.salePrice} {...bindField('salePrice')} />
         <NumberField kind="money" label={productEditor.costPrice} {...bindField('avgCost')} />
       </FieldRow>
-      <BelowCostNotice prices={[{salePrice: values.salePrice, unitCount: 1}]} avgCost={values.avgCost} />
+      <BelowCostNotice productId={id} prices={[{salePrice: values.salePrice, unitCount: 1}]} avgCost={values.avgCost} />
       <FieldRow isCompact>
         <SelectField label={productEditor.taxRate} choices={taxRateChoices} {...bindField('taxRateBp')} />
         <NumberField
@@ -143,7 +143,7 @@ function ProductForm({id, title, draft}: {id: string; title: string; draft: Prod
           ))}
         </Card>
       )}
-      <PackFields editor={editor} />
+      <PackFields productId={id} editor={editor} />
     </EditorSheet>
   );
 }

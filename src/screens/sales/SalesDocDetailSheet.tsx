@@ -17,6 +17,7 @@ import {listDocumentTotals, listInvoiceTotals, listPresentValues, renderInvoice}
 import {renderDeliveryNote, renderOrderConfirmation, renderPickList} from '../../documents/orderDocuments';
 import {renderReceipt} from '../../documents/receiptDocument';
 import type {Formatter} from '../../format/Formatter';
+import {isAwaitingSync} from '../../format/salesDocs';
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useRecord} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
@@ -24,7 +25,7 @@ import type {SheetScreenProps} from '../../navigation/routes';
 import {DocumentsAction, type DocumentChoice} from './DocumentsAction';
 import {buildLineList} from './lineList';
 import {RelatedCard} from './RelatedCard';
-import {getSalesDocBadge, isAwaitingSync} from './salesRows';
+import {getSalesDocBadge} from './salesRows';
 import {SummaryCard} from './SummaryCard';
 import {useInvoiceActivity} from './useInvoiceActivity';
 import {useSalesDocActions} from './useSalesDocActions';

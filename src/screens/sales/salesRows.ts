@@ -5,6 +5,7 @@ import {accounts} from '../../constants/strings/accounts';
 import {common} from '../../constants/strings/common';
 import {salesKindNames, salesStatusNames} from '../../constants/strings/sales';
 import type {Tone} from '../../constants/theme';
+import {getSalesDocNumber, isAwaitingSync} from '../../format/salesDocs';
 import {WAITING_BADGE} from '../../widgets/badges';
 import {isCreditNote, type SalesRecord} from './salesPages';
 
@@ -31,15 +32,6 @@ export interface SalesRow {
   taxTotal: number;
   total: number;
   outstandingAmount: number;
-}
-
-/** True until the server has numbered a document that this device queued. */
-export function isAwaitingSync({number, changeSeq}: SalesDoc): boolean {
-  return number === null && changeSeq === 0;
-}
-
-export function getSalesDocNumber(document: SalesDoc): string {
-  return document.number ?? (isAwaitingSync(document) ? common.pendingNumber : salesKindNames[document.kind]);
 }
 
 export function getSalesDocBadge(document: SalesDoc, today: string): BadgeProps {

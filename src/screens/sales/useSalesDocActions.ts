@@ -7,10 +7,10 @@ import type {ButtonProps} from '../../components/Button';
 import {recordPayment} from '../../constants/strings/accounts';
 import {common} from '../../constants/strings/common';
 import {salesDetail} from '../../constants/strings/sales';
+import {isAwaitingSync} from '../../format/salesDocs';
 import {useAction, useSubmitOperation} from '../../hooks/useAction';
 import {useAccess} from '../../hooks/useSessionState';
 import {requestConfirmation, showToast} from '../../store/overlays';
-import {isAwaitingSync} from './salesRows';
 import {useOverridableOperation} from './useOverridableOperation';
 
 const MAX_BUTTON_COUNT = 2;
