@@ -114,6 +114,12 @@ export class HeadlessDevice {
     );
   }
 
+  /** Restores the network and waits for the sync that follows. */
+  async reconnect(): Promise<void> {
+    this.setNetwork(true);
+    await this.waitForSync();
+  }
+
   async stop(): Promise<void> {
     await this.manager.stop();
     await this.backend.close();

@@ -11,4 +11,3 @@ export function isAwaitingSync({number, changeSeq}: SalesDoc): boolean {
 export function getSalesDocNumber(document: SalesDoc): string {
   return document.number ?? (isAwaitingSync(document) ? common.pendingNumber : salesKindNames[document.kind]);
 }
-

@@ -28,7 +28,6 @@ test('an expense added offline is listed before it is sent', async () => {
 
 test('an expense added offline counts once on its own date after a restart', async () => {
   await device.restart();
-  device.setNetwork(true);
-  await device.waitForSync();
+  await device.reconnect();
   expect(await business.admin.call('dashboard', {period: {from: DATE, to: DATE}})).toMatchObject({expenses: 1500});
 });

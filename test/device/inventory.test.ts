@@ -127,8 +127,7 @@ describe('offline', () => {
     await lostResponse;
     device.interceptRequest = ({send}) => send();
     await device.restart();
-    device.setNetwork(true);
-    await device.waitForSync();
+    await device.reconnect();
 
     const movements = (await business.listRecords('stockMovements')).filter(({productId}) => productId === product.id);
     expect(movements.map(({qty}) => qty).sort((a, b) => a - b)).toEqual([-10, -3, 10, 100]);

@@ -51,11 +51,6 @@ async function sellOffline(saleCount, seller = device) {
   }
 }
 
-async function reconnect(reconnectedDevice = device) {
-  reconnectedDevice.setNetwork(true);
-  await reconnectedDevice.waitForSync();
-}
-
 async function getShownStock(shownOn = device) {
   return (await getStockByProduct(shownOn.session.database, [product.id], business.warehouseId)).get(product.id).onHand;
 }
@@ -91,7 +86,7 @@ describe('an offline sale', () => {
   test('lowers the shown stock once, before and after it syncs', async () => {
     await sellOffline(1);
     const stockWhileQueued = await getShownStock();
-    await reconnect();
+    await device.reconnect();
     expect([stockWhileQueued, await getShownStock()]).toEqual([99, 99]);
   });
 
@@ -99,7 +94,7 @@ describe('an offline sale', () => {
     device.setNetwork(false);
     const id = randomUUID();
     await sellProduct(device, {}, {id});
-    await reconnect();
+    await device.reconnect();
     expect((await findRecord(device.session.database, 'salesDocs', id)).number).toBe('INV-000001');
   });
 
@@ -122,7 +117,7 @@ describe('an offline sale', () => {
   test('survives a restart without a network', async () => {
     await sellOffline(3);
     await device.restart();
-    await reconnect();
+    await device.reconnect();
     expect(await listInvoiceNumbers()).toEqual(buildNumbers(3));
   });
 
@@ -240,8 +235,8 @@ describe('several devices', () => {
     await sellOffline(1);
     await sellOffline(1, secondDevice);
     await business.admin.post('postSale', buildSale(business, [buildLine(product)]));
-    await reconnect();
-    await reconnect(secondDevice);
+    await device.reconnect();
+    await secondDevice.reconnect();
     expect(await business.listRecords('reviewItems')).toMatchObject([
       {flags: ['negativeStock']},
       {flags: ['negativeStock']},
@@ -252,7 +247,7 @@ describe('several devices', () => {
   test('four that post at once get gapless numbers', async () => {
     await Promise.all(range(3).map(() => startDevice()));
     await Promise.all(devices.map(seller => sellOffline(5, seller)));
-    await Promise.all(devices.map(seller => reconnect(seller)));
+    await Promise.all(devices.map(seller => seller.reconnect()));
     expect(await listInvoiceNumbers()).toEqual(buildNumbers(20));
   });
 });
@@ -261,7 +256,7 @@ describe('a change of membership', () => {
   test('a promoted cashier posts all 40 queued sales', async () => {
     await sellOffline(40);
     await business.admin.call('setRole', {userId: cashier.userId, role: 'manager'});
-    await reconnect();
+    await device.reconnect();
     expect(await listInvoiceNumbers()).toEqual(buildNumbers(40));
   });
 
@@ -336,7 +331,7 @@ describe('an entry that cannot post', () => {
       }
       return send();
     };
-    await reconnect();
+    await device.reconnect();
     expect(await listUnsentEntries(device.session.database)).toMatchObject([
       {clientOpId: faultyEntry.clientOpId, status: 'refused'},
     ]);
@@ -359,7 +354,7 @@ describe('the cache', () => {
   test('is rebuilt without touching the queue', async () => {
     await sellOffline(2);
     await device.session.rebuildCache();
-    await reconnect();
+    await device.reconnect();
     expect([await getShownStock(), await listInvoiceNumbers()]).toEqual([98, buildNumbers(2)]);
   });
 });

@@ -30,11 +30,6 @@ function receiveOffline(qty, previousQtyReceived = 0) {
   return device.session.submitOperation('receivePurchaseOrder', buildReceipt(order, qty, {previousQtyReceived}));
 }
 
-async function reconnect() {
-  device.setNetwork(true);
-  await device.waitForSync();
-}
-
 async function getShownFigures() {
   const {database} = device.session;
   const {onHand, onOrder} = (await getStockByProduct(database, [product.id], business.warehouseId)).get(product.id);
@@ -53,7 +48,7 @@ test('an offline receipt posts exactly once, across a restart and a lost respons
     return response;
   };
 
-  await reconnect();
+  await device.reconnect();
 
   expect(lostResponseCount).toBe(2);
   expect(await business.listRecords('goodsReceipts')).toMatchObject([{flags: []}]);
@@ -66,7 +61,7 @@ test('queued receipts show the same figures before and after they sync', async (
   const expectedFigures = {onHand: 17, onOrder: 3, qtyReceived: 7};
   expect(await getShownFigures()).toEqual(expectedFigures);
 
-  await reconnect();
+  await device.reconnect();
 
   expect(await getShownFigures()).toEqual(expectedFigures);
 });
@@ -82,7 +77,7 @@ test('an offline receipt of a part that a colleague also entered goes to review'
   await receiveOffline(4);
   await business.admin.post('receivePurchaseOrder', buildReceipt(order, 4));
 
-  await reconnect();
+  await device.reconnect();
 
   expect(await business.listRecords('reviewItems')).toMatchObject([{flags: ['overReceipt']}]);
 });
@@ -93,7 +88,7 @@ test('a clerk’s device holds no cost, even after a manager used it', async () 
   await device.manager.signOut();
   await device.signIn(clerk);
   await receiveOffline(10);
-  await reconnect();
+  await device.reconnect();
 
   const {database} = device.session;
   const tables = await database.query(`SELECT name FROM sqlite_master WHERE type = 'table'`);

@@ -29,15 +29,10 @@ beforeEach(async () => {
     await addAccountInvoice(business, customer, product, 5000),
     await addAccountInvoice(business, customer, product, 7000),
   ];
-  await reconnect();
+  await device.reconnect();
 });
 
 afterAll(() => device.stop());
-
-async function reconnect() {
-  device.setNetwork(true);
-  await device.waitForSync();
-}
 
 function sellOnAccount(fields = {}) {
   const sale = buildSale(business, [buildLine(product)], {customerId: customer.id, method: 'account', ...fields});

@@ -77,8 +77,7 @@ describe('shifts', () => {
     await submitOperation('closeShift', {id: shiftId, countedCash: 10_700});
     const offlineShift = await getDeviceShift();
 
-    device.setNetwork(true);
-    await device.waitForSync();
+    await device.reconnect();
 
     expect(getCashVariance(offlineShift)).toBe(-100);
     expect(getFigures(await business.getRecord('shifts', shiftId))).toEqual(getFigures(offlineShift));
@@ -102,8 +101,7 @@ describe('shifts', () => {
       return response;
     };
 
-    device.setNetwork(true);
-    await device.waitForSync();
+    await device.reconnect();
 
     saleCounts.add((await getDeviceShift()).totals.saleCount);
     expect([...saleCounts]).toEqual([1]);
