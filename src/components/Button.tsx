@@ -74,7 +74,7 @@ export function ButtonRow({style, ...props}: ViewProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: {flexWrap: 'wrap'},
-  button: {borderRadius: radii.control},
+  button: {minWidth: sizes.touchTarget, borderRadius: radii.control},
   outline: {borderWidth: 1, borderColor: colors.primaryRule},
   equalWidth: {flex: 1},
   labelWidth: {flexGrow: 1, flexShrink: 1},

@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
   },
   listDialog: {maxWidth: 520, height: 620},
   header: {minHeight: sizes.header, paddingLeft: spacing.gutter, paddingRight: spacing.xs},
-  title: {flex: 1},
+  title: {flex: 1, paddingVertical: spacing.md},
   content: {gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter},
   actions: {paddingHorizontal: spacing.gutter, paddingBottom: spacing.gutter},
   listActions: {paddingTop: spacing.md, borderTopWidth: 1, borderColor: colors.divider},

@@ -4,10 +4,10 @@ import {StyleSheet, Text} from 'react-native';
 import {colors} from '../constants/theme';
 import {AppText, type AppTextProps} from './AppText';
 
-/** Short facts on one line with a thin rule between them. Empty ones are left out. */
+/** Short facts on at most two lines, with a thin rule between them. Empty ones are left out. */
 export function MetaText({parts, ...props}: {parts: readonly ReactNode[]} & AppTextProps): ReactElement {
   return (
-    <AppText size="caption" color="textSecondary" numberOfLines={1} {...props}>
+    <AppText size="caption" color="textSecondary" numberOfLines={2} {...props}>
       {parts.filter(Boolean).map((part, index) => (
         <Fragment key={index}>
           {index > 0 && <Text style={styles.rule}>{'  |  '}</Text>}

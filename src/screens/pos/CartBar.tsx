@@ -34,7 +34,7 @@ export function CartBar(): ReactElement {
         <AppText size="label" weight="medium" color="onPrimary">
           {pos.viewCart(lines.length)}
         </AppText>
-        {detail !== undefined && <MetaText color="onPrimaryMuted" parts={[detail]} />}
+        {detail !== undefined && <MetaText numberOfLines={1} color="onPrimaryMuted" parts={[detail]} />}
       </Column>
       <AppText size="heading" weight="bold" color="onPrimary">
         {format.formatMoney(totals.total)}
