@@ -14,8 +14,9 @@ const APP_LAYERS = [
   ['components'],
   ['hooks', 'store'],
   ['sync'],
-  ['database', 'api', 'documents'],
-  ['services', 'format', 'constants'],
+  ['database', 'documents'],
+  ['format', 'constants'],
+  ['api', 'services'],
 ];
 
 const NON_SHIPPING = {
