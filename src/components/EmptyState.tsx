@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {colors, radii, spacing, tones, type Tone} from '../constants/theme';
+import {useIsShort} from '../hooks/useIsWide';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
 import {Icon, type IconName} from './Icon';
@@ -26,9 +27,10 @@ export function IconDisc({icon, tone = 'info'}: Pick<EmptyStateProps, 'icon' | '
 
 /** Fills a screen or a card that has nothing to show, and says what to do next. */
 export function EmptyState({icon, title, message, tone, actions = []}: EmptyStateProps): ReactElement {
+  const isShort = useIsShort();
   return (
     <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-      <IconDisc icon={icon} tone={tone} />
+      {!isShort && <IconDisc icon={icon} tone={tone} />}
       <Column gap="sm" style={styles.text}>
         <AppText role="heading" size="heading" weight="medium" align="center">
           {title}
