@@ -1,11 +1,4 @@
-import {
-  getCursor,
-  PAGE_SIZE,
-  type CollectionName,
-  type FieldValue,
-  type RecordQuery,
-  type Records,
-} from '@cratewell/domain';
+import {PAGE_SIZE, type CollectionName, type FieldValue, type RecordQuery, type Records} from '@cratewell/domain';
 import {keepPreviousData, useInfiniteQuery, type QueryKey, type UseQueryResult} from '@tanstack/react-query';
 import {delay} from 'es-toolkit';
 import {useMemo} from 'react';
@@ -13,7 +6,7 @@ import {useMemo} from 'react';
 import {ConnectionError} from '../api/errors';
 import type {SqlReader} from '../database/Database';
 import type {OffsetPage} from '../database/search';
-import {readPage, type RecordPage} from '../sync/remoteReads';
+import {readQueryPage, type ListPage} from '../sync/remoteReads';
 import type {Session} from '../sync/Session';
 import {useSession} from './contexts';
 import type {QueryTopic} from './queryClient';
@@ -33,11 +26,6 @@ export interface ListState<Item> {
   refresh(): Promise<unknown>;
   /** Reads every row that matches, not only the pages on screen. */
   loadAll(onProgress: (rowCount: number) => void): Promise<readonly Item[]>;
-}
-
-export interface ListPage<Item, Cursor> extends RecordPage<Item> {
-  /** Null on the last page. */
-  nextCursor: Cursor | null;
 }
 
 /** Pages through any source, 50 at a time. `key` holds every input of `readListPage`. */
@@ -104,26 +92,6 @@ export function useLocalList<Item>(
     },
     {keepsPreviousData: true},
   );
-}
-
-/** Returns the cursor after a full page of `limit` records, or null when `records` are the last page. */
-export function getNextCursor<Collection extends CollectionName>(
-  query: RecordQuery<Collection>,
-  records: readonly Records[Collection][],
-  limit: number,
-): FieldValue[] | null {
-  const lastRecord = records[limit - 1];
-  return lastRecord ? getCursor(query, lastRecord) : null;
-}
-
-export async function readQueryPage<Collection extends CollectionName>(
-  session: Session,
-  query: RecordQuery<Collection>,
-  after: FieldValue[] | null,
-  limit: number,
-): Promise<ListPage<Records[Collection], FieldValue[]>> {
-  const page = await readPage(session, query, {limit, after: after ?? undefined});
-  return {...page, nextCursor: getNextCursor(query, page.items, limit)};
 }
 
 /** Pages through a declared Firestore query, and through the cache when the server does not answer. */

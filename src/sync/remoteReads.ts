@@ -1,4 +1,11 @@
-import type {CollectionName, PageRequest, RecordQuery, Records} from '@cratewell/domain';
+import {
+  getCursor,
+  type CollectionName,
+  type FieldValue,
+  type PageRequest,
+  type RecordQuery,
+  type Records,
+} from '@cratewell/domain';
 
 import {ConnectionError} from '../api/errors';
 import {rejectAfterTimeout} from '../api/timeout';
@@ -13,6 +20,11 @@ export interface RecordPage<Item> {
   items: Item[];
   /** True when the server did not answer, so the page holds only what this device has seen. */
   isFromCache: boolean;
+}
+
+export interface ListPage<Item, Cursor> extends RecordPage<Item> {
+  /** Null on the last page. */
+  nextCursor: Cursor | null;
 }
 
 /** Returns undefined when the server is unreachable or slower than `timeoutMs`. */
@@ -62,4 +74,24 @@ export async function readRecord<Collection extends CollectionName>(
     throw new ConnectionError(`${collection}/${id} is not cached, and the server did not answer.`);
   }
   return record;
+}
+
+/** Returns the cursor after a full page of `limit` records, or null when `records` are the last page. */
+export function getNextCursor<Collection extends CollectionName>(
+  query: RecordQuery<Collection>,
+  records: readonly Records[Collection][],
+  limit: number,
+): FieldValue[] | null {
+  const lastRecord = records[limit - 1];
+  return lastRecord ? getCursor(query, lastRecord) : null;
+}
+
+export async function readQueryPage<Collection extends CollectionName>(
+  session: Session,
+  query: RecordQuery<Collection>,
+  after: FieldValue[] | null,
+  limit: number,
+): Promise<ListPage<Records[Collection], FieldValue[]>> {
+  const page = await readPage(session, query, {limit, after: after ?? undefined});
+  return {...page, nextCursor: getNextCursor(query, page.items, limit)};
 }

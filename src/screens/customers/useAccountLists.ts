@@ -1,10 +1,10 @@
 import {QUERIES, type Customer, type FieldValue, type SalesDoc} from '@cratewell/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 
-import {readQueryPage, toListState, usePagedList, type ListState} from '../../hooks/useLists';
+import {toListState, usePagedList, type ListState} from '../../hooks/useLists';
 import {getServerTopics, useSessionQuery} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
-import type {RecordPage} from '../../sync/remoteReads';
+import {readQueryPage, type RecordPage} from '../../sync/remoteReads';
 import {listQueuedEntries, readOpenInvoices, type HistoryEntry} from './accountReads';
 import {buildHistoryRows, buildUnpaidRows, type HistoryRow} from './historyRows';
 

@@ -16,8 +16,7 @@ import {orderBy, uniqBy} from 'es-toolkit';
 import type {salesViewNames} from '../../constants/strings/sales';
 import {listPendingRecords} from '../../database/records';
 import {searchRecords} from '../../database/search';
-import {getNextCursor, type ListPage} from '../../hooks/useLists';
-import {readPage, type RecordPage} from '../../sync/remoteReads';
+import {getNextCursor, readPage, type ListPage, type RecordPage} from '../../sync/remoteReads';
 import type {Session} from '../../sync/Session';
 
 /**

@@ -2,8 +2,9 @@ import {type FieldValue, QUERIES} from '@cratewell/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 
 import {findCurrentShift, listCurrentShifts, type CurrentShift} from '../../database/shifts';
-import {getNextCursor, type ListState, usePagedList} from '../../hooks/useLists';
+import {type ListState, usePagedList} from '../../hooks/useLists';
 import {useSessionQuery} from '../../hooks/useQueries';
+import {getNextCursor} from '../../sync/remoteReads';
 
 const SHIFT_TOPICS = ['shifts', 'queue'] as const;
 

@@ -19,10 +19,11 @@ import {orderList, purchaseOrderStatusNames, purchases} from '../../../constants
 import type {ExportTable} from '../../../documents/tableExport';
 import type {Formatter} from '../../../format/Formatter';
 import {useDebouncedValue} from '../../../hooks/useDebouncedValue';
-import {readQueryPage, usePagedList} from '../../../hooks/useLists';
+import {usePagedList} from '../../../hooks/useLists';
 import {useWarehouseName, useWarehouses} from '../../../hooks/useLookups';
 import {getServerTopics} from '../../../hooks/useQueries';
 import {useFormat} from '../../../hooks/useSessionState';
+import {readQueryPage} from '../../../sync/remoteReads';
 import {getArrivalBadge, getOrderBadge} from '../badges';
 import {buildOrderQuery, type OrderFilter, type StatusFilter} from './orderSearch';
 
