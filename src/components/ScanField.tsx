@@ -15,6 +15,8 @@ import {Row} from './Stack';
 
 /** Long enough for a tapped field to take the focus first. */
 const REFOCUS_DELAY_MS = 50;
+/** Longer than a scanner's pause between two keys, and shorter than a person's. */
+const DIGIT_DELAY_MS = 60;
 
 export interface ScanFieldHandle {
   clear(): void;
@@ -24,7 +26,7 @@ interface ScanFieldProps {
   placeholder: string;
   /** Called on Enter, also with empty text, and for a camera scan. Calls run one at a time, in order. */
   onSubmit(text: string): Promise<void>;
-  /** Called as the user types, for searching. */
+  /** Called as the user types, for searching. After a digit it waits for a pause, so that a scan starts no search. */
   onChange?(text: string): void;
   /** Shown inside the empty field. */
   hint?: ReactNode;
@@ -46,6 +48,7 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
   );
   const latestOnSubmit = useRef(onSubmit);
   latestOnSubmit.current = onSubmit;
+  const changeTimer = useRef<ReturnType<typeof setTimeout>>(undefined);
 
   useEffect(() => {
     if (!isScreenFocused) {
@@ -63,9 +66,16 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
     return () => subscription.remove();
   }, []);
 
+  useEffect(() => () => clearTimeout(changeTimer.current), []);
+
   function changeText(text: string): void {
     setHasText(text !== '');
-    onChange?.(text);
+    clearTimeout(changeTimer.current);
+    if (/\d$/.test(text)) {
+      changeTimer.current = setTimeout(() => onChange?.(text), DIGIT_DELAY_MS);
+    } else {
+      onChange?.(text);
+    }
   }
 
   function clear(): void {

@@ -13,12 +13,13 @@ import {describeLineUnit} from '../format/lines';
 import {useFormat} from '../hooks/useSessionState';
 import type {Cart} from '../store/Cart';
 import type {CartLine} from '../store/cartLines';
+import {useLineWarning} from './useLineWarning';
 
 interface CartLineRowProps {
   cart: Cart;
   line: CartLine;
   isLatest: boolean;
-  warning?: string;
+  warehouseId: string;
   note?: string;
   onEdit(lineKey: string): void;
 }
@@ -27,12 +28,13 @@ export const CartLineRow = memo(function CartLineRow({
   cart,
   line,
   isLatest,
-  warning,
+  warehouseId,
   note,
   onEdit,
 }: CartLineRowProps): ReactElement {
   const format = useFormat();
   const {input, salesLine, quote, pricing} = line;
+  const warning = useLineWarning(cart, salesLine, warehouseId);
   const priceSource =
     input.priceOverride === null ? quote.source !== 'standard' && pricing.priceList?.name : cartText.priceChanged;
   const nextBreak = input.priceOverride === null && quote.nextBreak;

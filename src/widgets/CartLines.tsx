@@ -13,7 +13,6 @@ import type {Cart} from '../store/Cart';
 import type {CartLine} from '../store/cartLines';
 import {CartLineDialog} from './CartLineDialog';
 import {CartLineRow} from './CartLineRow';
-import {useCartWarnings} from './useCartWarnings';
 
 interface CartLinesProps {
   cart: Cart;
@@ -29,7 +28,6 @@ export function CartLines({cart, warehouseId, empty, getNote}: CartLinesProps): 
   const latestLineKey = useStore(cart.store, state => state.latestLineKey);
   const listRef = useRef<FlashListRef<CartLine>>(null);
   const [editedLineKey, setEditedLineKey] = useState<string | null>(null);
-  const getWarning = useCartWarnings(lines, warehouseId);
   const editedLine = lines.find(line => line.input.key === editedLineKey);
 
   useEffect(() => {
@@ -53,7 +51,7 @@ export function CartLines({cart, warehouseId, empty, getNote}: CartLinesProps): 
             cart={cart}
             line={item}
             isLatest={item.input.key === latestLineKey}
-            warning={getWarning(item)}
+            warehouseId={warehouseId}
             note={getNote?.(item)}
             onEdit={setEditedLineKey}
           />

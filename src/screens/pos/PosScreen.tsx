@@ -1,6 +1,6 @@
 import {parseScanCommand, type Product} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useCallback, useRef, useState, type ReactElement} from 'react';
+import {memo, useCallback, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
@@ -33,6 +33,15 @@ function QuantityHint(): ReactElement {
     </View>
   );
 }
+
+const CatalogActions = memo(function CatalogActions(): ReactElement {
+  return (
+    <>
+      <HeldCarts />
+      <ShiftButton />
+    </>
+  );
+});
 
 /** The scan field and the product grid. Typing renders only this pane. */
 function CatalogPane({width}: {width: number}): ReactElement {
@@ -83,12 +92,7 @@ function CatalogPane({width}: {width: number}): ReactElement {
             onSubmit={submitText}
           />
         }
-        actions={
-          <>
-            <HeldCarts />
-            <ShiftButton />
-          </>
-        }
+        actions={<CatalogActions />}
       />
       <ProductGrid width={width} searchText={searchText} onPress={addTappedProduct} />
       <ToastHost />

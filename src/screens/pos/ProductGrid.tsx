@@ -1,15 +1,13 @@
-import {sumUnitsByProduct, type Product} from '@cratewell/domain';
+import type {Product} from '@cratewell/domain';
 import type {FlashListRef} from '@shopify/flash-list';
-import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
+import {useCallback, useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
-import {useStore} from 'zustand';
 
 import {ChipRow, ChoiceChips} from '../../components/Chip';
 import {ListStatus} from '../../components/DataList';
 import {VirtualList} from '../../components/VirtualList';
 import {common} from '../../constants/strings/common';
 import {spacing} from '../../constants/theme';
-import {usePosCart} from '../../hooks/contexts';
 import {useCategories} from '../../hooks/useLookups';
 import {useProductSearch, type ProductWithStock} from '../../hooks/useProductSearch';
 import {useWarehouseId} from '../../hooks/useSessionState';
@@ -18,6 +16,8 @@ import {ProductTile, TILE_GAP} from './ProductTile';
 
 const MIN_TILE_WIDTH = 190;
 const MIN_COLUMN_COUNT = 2;
+/** Each search key renders every drawn tile again, so only about two rows are drawn off screen. */
+const DRAW_DISTANCE = 120;
 
 interface ProductGridProps {
   width: number;
@@ -52,9 +52,8 @@ export function ProductGrid({width, searchText, onPress}: ProductGridProps): Rea
   // A search covers every category.
   const category = searchText === '' ? chosenCategory : null;
   const list = useProductSearch(searchText, category, useWarehouseId());
-  const lines = useStore(usePosCart().store, state => state.lines);
-  const unitsByProductId = useMemo(() => sumUnitsByProduct(lines.map(line => line.salesLine)), [lines]);
   const emptyState = useFirstProductState();
+  const renderTile = useCallback(({item}: {item: ProductWithStock}) => <ProductTile item={item} onPress={onPress} />, [onPress]);
 
   useEffect(() => listRef.current?.scrollToTop(), [searchText, category]);
 
@@ -68,10 +67,9 @@ export function ProductGrid({width, searchText, onPress}: ProductGridProps): Rea
           ref={listRef}
           data={list.items}
           numColumns={Math.max(Math.floor(width / (MIN_TILE_WIDTH * fontScale)), MIN_COLUMN_COUNT)}
+          drawDistance={DRAW_DISTANCE}
           keyExtractor={({product}) => product.id}
-          renderItem={({item}) => (
-            <ProductTile item={item} unitsInCart={unitsByProductId.get(item.product.id) ?? 0} onPress={onPress} />
-          )}
+          renderItem={renderTile}
           onEndReached={list.loadMore}
           contentContainerStyle={styles.tiles}
         />

@@ -9,8 +9,10 @@ import {Touchable} from '../../components/Touchable';
 import {pos} from '../../constants/strings/pos';
 import {colors, radii, spacing} from '../../constants/theme';
 import type {Formatter} from '../../format/Formatter';
+import {usePosCart} from '../../hooks/contexts';
 import type {ProductWithStock} from '../../hooks/useProductSearch';
 import {useFormat} from '../../hooks/useSessionState';
+import {useUnitsInCart} from '../../hooks/useUnitsInCart';
 
 export const TILE_GAP = spacing.md;
 
@@ -33,13 +35,13 @@ function renderStock({product, stock}: ProductWithStock, format: Formatter): Rea
 
 interface ProductTileProps {
   item: ProductWithStock;
-  unitsInCart: number;
   onPress(product: Product): void;
 }
 
-export const ProductTile = memo(function ProductTile({item, unitsInCart, onPress}: ProductTileProps): ReactElement {
+export const ProductTile = memo(function ProductTile({item, onPress}: ProductTileProps): ReactElement {
   const format = useFormat();
   const {product} = item;
+  const unitsInCart = useUnitsInCart(usePosCart(), product.id);
   const price = format.formatMoney(product.salePrice);
   return (
     <Touchable
