@@ -9,7 +9,7 @@ import {Database} from './Database';
 import {insertEffects} from './effects';
 import {BUSINESS_MIGRATIONS} from './migrations';
 import {getProductTotals, listProductStock} from './productStock';
-import {acknowledgeEntry, deleteEntry} from './queue';
+import {acknowledgeEntries, deleteEntry} from './queue';
 import {putRecords} from './records';
 
 const ALL_ROWS = {limit: 10_000, offset: 0};
@@ -113,7 +113,7 @@ describe('the low-stock filter', () => {
 
   test('does not count a sale twice once its level has synced', async () => {
     await queueChange('oil', -3);
-    await database.transact(transaction => acknowledgeEntry(transaction, 'op', {id: 'sale', changeSeq: 2}));
+    await database.transact(transaction => acknowledgeEntries(transaction, [{clientOpId: 'op', id: 'sale', changeSeq: 2}]));
     await put('stockLevels', [buildLevel('oil', 'main', 7, {changeSeq: 2})]);
     expect(await listIds(LOW_IN_MAIN)).toEqual([]);
   });

@@ -170,26 +170,29 @@ export function reassignEntries(transaction: SqlTransaction, userId: string, sen
   return updateQueue(transaction, 'UPDATE queue SET sender_id = ? WHERE user_id = ?', [senderId, userId]);
 }
 
-export async function acknowledgeEntry(
+/** Takes a whole batch, because preparing each statement compiles the cache's triggers, which costs more than running it. */
+export async function acknowledgeEntries(
   transaction: SqlTransaction,
-  clientOpId: string,
-  {id, number, changeSeq}: OperationResult,
+  results: readonly (OperationResult & {clientOpId: string})[],
 ): Promise<void> {
-  await updateQueue(transaction, `UPDATE queue SET status = 'acknowledged', change_seq = ? WHERE client_op_id = ?`, [
-    changeSeq,
-    clientOpId,
-  ]);
-  await changeCollections(transaction, 'UPDATE pending_effects SET change_seq = ? WHERE client_op_id = ?', [
-    changeSeq,
-    clientOpId,
-  ]);
-  if (number) {
-    await changeCollections(
-      transaction,
-      `UPDATE records SET data = json_set(data, '$.number', ?) WHERE client_op_id = ? AND id = ?`,
-      [number, clientOpId, id],
-    );
-  }
+  const parameters = [JSON.stringify(results)];
+  const matchingResult = `FROM json_each(?) result WHERE client_op_id = result.value ->> 'clientOpId'`;
+  await updateQueue(
+    transaction,
+    `UPDATE queue SET status = 'acknowledged', change_seq = result.value ->> 'changeSeq' ${matchingResult}`,
+    parameters,
+  );
+  await changeCollections(
+    transaction,
+    `UPDATE pending_effects SET change_seq = result.value ->> 'changeSeq' ${matchingResult}`,
+    parameters,
+  );
+  await changeCollections(
+    transaction,
+    `UPDATE records SET data = json_set(data, '$.number', result.value ->> 'number') ${matchingResult}
+     AND records.id = result.value ->> 'id' AND result.value ->> 'number' IS NOT NULL`,
+    parameters,
+  );
 }
 
 /** Removes an entry that did not post, with its effects and provisional records. */

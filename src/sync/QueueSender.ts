@@ -10,7 +10,7 @@ import {
 import {ServerFaultError} from '../api/errors';
 import type {SqlTransaction} from '../database/Database';
 import {
-  acknowledgeEntry,
+  acknowledgeEntries,
   deleteEntry,
   deleteSyncedEntries,
   getReferencedIds,
@@ -129,12 +129,15 @@ export class QueueSender {
       wasOffline: requests[index]?.offline,
       attempt: this.takeAttempt(entry.clientOpId),
     }));
+    const results = answers.flatMap(({entry, outcome}) =>
+      outcome && 'result' in outcome ? [{...outcome.result, clientOpId: entry.clientOpId}] : [],
+    );
     try {
       await this.context.database.transact(async transaction => {
+        await acknowledgeEntries(transaction, results);
         const unpostedIds = new Set<unknown>();
         for (const {entry, outcome, wasOffline, attempt} of answers) {
           if (outcome && 'result' in outcome) {
-            await acknowledgeEntry(transaction, entry.clientOpId, outcome.result);
             this.acknowledgedChangeSeq = Math.max(this.acknowledgedChangeSeq, outcome.result.changeSeq);
             continue;
           }
