@@ -113,7 +113,9 @@ describe('the low-stock filter', () => {
 
   test('does not count a sale twice once its level has synced', async () => {
     await queueChange('oil', -3);
-    await database.transact(transaction => acknowledgeEntries(transaction, [{clientOpId: 'op', id: 'sale', changeSeq: 2}]));
+    await database.transact(transaction =>
+      acknowledgeEntries(transaction, [{clientOpId: 'op', id: 'sale', changeSeq: 2}]),
+    );
     await put('stockLevels', [buildLevel('oil', 'main', 7, {changeSeq: 2})]);
     expect(await listIds(LOW_IN_MAIN)).toEqual([]);
   });

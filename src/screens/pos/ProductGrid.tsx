@@ -53,7 +53,10 @@ export function ProductGrid({width, searchText, onPress}: ProductGridProps): Rea
   const category = searchText === '' ? chosenCategory : null;
   const list = useProductSearch(searchText, category, useWarehouseId());
   const emptyState = useFirstProductState();
-  const renderTile = useCallback(({item}: {item: ProductWithStock}) => <ProductTile item={item} onPress={onPress} />, [onPress]);
+  const renderTile = useCallback(
+    ({item}: {item: ProductWithStock}) => <ProductTile item={item} onPress={onPress} />,
+    [onPress],
+  );
 
   useEffect(() => listRef.current?.scrollToTop(), [searchText, category]);
 
