@@ -1,10 +1,11 @@
 import {Mutex} from 'async-mutex';
 import {useEffect, useImperativeHandle, useRef, useState, type ReactElement, type ReactNode, type Ref} from 'react';
-import {Keyboard, StyleSheet, View, type TextInput} from 'react-native';
+import {StyleSheet, View, type TextInput} from 'react-native';
 
 import {common, scanning} from '../constants/strings/common';
 import {describeError} from '../format/describeError';
 import {useIsScreenFocused} from '../hooks/useIsScreenFocused';
+import {useKeyboardRequest} from '../hooks/useKeyboardRequest';
 import {useFormat} from '../hooks/useSessionState';
 import {showToast, useOverlays} from '../store/overlays';
 import {CameraDialog} from './CameraDialog';
@@ -39,7 +40,7 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
   const inputRef = useRef<TextInput>(null);
   const [{buffer, mutex}] = useState(() => ({buffer: new ScanBuffer(), mutex: new Mutex()}));
   const [hasText, setHasText] = useState(false);
-  const [isKeyboardRequested, setIsKeyboardRequested] = useState(false);
+  const {isKeyboardRequested, requestKeyboard, handleBlur} = useKeyboardRequest(inputRef);
   const [isCameraOpen, setIsCameraOpen] = useState(false);
   const [blurCount, setBlurCount] = useState(0);
   const isScreenFocused = useIsScreenFocused();
@@ -60,11 +61,6 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
     const timer = setTimeout(() => inputRef.current?.focus(), blurCount > 0 ? REFOCUS_DELAY_MS : 0);
     return () => clearTimeout(timer);
   }, [isScreenFocused, isCovered, blurCount]);
-
-  useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidHide', () => setIsKeyboardRequested(false));
-    return () => subscription.remove();
-  }, []);
 
   useEffect(() => () => clearTimeout(changeTimer.current), []);
 
@@ -90,12 +86,6 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
       .catch((error: unknown) => showToast(describeError(error, format)));
   }
 
-  function requestKeyboard(): void {
-    // `showSoftInputOnFocus` applies at the next focus, which follows this blur.
-    setIsKeyboardRequested(true);
-    inputRef.current?.blur();
-  }
-
   return (
     <Row>
       <View style={styles.field}>
@@ -105,8 +95,11 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
           showSoftInputOnFocus={isKeyboardRequested}
           submitBehavior="submit"
           blurOnSubmit={false}
-          onPress={isKeyboardRequested ? undefined : requestKeyboard}
-          onBlur={() => setBlurCount(count => count + 1)}
+          onPress={requestKeyboard}
+          onBlur={() => {
+            handleBlur();
+            setBlurCount(count => count + 1);
+          }}
           onChangeText={text => changeText(buffer.readPendingText(text))}
           onSubmitEditing={({nativeEvent}) => {
             submit(buffer.consumeText(nativeEvent.text));
