@@ -48,10 +48,11 @@ export async function countCachedRecords(sql: SqlReader, collections: readonly C
   return row?.recordCount ?? 0;
 }
 
-/** Matches every record except the provisional ones of entries in the queue. */
-const IS_NOT_QUEUED = '(client_op_id IS NULL OR client_op_id NOT IN (SELECT client_op_id FROM queue))';
+/** Matches every record except the provisional ones of entries that the server has not acknowledged. */
+const IS_NOT_QUEUED = `(client_op_id IS NULL
+  OR client_op_id NOT IN (SELECT client_op_id FROM queue WHERE status != 'acknowledged'))`;
 
-/** Deletes cached records with their cursors. The queue and the provisional records of its entries stay. */
+/** Deletes cached records with their cursors. The queue and the provisional records of its unsent entries stay. */
 async function clearCollections(transaction: SqlTransaction, collections: readonly CollectionName[]): Promise<void> {
   const inCollections = 'collection IN (SELECT value FROM json_each(?))';
   const parameters = [JSON.stringify(collections)];

@@ -1,8 +1,11 @@
 import {
+  canReadCollection,
+  COLLECTION_NAMES,
   MAX_BATCH_OPERATIONS,
   type CollectionName,
   type OperationName,
   type OperationResult,
+  type Role,
   type SerializedError,
 } from '@cratewell/domain';
 
@@ -202,13 +205,27 @@ export async function deleteEntry(transaction: SqlTransaction, clientOpId: strin
   await changeCollections(transaction, 'DELETE FROM records WHERE client_op_id = ?', [clientOpId]);
 }
 
-/** Removes the acknowledged entries whose writes the cache now holds. */
-export async function deleteSyncedEntries(transaction: SqlTransaction, syncedChangeSeq: number): Promise<void> {
+/**
+ * Removes the acknowledged entries whose writes the cache now holds. Delta sync does not replace
+ * their provisional records in collections that `role` may not read, so those are removed too.
+ */
+export async function deleteSyncedEntries(
+  transaction: SqlTransaction,
+  syncedChangeSeq: number,
+  role: Role,
+): Promise<void> {
   const syncedEntries = `FROM queue WHERE status = 'acknowledged' AND change_seq <= ?`;
   await changeCollections(
     transaction,
     `DELETE FROM pending_effects WHERE client_op_id IN (SELECT client_op_id ${syncedEntries})`,
     [syncedChangeSeq],
+  );
+  const unreadableCollections = COLLECTION_NAMES.filter(collection => !canReadCollection(role, collection));
+  await changeCollections(
+    transaction,
+    `DELETE FROM records WHERE client_op_id IN (SELECT client_op_id ${syncedEntries})
+       AND +collection IN (SELECT value FROM json_each(?))`,
+    [syncedChangeSeq, JSON.stringify(unreadableCollections)],
   );
   await transaction.query(`DELETE ${syncedEntries}`, [syncedChangeSeq]);
 }

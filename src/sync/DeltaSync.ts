@@ -37,7 +37,7 @@ export class DeltaSync {
       }
     }
     await database.transact(async transaction => {
-      await deleteSyncedEntries(transaction, business.changeSeq);
+      await deleteSyncedEntries(transaction, business.changeSeq, member.role);
       await putSetting(transaction, SETTING_KEYS.business, business);
       await putSetting(transaction, SETTING_KEYS.hasSyncedOnce, true);
     });

@@ -151,7 +151,8 @@ export class QueueSender {
           unpostedIds.add(entry.payload.id);
         }
         // The answer to a repeated request can be older than the cache, so that no pull follows it.
-        await deleteSyncedEntries(transaction, this.context.store.getState().syncedChangeSeq);
+        const {syncedChangeSeq, member} = this.context.store.getState();
+        await deleteSyncedEntries(transaction, syncedChangeSeq, member.role);
       });
     } catch (error) {
       answers.forEach(({attempt}) => attempt?.resolve(null));

@@ -2,6 +2,7 @@ import {HeadlessDevice} from '../../dev/support/HeadlessDevice';
 import {waitUntil} from '../../dev/tooling/processes';
 import {AccessError, ConnectionError, ServerFaultError} from '../../src/api/errors';
 import {countEntries} from '../../src/database/queue';
+import {listRecords} from '../../src/database/records';
 import {addProduct, buildLine, buildSale, EmulatorBusiness} from '../support/fixtures';
 
 let business;
@@ -79,4 +80,21 @@ test('an entry set aside during a server outage is sent again at the next start'
   await device.restart();
   await device.waitForSync();
   expect((await business.getRecord('salesDocs', saleId)).status).toBe('paid');
+});
+
+test('a member who becomes a clerk keeps no copy of a sale whose response was lost', async () => {
+  const member = await business.addMember('cashier');
+  await switchMember(member);
+  await device.waitForSync();
+  interceptCalls(async ({send}) => {
+    await send();
+    device.setNetwork(false);
+    throw new ConnectionError('The response was lost.');
+  });
+  await sellProduct();
+  await waitUntil(() => device.session.store.getState().isOffline, 'the lost response', 30_000);
+  await business.admin.call('setRole', {userId: member.userId, role: 'clerk'});
+  await switchMember(member);
+  await device.waitForSync();
+  expect(await listRecords(device.session.database, 'salesDocs')).toEqual([]);
 });
