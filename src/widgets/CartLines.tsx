@@ -33,7 +33,7 @@ export function CartLines({cart, warehouseId, empty, getNote}: CartLinesProps): 
   useEffect(() => {
     const index = cart.store.getState().lines.findIndex(line => line.input.key === latestLineKey);
     if (index >= 0) {
-      void listRef.current?.scrollToIndex({index, viewPosition: 0.5});
+      void listRef.current?.scrollToIndex({index, viewPosition: 0.5, animated: false});
     }
   }, [cart, latestLineKey]);
 
