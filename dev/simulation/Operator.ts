@@ -22,6 +22,7 @@ export function isStorageFailure(error: unknown): boolean {
 /** The person at one device. They tell the model what the app told them. */
 export class Operator {
   private operationCount = 0;
+  private lastSession: Session | undefined;
 
   constructor(
     readonly name: string,
@@ -31,14 +32,17 @@ export class Operator {
     private readonly model: Model,
   ) {}
 
+  /** A fault can end the session at any moment. The operator then still holds the closed one, as an open screen does. */
   get session(): Session {
-    return this.faultyDevice.device.session;
+    const {device} = this.faultyDevice;
+    this.lastSession = device.manager.store.getState().session ?? this.lastSession ?? device.session;
+    return this.lastSession;
   }
 
   /** Signs in again if the session has ended. */
   async ensureSignedIn(member: ApiClient = this.faultyDevice.member): Promise<void> {
     const {faultyDevice} = this;
-    if (!faultyDevice.device.manager.store.getState().session) {
+    while (!faultyDevice.device.manager.store.getState().session) {
       const {injectsFaults, hasNetwork} = faultyDevice;
       faultyDevice.injectsFaults = false;
       faultyDevice.setNetwork(true);

@@ -73,7 +73,8 @@ export class HeadlessDevice {
 
   async signIn({email}: {email: string}, timeoutMs = SYNC_TIMEOUT_MS): Promise<void> {
     await this.manager.signIn(email, TEST_PASSWORD);
-    await waitUntil(() => this.session.store.getState().syncedChangeSeq > 0, 'the first sync', timeoutMs);
+    const isSyncing = (): boolean => this.manager.store.getState().session?.store.getState().syncedChangeSeq === 0;
+    await waitUntil(() => !isSyncing(), 'the first sync or a sign-out', timeoutMs);
   }
 
   setNetwork(hasNetwork: boolean): void {
