@@ -20,6 +20,7 @@ import {useRecord} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {ProductPickerDialog} from '../../widgets/ProductPickerDialog';
+import {PRICE_EXPORT_COLUMNS} from './priceExport';
 import {PriceListDialog} from './PriceListDialog';
 import {
   createPriceColumns,
@@ -27,7 +28,6 @@ import {
   describeSellingUnit,
   getCostBadge,
   getPriceRowKey,
-  PRICE_EXPORT_COLUMNS,
   usePriceRows,
 } from './priceRows';
 

@@ -1,4 +1,4 @@
-import {getPriceBreakKey, IMPORT_HEADERS, type PriceList} from '@cratewell/domain';
+import {getPriceBreakKey, type PriceList} from '@cratewell/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 
 import {AppText} from '../../components/AppText';
@@ -8,19 +8,9 @@ import type {TableColumn} from '../../components/Table';
 import {cartText} from '../../constants/strings/pos';
 import {prices} from '../../constants/strings/wholesale';
 import {isBelowCost, listPriceRows, type PriceRow, type SellingUnit} from '../../database/priceLists';
-import type {ExportColumn} from '../../documents/tableExport';
 import type {Formatter} from '../../format/Formatter';
 import {describeLineUnit} from '../../format/lines';
 import {useLocalQuery} from '../../hooks/useQueries';
-
-/** The importer reads these headers, so an exported file imports back. It holds no costs, so it can go to a customer. */
-export const PRICE_EXPORT_COLUMNS: readonly ExportColumn<PriceRow>[] = [
-  {header: IMPORT_HEADERS.prices.sku, type: 'text', getValue: row => row.product.sku},
-  {header: prices.product, type: 'text', getValue: row => row.product.name},
-  {header: IMPORT_HEADERS.prices.pack, type: 'text', getValue: row => row.pack?.name ?? null},
-  {header: IMPORT_HEADERS.prices.minQty, type: 'number', getValue: row => row.minQty},
-  {header: IMPORT_HEADERS.prices.unitPrice, type: 'money', getValue: row => row.unitPrice},
-];
 
 export function usePriceRows({id, discountBp}: Pick<PriceList, 'id' | 'discountBp'>): UseQueryResult<PriceRow[]> {
   return useLocalQuery(
