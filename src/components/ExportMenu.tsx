@@ -4,11 +4,13 @@ import {ActivityIndicator} from 'react-native-paper';
 
 import {exporting} from '../constants/strings/common';
 import {colors} from '../constants/theme';
-import {buildSpreadsheet, renderTableDocument, type ExportTable} from '../documents/tableExport';
+import {MAX_WORKBOOK_ROW_COUNT, SpreadsheetWriter} from '../documents/spreadsheet';
+import {renderTableDocument, type ExportTable} from '../documents/tableExport';
 import {useServices, useSession} from '../hooks/contexts';
 import {useAction} from '../hooks/useAction';
 import type {ListState} from '../hooks/useLists';
 import {useFormat} from '../hooks/useSessionState';
+import type {PrintService} from '../services/types';
 import {showToast} from '../store/overlays';
 import {ActionMenu, type MenuItem} from './ActionMenu';
 import {AppText} from './AppText';
@@ -16,11 +18,10 @@ import type {IconButtonProps} from './IconButton';
 import {Row} from './Stack';
 
 const MAX_PDF_ROW_COUNT = 5000;
-
-type ExportTarget = 'spreadsheet' | 'sharePdf' | 'print';
+const MAX_SPREADSHEET_ROW_COUNT = 200_000;
 
 interface ExportMenuProps<Item> {
-  list: Pick<ListState<Item>, 'loadAll'>;
+  list: Pick<ListState<Item>, 'forEachPage'>;
   table: ExportTable<Item>;
   /** The screen's other menu items, shown first. */
   items?: readonly (MenuItem | false)[];
@@ -34,21 +35,45 @@ export function ExportMenu<Item>({list, table, items = [], variant}: ExportMenuP
   const format = useFormat();
   const [progress, setProgress] = useState<string | null>(null);
 
-  async function exportRows(target: ExportTarget): Promise<void> {
-    setProgress(exporting.progress(0));
-    const rows = await list.loadAll(rowCount => setProgress(exporting.progress(rowCount)));
-    if (target === 'spreadsheet') {
-      const showProgress = (rowCount: number): void => setProgress(exporting.writing(rowCount, rows.length));
-      await files.shareFile(await buildSpreadsheet(table, rows, format, showProgress));
-    } else if (rows.length > MAX_PDF_ROW_COUNT) {
-      showToast(exporting.tooLongForPdf(MAX_PDF_ROW_COUNT));
-    } else {
-      await printer[target](renderTableDocument(table, rows, session.business, format));
-    }
+  /** Resolves to false, and reads no further, once the list exceeds `maxRowCount`. */
+  async function readRows(maxRowCount: number, addRows: (rows: readonly Item[]) => void): Promise<boolean> {
+    let rowCount = 0;
+    setProgress(exporting.progress(rowCount));
+    await list.forEachPage(rows => {
+      rowCount += rows.length;
+      if (rowCount > maxRowCount) {
+        return false;
+      }
+      addRows(rows);
+      setProgress(exporting.progress(rowCount));
+      return true;
+    });
+    return rowCount <= maxRowCount;
   }
 
-  const exportAction = useAction(exporting.action, (target: ExportTarget) =>
-    exportRows(target).finally(() => setProgress(null)),
+  async function exportSpreadsheet(): Promise<void> {
+    const writer = new SpreadsheetWriter(table, format);
+    if (!(await readRows(MAX_SPREADSHEET_ROW_COUNT, rows => writer.addRows(rows)))) {
+      showToast(exporting.tooLongForSpreadsheet(MAX_SPREADSHEET_ROW_COUNT));
+      return;
+    }
+    if (writer.isSplit) {
+      showToast(exporting.splitIntoParts(MAX_WORKBOOK_ROW_COUNT));
+    }
+    await files.shareFile(writer.finish());
+  }
+
+  async function exportDocument(target: keyof PrintService): Promise<void> {
+    const allRows: Item[] = [];
+    if (!(await readRows(MAX_PDF_ROW_COUNT, rows => allRows.push(...rows)))) {
+      showToast(exporting.tooLongForPdf(MAX_PDF_ROW_COUNT));
+      return;
+    }
+    await printer[target](renderTableDocument(table, allRows, session.business, format));
+  }
+
+  const exportAction = useAction(exporting.action, (target: 'spreadsheet' | keyof PrintService) =>
+    (target === 'spreadsheet' ? exportSpreadsheet() : exportDocument(target)).finally(() => setProgress(null)),
   );
   const hasOtherItems = items.some(Boolean);
   const color = variant === 'header' ? 'onPrimary' : 'primary';

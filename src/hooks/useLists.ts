@@ -1,6 +1,6 @@
 import {PAGE_SIZE, type CollectionName, type FieldValue, type RecordQuery, type Records} from '@cratewell/domain';
 import {keepPreviousData, useInfiniteQuery, type QueryKey, type UseQueryResult} from '@tanstack/react-query';
-import {delay} from 'es-toolkit';
+import {chunk, delay} from 'es-toolkit';
 import {useMemo} from 'react';
 
 import {ConnectionError} from '../api/errors';
@@ -15,7 +15,10 @@ import {getServerTopics} from './useQueries';
 
 const EXPORT_PAGE_SIZE = 1000;
 
-/** What `DataList` shows and `useExport` exports. */
+/** Returns whether to go on to the next page. */
+type PageVisitor<Item> = (items: readonly Item[]) => boolean;
+
+/** What `DataList` shows and `ExportMenu` exports. */
 export interface ListState<Item> {
   items: readonly Item[];
   isLoading: boolean;
@@ -25,7 +28,39 @@ export interface ListState<Item> {
   loadMore(): void;
   refresh(): Promise<unknown>;
   /** Reads every row that matches, not only the pages on screen. */
-  loadAll(onProgress: (rowCount: number) => void): Promise<readonly Item[]>;
+  forEachPage(visit: PageVisitor<Item>): Promise<unknown>;
+}
+
+/** Resolves to false if `visit` stopped it. Yields after each page, so that the screen can show progress. */
+async function visitInPages<Item>(items: readonly Item[], visit: PageVisitor<Item>): Promise<boolean> {
+  for (const pageItems of chunk(items, EXPORT_PAGE_SIZE)) {
+    if (!visit(pageItems)) {
+      return false;
+    }
+    await delay(0);
+  }
+  return true;
+}
+
+export async function readAllItems<Item>(list: Pick<ListState<Item>, 'forEachPage'>): Promise<Item[]> {
+  const allItems: Item[] = [];
+  await list.forEachPage(items => {
+    allItems.push(...items);
+    return true;
+  });
+  return allItems;
+}
+
+/** Derives a list whose rows can depend on each other, such as through a running balance. */
+export function mapList<Item, Row>(
+  list: ListState<Item>,
+  toRows: (items: readonly Item[], isFromCache: boolean) => readonly Row[],
+): ListState<Row> {
+  return {
+    ...list,
+    items: toRows(list.items, list.isFromCache),
+    forEachPage: async visit => visitInPages(toRows(await readAllItems(list), false), visit),
+  };
 }
 
 /** Pages through any source, 50 at a time. `key` holds every input of `readListPage`. */
@@ -57,21 +92,15 @@ export function usePagedList<Item, Cursor>(
       session.retrySync();
       return query.refetch();
     },
-    async loadAll(onProgress) {
-      const items: Item[] = [];
+    async forEachPage(visit) {
       let cursor: Cursor | null = null;
       do {
         const page: ListPage<Item, Cursor> = await readListPage(session, cursor, EXPORT_PAGE_SIZE);
         if (page.isFromCache) {
           throw new ConnectionError('The server did not answer, and the cache may hold only some of the rows.');
         }
-        items.push(...page.items);
-        onProgress(items.length);
-        // Lets the screen show the progress between two pages.
-        await delay(0);
-        cursor = page.nextCursor;
+        cursor = (await visitInPages(page.items, visit)) ? page.nextCursor : null;
       } while (cursor !== null);
-      return items;
     },
   };
 }
@@ -118,6 +147,6 @@ export function toListState<Item>(
     error: query?.error,
     loadMore: () => undefined,
     refresh: async () => query?.refetch(),
-    loadAll: async () => items ?? [],
+    forEachPage: visit => visitInPages(items ?? [], visit),
   };
 }

@@ -40,8 +40,14 @@ export interface PickedFile {
   readBytes(): Promise<Uint8Array>;
 }
 
+export interface SharedFile {
+  fileName: string;
+  mimeType: string;
+  base64: string;
+}
+
 export interface FileService {
-  shareFile(file: {fileName: string; mimeType: string; base64: string}): Promise<void>;
+  shareFile(file: SharedFile): Promise<void>;
   /** Resolves to null when the user cancels. */
   pickFile(): Promise<PickedFile | null>;
 }

@@ -110,8 +110,10 @@ export const exporting = {
   print: 'Print',
   printAction: 'print',
   progress: (rowCount: number): string => `${formatCount(rowCount, 'row')} so far`,
-  writing: (rowCount: number, totalRowCount: number): string =>
-    `${rowCount.toLocaleString()} of ${formatCount(totalRowCount, 'row')}`,
+  splitIntoParts: (partRowCount: number): string =>
+    `This list is long, so it comes as a ZIP file of spreadsheets with ${formatCount(partRowCount, 'row')} each.`,
+  tooLongForSpreadsheet: (maxRowCount: number): string =>
+    `An export holds up to ${formatCount(maxRowCount, 'row')}. Narrow the list and export it in parts.`,
   tooLongForPdf: (maxRowCount: number): string =>
     `A PDF holds up to ${formatCount(maxRowCount, 'row')}. Narrow the list or export a spreadsheet.`,
 };

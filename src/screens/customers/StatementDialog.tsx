@@ -1,5 +1,5 @@
 import {addDaysToDate, getMonth, getMonthRange, resolvePeriod, type Customer, type DateRange} from '@cratewell/domain';
-import {isEqual, noop} from 'es-toolkit';
+import {isEqual} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
@@ -11,6 +11,7 @@ import {statement} from '../../constants/strings/customers';
 import {renderStatement} from '../../documents/statementDocument';
 import {useSession} from '../../hooks/contexts';
 import {useDocumentActions} from '../../hooks/useDocumentActions';
+import {readAllItems} from '../../hooks/useLists';
 import {useFormat} from '../../hooks/useSessionState';
 import type {PrintableDocument} from '../../services/types';
 import {useAccountHistory} from './useAccountLists';
@@ -34,7 +35,7 @@ export function StatementDialog({customer, onClose}: {customer: Customer; onClos
   const isReversed = period.to < period.from;
 
   async function render(): Promise<PrintableDocument> {
-    return renderStatement({customer, period, entries: await history.loadAll(noop)}, session.business, format);
+    return renderStatement({customer, period, entries: await readAllItems(history)}, session.business, format);
   }
 
   return (

@@ -1,7 +1,7 @@
 import {QUERIES, type Customer, type FieldValue, type SalesDoc} from '@cratewell/domain';
 import type {UseQueryResult} from '@tanstack/react-query';
 
-import {toListState, usePagedList, type ListState} from '../../hooks/useLists';
+import {mapList, toListState, usePagedList, type ListState} from '../../hooks/useLists';
 import {getServerTopics, useSessionQuery} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
 import {readQueryPage, type RecordPage} from '../../sync/remoteReads';
@@ -28,13 +28,9 @@ export function useAccountHistory(customer: Customer, fromDate?: string): ListSt
       return {...page, items: [...queuedEntries, ...page.items]};
     },
   );
-  const toRows = (entries: readonly HistoryEntry[], isFromCache: boolean): HistoryRow[] =>
-    buildHistoryRows(customer, {items: [...entries], isFromCache}, openInvoices, format);
-  return {
-    ...list,
-    items: toRows(list.items, list.isFromCache),
-    loadAll: async onProgress => toRows(await list.loadAll(onProgress), false),
-  };
+  return mapList(list, (entries, isFromCache) =>
+    buildHistoryRows(customer, {items: [...entries], isFromCache}, openInvoices, format),
+  );
 }
 
 export function useUnpaidRows(customerId: string): ListState<HistoryRow> {

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
 import {imports, importTypes} from '../../constants/strings/imports';
-import {toSpreadsheetFile} from '../../documents/tableExport';
+import {toSpreadsheetFile} from '../../documents/spreadsheet';
 import {useServices} from '../../hooks/contexts';
 import {useAction} from '../../hooks/useAction';
 import type {PlanStepProps} from './PlanSheet';

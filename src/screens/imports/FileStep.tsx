@@ -17,7 +17,7 @@ import {Touchable} from '../../components/Touchable';
 import {IconRow} from '../../components/ValueRow';
 import {imports, importTypes} from '../../constants/strings/imports';
 import {colors, radii, spacing} from '../../constants/theme';
-import {toSpreadsheetFile} from '../../documents/tableExport';
+import {toSpreadsheetFile} from '../../documents/spreadsheet';
 import {useServices} from '../../hooks/contexts';
 import {useAction} from '../../hooks/useAction';
 import {useAssignedWarehouses, usePriceLists} from '../../hooks/useLookups';

@@ -1,7 +1,7 @@
 import {getStockLevelId} from '@cratewell/domain';
 
 import {MAIN_WAREHOUSE, planFile} from '../../../test/support/importFixtures';
-import {buildSpreadsheet} from '../../documents/tableExport';
+import {SpreadsheetWriter} from '../../documents/spreadsheet';
 import {Formatter} from '../../format/Formatter';
 import {buildCustomerTable} from '../customers/customerExport';
 import {listProductExportColumns} from '../inventory/productExport';
@@ -11,7 +11,7 @@ const UNCHANGED = {status: 'unchanged', changedFields: [], issues: []};
 
 /** Exports `rows` as the list's menu does, and returns the planned rows of importing that file. */
 async function importExportedRows(type, table, rows, {existing, currency = 'USD'}) {
-  const {fileName, base64} = await buildSpreadsheet(table, rows, new Formatter(currency, 'UTC'), () => {});
+  const {fileName, base64} = new SpreadsheetWriter(table, new Formatter(currency, 'UTC')).addRows(rows).finish();
   return (await planFile(type, Buffer.from(base64, 'base64'), {fileName, currency, existing})).rows;
 }
 

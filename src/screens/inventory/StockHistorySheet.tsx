@@ -7,7 +7,7 @@ import {ChoiceChips} from '../../components/Chip';
 import {Sheet} from '../../components/Sheet';
 import {inventory, stockHistory, transferring} from '../../constants/strings/inventory';
 import {listPendingRecords, queryRecords} from '../../database/records';
-import {usePagedList, useRemoteList} from '../../hooks/useLists';
+import {mapList, usePagedList, useRemoteList} from '../../hooks/useLists';
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
@@ -30,11 +30,7 @@ function AdjustmentHistory({tabs}: {tabs: ReactNode}): ReactElement {
     <TabbedList
       title={stockHistory.adjustments}
       tabs={tabs}
-      list={{
-        ...parts,
-        items: toDecisions(parts.items),
-        loadAll: onProgress => parts.loadAll(onProgress).then(toDecisions),
-      }}
+      list={mapList(parts, toDecisions)}
       rows={useAdjustmentRows()}
       empty={{icon: 'plus-minus-variant', title: stockHistory.noAdjustmentsTitle, message: stockHistory.emptyMessage}}
     />

@@ -1,7 +1,7 @@
 import {PRODUCT_DEFAULTS} from '@cratewell/domain';
 
 import {MAIN_WAREHOUSE, planFile} from '../../../test/support/importFixtures';
-import {buildSpreadsheet} from '../../documents/tableExport';
+import {SpreadsheetWriter} from '../../documents/spreadsheet';
 import {Formatter} from '../../format/Formatter';
 import {listProductExportColumns} from './productExport';
 
@@ -14,7 +14,7 @@ test('an exported list imports back unchanged', async () => {
   const stock = {onHand: 4, reserved: 1, onOrder: 24};
   const rows = PRODUCTS.map(product => ({product, stock, avgCost: 600, stockValue: 2400}));
   const table = {title: 'Products', columns: listProductExportColumns(true)};
-  const {fileName, base64} = await buildSpreadsheet(table, rows, new Formatter('USD', 'UTC', 'en-US'), () => undefined);
+  const {fileName, base64} = new SpreadsheetWriter(table, new Formatter('USD', 'UTC', 'en-US')).addRows(rows).finish();
 
   const plan = await planFile('products', Buffer.from(base64, 'base64'), {
     fileName,

@@ -1,3 +1,4 @@
+import {toBase64} from '@exodus/bytes/base64.js';
 import {utils, write} from 'xlsx';
 
 import {describeImportIssues} from './errors';
@@ -14,7 +15,7 @@ function writeWorkbook(sheetName: string, rows: (string | number)[][]): string {
   const sheet = utils.aoa_to_sheet(rows, {dense: true});
   sheet['!cols'] = rows[0]?.map(() => ({wch: COLUMN_WIDTH}));
   const workbook = utils.book_new(sheet, sheetName);
-  return write(workbook, {type: 'base64', bookType: 'xlsx', compression: true});
+  return toBase64(write(workbook, {type: 'buffer', bookType: 'xlsx', compression: true}));
 }
 
 function toCellValue(cell: ImportCell = ''): string | number {

@@ -6,7 +6,7 @@ import {DataList} from '../../../components/DataList';
 import {Dialog} from '../../../components/Dialog';
 import {receiving} from '../../../constants/strings/purchasing';
 import {describeLineUnit} from '../../../format/lines';
-import {useRemoteList} from '../../../hooks/useLists';
+import {mapList, useRemoteList} from '../../../hooks/useLists';
 import {useMemberName} from '../../../hooks/useLookups';
 import {useFormat} from '../../../hooks/useSessionState';
 import {WAITING_BADGE} from '../../../widgets/badges';
@@ -23,11 +23,11 @@ export function ReceiptsDialog({purchaseOrderId, onClose}: {purchaseOrderId: str
   const format = useFormat();
   const getMemberName = useMemberName();
   const receipts = useRemoteList(QUERIES.goodsReceipts({where: {purchaseOrderId}}));
-  const rows = receipts.items.flatMap(receipt => receipt.lines.map(line => ({receipt, line})));
+  const rows = mapList(receipts, items => items.flatMap(receipt => receipt.lines.map(line => ({receipt, line}))));
   return (
     <Dialog hasList title={receiving.receipts} onClose={onClose}>
       <DataList
-        list={{...receipts, items: rows, loadAll: async () => rows}}
+        list={rows}
         getKey={({receipt, line}) => `${receipt.id}_${line.lineIndex}`}
         getSummary={({receipt, line}) => ({
           title: line.name,

@@ -3,7 +3,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 
 import {paymentMethodNames} from '../../../constants/strings/common';
 import {billing} from '../../../constants/strings/purchasing';
-import {useRemoteList, type ListState} from '../../../hooks/useLists';
+import {mapList, useRemoteList, type ListState} from '../../../hooks/useLists';
 import {getServerTopics, useSessionQuery} from '../../../hooks/useQueries';
 import {useFormat} from '../../../hooks/useSessionState';
 import {readPage} from '../../../sync/remoteReads';
@@ -30,13 +30,13 @@ export function useSupplierHistory({id: supplierId, balance}: Supplier): ListSta
   const entries = useRemoteList(QUERIES.supplierEntries({where: {supplierId}}));
   const dueDatesByBillId = new Map(useOpenBills(supplierId).data?.map(bill => [bill.id, bill.dueDate]));
 
-  function toRows(items: readonly SupplierEntry[]): SupplierHistoryRow[] {
+  function toRows(items: readonly SupplierEntry[], isFromCache: boolean): SupplierHistoryRow[] {
     return addRunningBalances(items, balance).map(entry => {
       const dueDate = dueDatesByBillId.get(entry.refId);
       const detail = entry.method ? paymentMethodNames[entry.method] : entry.reference;
       return {
         ...entry,
-        balance: entries.isFromCache ? null : entry.balance,
+        balance: isFromCache ? null : entry.balance,
         title: billing[entry.type],
         reference: `${detail}, ${entry.purchaseOrderNumber}`,
         badge: dueDate ? getDueBadge(dueDate, format) : null,
@@ -44,9 +44,5 @@ export function useSupplierHistory({id: supplierId, balance}: Supplier): ListSta
     });
   }
 
-  return {
-    ...entries,
-    items: toRows(entries.items),
-    loadAll: async onProgress => toRows(await entries.loadAll(onProgress)),
-  };
+  return mapList(entries, toRows);
 }
