@@ -1,0 +1,11 @@
+<!-- From Android 12, allowBackup="false" does not stop a device-to-device transfer. The databases are in "file". -->
+<data-extraction-rules>
+  <cloud-backup>
+    <exclude domain="root" path="."/>
+    <exclude domain="file" path="."/>
+  </cloud-backup>
+  <device-transfer>
+    <exclude domain="root" path="."/>
+    <exclude domain="file" path="."/>
+  </device-transfer>
+</data-extraction-rules>
