@@ -4,9 +4,9 @@ import {paymentMethodNames} from '../constants/strings/common';
 import {invoiceText} from '../constants/strings/pos';
 import {returns, salesKindNames, salesList} from '../constants/strings/sales';
 import type {Formatter} from '../format/Formatter';
-import type {LabelledValue} from '../format/LabelledValue';
+import {listPresentValues, type LabelledValue} from '../format/LabelledValue';
 import type {PrintableDocument} from '../services/types';
-import {buildPricedTable, getCustomerParty, listDocumentTotals, listPresentValues} from './invoiceDocument';
+import {buildPricedTable, getCustomerParty, listDocumentTotals} from './invoiceDocument';
 import {renderPageDocument} from './pageDocument';
 
 export function describeRefund(method: PaymentMethod): string {

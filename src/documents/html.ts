@@ -21,3 +21,19 @@ function renderValue(value: HtmlValue): string {
 export function html(strings: TemplateStringsArray, ...values: HtmlValue[]): Html {
   return new Html(strings.map((text, index) => text + renderValue(values[index])).join(''));
 }
+
+export function renderHtmlDocument(title: string, styles: Html, body: Html): string {
+  return html`<!doctype html>
+    <html>
+      <head>
+        <meta charset="utf-8" />
+        <title>${title}</title>
+        <style>
+          ${styles}
+        </style>
+      </head>
+      <body>
+        ${body}
+      </body>
+    </html>`.markup;
+}

@@ -10,15 +10,10 @@ import {
 import {common} from '../constants/strings/common';
 import {invoiceText} from '../constants/strings/pos';
 import type {Formatter} from '../format/Formatter';
-import type {LabelledValue} from '../format/LabelledValue';
+import {listPresentValues, type LabelledValue} from '../format/LabelledValue';
 import {describeLineUnit} from '../format/lines';
 import type {PrintableDocument} from '../services/types';
-import {type PageContent, type PageTable, renderPageDocument, renderTwoLineCell} from './pageDocument';
-
-/** Leaves out the labels that have no value. */
-export function listPresentValues(values: Record<string, string | null | false>): LabelledValue[] {
-  return Object.entries(values).flatMap(([label, value]) => (value ? [{label, value}] : []));
-}
+import {renderPageDocument, renderTwoLineCell, type PageContent, type PageTable} from './pageDocument';
 
 export function getCustomerParty(
   document: Pick<SalesDoc, 'customerName' | 'customerAddress' | 'customerTaxId'>,

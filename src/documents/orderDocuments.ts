@@ -5,12 +5,14 @@ import {common} from '../constants/strings/common';
 import {invoiceText} from '../constants/strings/pos';
 import {salesDetail, salesDocuments, salesKindNames, salesList} from '../constants/strings/sales';
 import type {Formatter} from '../format/Formatter';
+import {listPresentValues} from '../format/LabelledValue';
 import {describeLineUnit} from '../format/lines';
 import type {PrintableDocument} from '../services/types';
-import {buildPricedTable, getCustomerParty, listDocumentTotals, listPresentValues} from './invoiceDocument';
+import {html} from './html';
+import {buildPricedTable, getCustomerParty, listDocumentTotals} from './invoiceDocument';
 import {renderPageDocument, renderTwoLineCell, type PageTable} from './pageDocument';
 
-const CHECK_BOX = '☐';
+const CHECK_BOX = html`<span class="check-box"></span>`;
 
 function getOrderNumber(document: SalesDoc): string {
   return document.orderNumber ?? document.number ?? common.pendingNumber;

@@ -2,9 +2,9 @@ import {toUnits, type Business, type PurchaseOrder, type PurchaseOrderStatus} fr
 
 import {orderDocument, orderEditor, purchases} from '../constants/strings/purchasing';
 import type {Formatter} from '../format/Formatter';
+import {listPresentValues} from '../format/LabelledValue';
 import {describeLineUnit} from '../format/lines';
 import type {PrintableDocument} from '../services/types';
-import {listPresentValues} from './invoiceDocument';
 import {renderPageDocument, renderTwoLineCell} from './pageDocument';
 
 const TITLES: Partial<Record<PurchaseOrderStatus, string>> = {

@@ -7,8 +7,9 @@ import type {Formatter} from '../format/Formatter';
 import {describeLine, describeLineUnit, listReceiptTotals} from '../format/lines';
 import type {PrintableDocument} from '../services/types';
 import {toFileName} from './fileName';
-import {html, Html} from './html';
+import {html, Html, renderHtmlDocument} from './html';
 import {renderParagraphs} from './pageDocument';
+import {FONT_FAMILY} from './pageStyles';
 
 /** 80 mm, in points. */
 const ROLL_WIDTH = 227;
@@ -22,7 +23,7 @@ const MAX_HEIGHT = 14_400;
 
 const STYLES = new Html(`
   @page { margin: ${MARGIN}pt; }
-  body { margin: 0; font: 12px/1.35 Roboto, -apple-system, 'Noto Sans', sans-serif; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
+  body { margin: 0; font: 12px/1.35 ${FONT_FAMILY}; font-variant-numeric: tabular-nums; overflow-wrap: anywhere; }
   h1 { margin: 0; font-size: 16px; }
   p { margin: 0; white-space: pre-line; }
   header, footer { text-align: center; }
@@ -56,32 +57,20 @@ export function renderReceipt(invoice: SalesDoc, business: Business, format: For
   const totals = listReceiptTotals(invoice, format).map(({label, value, isEmphasized}) =>
     renderRow(label, value, isEmphasized ? 'emphasized' : ''),
   );
-  const page = html`<!doctype html>
-    <html>
-      <head>
-        <meta charset="utf-8" />
-        <title>${receipt.title}</title>
-        <style>
-          ${STYLES}
-        </style>
-      </head>
-      <body>
-        <header>
-          <h1>${business.name}</h1>
-          ${renderParagraphs([business.address, business.phone, business.taxId && invoiceText.taxId(business.taxId)])}
-        </header>
-        <section>
-          ${renderRow(invoice.number ?? common.pendingNumber, receipt.reference(invoice.shortReference))}
-          ${renderParagraphs([`${format.formatFullDate(invoice.date)}, ${format.formatTime(invoice.occurredAt)}`, invoice.customerName])}
-        </section>
-        <section>${lines}</section>
-        <section>${totals}</section>
-        ${business.receiptFooter && html`<footer>${renderParagraphs([business.receiptFooter])}</footer>`}
-      </body>
-    </html>`;
+  const body = html`<header>
+      <h1>${business.name}</h1>
+      ${renderParagraphs([business.address, business.phone, business.taxId && invoiceText.taxId(business.taxId)])}
+    </header>
+    <section>
+      ${renderRow(invoice.number ?? common.pendingNumber, receipt.reference(invoice.shortReference))}
+      ${renderParagraphs([`${format.formatFullDate(invoice.date)}, ${format.formatTime(invoice.occurredAt)}`, invoice.customerName])}
+    </section>
+    <section>${lines}</section>
+    <section>${totals}</section>
+    ${business.receiptFooter && html`<footer>${renderParagraphs([business.receiptFooter])}</footer>`}`;
   return {
     fileName: toFileName(`${receipt.title} ${invoice.number ?? invoice.shortReference}`),
-    html: page.markup,
+    html: renderHtmlDocument(receipt.title, STYLES, body),
     width: ROLL_WIDTH,
     margin: MARGIN,
     height: estimateHeight(

@@ -78,3 +78,9 @@ test('a statement closes on the balance at the end of its period', () => {
 
   expect(html).toMatch(/Closing balance[^$]*\$120\.00/);
 });
+
+test('a number cannot end the style element that holds the page footer', () => {
+  const {html} = renderInvoice(buildSalesDoc({number: '"</style><img src=x>'}), buildBusiness(), format);
+
+  expect(html).not.toContain('<img');
+});

@@ -11,9 +11,10 @@ import {accounts, ageingBucketNames} from '../constants/strings/accounts';
 import {dateRanges} from '../constants/strings/common';
 import {statement} from '../constants/strings/customers';
 import type {Formatter} from '../format/Formatter';
+import {listPresentValues} from '../format/LabelledValue';
 import type {PrintableDocument} from '../services/types';
 import {toFileName} from './fileName';
-import {getCustomerParty, listPresentValues} from './invoiceDocument';
+import {getCustomerParty} from './invoiceDocument';
 import {renderPageDocument, type PageTable} from './pageDocument';
 
 interface StatementContent {
@@ -43,7 +44,8 @@ export function renderStatement(
   const entryTable: PageTable = {
     title: accounts.historyTitle,
     columns: [
-      ...[accounts.date, accounts.entry, accounts.reference].map(header => ({header})),
+      {header: accounts.date, isDate: true},
+      ...[accounts.entry, accounts.reference].map(header => ({header})),
       ...[statement.charges, statement.credits, accounts.balance].map(header => ({header, isNumeric: true})),
     ],
     rows: [

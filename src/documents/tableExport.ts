@@ -48,7 +48,11 @@ export function renderTableDocument<Row>(
     number: subtitle ?? format.formatFullDate(format.getToday()),
     tables: [
       {
-        columns: pageColumns.map(column => ({header: column.header, isNumeric: isNumericColumn(column)})),
+        columns: pageColumns.map(column => ({
+          header: column.header,
+          isNumeric: isNumericColumn(column),
+          isDate: column.type === 'date',
+        })),
         rows: rows.map(row => pageColumns.map(column => formatCell(column, row, format))),
       },
     ],

@@ -4,3 +4,8 @@ export interface LabelledValue {
   value: string;
   isEmphasized?: boolean;
 }
+
+/** Leaves out the labels that have no value. */
+export function listPresentValues(values: Record<string, string | null | false>): LabelledValue[] {
+  return Object.entries(values).flatMap(([label, value]) => (value ? [{label, value}] : []));
+}

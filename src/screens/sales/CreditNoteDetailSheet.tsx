@@ -11,7 +11,7 @@ import {accounts} from '../../constants/strings/accounts';
 import {invoiceText} from '../../constants/strings/pos';
 import {returns, salesDetail, salesKindNames} from '../../constants/strings/sales';
 import {listCreditNoteTotals, renderCreditNote} from '../../documents/creditNoteDocument';
-import {listPresentValues} from '../../documents/invoiceDocument';
+import {listPresentValues} from '../../format/LabelledValue';
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useRecord} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';

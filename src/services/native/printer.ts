@@ -3,9 +3,12 @@ import {printAsync, printToFileAsync, type FilePrintOptions} from 'expo-print';
 import type {PrintableDocument, PrintService} from '../types';
 import {files} from './files';
 
-/** Android takes the margins from the document's `@page` rule, and iOS from this option. */
+/**
+ * Android takes the margins from the document's `@page` rule, and iOS from `margins`. Without
+ * `textZoom`, Android scales the text by the system's font size, and a receipt outgrows its page.
+ */
 function toPrintOptions({html, width, height, margin}: PrintableDocument): FilePrintOptions {
-  return {html, width, height, margins: {top: margin, right: margin, bottom: margin, left: margin}};
+  return {html, width, height, margins: {top: margin, right: margin, bottom: margin, left: margin}, textZoom: 100};
 }
 
 export const printer: PrintService = {
