@@ -64,6 +64,8 @@ describe('search', () => {
     ['without accents', 'puree', ['puree']],
     ['a product once, however many words match', 'oliv', ['oil', 'olives']],
     ['part of a SKU', '500', ['puree', 'oil']],
+    ['a word of the name with part of the SKU', 'puree 1', ['puree']],
+    ['no product whose name only contains the second word', 'extra irgin', []],
     ['anywhere in Chinese', '乌龙', ['tea']],
     ['anywhere in Thai', 'ปลา', ['sauce']],
     ['nothing in the middle of a Latin word', 'irgin', []],

@@ -96,10 +96,18 @@ const COUNT_LINES_TABLE = `CREATE TABLE count_lines (
   PRIMARY KEY (user_id, product_id)
 ) WITHOUT ROWID`;
 
+/** Appends each search word that the name lacks to the sort key, as `getIndexEntry` does. */
+const EXTEND_SORT_KEYS = `
+  UPDATE records SET sort_key = sort_key || coalesce((
+    SELECT group_concat(char(10) || value, '') FROM json_each(terms)
+    WHERE value NOT LIKE '#%' AND NOT instr(sort_key, value)
+  ), '') WHERE terms != '[]'`;
+
 /** The database that holds the sign-in state, whichever business it belongs to. */
 export const DEVICE_MIGRATIONS: Migrations = [[SETTINGS_TABLE]];
 
 /** The database of one business: its cache, queue and drafts. */
 export const BUSINESS_MIGRATIONS: Migrations = [
   [SETTINGS_TABLE, ...CACHE_SCHEMA, ...QUEUE_SCHEMA, ...PRODUCT_LIST_SCHEMA, COUNT_LINES_TABLE],
+  [EXTEND_SORT_KEYS],
 ];

@@ -52,7 +52,10 @@ const INDEXERS: {[Collection in CollectionName]?: (record: Records[Collection]) 
   suppliers: getContactValues,
 };
 
-/** Returns how a record sorts and which terms find it. Changing this needs a migration that rebuilds the cache. */
+/**
+ * Returns how a record sorts and which terms find it. `sortKey` starts with the name and contains every search word,
+ * so a search can reject an index entry without reading its record. Changing either value needs a migration.
+ */
 export function getIndexEntry<Collection extends CollectionName>(
   collection: Collection,
   record: Records[Collection],
@@ -62,8 +65,10 @@ export function getIndexEntry<Collection extends CollectionName>(
     return {sortKey: '', terms: []};
   }
   const exactTerms = (values.tags ?? []).filter((tag): tag is string => Boolean(tag));
+  const words = getSearchTerms([values.name, ...values.texts]);
+  const foldedName = foldText(values.name);
   return {
-    sortKey: foldText(values.name),
-    terms: [...new Set([tags.all, ...exactTerms, ...getSearchTerms([values.name, ...values.texts])])],
+    sortKey: [foldedName, ...words.filter(word => !foldedName.includes(word))].join('\n'),
+    terms: [...new Set([tags.all, ...exactTerms, ...words])],
   };
 }

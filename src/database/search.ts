@@ -68,12 +68,18 @@ export async function buildSearchStatement(
   const rareRange = ranges.length > 1 ? await findRareRange(sql, collection, ranges) : null;
   const scannedRange = rareRange ?? ranges[0] ?? {from: tags.all, to: tags.all};
   const otherRanges = ranges.filter(range => range !== scannedRange);
+  const otherWords = otherRanges.map(range => range.from).filter(term => !filter.tags?.includes(term));
   const join = otherRanges.length > 0 ? 'CROSS JOIN records r ON r.collection = t.collection AND r.id = t.id' : '';
+  // The conditions on `sort_key` exclude most entries before the join, which costs far more than the index scan.
+  const conditions = [
+    ...otherWords.map(() => 'AND instr(t.sort_key, ?)'),
+    ...otherRanges.map(() => 'AND instr(r.terms, ?)'),
+  ];
   return {
     statement: `SELECT DISTINCT t.id FROM record_terms t ${join}
-      WHERE t.collection = ? AND t.term BETWEEN ? AND ? ${otherRanges.map(() => 'AND instr(r.terms, ?)').join(' ')}
+      WHERE t.collection = ? AND t.term BETWEEN ? AND ? ${conditions.join(' ')}
       ORDER BY t.term, t.sort_key, t.id`,
-    parameters: [collection, scannedRange.from, scannedRange.to, ...otherRanges.map(range => range.needle)],
+    parameters: [collection, scannedRange.from, scannedRange.to, ...otherWords, ...otherRanges.map(range => range.needle)],
   };
 }
 
