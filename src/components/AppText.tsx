@@ -1,3 +1,4 @@
+import {mapValues} from 'es-toolkit';
 import type {ReactElement} from 'react';
 import {StyleSheet, Text, type TextProps} from 'react-native';
 
@@ -21,11 +22,17 @@ export function AppText({
   return (
     <Text
       {...props}
-      style={[styles.text, textSizes[size], {fontFamily: fonts[weight], color: colors[color], textAlign: align}, style]}
+      style={[styles.text, sizeStyles[size], weightStyles[weight], colorStyles[color], align && styles[align], style]}
     />
   );
 }
 
+const sizeStyles = StyleSheet.create(textSizes);
+const weightStyles = StyleSheet.create(mapValues(fonts, fontFamily => ({fontFamily})));
+const colorStyles = StyleSheet.create(mapValues(colors, color => ({color})));
 const styles = StyleSheet.create({
   text: {minWidth: 0, fontVariant: ['tabular-nums']},
+  left: {textAlign: 'left'},
+  center: {textAlign: 'center'},
+  right: {textAlign: 'right'},
 });

@@ -79,7 +79,13 @@ export async function buildSearchStatement(
     statement: `SELECT DISTINCT t.id FROM record_terms t ${join}
       WHERE t.collection = ? AND t.term BETWEEN ? AND ? ${conditions.join(' ')}
       ORDER BY t.term, t.sort_key, t.id`,
-    parameters: [collection, scannedRange.from, scannedRange.to, ...otherWords, ...otherRanges.map(range => range.needle)],
+    parameters: [
+      collection,
+      scannedRange.from,
+      scannedRange.to,
+      ...otherWords,
+      ...otherRanges.map(range => range.needle),
+    ],
   };
 }
 

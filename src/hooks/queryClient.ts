@@ -1,5 +1,5 @@
 import {COLLECTION_NAMES, type CollectionName} from '@cratewell/domain';
-import {QueryClient, type Query} from '@tanstack/react-query';
+import {notifyManager, QueryClient, type Query} from '@tanstack/react-query';
 
 import type {Topic} from '../database/Database';
 import type {Session} from '../sync/Session';
@@ -15,6 +15,8 @@ declare module '@tanstack/react-query' {
 
 /** Results stay fresh until a topic invalidates them, and the cache answers without a network. */
 export function createQueryClient(): QueryClient {
+  // The default scheduler is a timer, which delays a result from SQLite by up to a frame.
+  notifyManager.setScheduler(queueMicrotask);
   return new QueryClient({
     defaultOptions: {
       queries: {staleTime: Infinity, gcTime: 60_000, retry: false, networkMode: 'always'},

@@ -25,6 +25,11 @@ interface ProductGridProps {
   onPress(product: Product): void;
 }
 
+/** Tiles have no state. With the index as their key, a new result updates them without moving any. */
+function getTileKey(_: ProductWithStock, index: number): string {
+  return String(index);
+}
+
 function CategoryChips({
   category,
   onChange,
@@ -71,7 +76,7 @@ export function ProductGrid({width, searchText, onPress}: ProductGridProps): Rea
           data={list.items}
           numColumns={Math.max(Math.floor(width / (MIN_TILE_WIDTH * fontScale)), MIN_COLUMN_COUNT)}
           drawDistance={DRAW_DISTANCE}
-          keyExtractor={({product}) => product.id}
+          keyExtractor={getTileKey}
           renderItem={renderTile}
           onEndReached={list.loadMore}
           contentContainerStyle={styles.tiles}

@@ -48,23 +48,23 @@ export const ProductTile = memo(function ProductTile({item, onPress}: ProductTil
       aria-label={pos.tileLabel(product.name, price)}
       onPress={() => onPress(product)}
       style={[styles.tile, unitsInCart > 0 && styles.inCart]}>
-      <Row style={styles.codeRow}>
-        <AppText size="caption" color="textSecondary" numberOfLines={1} style={styles.flexible}>
-          {product.sku}
-        </AppText>
-        {unitsInCart > 0 && <CountBadge label={format.formatQty(unitsInCart)} />}
-      </Row>
-      <View style={styles.name}>
-        <AppText size="label" weight="medium" numberOfLines={2}>
-          {product.name}
-        </AppText>
-      </View>
+      <AppText size="caption" color="textSecondary" numberOfLines={1} style={styles.sku}>
+        {product.sku}
+      </AppText>
+      <AppText size="label" weight="medium" numberOfLines={2}>
+        {product.name}
+      </AppText>
       <Row gap="xs" style={styles.priceRow}>
         <AppText size="label" weight="bold" color="primary">
           {price}
         </AppText>
         {renderStock(item, format)}
       </Row>
+      {unitsInCart > 0 && (
+        <View style={styles.count}>
+          <CountBadge label={format.formatQty(unitsInCart)} />
+        </View>
+      )}
     </Touchable>
   );
 });
@@ -82,8 +82,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
   },
   inCart: {paddingHorizontal: spacing.md - 1, paddingVertical: 9, borderWidth: 2, borderColor: colors.primary},
-  codeRow: {minHeight: 24},
-  flexible: {flex: 1},
-  name: {flexGrow: 1, paddingBottom: spacing.sm},
-  priceRow: {flexWrap: 'wrap', justifyContent: 'space-between'},
+  sku: {marginVertical: 3, marginRight: spacing.xl},
+  count: {position: 'absolute', top: 9, right: spacing.md - 1},
+  priceRow: {flexWrap: 'wrap', justifyContent: 'space-between', marginTop: 'auto', paddingTop: spacing.sm},
 });
