@@ -8,7 +8,7 @@ import {
 } from '@cratewell/domain';
 import {FieldPath, type Query, type Transaction} from 'firebase-admin/firestore';
 
-import {getBusinessReference} from './firebaseAdmin';
+import {getBusinessReference, getDatabase} from './firebaseAdmin';
 
 const SCAN_PAGE_SIZE = 1000;
 
@@ -44,4 +44,17 @@ export async function* scanRecords<Collection extends CollectionName>(
     }
     page.after = getCursor(query, lastRecord);
   }
+}
+
+/** Reads the records that exist among `ids` in one request. */
+export async function readRecordsById<Collection extends CollectionName>(
+  businessId: string,
+  collection: Collection,
+  ids: readonly string[],
+): Promise<Map<string, Records[Collection]>> {
+  const references = ids.map(id => getBusinessReference(businessId).collection(collection).doc(id));
+  const snapshots = references.length > 0 ? await getDatabase().getAll(...references) : [];
+  return new Map(
+    snapshots.filter(({exists}) => exists).map(snapshot => [snapshot.id, snapshot.data() as Records[Collection]]),
+  );
 }

@@ -1,4 +1,5 @@
 export {postOp, postOps} from './operations/callables';
+export {getOperationResults} from './operations/getOperationResults';
 export {getReorderSuggestions} from './operations/purchasing/getReorderSuggestions';
 export {dashboard} from './reports/dashboard';
 export {getReport} from './reports/getReport';

@@ -103,6 +103,12 @@ const EXTEND_SORT_KEYS = `
     WHERE value NOT LIKE '#%' AND NOT instr(sort_key, value)
   ), '') WHERE terms != '[]'`;
 
+/** `was_sent` is set before an entry's first request. Any entry that predates the column may have been sent. */
+const QUEUE_SENT_COLUMN = [
+  'ALTER TABLE queue ADD COLUMN was_sent INTEGER NOT NULL DEFAULT 0',
+  'UPDATE queue SET was_sent = 1',
+];
+
 /** The database that holds the sign-in state, whichever business it belongs to. */
 export const DEVICE_MIGRATIONS: Migrations = [[SETTINGS_TABLE]];
 
@@ -110,4 +116,5 @@ export const DEVICE_MIGRATIONS: Migrations = [[SETTINGS_TABLE]];
 export const BUSINESS_MIGRATIONS: Migrations = [
   [SETTINGS_TABLE, ...CACHE_SCHEMA, ...QUEUE_SCHEMA, ...PRODUCT_LIST_SCHEMA, COUNT_LINES_TABLE],
   [EXTEND_SORT_KEYS],
+  QUEUE_SENT_COLUMN,
 ];

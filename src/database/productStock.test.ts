@@ -9,7 +9,7 @@ import {Database} from './Database';
 import {insertEffects} from './effects';
 import {BUSINESS_MIGRATIONS} from './migrations';
 import {getProductTotals, listProductStock} from './productStock';
-import {acknowledgeEntries, deleteEntry} from './queue';
+import {acknowledgeEntries, deleteEntry} from './queueOutcomes';
 import {putRecords} from './records';
 
 const ALL_ROWS = {limit: 10_000, offset: 0};

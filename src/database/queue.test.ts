@@ -1,7 +1,8 @@
 import {createMemorySqlite} from '../../dev/support/HeadlessDevice';
 import {ClosedDatabaseError, Database} from './Database';
 import {BUSINESS_MIGRATIONS} from './migrations';
-import {deleteEntry, insertEntry, listSendableEntries, refuseEntry} from './queue';
+import {insertEntry, listSendableEntries, listUnacknowledgedIds, markEntriesSent, refuseEntry} from './queue';
+import {deleteEntry} from './queueOutcomes';
 
 const REFUSAL = {code: 'not-found', message: 'Refused.'};
 
@@ -59,6 +60,22 @@ test('discarding a refused entry releases its dependants', async () => {
   await refuseQueuedEntry('customer');
   await database.transact(transaction => deleteEntry(transaction, 'customer'));
   expect(await listSendableIds()).toEqual(['sale']);
+});
+
+test('only an entry that was sent can have posted', async () => {
+  await queuePayloads([{id: 'sent'}, {id: 'unsent'}]);
+  await database.transact(transaction => markEntriesSent(transaction, ['sent']));
+  expect(await listUnacknowledgedIds(database)).toEqual(['sent']);
+});
+
+test('an entry of schema version 1 counts as sent', async () => {
+  const sqlite = createMemorySqlite();
+  await database.close();
+  database = await Database.open(sqlite, 'queue', BUSINESS_MIGRATIONS.slice(0, 1));
+  await queuePayloads([{id: 'sale'}]);
+  await database.close();
+  database = await Database.open(sqlite, 'queue', BUSINESS_MIGRATIONS);
+  expect(await listUnacknowledgedIds(database)).toEqual(['sale']);
 });
 
 test('a closed database queues nothing', async () => {

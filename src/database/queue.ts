@@ -1,13 +1,4 @@
-import {
-  canReadCollection,
-  COLLECTION_NAMES,
-  MAX_BATCH_OPERATIONS,
-  type CollectionName,
-  type OperationName,
-  type OperationResult,
-  type Role,
-  type SerializedError,
-} from '@cratewell/domain';
+import {MAX_BATCH_OPERATIONS, type OperationName, type SerializedError} from '@cratewell/domain';
 
 import type {SqlValue} from '../services/types';
 import type {SqlReader, SqlTransaction} from './Database';
@@ -71,23 +62,13 @@ async function selectEntries(
   return rows.map(row => ({...row, payload: JSON.parse(row.payload), lastError: JSON.parse(row.lastError ?? 'null')}));
 }
 
-async function updateQueue(
+export async function updateQueue(
   transaction: SqlTransaction,
   statement: string,
   parameters: readonly SqlValue[],
 ): Promise<void> {
   await transaction.query(statement, parameters);
   transaction.markChanged('queue');
-}
-
-/** Runs a statement that returns the `collection` of each changed row, and marks those collections. */
-async function changeCollections(
-  transaction: SqlTransaction,
-  statement: string,
-  parameters: readonly SqlValue[],
-): Promise<void> {
-  const rows = await transaction.query<{collection: CollectionName}>(`${statement} RETURNING collection`, parameters);
-  rows.forEach(row => transaction.markChanged(row.collection));
 }
 
 export function insertEntry(
@@ -137,6 +118,20 @@ export async function countEntries(sql: SqlReader): Promise<QueueCounts> {
   return counts ?? {pendingCount: 0, refusedCount: 0};
 }
 
+/** Call it before the request, which can post although the app never sees its response. */
+export async function markEntriesSent(transaction: SqlTransaction, clientOpIds: readonly string[]): Promise<void> {
+  const statement = 'UPDATE queue SET was_sent = 1 WHERE client_op_id IN (SELECT value FROM json_each(?))';
+  await transaction.query(statement, [JSON.stringify(clientOpIds)]);
+}
+
+/** Returns the `clientOpId` of each entry, of any member, that may have posted without an acknowledgement. */
+export async function listUnacknowledgedIds(sql: SqlReader): Promise<string[]> {
+  const rows = await sql.query<{clientOpId: string}>(
+    `SELECT client_op_id AS clientOpId FROM queue WHERE status IN ('pending', 'refused') AND was_sent`,
+  );
+  return rows.map(row => row.clientOpId);
+}
+
 export function recordFailedAttempt(
   transaction: SqlTransaction,
   clientOpIds: readonly string[],
@@ -171,61 +166,4 @@ export function requeueFaultedEntries(transaction: SqlTransaction): Promise<void
 /** Lets `senderId`, a manager, send the entries that `userId` left on the device. */
 export function reassignEntries(transaction: SqlTransaction, userId: string, senderId: string): Promise<void> {
   return updateQueue(transaction, 'UPDATE queue SET sender_id = ? WHERE user_id = ?', [senderId, userId]);
-}
-
-/** Takes a whole batch, because preparing each statement compiles the cache's triggers, which costs more than running it. */
-export async function acknowledgeEntries(
-  transaction: SqlTransaction,
-  results: readonly (OperationResult & {clientOpId: string})[],
-): Promise<void> {
-  const parameters = [JSON.stringify(results)];
-  const matchingResult = `FROM json_each(?) result WHERE client_op_id = result.value ->> 'clientOpId'`;
-  await updateQueue(
-    transaction,
-    `UPDATE queue SET status = 'acknowledged', change_seq = result.value ->> 'changeSeq' ${matchingResult}`,
-    parameters,
-  );
-  await changeCollections(
-    transaction,
-    `UPDATE pending_effects SET change_seq = result.value ->> 'changeSeq' ${matchingResult}`,
-    parameters,
-  );
-  await changeCollections(
-    transaction,
-    `UPDATE records SET data = json_set(data, '$.number', result.value ->> 'number') ${matchingResult}
-     AND records.id = result.value ->> 'id' AND result.value ->> 'number' IS NOT NULL`,
-    parameters,
-  );
-}
-
-/** Removes an entry that did not post, with its effects and provisional records. */
-export async function deleteEntry(transaction: SqlTransaction, clientOpId: string): Promise<void> {
-  await updateQueue(transaction, 'DELETE FROM queue WHERE client_op_id = ?', [clientOpId]);
-  await changeCollections(transaction, 'DELETE FROM pending_effects WHERE client_op_id = ?', [clientOpId]);
-  await changeCollections(transaction, 'DELETE FROM records WHERE client_op_id = ?', [clientOpId]);
-}
-
-/**
- * Removes the acknowledged entries whose writes the cache now holds. Delta sync does not replace
- * their provisional records in collections that `role` may not read, so those are removed too.
- */
-export async function deleteSyncedEntries(
-  transaction: SqlTransaction,
-  syncedChangeSeq: number,
-  role: Role,
-): Promise<void> {
-  const syncedEntries = `FROM queue WHERE status = 'acknowledged' AND change_seq <= ?`;
-  await changeCollections(
-    transaction,
-    `DELETE FROM pending_effects WHERE client_op_id IN (SELECT client_op_id ${syncedEntries})`,
-    [syncedChangeSeq],
-  );
-  const unreadableCollections = COLLECTION_NAMES.filter(collection => !canReadCollection(role, collection));
-  await changeCollections(
-    transaction,
-    `DELETE FROM records WHERE client_op_id IN (SELECT client_op_id ${syncedEntries})
-       AND +collection IN (SELECT value FROM json_each(?))`,
-    [syncedChangeSeq, JSON.stringify(unreadableCollections)],
-  );
-  await transaction.query(`DELETE ${syncedEntries}`, [syncedChangeSeq]);
 }

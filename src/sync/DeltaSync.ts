@@ -2,7 +2,7 @@ import {getCursor, getSyncedCollections, getSyncQuery, type Business, type Colle
 import {sum} from 'es-toolkit';
 
 import {countCachedRecords, getSyncCursors, putSyncCursor, type SyncCursor} from '../database/cache';
-import {deleteSyncedEntries} from '../database/queue';
+import {deleteSyncedEntries} from '../database/queueOutcomes';
 import {putRecords} from '../database/records';
 import {putSetting} from '../database/settings';
 import {SETTING_KEYS, type SyncContext} from './syncState';

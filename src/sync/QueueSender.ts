@@ -1,4 +1,5 @@
 import {
+  MAX_RESULT_LOOKUPS,
   RefusalError,
   takeBatch,
   type OperationOutcome,
@@ -6,19 +7,20 @@ import {
   type OperationResult,
   type SerializedError,
 } from '@cratewell/domain';
+import {chunk} from 'es-toolkit';
 
 import {ServerFaultError} from '../api/errors';
 import type {SqlTransaction} from '../database/Database';
 import {
-  acknowledgeEntries,
-  deleteEntry,
-  deleteSyncedEntries,
   getReferencedIds,
   listSendableEntries,
+  listUnacknowledgedIds,
+  markEntriesSent,
   recordFailedAttempt,
   refuseEntry,
   type QueueEntry,
 } from '../database/queue';
+import {acknowledgeEntries, deleteEntry, deleteSyncedEntries} from '../database/queueOutcomes';
 import type {SyncContext} from './syncState';
 
 /** How long a new operation waits for the server's answer before it counts as done offline. */
@@ -73,6 +75,12 @@ export class QueueSender {
     if (entries.length === 0) {
       return false;
     }
+    await database.transact(transaction =>
+      markEntriesSent(
+        transaction,
+        entries.map(entry => entry.clientOpId),
+      ),
+    );
     const requests = entries.map(entry => this.toRequest(entry));
     const response = await backend
       .call('postOps', {ops: requests})
@@ -82,6 +90,15 @@ export class QueueSender {
       await this.recordOutcomes(entries, requests, response.results);
     }
     return true;
+  }
+
+  /** Acknowledges the entries that have posted but that this session does not send again, such as another member's. */
+  async acknowledgePostedEntries(): Promise<void> {
+    const {backend, database} = this.context;
+    for (const clientOpIds of chunk(await listUnacknowledgedIds(database), MAX_RESULT_LOOKUPS)) {
+      const {results} = await backend.call('getOperationResults', {clientOpIds});
+      await database.transact(transaction => acknowledgeEntries(transaction, results));
+    }
   }
 
   private toRequest({op, payload, clientOpId, occurredAt, userId, senderId}: QueueEntry): OperationRequest {

@@ -8,8 +8,8 @@ import {QueueSender} from './QueueSender';
 import type {SyncContext} from './syncState';
 
 /**
- * The one loop of a session: it sends the queue, and pulls only when nothing is left to send. So
- * it never pulls while a sent operation is unanswered, which would count that operation twice.
+ * The one loop of a session. It sends the queue, and pulls only when nothing is left to send and every
+ * entry that has posted is acknowledged. Otherwise an entry's effects would add to records that include it.
  */
 export class SyncLoop {
   readonly sender: QueueSender;
@@ -20,6 +20,8 @@ export class SyncLoop {
   /** Set when the listener may have missed a change. */
   private isBusinessStale = true;
   private requiredChangeSeq = 0;
+  /** Every entry that posted up to this `changeSeq` is acknowledged. */
+  private checkedChangeSeq = 0;
   private verifiedMembersSeq: number | undefined;
   private isWakeRequested = false;
   private endWait: (() => void) | null = null;
@@ -139,6 +141,10 @@ export class SyncLoop {
       await this.verifyMembership();
       this.verifiedMembersSeq = membersSeq;
       return true;
+    }
+    if (this.checkedChangeSeq < business.changeSeq) {
+      await this.sender.acknowledgePostedEntries();
+      this.checkedChangeSeq = business.changeSeq;
     }
     return this.deltaSync.pullPage(business);
   }

@@ -5,6 +5,7 @@ const MANAGEMENT = ['admin', 'manager'];
 const SELLERS = [...MANAGEMENT, 'cashier'];
 const STOCK_HANDLERS = [...MANAGEMENT, 'clerk'];
 const BUYERS = [...MANAGEMENT, 'purchaser'];
+const MEMBERS = [...MANAGEMENT, 'cashier', 'clerk', 'purchaser'];
 
 const id = 'unknown';
 const existing = {id, version: 1};
@@ -82,6 +83,7 @@ export function buildCallableSamples(warehouseId) {
   const sale = {id, warehouseId, lines: salesLines, tenders: [], override: {reason: 'A'}};
   const rows = [
     ['postOp', ADMIN, request],
+    ['getOperationResults', MEMBERS, {clientOpIds: [id]}],
     ['dashboard', MANAGEMENT, {period: {from: '2026-01-01', to: '2026-01-31'}}],
     ['getReport', MANAGEMENT, {type: 'taxByRate', period: 'today'}],
     ['getReorderSuggestions', BUYERS, {warehouseId, productIds: [id]}],

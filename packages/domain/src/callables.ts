@@ -1,5 +1,5 @@
 import type {ReportCallables} from './business/reports';
-import type {OperationOutcome, OperationRequest, OperationResult} from './operations';
+import type {OperationOutcome, OperationRequest, OperationResult, PostedOperation} from './operations';
 import type {PurchasingCallables} from './purchasing/reorder';
 import type {TeamCallables} from './team/requests';
 
@@ -7,6 +7,7 @@ import type {TeamCallables} from './team/requests';
 export interface Callables extends PurchasingCallables, ReportCallables, TeamCallables {
   postOp: {request: OperationRequest; response: OperationResult};
   postOps: {request: {ops: OperationRequest[]}; response: {results: OperationOutcome[]}};
+  getOperationResults: {request: {clientOpIds: string[]}; response: {results: PostedOperation[]}};
 }
 
 export type CallableName = keyof Callables;

@@ -6,4 +6,5 @@ export const MAX_NOTE_LENGTH = 2000;
 export const MAX_DOCUMENT_LINES = 200;
 export const MAX_BATCH_OPERATIONS = 25;
 export const MAX_BATCH_LINES = 1000;
+export const MAX_RESULT_LOOKUPS = 500;
 export const PAGE_SIZE = 50;

@@ -5,7 +5,7 @@ import type {OperationDefinition} from './definitions';
 import type {Flag, LineError, SerializedError} from './errors';
 import {IMPORT_OPERATIONS} from './imports/operations';
 import {INVENTORY_OPERATIONS} from './inventory/operations';
-import {MAX_BATCH_LINES, MAX_BATCH_OPERATIONS} from './limits';
+import {MAX_BATCH_LINES, MAX_BATCH_OPERATIONS, MAX_RESULT_LOOKUPS} from './limits';
 import {POS_OPERATIONS} from './pos/operations';
 import {PURCHASING_OPERATIONS} from './purchasing/operations';
 import {SALES_OPERATIONS} from './sales/operations';
@@ -65,6 +65,16 @@ export const operationBatchSchema = z.strictObject({
     `must have at most ${MAX_BATCH_LINES} lines in all`,
   ),
 });
+
+export const operationResultsRequestSchema = z.strictObject({
+  clientOpIds: createListSchema(idSchema, 1, MAX_RESULT_LOOKUPS),
+});
+
+/** An operation that has posted. `id` and `number` are present only for a role that may post that operation. */
+export interface PostedOperation extends Pick<OperationResult, 'number' | 'changeSeq'> {
+  clientOpId: string;
+  id?: string;
+}
 
 /** Returns the longest prefix of `requests` that fits in one `postOps` call. */
 export function takeBatch<Request extends {payload: unknown}>(requests: readonly Request[]): Request[] {

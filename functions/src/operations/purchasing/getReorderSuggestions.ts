@@ -22,26 +22,12 @@ import {
 } from '@cratewell/domain';
 import type {QueryDocumentSnapshot} from 'firebase-admin/firestore';
 
-import {getBusinessReference, getDatabase} from '../../firebaseAdmin';
-import {buildFirestoreQuery} from '../../firestoreQuery';
+import {buildFirestoreQuery, readRecordsById} from '../../firestoreQuery';
 import {authorizeCaller, requireWarehouseAccess} from '../../runner/authorization';
 import {defineCallable} from '../../runner/callable';
 
 const PRODUCT_FIELDS = ['active', 'tracksStock', 'reorderLevel'] as const;
 const STOCK_LEVEL_FIELDS = ['onHand', 'reserved', 'onOrder', 'unitsSoldByWeek'] as const;
-
-/** Reads the records that exist among `ids` in one request. */
-async function readByIds<Collection extends CollectionName>(
-  businessId: string,
-  collection: Collection,
-  ids: readonly string[],
-): Promise<Map<string, Records[Collection]>> {
-  const references = ids.map(id => getBusinessReference(businessId).collection(collection).doc(id));
-  const snapshots = references.length > 0 ? await getDatabase().getAll(...references) : [];
-  return new Map(
-    snapshots.filter(({exists}) => exists).map(snapshot => [snapshot.id, snapshot.data() as Records[Collection]]),
-  );
-}
 
 /** Streams only `fields` of every match in one request, so that a large catalog fits in memory. */
 async function readFields<Collection extends CollectionName, Field extends keyof Records[Collection] & string>(
@@ -69,8 +55,8 @@ async function findCandidates(
   const [productsById, levelsById] = await Promise.all(
     productIds
       ? [
-          readByIds(businessId, 'products', productIds),
-          readByIds(
+          readRecordsById(businessId, 'products', productIds),
+          readRecordsById(
             businessId,
             'stockLevels',
             productIds.map(id => getStockLevelId(id, warehouseId)),
@@ -114,8 +100,8 @@ export const getReorderSuggestions = defineCallable(
     const urgentCandidates = candidates.slice(0, MAX_REORDER_SUGGESTIONS);
     const urgentIds = urgentCandidates.map(candidate => candidate.productId);
     const [productsById, costsById] = await Promise.all([
-      readByIds(businessId, 'products', urgentIds),
-      readByIds(businessId, 'purchaseCosts', urgentIds),
+      readRecordsById(businessId, 'products', urgentIds),
+      readRecordsById(businessId, 'purchaseCosts', urgentIds),
     ]);
     const suggestions = urgentCandidates.map(figures =>
       buildReorderSuggestion(

@@ -1,5 +1,6 @@
 import type {CollectionDefinition} from '../definitions';
 import type {Flag, LineError, RefusalDetails} from '../errors';
+import type {OperationName} from '../operations';
 import type {Role} from '../permissions';
 import type {BaseRecord} from '../records';
 
@@ -136,7 +137,7 @@ export interface MonthlyBreakdown extends BaseRecord, Pick<DailyBreakdown, 'dime
 }
 
 export interface StoredOperationResult extends BaseRecord {
-  op: string;
+  op: OperationName;
   userId: string;
   documentId: string;
   number: string | null;
