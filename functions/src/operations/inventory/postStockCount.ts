@@ -2,6 +2,7 @@ import {
   checkActive,
   createProductSnapshot,
   createValidationError,
+  getProduct,
   isClockSkewed,
   QUERIES,
   requireUnitsInRange,
@@ -17,6 +18,7 @@ import type {OperationContext} from '../../runner/OperationContext';
 import type {UnitOfWork} from '../../runner/UnitOfWork';
 import {createAdjustment} from './adjustments';
 import {applyCountPart} from './applyCountPart';
+import {loadLineProducts} from './removedPacks';
 
 type PayloadLine = Payload<'postStockCount'>['lines'][number];
 
@@ -35,10 +37,14 @@ function resolveCountedAt(context: OperationContext, countedAt: string, lineInde
 }
 
 /** Returns one line per product, in units, with the latest `countedAt` of that product's payload lines. */
-function buildCountLines(context: OperationContext, payloadLines: readonly PayloadLine[]): StockCountLine[] {
+async function buildCountLines(
+  context: OperationContext,
+  payloadLines: readonly PayloadLine[],
+): Promise<StockCountLine[]> {
+  const productsById = await loadLineProducts(context, payloadLines);
   const linesByProductId = new Map<string, StockCountLine>();
   payloadLines.forEach((payloadLine, lineIndex) => {
-    const product = context.unit.require('products', payloadLine.productId);
+    const product = getProduct(productsById, payloadLine.productId);
     const {productId, sku, name, unit, unitCount} = createProductSnapshot(product, payloadLine.packId);
     const previous = linesByProductId.get(productId);
     const countedQty = roundQty((previous?.countedQty ?? 0) + toUnits({qty: payloadLine.countedQty, unitCount}));
@@ -71,9 +77,7 @@ export const postStockCount: OperationHandler<'postStockCount'> = {
     await requireUnusedId(unit, 'stockAdjustments', id);
     context.enforce(checkActive([await unit.get('warehouses', warehouseId)]));
     await requireSameWarehouse(unit, countId, warehouseId);
-    await unit.load(payload.lines.map(line => ({collection: 'products', id: line.productId})));
-
-    const lines = buildCountLines(context, payload.lines);
+    const lines = await buildCountLines(context, payload.lines);
     unit.create('stockCountParts', id, {countId, lines});
     const part = createAdjustment(context, id, {
       warehouseId,

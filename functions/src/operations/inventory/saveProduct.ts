@@ -18,6 +18,7 @@ import type {OperationHandler} from '../../runner/handler';
 import type {OperationContext} from '../../runner/OperationContext';
 import type {UnitOfWork} from '../../runner/UnitOfWork';
 import {claimProductKeys, listProductKeys} from './productKeys';
+import {recordRemovedPacks} from './removedPacks';
 
 function requireNoStock(unit: UnitOfWork, productId: string): void {
   const levels = unit.business.warehouseIds.map(warehouseId => getStockLevel(unit, productId, warehouseId));
@@ -73,6 +74,7 @@ export const saveProduct: OperationHandler<'saveProduct'> = {
     await postOpeningStock(context, product, payload.openingStock);
 
     if (current) {
+      await recordRemovedPacks(unit, current, product);
       auditPrices(context, current, product);
       context.audit({
         type: 'cost',

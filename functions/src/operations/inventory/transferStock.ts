@@ -2,6 +2,7 @@ import {
   checkActive,
   checkStockRemoval,
   createProductSnapshot,
+  getProduct,
   requireTrackedProduct,
   requireUnitsInRange,
   sumUnitsByProduct,
@@ -13,6 +14,7 @@ import {moveStock} from '../../posting/movements';
 import {getStockLevel, listStockReads, loadStock} from '../../posting/stockLevels';
 import {requireUnusedId} from '../../runner/guards';
 import type {OperationHandler} from '../../runner/handler';
+import {loadLineProducts} from './removedPacks';
 
 export const transferStock: OperationHandler<'transferStock'> = {
   listReads: ({id, fromWarehouseId, toWarehouseId, lines}, {business}) => [
@@ -30,12 +32,10 @@ export const transferStock: OperationHandler<'transferStock'> = {
     const {id, fromWarehouseId, toWarehouseId, note = null} = payload;
     await requireUnusedId(unit, 'stockTransfers', id);
     context.enforce(checkActive((await unit.getMany('warehouses', [fromWarehouseId, toWarehouseId])).values()));
-    await loadStock(
-      unit,
-      payload.lines.map(line => line.productId),
-    );
+    const productsById = await loadLineProducts(context, payload.lines);
+    await loadStock(unit, [...productsById.keys()]);
     const lines = payload.lines.map(({productId, packId, qty}, lineIndex) => {
-      const product = unit.require('products', productId);
+      const product = getProduct(productsById, productId);
       requireTrackedProduct(product, `lines.${lineIndex}.productId`);
       return {...createProductSnapshot(product, packId), qty};
     });

@@ -12,6 +12,7 @@ import {
 
 import {requireUnusedId} from '../../runner/guards';
 import type {OperationContext} from '../../runner/OperationContext';
+import {loadLineProducts} from '../inventory/removedPacks';
 
 type CartPayload = Pick<Payload<'holdSale'>, 'id' | 'warehouseId' | 'lines' | 'customerId'>;
 
@@ -36,10 +37,7 @@ export async function loadCart(context: OperationContext, payload: CartPayload):
   const {id, warehouseId, customerId} = payload;
   await unit.load(listCartReads(payload));
   await requireUnusedId(unit, 'salesDocs', id);
-  const productsById = await unit.getMany(
-    'products',
-    payload.lines.map(line => line.productId),
-  );
+  const productsById = await loadLineProducts(context, payload.lines);
   const customer = customerId ? unit.require('customers', customerId) : null;
   const lines = buildSalesLines(payload.lines, productsById);
   context.enforce(checkActive([unit.require('warehouses', warehouseId), ...productsById.values()]));

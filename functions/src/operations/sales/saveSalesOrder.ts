@@ -3,6 +3,7 @@ import {buildSalesDocFields, buildSalesLines, checkActive, mergeFields, type Sal
 import {issueNumber} from '../../posting/numbers';
 import {loadForSave, requireStatus} from '../../runner/guards';
 import type {OperationHandler} from '../../runner/handler';
+import {loadLineProducts} from '../inventory/removedPacks';
 import {listCartReads} from '../pos/cart';
 
 const OPTIONAL_FIELD_DEFAULTS: Pick<SalesDoc, 'dueDate' | 'customerReference' | 'note'> = {
@@ -22,10 +23,7 @@ export const saveSalesOrder: OperationHandler<'saveSalesOrder'> = {
     if (current) {
       requireStatus(current, ['draft']);
     }
-    const productsById = await unit.getMany(
-      'products',
-      payload.lines.map(line => line.productId),
-    );
+    const productsById = await loadLineProducts(context, payload.lines);
     context.enforce(checkActive([unit.require('warehouses', warehouseId), ...productsById.values()]));
 
     const {occurredAt, date} = current ?? context.time;

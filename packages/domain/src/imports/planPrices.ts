@@ -1,6 +1,7 @@
 import {normalizeSku} from '../codes';
 import {MAX_UNIT_PRICE} from '../limits';
 import {OPERATIONS} from '../operations';
+import {filterCurrentBreaks} from '../wholesale/pricing';
 import type {PriceBreak} from '../wholesale/records';
 import {findByName} from './columns';
 import {ImportFileError} from './errors';
@@ -58,7 +59,7 @@ export function createPricePlanner({existing, priceListId}: ImportOptions): RowP
       payload: {priceListId, productId: product.id, version: 0, priceBreaks: []},
     };
     const current = line.payload.priceBreaks.find(other => other.packId === packId && other.minQty === minQty);
-    const otherBreaks = line.payload.priceBreaks.filter(other => other !== current);
+    const otherBreaks = filterCurrentBreaks(line.payload.priceBreaks, product).filter(other => other !== current);
     const payload = {...line.payload, priceBreaks: [...otherBreaks, {minQty, unitPrice, packId}]};
     if (!OPERATIONS.savePrices.schema.safeParse(payload).success) {
       row.addError('invalidValue', null, `${product.name} has too many prices on this list.`);

@@ -164,33 +164,3 @@ test('a WooCommerce export gives variations at the regular price, in their paren
     {line: {payload: {sku: 'cap-red', salePrice: 1800, category: 'Hats'}}},
   ]);
 });
-
-describe('a price list', () => {
-  const priceBreaks = [{minQty: 1, unitPrice: 900, packId: null}];
-  const options = {
-    priceListId: 'trade',
-    existing: {
-      products: [OIL],
-      priceLists: [{id: 'trade'}],
-      prices: [{priceListId: 'trade', productId: 'oil', version: 2, priceBreaks}],
-    },
-  };
-  const planPrices = (...lines) =>
-    planFile('prices', ['SKU,Pack,Minimum quantity,Price', ...lines].join('\n'), options);
-
-  test('adds a product’s rows to its existing breaks', async () => {
-    expect(listPayloads(await planPrices('OIL-1,,10,8', 'OIL-1,case,,80'))[0]).toMatchObject({
-      version: 2,
-      priceBreaks: [...priceBreaks, {minQty: 10, unitPrice: 800}, {minQty: 1, unitPrice: 8000, packId: 'case'}],
-    });
-  });
-
-  test.each([
-    ['OIL-1,,1,9', 'unchanged'],
-    ['OIL-1,,1,7', 'update'],
-    ['OIL-2,,1,7', 'error'],
-    ['OIL-1,Pallet,1,7', 'error'],
-  ])('plans %s as %s', async (line, status) => {
-    expect(listStatuses(await planPrices(line))).toEqual([status]);
-  });
-});

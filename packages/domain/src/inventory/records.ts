@@ -28,6 +28,8 @@ export interface Product extends BaseRecord {
   active: boolean;
   tracksStock: boolean;
   packs: Pack[];
+  /** The packs that edits removed, latest first, for operations that were queued before. Absent until the first. */
+  removedPacks?: Pack[];
 }
 
 export interface ProductCost extends BaseRecord {
@@ -155,7 +157,7 @@ const UNQUERIED_BASE_FIELDS = ['id', 'businessId', 'createdAt', 'updatedAt', 'up
 
 export const INVENTORY_COLLECTIONS = {
   warehouses: {reader: 'viewCatalog', sync: {}},
-  products: {reader: 'viewCatalog', sync: {}, unindexedFields: ['packs']},
+  products: {reader: 'viewCatalog', sync: {}, unindexedFields: ['packs', 'removedPacks']},
   productCosts: {reader: 'viewCost', sync: {}},
   stockLevels: {
     reader: 'viewCatalog',

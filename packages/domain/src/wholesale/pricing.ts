@@ -36,6 +36,11 @@ export function getPriceBreakKey({packId, minQty}: {packId: string | null; minQt
   return `${packId ?? ''}_${minQty}`;
 }
 
+/** Returns the breaks for single units and for the packs that `product` has now. */
+export function filterCurrentBreaks(priceBreaks: readonly PriceBreak[], {packs}: Product): PriceBreak[] {
+  return priceBreaks.filter(({packId}) => packId === null || packs.some(pack => pack.id === packId));
+}
+
 /** Returns `price` raised by `changeBp`, or lowered when it is negative. */
 export function calculateChangedPrice(price: number, changeBp: number): number {
   return Math.min(applyRateBp(price, BASIS_POINTS + changeBp), MAX_UNIT_PRICE);

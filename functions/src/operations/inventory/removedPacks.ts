@@ -1,0 +1,48 @@
+import {checkActive, filterCurrentBreaks, getProduct, QUERIES, type Product} from '@cratewell/domain';
+import {differenceBy} from 'es-toolkit';
+
+import type {OperationContext} from '../../runner/OperationContext';
+import type {UnitOfWork} from '../../runner/UnitOfWork';
+
+const MAX_REMOVED_PACKS = 20;
+
+/** Updates `removedPacks` after an edit of a product, and deletes the price breaks of the packs that it removed. */
+export async function recordRemovedPacks(unit: UnitOfWork, before: Product, after: Product): Promise<void> {
+  const earlierPacks = [...before.packs, ...(before.removedPacks ?? [])];
+  const removedPacks = differenceBy(earlierPacks, after.packs, pack => pack.id).slice(0, MAX_REMOVED_PACKS);
+  if (before.removedPacks || removedPacks.length > 0) {
+    unit.update('products', after.id, {removedPacks});
+  }
+  if (differenceBy(before.packs, after.packs, pack => pack.id).length === 0) {
+    return;
+  }
+  for (const prices of await unit.query(QUERIES.pricesOfProduct({where: {productId: after.id}}))) {
+    const priceBreaks = filterCurrentBreaks(prices.priceBreaks, after);
+    if (priceBreaks.length < prices.priceBreaks.length) {
+      unit.edit('prices', prices.id, {priceBreaks});
+    }
+  }
+}
+
+/**
+ * Returns the products of a queueable operation's `lines`, with their removed packs among `packs`.
+ * A line with a removed pack is an `inactiveRecord` violation, so an offline operation still posts.
+ */
+export async function loadLineProducts(
+  context: OperationContext,
+  lines: readonly {productId: string; packId?: string | null}[],
+): Promise<Map<string, Product>> {
+  const productsById = await context.unit.getMany(
+    'products',
+    lines.map(line => line.productId),
+  );
+  for (const {productId, packId} of lines) {
+    const product = getProduct(productsById, productId);
+    const pack = product.removedPacks?.find(({id}) => id === packId);
+    if (pack) {
+      context.enforce(checkActive([{id: productId, name: `${product.name} (${pack.name})`, active: false}]));
+      productsById.set(productId, {...product, packs: [...product.packs, pack]});
+    }
+  }
+  return productsById;
+}

@@ -1,0 +1,98 @@
+import {randomUUID} from 'node:crypto';
+
+import {
+  addCustomer,
+  addProduct,
+  addWarehouse,
+  buildLine,
+  buildProductPayload,
+  buildRefusal,
+  buildSale,
+  EmulatorBusiness,
+} from '../../../test/support/fixtures';
+import {buildCount, buildCountLine, buildOfflineOptions, CASE_OF_12, getOnHand} from './fixtures';
+
+const UNIT_BREAK = {minQty: 10, unitPrice: 900, packId: null};
+
+let business;
+let product;
+
+async function savePacks(packs) {
+  const {id, version, sku} = await business.getRecord('products', product.id);
+  await business.admin.post('saveProduct', buildProductPayload({id, version, sku, packs}));
+}
+
+function buildCaseSale() {
+  return buildSale(business, [buildLine(product, {packId: 'case', unitPrice: CASE_OF_12.salePrice})]);
+}
+
+beforeAll(async () => {
+  business = await EmulatorBusiness.create();
+});
+
+beforeEach(async () => {
+  product = await addProduct(business, {onHand: 100, packs: [CASE_OF_12]});
+});
+
+test('removing a pack deletes its price breaks', async () => {
+  await business.admin.post('savePriceList', {id: 'trade', version: 0, name: 'Trade', discountBp: 0});
+  const priceBreaks = [UNIT_BREAK, {minQty: 5, unitPrice: 9000, packId: 'case'}];
+  const {id} = await business.admin.post('savePrices', {
+    priceListId: 'trade',
+    productId: product.id,
+    version: 0,
+    priceBreaks,
+  });
+  await savePacks([]);
+  expect((await business.getRecord('prices', id)).priceBreaks).toEqual([UNIT_BREAK]);
+});
+
+describe('a removed pack', () => {
+  beforeEach(() => savePacks([]));
+
+  test('is refused online', async () => {
+    await expect(business.admin.post('postSale', buildCaseSale())).rejects.toMatchObject(
+      buildRefusal('inactiveRecord', {name: 'Olive oil (Case)'}),
+    );
+  });
+
+  test('flags an offline sale', async () => {
+    expect((await business.admin.post('postSale', buildCaseSale(), buildOfflineOptions())).flags).toEqual([
+      'inactiveRecord',
+    ]);
+  });
+
+  test('keeps its size in an offline sale', async () => {
+    await business.admin.post('postSale', buildCaseSale(), buildOfflineOptions());
+    expect(await getOnHand(business, product)).toBe(88);
+  });
+
+  test('keeps its size in an offline order', async () => {
+    const {id, warehouseId, lines} = buildCaseSale();
+    const order = {id, version: 0, warehouseId, lines, customerId: (await addCustomer(business)).id};
+    await business.admin.post('saveSalesOrder', order, buildOfflineOptions());
+    expect((await business.getRecord('salesDocs', id)).lines).toMatchObject([{unitCount: 12}]);
+  });
+
+  test('keeps its size in an offline transfer', async () => {
+    const transfer = {
+      id: randomUUID(),
+      fromWarehouseId: business.warehouseId,
+      toWarehouseId: (await addWarehouse(business)).id,
+      lines: [{productId: product.id, packId: 'case', qty: 2}],
+    };
+    await business.admin.post('transferStock', transfer, buildOfflineOptions());
+    expect(await getOnHand(business, product)).toBe(76);
+  });
+
+  test('keeps its size in an offline count', async () => {
+    const count = buildCount(business, [buildCountLine(product, 3, {packId: 'case'})]);
+    await business.admin.post('postStockCount', count, buildOfflineOptions());
+    expect(await getOnHand(business, product)).toBe(36);
+  });
+
+  test('sells again once it is added back', async () => {
+    await savePacks([CASE_OF_12]);
+    expect((await business.admin.post('postSale', buildCaseSale())).flags).toEqual([]);
+  });
+});
