@@ -9,6 +9,7 @@ export const PRICE_EXPORT_COLUMNS: readonly ExportColumn<PriceRow>[] = [
   {header: IMPORT_HEADERS.prices.sku, type: 'text', getValue: row => row.product.sku},
   {header: prices.product, type: 'text', getValue: row => row.product.name},
   {header: IMPORT_HEADERS.prices.pack, type: 'text', getValue: row => row.pack?.name ?? null},
+  {header: IMPORT_HEADERS.prices.unitCount, type: 'number', getValue: row => row.pack?.unitCount ?? null},
   {header: IMPORT_HEADERS.prices.minQty, type: 'number', getValue: row => row.minQty},
   {header: IMPORT_HEADERS.prices.unitPrice, type: 'money', getValue: row => row.unitPrice},
 ];

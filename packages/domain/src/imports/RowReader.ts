@@ -1,12 +1,12 @@
 import type {z} from 'zod';
 
-import type {ColumnMapping} from './columns';
+import {listByName, type ColumnMapping} from './columns';
 import {CellError, type ImportIssue, type ImportIssueCode} from './errors';
 import type {ImportField} from './fields';
 import type {NumberFormat} from './numbers';
 import {getCellText, type ImportCell} from './readFile';
 import type {ImportRow} from './table';
-import {checkCell, type DateOrder} from './values';
+import {checkCell, parseTextCell, type DateOrder} from './values';
 
 const MAX_QUOTED_LENGTH = 40;
 
@@ -69,6 +69,25 @@ export class RowReader {
       this.addError(error.code, column, `${this.quote(column)} ${error.message}`);
       return undefined;
     }
+  }
+
+  /** Returns the one record that the cell names. `noun` is for the error. Without `records`, any name is accepted. */
+  readNamedRecord<Named extends {name: string}>(
+    field: ImportField,
+    records: readonly Named[] | undefined,
+    noun: string,
+  ): Named | undefined {
+    const name = this.read(field, parseTextCell);
+    if (!name || !records) {
+      return undefined;
+    }
+    const matches = listByName(records, name);
+    if (matches.length === 0) {
+      this.addError('notFound', field, `No ${noun} is named ${this.quote(field)}.`);
+    } else if (matches.length > 1) {
+      this.addError('ambiguousRecord', field, `More than one ${noun} is named ${this.quote(field)}. Rename one.`);
+    }
+    return matches[0];
   }
 
   /** Fills the blank cells of `fields` from `parent`. */

@@ -63,11 +63,12 @@ export function matchHeader(type: ImportType, header: string): HeaderMatch | nul
   return qualifiedMatch ? {...qualifiedMatch, qualifier} : null;
 }
 
-export function findByName<Named extends {name: string}>(records: readonly Named[], name: string): Named | undefined {
-  return (
-    records.find(record => record.name === name) ??
-    records.find(record => normalizeHeader(record.name) === normalizeHeader(name))
-  );
+/** Returns the records with exactly that name, or else those that differ only in case, accents and punctuation. */
+export function listByName<Named extends {name: string}>(records: readonly Named[], name: string): Named[] {
+  const exactMatches = records.filter(record => record.name === name);
+  return exactMatches.length > 0
+    ? exactMatches
+    : records.filter(record => normalizeHeader(record.name) === normalizeHeader(name));
 }
 
 /** Returns the best of one field's matches. Equal headers are all kept, so that `checkColumns` asks for a choice. */
@@ -98,7 +99,8 @@ export function matchColumns(
     const selectedMatches = warehouseMatches.length > 0 ? warehouseMatches : selectMatches(fieldMatches);
     const defaultWarehouse = selectedMatches.length === 1 || warehouses.length === 1 ? warehouses[0] : undefined;
     for (const {field, qualifier, columnIndex} of selectedMatches) {
-      const warehouse = (qualifier ? findByName(warehouses, qualifier) : undefined) ?? defaultWarehouse;
+      const namedWarehouses = qualifier ? listByName(warehouses, qualifier) : [];
+      const warehouse = namedWarehouses.length > 1 ? undefined : (namedWarehouses[0] ?? defaultWarehouse);
       mapping[columnIndex] = field === 'openingQty' ? {field, warehouseId: warehouse?.id} : {field};
     }
   }

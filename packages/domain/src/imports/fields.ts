@@ -74,6 +74,7 @@ const FIELDS = {
   prices: {
     sku: SKU_HEADERS,
     pack: ['Pack', 'Pack name'],
+    unitCount: ['Units per pack'],
     minQty: ['Minimum quantity', 'Minimum qty', 'Min quantity', 'Min qty', 'From quantity', 'Quantity', 'Qty'],
     unitPrice: ['Price', 'Unit price', 'List price', 'Selling price', 'Sale price'],
   },

@@ -75,3 +75,9 @@ test('the Cratewell ID finds a customer under a new name', async () => {
   const plan = await planCustomers(['Cratewell ID,Name', 'ann,Ann Ray'], [ANN]);
   expect(listPayloads(plan)).toMatchObject([{id: 'ann', name: 'Ann Ray'}]);
 });
+
+test('a name that two price lists share is an error', async () => {
+  const priceLists = ['old', 'new'].map(id => ({id, name: 'Trade'}));
+  const {rows} = await planFile('customers', 'Name,Price list\nBob,Trade', {existing: {priceLists}});
+  expect(rows).toMatchObject([{status: 'error', issues: [{code: 'ambiguousRecord'}]}]);
+});

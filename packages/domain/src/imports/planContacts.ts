@@ -1,23 +1,18 @@
 import {MAX_TOTAL} from '../limits';
 import {OPERATIONS} from '../operations';
 import type {Customer} from '../sales/records';
-import {findByName} from './columns';
 import {createContactMatcher, readContactValues} from './contacts';
 import {parseMoneyCell} from './numbers';
 import {acceptRow, DuplicateRowIndex, failRow, type ImportOptions, type RowPlanner} from './planning';
 import type {RowReader} from './RowReader';
-import {parseBooleanCell, parseCodeCell, parseDateCell, parseDayCountCell, parseTextCell} from './values';
+import {parseBooleanCell, parseCodeCell, parseDateCell, parseDayCountCell} from './values';
 
 type CustomerTerms = Partial<
   Pick<Customer, 'taxId' | 'creditLimit' | 'paymentTermsDays' | 'priceListId' | 'taxExempt'>
 >;
 
 function readCustomerTerms(row: RowReader, {existing: {priceLists}}: ImportOptions): CustomerTerms {
-  const priceListName = row.read('priceList', parseTextCell);
-  const priceList = priceListName ? findByName(priceLists ?? [], priceListName) : undefined;
-  if (priceListName && priceLists && !priceList) {
-    row.addError('notFound', 'priceList', `No price list is named ${row.quote('priceList')}.`);
-  }
+  const priceList = row.readNamedRecord('priceList', priceLists, 'price list');
   const isTaxable = row.read('taxable', parseBooleanCell);
   return {
     taxId: row.read('taxId', parseCodeCell),

@@ -34,3 +34,10 @@ test('a stored break of a removed pack is dropped', async () => {
   const plan = await planPrices(['OIL-1,,1,9'], {priceBreaks: [{minQty: 1, unitPrice: 50_000, packId: 'pallet'}]});
   expect(listPayloads(plan)[0].priceBreaks).toEqual([UNIT_BREAK]);
 });
+
+test('a name that two packs share is an error without their size', async () => {
+  const {rows} = await planPrices(['OIL-1,Case,1,80'], {
+    packs: [CASE_OF_12, {id: 'large', name: 'Case', unitCount: 24}],
+  });
+  expect(rows).toMatchObject([{status: 'error', issues: [{code: 'ambiguousRecord'}]}]);
+});

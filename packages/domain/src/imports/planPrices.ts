@@ -1,17 +1,38 @@
 import {normalizeSku} from '../codes';
+import type {Pack, Product} from '../inventory/records';
 import {MAX_UNIT_PRICE} from '../limits';
 import {OPERATIONS} from '../operations';
 import {filterCurrentBreaks} from '../wholesale/pricing';
 import type {PriceBreak} from '../wholesale/records';
-import {findByName} from './columns';
+import {listByName} from './columns';
 import {ImportFileError} from './errors';
+import {IMPORT_HEADERS} from './fields';
 import {parseMoneyCell, parseQtyCell} from './numbers';
 import {acceptRow, DuplicateRowIndex, failRow, type ImportOptions, type RowPlanner} from './planning';
+import type {RowReader} from './RowReader';
 import {parseCodeCell, parseTextCell} from './values';
 
 interface PricesLine {
   op: 'savePrices';
   payload: {priceListId: string; productId: string; version: number; priceBreaks: PriceBreak[]};
+}
+
+/** Returns the pack that a row names, or undefined for single units and after recording an error. */
+function readPack(row: RowReader, product: Product): Pack | undefined {
+  const name = row.read('pack', parseTextCell);
+  if (!name) {
+    return undefined;
+  }
+  const unitCount = row.read('unitCount', parseQtyCell);
+  const packs = listByName(product.packs, name).filter(pack => unitCount === undefined || pack.unitCount === unitCount);
+  if (packs.length === 0) {
+    const size = unitCount === undefined ? '' : ` with ${unitCount} units`;
+    row.addError('notFound', 'pack', `${product.name} has no pack named ${row.quote('pack')}${size}.`);
+  } else if (packs.length > 1) {
+    const message = `${product.name} has ${packs.length} packs named ${row.quote('pack')}. Fill in “${IMPORT_HEADERS.prices.unitCount}”, or rename one of them.`;
+    row.addError('ambiguousRecord', 'pack', message);
+  }
+  return packs[0];
 }
 
 /** Each row adds or replaces one price break. Those that the file does not mention stay. */
@@ -34,17 +55,14 @@ export function createPricePlanner({existing, priceListId}: ImportOptions): RowP
     row.requireValue('sku', 'The SKU is missing.');
     row.requireValue('unitPrice', 'The price is missing.');
     const sku = row.read('sku', parseCodeCell);
-    const packName = row.read('pack', parseTextCell);
     const minQty = row.read('minQty', parseQtyCell) ?? 1;
     const unitPrice = row.read('unitPrice', (cell, format) => parseMoneyCell(cell, format, {max: MAX_UNIT_PRICE}));
     const product = productsBySku.get(normalizeSku(sku ?? ''));
-    const packId = findByName(packName ? (product?.packs ?? []) : [], packName ?? '')?.id ?? null;
     if (!product && row.errors.length === 0) {
       row.addError('notFound', 'sku', `No product has the SKU ${row.quote('sku')}.`);
     }
-    if (product && packName && !packId) {
-      row.addError('notFound', 'pack', `${product.name} has no pack named ${row.quote('pack')}.`);
-    }
+    const pack = product && readPack(row, product);
+    const packId = pack?.id ?? null;
     if (!product || unitPrice === undefined || row.errors.length > 0) {
       return failRow(row);
     }
@@ -68,7 +86,7 @@ export function createPricePlanner({existing, priceListId}: ImportOptions): RowP
     line.payload = payload;
     linesByProductId.set(product.id, line);
     duplicateRows.add(key, row, {unitPrice});
-    const price = {sku: product.sku, productName: product.name, packName: packName ?? null, minQty, unitPrice};
+    const price = {sku: product.sku, productName: product.name, packName: pack?.name ?? null, minQty, unitPrice};
     return {...acceptRow(row, line, {unitPrice}, current), price};
   };
 }

@@ -164,3 +164,16 @@ test('a WooCommerce export gives variations at the regular price, in their paren
     {line: {payload: {sku: 'cap-red', salePrice: 1800, category: 'Hats'}}},
   ]);
 });
+
+test('a stock column needs a choice when two warehouses have its name', async () => {
+  const warehouses = [MAIN_WAREHOUSE, {...MAIN_WAREHOUSE, id: 'second'}];
+  await expect(
+    planFile('products', 'SKU,Name,Price,Stock [Main]\nA,Rice,1,5', {existing: {warehouses}}),
+  ).rejects.toMatchObject({code: 'warehouseRequired'});
+});
+
+test('an unchanged cost is not sent, so it cannot overwrite a receipt that posts after the preview', async () => {
+  const existing = {products: [OIL], productCosts: [{id: 'oil', avgCost: 600}]};
+  const [payload] = listPayloads(await planFile('products', 'SKU,Price,Cost\nOIL-1,12,6', {existing}));
+  expect(payload.avgCost).toBeUndefined();
+});

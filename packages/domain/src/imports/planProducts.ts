@@ -121,6 +121,7 @@ export function createProductPlanner({business, existing, createId, generateSkus
       row.requireValue('name', 'A new product needs a name.');
       row.requireValue('salePrice', 'A new product needs a price.');
     }
+    const currentValues = current && {...current, avgCost: avgCostsById.get(current.id) ?? 0};
     const fields = mergeFields(defaults, current, values);
     const payload = {
       id: current?.id ?? createId(),
@@ -134,7 +135,8 @@ export function createProductPlanner({business, existing, createId, generateSkus
       active: fields.active,
       barcode: values.barcode,
       category: values.category,
-      avgCost: values.avgCost,
+      // A receipt changes the average cost without raising `version`, so an unchanged one is not sent.
+      avgCost: values.avgCost === currentValues?.avgCost ? undefined : values.avgCost,
       tracksStock: values.tracksStock,
       openingStock:
         !current && stockCells.length > 0 ? buildOpeningStock(row, stockCells, fields.tracksStock) : undefined,
@@ -147,7 +149,6 @@ export function createProductPlanner({business, existing, createId, generateSkus
     if (barcodeKey) {
       ownersByBarcode.set(barcodeKey, {skuKey, name: `${fields.name} in row ${row.rowNumber}`});
     }
-    const currentValues = current && {...current, avgCost: avgCostsById.get(current.id) ?? 0};
     return acceptRow(row, {op: 'saveProduct', payload}, values, currentValues);
   };
 }

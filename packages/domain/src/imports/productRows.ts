@@ -1,7 +1,6 @@
 import {MAX_QTY, MAX_UNIT_PRICE} from '../limits';
 import {roundQty} from '../quantity';
 import {foldText} from '../search';
-import {findByName} from './columns';
 import {CellError} from './errors';
 import {parseMoneyCell, parsePercentCell, parseQtyCell, type NumberFormat} from './numbers';
 import {hashText, type ExistingRecords} from './planning';
@@ -81,12 +80,8 @@ export function readProductValues(row: RowReader): ProductValues {
 
 /** Reads the stock columns. A warehouse named in the row replaces that of the column. */
 export function readStockCells(row: RowReader, {warehouses}: ExistingRecords): StockCell[] {
-  const warehouseName = row.read('warehouse', parseTextCell);
-  const activeWarehouses = warehouses?.filter(({active}) => active) ?? [];
-  const rowWarehouse = warehouseName ? findByName(activeWarehouses, warehouseName) : undefined;
-  if (warehouseName && warehouses && !rowWarehouse) {
-    row.addError('notFound', 'warehouse', `No active warehouse is named ${row.quote('warehouse')}.`);
-  }
+  const activeWarehouses = warehouses?.filter(({active}) => active);
+  const rowWarehouse = row.readNamedRecord('warehouse', activeWarehouses, 'active warehouse');
   return row.layout.mapping.flatMap((column, columnIndex) => {
     if (!column?.warehouseId) {
       return [];
