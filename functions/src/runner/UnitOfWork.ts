@@ -11,20 +11,10 @@ import {
   type RecordQuery,
   type Records,
 } from '@cratewell/domain';
-import type {DocumentReference, Transaction} from 'firebase-admin/firestore';
 
-import {getBusinessReference} from '../firebaseAdmin';
-import {buildFirestoreQuery} from '../firestoreQuery';
-
-interface Write extends RecordKey {
-  record: BaseRecord;
-}
+import {getRecordPath, type CachedTransaction, type RecordWrite} from './CachedTransaction';
 
 type Changes<Collection extends CollectionName> = Partial<RecordFields<Records[Collection]>>;
-
-function getPath(collection: CollectionName, id: string): string {
-  return `${collection}/${id}`;
-}
 
 function compareCursors(a: readonly FieldValue[], b: readonly FieldValue[]): number {
   const index = a.findIndex((value, valueIndex) => value !== b[valueIndex]);
@@ -32,46 +22,21 @@ function compareCursors(a: readonly FieldValue[], b: readonly FieldValue[]): num
 }
 
 /**
- * One business's records inside one Firestore transaction. Reads are cached and see earlier
- * writes; writes are buffered until `commit`. Returned records are shared and must not be mutated.
+ * One business's records inside one Firestore transaction. Reads see earlier writes, and
+ * writes are buffered until `commit`. Returned records are shared and must not be mutated.
  */
 export class UnitOfWork {
   /** The server's time for the whole transaction. */
   readonly now = new Date().toISOString();
-  /** Stamped as `updatedBy`. */
-  userId: string;
-  private readonly storedRecords = new Map<string, BaseRecord | undefined>();
-  private writes = new Map<string, Write>();
-  private storedBusiness!: Business;
-  private currentBusiness!: Business;
+  private writes = new Map<string, RecordWrite>();
+  private currentBusiness: Business;
 
-  private constructor(
-    private readonly transaction: Transaction,
-    readonly businessId: string,
-    userId: string,
+  constructor(
+    private readonly transaction: CachedTransaction,
+    /** Stamped as `updatedBy`. */
+    public userId: string,
   ) {
-    this.userId = userId;
-  }
-
-  /** Reads the business document, which serializes its writers, and `keys` in the same request. */
-  static async open(
-    transaction: Transaction,
-    businessId: string,
-    userId: string,
-    keys: readonly RecordKey[],
-  ): Promise<UnitOfWork> {
-    const unit = new UnitOfWork(transaction, businessId, userId);
-    const paths = unit.getUnloadedPaths(keys);
-    const [business, ...snapshots] = await transaction.getAll(
-      getBusinessReference(businessId),
-      ...paths.map(path => unit.getReference(path)),
-    );
-    if (!business?.exists) {
-      throw new RefusalError('forbidden', `Business ${businessId} does not exist.`);
-    }
-    unit.storedBusiness = unit.currentBusiness = business.data() as Business;
-    paths.forEach((path, index) => unit.storedRecords.set(path, snapshots[index]?.data() as BaseRecord | undefined));
-    return unit;
+    this.currentBusiness = transaction.business;
   }
 
   get business(): Business {
@@ -80,38 +45,34 @@ export class UnitOfWork {
 
   /** The `changeSeq` that this transaction stamps on its writes. */
   get changeSeq(): number {
-    return this.storedBusiness.changeSeq + 1;
+    return this.transaction.business.changeSeq + 1;
   }
 
   /** Reads the records that are not cached yet, in one request. */
-  async load(keys: readonly RecordKey[]): Promise<void> {
-    const paths = this.getUnloadedPaths(keys);
-    if (paths.length > 0) {
-      const snapshots = await this.transaction.getAll(...paths.map(path => this.getReference(path)));
-      paths.forEach((path, index) => this.storedRecords.set(path, snapshots[index]?.data() as BaseRecord | undefined));
-    }
+  load(keys: readonly RecordKey[]): Promise<void> {
+    return this.transaction.loadRecords(keys.filter(key => !this.isWritten(key)));
   }
 
   /** Returns a record that was already loaded or written, or undefined when it does not exist. */
   peek<Collection extends CollectionName>(collection: Collection, id: string): Records[Collection] | undefined {
-    const write = this.writes.get(getPath(collection, id));
+    const write = this.writes.get(getRecordPath({collection, id}));
     return write ? (write.record as Records[Collection]) : this.peekStored(collection, id);
   }
 
   /** Returns a loaded record as it was before this transaction. */
   peekStored<Collection extends CollectionName>(collection: Collection, id: string): Records[Collection] | undefined {
-    const path = getPath(collection, id);
-    if (!this.storedRecords.has(path) && !this.writes.has(path)) {
-      throw new Error(`${path} was read before it was loaded.`);
+    const key = {collection, id};
+    if (!this.transaction.isLoaded(key) && !this.isWritten(key)) {
+      throw new Error(`${getRecordPath(key)} was read before it was loaded.`);
     }
-    return this.storedRecords.get(path) as Records[Collection] | undefined;
+    return this.transaction.getRecord(key) as Records[Collection] | undefined;
   }
 
   /** As `peek`, but refuses with `notFound`. */
   require<Collection extends CollectionName>(collection: Collection, id: string): Records[Collection] {
     const record = this.peek(collection, id);
     if (!record) {
-      throw new RefusalError('notFound', `${getPath(collection, id)} does not exist.`, {recordId: id});
+      throw new RefusalError('notFound', `${getRecordPath({collection, id})} does not exist.`, {recordId: id});
     }
     return record;
   }
@@ -147,21 +108,16 @@ export class UnitOfWork {
     const writtenRecords = this.listWritten(collection);
     // Each buffered write can remove one stored match, so that many more are fetched.
     const page = limit === Infinity ? undefined : {limit: limit + writtenRecords.length};
-    const snapshot = await this.transaction.get(buildFirestoreQuery(this.businessId, query, page));
-    const records = writtenRecords.filter(record => matchesQuery(query, record));
-    for (const document of snapshot.docs) {
-      const path = getPath(collection, document.id);
-      const record = document.data() as Records[Collection];
-      this.storedRecords.set(path, record);
-      if (!this.writes.has(path)) {
-        records.push(record);
-      }
-    }
+    const storedRecords = await this.transaction.runQuery(query, page);
+    const records = [
+      ...writtenRecords.filter(record => matchesQuery(query, record)),
+      ...storedRecords.filter(({id}) => !this.isWritten({collection, id})),
+    ];
     const sign = direction === 'asc' ? 1 : -1;
     return records.sort((a, b) => sign * compareCursors(getCursor(query, a), getCursor(query, b))).slice(0, limit);
   }
 
-  iterateWrites(): Iterable<Write> {
+  iterateWrites(): Iterable<RecordWrite> {
     return this.writes.values();
   }
 
@@ -177,7 +133,7 @@ export class UnitOfWork {
     id: string,
     fields: RecordFields<Records[Collection]>,
   ): Records[Collection] {
-    return this.write(collection, id, {...fields, id, businessId: this.businessId, createdAt: this.now, version: 1});
+    return this.write(collection, id, {...fields, id, businessId: this.business.id, createdAt: this.now, version: 1});
   }
 
   /** Changes figures that the server maintains; `version` stays. */
@@ -245,17 +201,11 @@ export class UnitOfWork {
 
   /** Passes the buffered writes and the new change sequence numbers to the transaction. */
   commit(): void {
-    if (this.writes.size === 0 && this.currentBusiness === this.storedBusiness) {
+    if (this.writes.size === 0 && this.currentBusiness === this.transaction.business) {
       return;
     }
-    for (const [path, {record}] of this.writes) {
-      this.transaction.set(this.getReference(path), record);
-    }
-    this.transaction.set(getBusinessReference(this.businessId), {
-      ...this.business,
-      ...this.getStamp(),
-      changeSeqByCollection: this.getChangeSeqByCollection(),
-    });
+    const business = {...this.business, ...this.getStamp(), changeSeqByCollection: this.getChangeSeqByCollection()};
+    this.transaction.writeRecords(business, this.writes.values());
   }
 
   private write<Collection extends CollectionName>(
@@ -264,7 +214,7 @@ export class UnitOfWork {
     fields: object,
   ): Records[Collection] {
     const record = {...fields, ...this.getStamp()} as Records[Collection];
-    this.writes.set(getPath(collection, id), {collection, id, record});
+    this.writes.set(getRecordPath({collection, id}), {collection, id, record});
     return record;
   }
 
@@ -272,12 +222,7 @@ export class UnitOfWork {
     return {updatedAt: this.now, updatedBy: this.userId, changeSeq: this.changeSeq};
   }
 
-  private getUnloadedPaths(keys: readonly RecordKey[]): string[] {
-    const paths = new Set(keys.map(({collection, id}) => getPath(collection, id)));
-    return [...paths].filter(path => !this.storedRecords.has(path) && !this.writes.has(path));
-  }
-
-  private getReference(path: string): DocumentReference {
-    return getBusinessReference(this.businessId).firestore.doc(`businesses/${this.businessId}/${path}`);
+  private isWritten(key: RecordKey): boolean {
+    return this.writes.has(getRecordPath(key));
   }
 }

@@ -4,6 +4,7 @@ import {Mutex} from 'async-mutex';
 import {getDatabase} from '../firebaseAdmin';
 import {updateLowStockCount} from '../posting/lowStock';
 import {requireActiveMember, type Caller} from './authorization';
+import {CachedTransaction} from './CachedTransaction';
 import {UnitOfWork} from './UnitOfWork';
 
 /** Lowers contention within one instance. Correctness rests on the transaction alone. */
@@ -21,10 +22,8 @@ export async function runBusinessTransaction<Result>(
   try {
     return await mutex.runExclusive(() =>
       getDatabase().runTransaction(async transaction => {
-        const unit = await UnitOfWork.open(transaction, businessId, userId, [
-          {collection: 'members', id: userId},
-          ...keys,
-        ]);
+        const initialKeys: RecordKey[] = [{collection: 'members', id: userId}, ...keys];
+        const unit = new UnitOfWork(await CachedTransaction.open(transaction, businessId, initialKeys), userId);
         const result = await work(unit, requireActiveMember(caller, unit.peek('members', userId)));
         await updateLowStockCount(unit);
         unit.commit();

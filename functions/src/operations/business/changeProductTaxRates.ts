@@ -19,6 +19,6 @@ export const changeProductTaxRates: OperationHandler<'changeProductTaxRates'> = 
         });
       }
     }
-    return {id: unit.businessId};
+    return {id: unit.business.id};
   },
 };

@@ -23,6 +23,6 @@ export const repriceProducts: OperationHandler<'repriceProducts'> = {
       unit.edit('products', productId, prices);
       auditPrices(context, product, {...product, ...prices});
     }
-    return {id: unit.businessId, lineErrors};
+    return {id: unit.business.id, lineErrors};
   },
 };
