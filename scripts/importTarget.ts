@@ -1,18 +1,15 @@
 import {
-  getCollectionQuery,
   IMPORT_COLLECTIONS,
   RefusalError,
   type Business,
-  type CollectionName,
   type ExistingRecords,
   type ImportRequest,
   type ImportType,
   type OperationResult,
-  type Records,
 } from '@cratewell/domain';
 
 import {getBusinessReference} from '../functions/src/firebaseAdmin';
-import {scanRecords} from '../functions/src/firestoreQuery';
+import {readAllRecords} from '../functions/src/firestoreQuery';
 import {runOperations} from '../functions/src/runner/runOperations';
 
 export interface ImportTarget {
@@ -23,26 +20,17 @@ export interface ImportTarget {
   postOperation?: (request: ImportRequest) => Promise<OperationResult>;
 }
 
-async function listRecords<Collection extends CollectionName>(
-  businessId: string,
-  collection: Collection,
-): Promise<Records[Collection][]> {
-  const records: Records[Collection][] = [];
-  for await (const record of scanRecords(businessId, getCollectionQuery(collection))) {
-    records.push(record);
-  }
-  return records;
-}
-
 /** Reads what an import of `type` needs from a business. Operations are posted as its first active admin. */
 export async function loadImportTarget(businessId: string, type: ImportType): Promise<ImportTarget> {
   const business = (await getBusinessReference(businessId).get()).data() as Business | undefined;
-  const admin = (await listRecords(businessId, 'members')).find(({role, active}) => active && role === 'admin');
+  const admin = (await readAllRecords(businessId, 'members')).find(({role, active}) => active && role === 'admin');
   if (!business || !admin) {
     throw new Error(`Business ${businessId} does not exist or has no active admin.`);
   }
   const existing: ExistingRecords = Object.fromEntries(
-    await Promise.all(IMPORT_COLLECTIONS[type].map(async name => [name, await listRecords(businessId, name)] as const)),
+    await Promise.all(
+      IMPORT_COLLECTIONS[type].map(async name => [name, await readAllRecords(businessId, name)] as const),
+    ),
   );
   return {
     business,

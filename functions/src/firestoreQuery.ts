@@ -1,4 +1,5 @@
 import {
+  getCollectionQuery,
   getConditions,
   getCursor,
   type CollectionName,
@@ -57,4 +58,16 @@ export async function readRecordsById<Collection extends CollectionName>(
   return new Map(
     snapshots.filter(({exists}) => exists).map(snapshot => [snapshot.id, snapshot.data() as Records[Collection]]),
   );
+}
+
+/** Reads a whole collection, in id order. */
+export async function readAllRecords<Collection extends CollectionName>(
+  businessId: string,
+  collection: Collection,
+): Promise<Records[Collection][]> {
+  const records: Records[Collection][] = [];
+  for await (const record of scanRecords(businessId, getCollectionQuery(collection))) {
+    records.push(record);
+  }
+  return records;
 }

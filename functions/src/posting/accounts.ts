@@ -1,9 +1,8 @@
 import type {AccountEntry, PostingTime, RecordFields} from '@cratewell/domain';
-import {pickBy} from 'es-toolkit';
 
 import type {OperationContext} from '../runner/OperationContext';
 import type {UnitOfWork} from '../runner/UnitOfWork';
-import {addAmounts} from './dailyTotals';
+import {addOutstandingAmounts} from './amounts';
 
 /** The only way a loaded customer's `balance` changes, so it always equals the sum of their entries. */
 export function addAccountEntry(
@@ -20,8 +19,8 @@ export function addAccountEntry(
 
 /** Records that what a loaded customer owes on `dueDate` changed by `amount`. */
 export function changeOutstandingAmount(unit: UnitOfWork, customerId: string, dueDate: string, amount: number): void {
-  const amounts = addAmounts(unit.require('customers', customerId).outstandingByDueDate, {[dueDate]: amount});
+  const {outstandingByDueDate} = unit.require('customers', customerId);
   unit.update('customers', customerId, {
-    outstandingByDueDate: pickBy(amounts, sum => sum !== 0) as Record<string, number>,
+    outstandingByDueDate: addOutstandingAmounts(outstandingByDueDate, {[dueDate]: amount}),
   });
 }

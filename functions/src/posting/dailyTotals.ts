@@ -9,6 +9,7 @@ import {
 import {groupBy} from 'es-toolkit';
 
 import type {UnitOfWork} from '../runner/UnitOfWork';
+import {addAmounts} from './amounts';
 
 /**
  * With 20,000 distinct products in a day, a shard holds 2,500 entries: about 280 KB at the longest
@@ -51,18 +52,6 @@ export function addBreakdownEntries(
     const entry = entries.get(id) ?? [0, 0, 0];
     entries.set(id, [roundQty(entry[0] + count), entry[1] + revenue, entry[2] + cost]);
   }
-}
-
-/** Adds `changes` to `amounts` by key. */
-export function addAmounts(
-  amounts: Record<string, number> = {},
-  changes: Record<string, number> = {},
-): Record<string, number> {
-  const sums = {...amounts};
-  for (const [key, change] of Object.entries(changes)) {
-    sums[key] = (sums[key] ?? 0) + change;
-  }
-  return sums;
 }
 
 export async function addDailyTotals(unit: UnitOfWork, date: string, change: DailyTotalsChange): Promise<void> {

@@ -11,7 +11,7 @@ import {
 } from '@cratewell/domain';
 import {orderBy, sumBy} from 'es-toolkit';
 
-import {addAmounts} from '../posting/dailyTotals';
+import {addAmounts} from '../posting/amounts';
 import {sumBreakdowns} from './breakdowns';
 import type {BusinessSnapshot} from './BusinessSnapshot';
 

@@ -1,7 +1,6 @@
 import {
   addDaysToDate,
-  buildSalesDocFields,
-  buildSalesLines,
+  buildLoadedCart,
   checkActive,
   checkCashierPrices,
   checkCreditLimit,
@@ -11,11 +10,8 @@ import {
   hasPermission,
   sumUnitsByProduct,
   validateTenders,
-  type Customer,
-  type Payload,
-  type Product,
-  type RecordFields,
-  type SalesDoc,
+  type CartPayload,
+  type LoadedCart,
   type Violation,
 } from '@cratewell/domain';
 
@@ -24,37 +20,18 @@ import type {Effect} from '../../database/effects';
 import {findRecord, getRecords} from '../../database/records';
 import {createStockEffect, type PlanContext, type Planners} from './plan';
 
-type CartPayload = Pick<Payload<'holdSale'>, 'id' | 'warehouseId' | 'lines' | 'customerId'>;
-
-interface LoadedCart {
-  fields: RecordFields<SalesDoc>;
-  customer: Customer | null;
-  productsById: Map<string, Product>;
-}
-
 /** Resolves a cart's references in the cache, and builds it as a new held sale. */
 export async function loadCachedCart(
-  {id, warehouseId, customerId, lines}: CartPayload,
+  payload: CartPayload,
   {sql, member, clientOpId, time}: PlanContext,
 ): Promise<LoadedCart> {
   const productsById = await getRecords(
     sql,
     'products',
-    lines.map(line => line.productId),
+    payload.lines.map(line => line.productId),
   );
-  const customer = await findRecord(sql, 'customers', customerId);
-  const fields = buildSalesDocFields({
-    id,
-    kind: 'heldSale',
-    status: 'held',
-    warehouseId,
-    customer,
-    lines: buildSalesLines(lines, productsById),
-    clientOpId,
-    createdBy: member.userId,
-    ...time,
-  });
-  return {fields, customer, productsById};
+  const customer = await findRecord(sql, 'customers', payload.customerId);
+  return buildLoadedCart(payload, {customer, productsById}, {...time, clientOpId, createdBy: member.userId});
 }
 
 /** Returns the rules that a cart breaks and that an override lifts. */

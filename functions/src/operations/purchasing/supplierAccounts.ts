@@ -1,7 +1,6 @@
 import type {PostingTime, PurchaseOrder, RecordFields, SupplierEntry} from '@cratewell/domain';
-import {pickBy} from 'es-toolkit';
 
-import {addAmounts} from '../../posting/dailyTotals';
+import {addOutstandingAmounts} from '../../posting/amounts';
 import type {OperationContext} from '../../runner/OperationContext';
 
 type NewEntry = Omit<
@@ -25,9 +24,8 @@ export async function addSupplierEntry(
     purchaseOrderId: order.id,
     purchaseOrderNumber: order.number,
   });
-  const amounts = addAmounts(supplier.outstandingByDueDate, changesByDueDate);
   unit.update('suppliers', supplier.id, {
     balance: supplier.balance + entry.amount,
-    outstandingByDueDate: pickBy(amounts, amount => amount !== 0) as Record<string, number>,
+    outstandingByDueDate: addOutstandingAmounts(supplier.outstandingByDueDate, changesByDueDate),
   });
 }

@@ -1,3 +1,4 @@
+export * from './cart';
 export * from './saleChecks';
 export * from './tenders';
 export * from './scanCommand';
