@@ -1,7 +1,7 @@
 import {RefusalError, type RefusalDetails} from '@cratewell/domain';
 import {FirebaseError} from 'firebase/app';
 
-/** No usable answer arrived. The request may or may not have been applied, and is safe to repeat. */
+/** No usable response arrived. The request may or may not have been applied, and is safe to repeat. */
 export class ConnectionError extends Error {}
 
 /** A function ran and failed unexpectedly. */
@@ -44,7 +44,7 @@ export function translateError(error: unknown): unknown {
   if (/(^|\/)(permission-denied|unauthenticated)$/.test(error.code)) {
     return new RefusalError('forbidden', error.message);
   }
-  // The SDK also reports a network failure as `functions/internal`; only a function's own answer says "INTERNAL".
+  // The SDK also reports a network failure as `functions/internal`; only a function's own response has the message "INTERNAL".
   return error.code === 'functions/internal' && error.message.startsWith('INTERNAL')
     ? new ServerFaultError(error.message)
     : new ConnectionError(`${error.code}: ${error.message}`);

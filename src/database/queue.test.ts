@@ -32,7 +32,7 @@ beforeEach(async () => {
 
 afterEach(() => database.close());
 
-test('a refused entry holds back its indirect dependants', async () => {
+test('a refused entry blocks its indirect dependants', async () => {
   await queuePayloads([
     {id: 'customer'},
     {id: 'sale', customerId: 'customer'},
@@ -43,13 +43,13 @@ test('a refused entry holds back its indirect dependants', async () => {
   expect(await listSendableIds()).toEqual(['other']);
 });
 
-test('a refused entry does not hold back an earlier one that refers to it', async () => {
+test('a refused entry does not block an earlier one that refers to it', async () => {
   await queuePayloads([{id: 'sale', shiftId: 'shift'}, {id: 'shift'}]);
   await refuseQueuedEntry('shift');
   expect(await listSendableIds()).toEqual(['sale']);
 });
 
-test("another member's entry holds back its dependants", async () => {
+test("another member's entry blocks its dependants", async () => {
   await queuePayloads([{id: 'customer'}], 'colleague');
   await queuePayloads([{id: 'sale', customerId: 'customer'}, {id: 'other'}]);
   expect(await listSendableIds()).toEqual(['other']);

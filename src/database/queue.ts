@@ -157,13 +157,13 @@ export function requeueEntry(transaction: SqlTransaction, clientOpId: string): P
   );
 }
 
-/** Sends again what was set aside for a server fault, which unlike a refusal may have passed. */
+/** Requeues the entries that failed with a server fault, which unlike a refusal can be transient. */
 export function requeueFaultedEntries(transaction: SqlTransaction): Promise<void> {
   const statement = `UPDATE queue SET status = 'pending' WHERE status = 'refused' AND last_error ->> 'code' = 'internal'`;
   return updateQueue(transaction, statement, []);
 }
 
-/** Lets `senderId`, a manager, send the entries that `userId` left on the device. */
+/** Lets `senderId`, a manager, send the entries that `userId` queued. */
 export function reassignEntries(transaction: SqlTransaction, userId: string, senderId: string): Promise<void> {
   return updateQueue(transaction, 'UPDATE queue SET sender_id = ? WHERE user_id = ?', [senderId, userId]);
 }

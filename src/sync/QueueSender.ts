@@ -7,7 +7,7 @@ import {
   type OperationResult,
   type SerializedError,
 } from '@cratewell/domain';
-import {chunk} from 'es-toolkit';
+import {chunk, zip} from 'es-toolkit';
 
 import {ServerFaultError} from '../api/errors';
 import type {SqlTransaction} from '../database/Database';
@@ -23,12 +23,12 @@ import {
 import {acknowledgeEntries, deleteEntry, deleteSyncedEntries} from '../database/queueOutcomes';
 import type {SyncContext} from './syncState';
 
-/** How long a new operation waits for the server's answer before it counts as done offline. */
+/** How long a new operation waits for the server's response before it counts as done offline. */
 export const ONLINE_ATTEMPT_TIMEOUT_MS = 1500;
-/** Consecutive server faults after which a batch is sent singly, or a single entry is set aside. */
+/** Consecutive server faults after which a batch is sent singly, or a single entry is marked as refused. */
 const MAX_SERVER_FAULTS = 3;
 
-/** A user waiting for the answer. It lives in memory only, so after a restart every entry is an offline one. */
+/** A user waiting for the response. It lives in memory only, so after a restart every entry is an offline one. */
 interface OnlineAttempt {
   timer: ReturnType<typeof setTimeout>;
   resolve(result: OperationResult | null): void;
@@ -36,20 +36,45 @@ interface OnlineAttempt {
   onReverted?(transaction: SqlTransaction): Promise<void>;
 }
 
-/** Sends the queue in order and in batches, and records each answer. */
+/** An entry of a batch, with the server's outcome. `attempt` is present when a user still waits for it. */
+interface SentEntry {
+  entry: QueueEntry;
+  outcome: OperationOutcome;
+  wasOffline: boolean;
+  attempt: OnlineAttempt | undefined;
+}
+
+/** An entry stays pending when its online refusal came late, or when it depends on an entry that did not post. */
+async function recordRefusals(transaction: SqlTransaction, sentEntries: readonly SentEntry[]): Promise<void> {
+  const unpostedIds = new Set<unknown>();
+  for (const {entry, outcome, wasOffline, attempt} of sentEntries) {
+    if ('result' in outcome) {
+      continue;
+    }
+    if (attempt) {
+      await deleteEntry(transaction, entry.clientOpId);
+      await attempt.onReverted?.(transaction);
+    } else if (wasOffline && !getReferencedIds(entry.payload).some(id => unpostedIds.has(id))) {
+      await refuseEntry(transaction, entry.clientOpId, outcome.error);
+    }
+    unpostedIds.add(entry.payload.id);
+  }
+}
+
+/** Sends the queue in order and in batches, and records each outcome. */
 export class QueueSender {
   /** The highest `changeSeq` that the server has acknowledged. */
   acknowledgedChangeSeq = 0;
   private readonly onlineAttempts = new Map<string, OnlineAttempt>();
   private serverFaultCount = 0;
   /** Entries of a batch that kept failing; they are sent one at a time to find the cause. */
-  private suspectIds = new Set<string>();
+  private failedBatchIds = new Set<string>();
 
   constructor(private readonly context: SyncContext) {}
 
   /**
    * Makes the first sending of an entry an online one. Resolves to the result, or to null when no
-   * answer came in time. On a refusal the entry is deleted together with `onReverted`, and it rejects.
+   * response arrives in time. On a refusal the entry is deleted together with `onReverted`, and it rejects.
    */
   startOnlineAttempt(clientOpId: string, onReverted: OnlineAttempt['onReverted']): Promise<OperationResult | null> {
     return new Promise((resolve, reject) => {
@@ -58,7 +83,7 @@ export class QueueSender {
     });
   }
 
-  /** Lets the waiting user go on; the entry is sent again as an offline one. */
+  /** Resolves the attempt to null; the entry is sent again as an offline one. */
   endOnlineAttempt(clientOpId: string): void {
     this.takeAttempt(clientOpId)?.resolve(null);
   }
@@ -71,7 +96,7 @@ export class QueueSender {
   async sendBatch(): Promise<boolean> {
     const {backend, database, store} = this.context;
     const batch = takeBatch(await listSendableEntries(database, store.getState().member.userId));
-    const entries = batch.some(entry => this.suspectIds.has(entry.clientOpId)) ? batch.slice(0, 1) : batch;
+    const entries = batch.some(entry => this.failedBatchIds.has(entry.clientOpId)) ? batch.slice(0, 1) : batch;
     if (entries.length === 0) {
       return false;
     }
@@ -87,7 +112,14 @@ export class QueueSender {
       .catch((error: unknown) => this.handleFailure(entries, error));
     this.serverFaultCount = 0;
     if (response) {
-      await this.recordOutcomes(entries, requests, response.results);
+      await this.recordOutcomes(
+        zip(entries, requests, response.results).map(([entry, request, outcome]) => ({
+          entry,
+          outcome,
+          wasOffline: request.offline === true,
+          attempt: this.takeAttempt(entry.clientOpId),
+        })),
+      );
     }
     return true;
   }
@@ -113,7 +145,7 @@ export class QueueSender {
     return attempt;
   }
 
-  /** Rethrows `error`, unless it has isolated a failing entry so that the rest can go on. */
+  /** Rethrows `error`, unless it has isolated a failing entry so that the others can be sent. */
   private async handleFailure(entries: readonly QueueEntry[], error: unknown): Promise<null> {
     const {database} = this.context;
     const clientOpIds = entries.map(entry => entry.clientOpId);
@@ -130,63 +162,34 @@ export class QueueSender {
     if (onlyId && clientOpIds.length === 1) {
       await database.transact(transaction => refuseEntry(transaction, onlyId, lastError));
     } else {
-      this.suspectIds = new Set(clientOpIds);
+      this.failedBatchIds = new Set(clientOpIds);
     }
     return null;
   }
 
-  private async recordOutcomes(
-    entries: readonly QueueEntry[],
-    requests: readonly OperationRequest[],
-    outcomes: readonly OperationOutcome[],
-  ): Promise<void> {
-    const answers = entries.map((entry, index) => ({
-      entry,
-      outcome: outcomes[index],
-      wasOffline: requests[index]?.offline,
-      attempt: this.takeAttempt(entry.clientOpId),
-    }));
-    const results = answers.flatMap(({entry, outcome}) =>
-      outcome && 'result' in outcome ? [{...outcome.result, clientOpId: entry.clientOpId}] : [],
+  private async recordOutcomes(sentEntries: readonly SentEntry[]): Promise<void> {
+    const results = sentEntries.flatMap(({entry, outcome}) =>
+      'result' in outcome ? [{...outcome.result, clientOpId: entry.clientOpId}] : [],
     );
     try {
       await this.context.database.transact(async transaction => {
         await acknowledgeEntries(transaction, results);
-        const unpostedIds = new Set<unknown>();
-        for (const {entry, outcome, wasOffline, attempt} of answers) {
-          if (outcome && 'result' in outcome) {
-            this.acknowledgedChangeSeq = Math.max(this.acknowledgedChangeSeq, outcome.result.changeSeq);
-            continue;
-          }
-          if (attempt) {
-            await deleteEntry(transaction, entry.clientOpId);
-            await attempt.onReverted?.(transaction);
-          } else if (outcome && wasOffline && !getReferencedIds(entry.payload).some(id => unpostedIds.has(id))) {
-            await refuseEntry(transaction, entry.clientOpId, outcome.error);
-          }
-          // Otherwise it stays pending: its online refusal came late, or it depends on an entry that did not post.
-          unpostedIds.add(entry.payload.id);
-        }
-        // The answer to a repeated request can be older than the cache, so that no pull follows it.
+        await recordRefusals(transaction, sentEntries);
+        // The result of a repeated request can be older than the cache, so that no pull follows it.
         const {syncedChangeSeq, member} = this.context.store.getState();
         await deleteSyncedEntries(transaction, syncedChangeSeq, member.role);
       });
     } catch (error) {
-      answers.forEach(({attempt}) => attempt?.resolve(null));
+      sentEntries.forEach(({attempt}) => attempt?.resolve(null));
       throw error;
     }
-    for (const {outcome, attempt} of answers) {
-      if (outcome && 'result' in outcome) {
+    this.acknowledgedChangeSeq = Math.max(this.acknowledgedChangeSeq, ...results.map(result => result.changeSeq));
+    for (const {outcome, attempt} of sentEntries) {
+      if ('result' in outcome) {
         attempt?.resolve(outcome.result);
       } else {
-        const details = outcome?.error.details;
-        attempt?.reject(
-          new RefusalError(
-            details?.reason ?? 'validation',
-            outcome?.error.message ?? 'postOps returned no result.',
-            details,
-          ),
-        );
+        const {details, message} = outcome.error;
+        attempt?.reject(new RefusalError(details?.reason ?? 'validation', message, details));
       }
     }
   }

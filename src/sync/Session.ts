@@ -31,7 +31,7 @@ import {SETTING_KEYS, type SyncContext, type SyncState} from './syncState';
 import {waitForChange} from './waitForChange';
 
 export interface SubmitOptions {
-  /** Pass the same id when repeating an operation whose answer was lost. */
+  /** Pass the same id when repeating an operation whose response was lost. */
   clientOpId?: string;
   /** Runs in the transaction that queues the operation, such as clearing the cart. */
   onQueued?(transaction: SqlTransaction): Promise<void>;
@@ -39,7 +39,7 @@ export interface SubmitOptions {
   onReverted?(transaction: SqlTransaction): Promise<void>;
 }
 
-/** One member's work in one business: the cache, the queue and the loop that keeps them in step with the server. */
+/** One member's work in one business: the cache, the queue and the loop that synchronizes them with the server. */
 export class Session implements SyncContext {
   private readonly loop: SyncLoop;
 
@@ -127,7 +127,7 @@ export class Session implements SyncContext {
     this.loop.wake();
   }
 
-  /** Sends, as this member, what `userId` left on the device. The server allows it to managers. */
+  /** Sends, as this member, the entries that `userId` queued. The server allows it to managers. */
   async takeOverEntries(userId: string): Promise<void> {
     await this.database.transact(transaction => reassignEntries(transaction, userId, this.member.userId));
     this.retrySync();

@@ -82,7 +82,7 @@ export class SessionManager {
     await this.deviceDatabase.close();
   }
 
-  /** `userId` is the member of the session that asks. A late answer must not affect the next member's session. */
+  /** `userId` is the member of the session that asks. A late response must not affect the next member's session. */
   private async verifyMembership(userId: string, cause?: AccessError): Promise<void> {
     try {
       if (cause && cause.problem !== 'tooManyAttempts') {

@@ -53,7 +53,7 @@ export class SyncLoop {
     void this.run();
   }
 
-  /** Does not wait for a request in flight: its answer is dropped, and the next session repeats it. */
+  /** Does not wait for a request in flight: its response is dropped, and the next session repeats it. */
   stop(): void {
     this.isStopped = true;
     this.stopWatchingNetwork?.();

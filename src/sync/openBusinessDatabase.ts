@@ -18,7 +18,7 @@ async function prepareForMember(database: Database, member: Member): Promise<Syn
       await putSetting(transaction, SETTING_KEYS.lastReader, reader);
     });
   }
-  // On a full disk the entries stay set aside, and the app still starts.
+  // On a full disk the entries stay refused, and the app still starts.
   await database.transact(requeueFaultedEntries).catch(() => undefined);
   return {
     member,

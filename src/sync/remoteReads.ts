@@ -13,12 +13,12 @@ import {applyEffects} from '../database/effects';
 import {findRecord, putRecords, queryRecords} from '../database/records';
 import type {Session} from './Session';
 
-/** After this long the cache answers instead of Firestore. */
+/** After this timeout a read falls back to the cache. */
 const SLOW_READ_TIMEOUT_MS = 4000;
 
 export interface RecordPage<Item> {
   items: Item[];
-  /** True when the server did not answer, so the page holds only what this device has seen. */
+  /** True when the server did not respond, so the page holds only what this device has seen. */
   isFromCache: boolean;
 }
 
@@ -43,7 +43,7 @@ export async function tryFetch<Result>(
   }
 }
 
-/** Reads a page from Firestore and writes it through to the cache, which answers when Firestore does not. */
+/** Reads a page from Firestore and writes it through to the cache, which is the fallback when Firestore is unreachable. */
 export async function readPage<Collection extends CollectionName>(
   session: Session,
   query: RecordQuery<Collection>,
@@ -58,7 +58,7 @@ export async function readPage<Collection extends CollectionName>(
   return {items: await applyEffects(database, query.collection, records), isFromCache: false};
 }
 
-/** As `readPage`, for one record. Rejects with a `ConnectionError` when neither the server nor the cache answers. */
+/** As `readPage`, for one record. Rejects with a `ConnectionError` when it is not cached and the server is unreachable. */
 export async function readRecord<Collection extends CollectionName>(
   session: Session,
   collection: Collection,
@@ -71,7 +71,7 @@ export async function readRecord<Collection extends CollectionName>(
   }
   const record = await findRecord(database, collection, id);
   if (!record && fetchedRecord === undefined) {
-    throw new ConnectionError(`${collection}/${id} is not cached, and the server did not answer.`);
+    throw new ConnectionError(`${collection}/${id} is not cached, and the server did not respond.`);
   }
   return record;
 }

@@ -24,7 +24,7 @@ export function discardRepricing(session: Session): Promise<void> {
 
 /**
  * Posts `repricing` in batches, and returns the names of the products that the server skipped.
- * It stays stored until the last batch is answered. Each batch has a fixed `clientOpId`, so
+ * It stays stored until the last batch has a response. Each batch has a fixed `clientOpId`, so
  * running it again, even after a restart, posts only the batches that the server has not seen.
  */
 export async function runRepricing(

@@ -10,7 +10,7 @@ export interface SyncState {
   business: Business | null;
   /** The warehouse that the POS sells from; null until the user has one. */
   warehouseId: string | null;
-  /** True when the device has no network or the server does not answer. */
+  /** True when the device has no network or the server does not respond. */
   isOffline: boolean;
   hasSyncedOnce: boolean;
   /** Records downloaded so far by the first sync. */

@@ -42,7 +42,7 @@ describe('an entry that cannot post', () => {
     await waitForRefusals(1);
   }
 
-  test('holds back only the entries that depend on it', async () => {
+  test('blocks only the entries that depend on it', async () => {
     await queueRefusedCustomerWithSales();
     expect(await listUnsentEntries(device.session.database)).toMatchObject([
       {op: 'saveCustomer', status: 'refused', lastError: buildRefusal('forbidden')},
@@ -50,7 +50,7 @@ describe('an entry that cannot post', () => {
     ]);
   });
 
-  test('posts with its dependants when it is retried after the cause is gone', async () => {
+  test('posts with its dependants when it is retried after the cause is removed', async () => {
     await queueRefusedCustomerWithSales();
     await business.admin.call('setRole', {userId: cashier.userId, role: 'manager'});
     await waitUntil(() => device.session.member.role === 'manager', 'the new role', 30_000);
@@ -60,7 +60,7 @@ describe('an entry that cannot post', () => {
     expect(await pos.listInvoiceNumbers()).toEqual(buildInvoiceNumbers(2));
   });
 
-  test('is found and set aside when it makes its batch fail', async () => {
+  test('is isolated and marked as refused when it makes its batch fail', async () => {
     await pos.sellOffline(3);
     const [, faultyEntry] = await listUnsentEntries(device.session.database);
     device.interceptRequest = async ({args, send}) => {

@@ -84,18 +84,18 @@ describe('shifts', () => {
     expect(getFigures(await getDeviceShift())).toEqual(getFigures(offlineShift));
   });
 
-  test('a sale counts once at every step of a sync whose first answer is lost', async () => {
+  test('a sale counts once at every step of a sync whose first response is lost', async () => {
     await openShift();
     await device.waitForSync();
     device.setNetwork(false);
     await sellProduct();
     const saleCounts = new Set();
-    let isAnswerLost = false;
+    let isResponseLost = false;
     device.interceptRequest = async ({name, send}) => {
       saleCounts.add((await getDeviceShift()).totals.saleCount);
       const response = await send();
-      if (name === 'call' && !isAnswerLost) {
-        isAnswerLost = true;
+      if (name === 'call' && !isResponseLost) {
+        isResponseLost = true;
         throw new ConnectionError('The response was lost.');
       }
       return response;
@@ -142,7 +142,7 @@ describe('shifts', () => {
   });
 });
 
-test('a repricing that lost an answer finishes after a restart and changes each price once', async () => {
+test('a repricing that lost a response finishes after a restart and changes each price once', async () => {
   business = await EmulatorBusiness.create();
   const payloads = range(MAX_DOCUMENT_LINES + 1).map(() => buildProductPayload({salePrice: 1000}));
   await business.admin.postAll(payloads.map(payload => createRequest('saveProduct', payload)));

@@ -22,11 +22,11 @@ async function postBatch(ops) {
   return (await business.admin.call('postOps', {ops})).results;
 }
 
-/** Contending transactions may be aborted, which the contract answers with a retry. */
-function postUntilAnswered(request) {
+/** Contending transactions may be aborted, for which the contract requires a retry. */
+function postWithRetry(request) {
   return business.admin
     .call('postOp', request)
-    .catch(error => (error.code === 'aborted' ? postUntilAnswered(request) : Promise.reject(error)));
+    .catch(error => (error.code === 'aborted' ? postWithRetry(request) : Promise.reject(error)));
 }
 
 beforeEach(async () => {
@@ -37,7 +37,7 @@ beforeEach(async () => {
 describe('a repeated clientOpId', () => {
   test('posts once when both requests run at the same time', async () => {
     const request = createSaleRequest();
-    const [first, second] = await Promise.all([postUntilAnswered(request), postUntilAnswered(request)]);
+    const [first, second] = await Promise.all([postWithRetry(request), postWithRetry(request)]);
     expect([second, (await getStockLevel(business, product)).onHand]).toEqual([first, 9]);
   });
 

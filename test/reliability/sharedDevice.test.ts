@@ -69,7 +69,7 @@ test('entries that a manager took over but did not send return to their member',
   expect((await business.getRecord('salesDocs', saleId)).createdBy).toBe(cashier.userId);
 });
 
-test('an entry set aside during a server outage is sent again at the next start', async () => {
+test('an entry that failed during a server outage is sent again at the next start', async () => {
   interceptCalls(async () => {
     device.session.retrySync();
     throw new ServerFaultError('INTERNAL');

@@ -12,7 +12,8 @@ import type {UnitOfWork} from '../runner/UnitOfWork';
 import {addDailyTotals} from './dailyTotals';
 import {getTotalOnHand} from './stockLevels';
 
-export interface DocumentReference {
+/** The record that caused a movement or a cost. */
+export interface SourceDocument {
   collection: CollectionName;
   id: string;
   number?: string | null;
@@ -54,7 +55,7 @@ export function getLineCost(
 
 export function recordDocumentCost(
   unit: UnitOfWork,
-  reference: DocumentReference,
+  reference: SourceDocument,
   {date, lines, isWriteOff = false}: {date: string; lines: LineCost[]; isWriteOff?: boolean},
 ): DocumentCost {
   return unit.create('documentCosts', getDocumentCostId(reference.collection, reference.id), {
@@ -70,7 +71,7 @@ export function recordDocumentCost(
 /** Records the value of lost stock on `date`. Negative units are stock that was found. */
 export async function recordWriteOff(
   unit: UnitOfWork,
-  reference: DocumentReference,
+  reference: SourceDocument,
   date: string,
   lines: LineCost[],
 ): Promise<void> {

@@ -14,7 +14,7 @@ function countLowStock(unit: UnitOfWork, productIds: readonly string[], read: 'p
   });
 }
 
-/** Keeps `business.lowStockCount` in step with the products and stock levels that the transaction wrote. */
+/** Keeps `business.lowStockCount` consistent with the products and stock levels that the transaction wrote. */
 export async function updateLowStockCount(unit: UnitOfWork): Promise<void> {
   const productIds = [
     ...new Set([

@@ -8,7 +8,7 @@ import {
 } from '@cratewell/domain';
 
 import type {OperationContext} from '../runner/OperationContext';
-import {getLineCost, recordWriteOff, type DocumentReference} from './costs';
+import {getLineCost, recordWriteOff, type SourceDocument} from './costs';
 import {changeStockLevel, getStockLevel} from './stockLevels';
 
 export interface Movement {
@@ -17,7 +17,7 @@ export interface Movement {
   /** Signed, in the product's unit. */
   qty: number;
   type: MovementType;
-  reference: DocumentReference;
+  reference: SourceDocument;
   reason?: string | null;
   /** Defaults to the operation's time. */
   occurredAt?: string;

@@ -14,5 +14,10 @@ export function auditPrices(context: OperationContext, before: Product, after: P
     before: before[field],
     after: after[field],
   }));
-  context.audit({type: 'price', subjectId: after.id, subjectName: after.name, changes: [...changes, ...packChanges]});
+  context.addAuditEvent({
+    type: 'price',
+    subjectId: after.id,
+    subjectName: after.name,
+    changes: [...changes, ...packChanges],
+  });
 }

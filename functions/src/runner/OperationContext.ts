@@ -63,12 +63,12 @@ export class OperationContext {
     return [...this.flagSet];
   }
 
-  can(permission: Permission): boolean {
+  hasPermission(permission: Permission): boolean {
     return hasPermission(this.member.role, permission);
   }
 
   /** Refuses an online operation with the first violation; flags an offline one with all of them. */
-  enforce(violations: readonly Violation[]): void {
+  enforceRules(violations: readonly Violation[]): void {
     for (const {flag, error} of violations) {
       if (!this.request.offline) {
         throw error;
@@ -87,7 +87,7 @@ export class OperationContext {
   }
 
   /** Adds an event to the activity log. An entry with `changes` is dropped when no value differs. */
-  audit({changes, reason, managerId, ...subject}: AuditEntry): void {
+  addAuditEvent({changes, reason, managerId, ...subject}: AuditEntry): void {
     const actualChanges = changes?.filter(change => change.before !== change.after);
     if (actualChanges?.length === 0) {
       return;

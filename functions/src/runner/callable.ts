@@ -38,7 +38,7 @@ function toCallableError(error: unknown): unknown {
     return new HttpsError(error.code, error.message, error.details);
   }
   const code = error instanceof Error && 'code' in error && RETRYABLE_CODES.get(error.code);
-  return code ? new HttpsError(code, `Firestore answered ${code}; send the same request again.`) : error;
+  return code ? new HttpsError(code, `Firestore failed with code ${code}; send the same request again.`) : error;
 }
 
 /** Defines a callable that needs a member's token and validates its request with `schema`. */

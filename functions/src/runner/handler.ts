@@ -6,7 +6,7 @@ import type {OperationContext, ValidatedRequest} from './OperationContext';
 export interface HandlerResult {
   id: string;
   number?: string | null;
-  /** The money at stake, shown to the manager if the operation is flagged. */
+  /** The operation's amount, shown to the manager if the operation is flagged. */
   amount?: number;
   lineErrors?: LineError[];
 }

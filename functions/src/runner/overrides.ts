@@ -18,7 +18,7 @@ export async function authorizeOverride(context: OperationContext): Promise<Oper
     return null;
   }
   const {reason} = overrideSchema.parse(request.payload.override);
-  if (context.can('override')) {
+  if (context.hasPermission('override')) {
     return {reason, managerId: member.userId};
   }
   const approval = await unit.find('overrideApprovals', request.clientOpId);

@@ -70,7 +70,7 @@ async function getActingMember(
     return caller;
   }
   requirePermission(caller, 'review');
-  // Only queued operations can be left on a device. Any other would let a manager act as an admin.
+  // Only queued operations can remain on a shared device. Any other would let a manager act as an admin.
   if (!isQueueable(op, payload)) {
     throw new RefusalError('forbidden', `originalUserId is not allowed for operation ${op}, which is never queued.`);
   }
@@ -85,10 +85,10 @@ function recordOutcome(
   const {unit, member, request, flags, override, violations} = context;
   const subject = {subjectId: id, subjectName: number ?? id};
   if (override) {
-    context.audit({type: 'override', ...subject, ...override});
+    context.addAuditEvent({type: 'override', ...subject, ...override});
   }
   if (caller.userId !== member.userId) {
-    context.audit({type: 'submittedForMember', ...subject, managerId: caller.userId});
+    context.addAuditEvent({type: 'submittedForMember', ...subject, managerId: caller.userId});
   }
   const outcome = {op: request.op, userId: member.userId, documentId: id, number, flags};
   if (flags.length > 0) {

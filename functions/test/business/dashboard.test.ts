@@ -123,7 +123,7 @@ describe('a range with a whole month', () => {
   // The new posting invalidates whatever an earlier test left in the cache.
   beforeEach(() => sellOn(monthRange.from, 1));
 
-  test('is answered from the monthly cache the second time', async () => {
+  test('is served from the monthly cache the second time', async () => {
     await getTopQty();
     await updateCache({entriesJson: JSON.stringify([[product.id, [999, 1, 1]]])});
     expect(await getTopQty()).toBe(999);

@@ -54,7 +54,7 @@ describe('codes', () => {
     );
   });
 
-  test('codes that an edit gave up can be used again', async () => {
+  test('codes that an edit released can be used again', async () => {
     const codes = {sku: 'OLD-SKU', barcode: 'OLD-BARCODE'};
     await editProduct(await createProduct(codes), {sku: 'NEW-SKU', barcode: null});
     expect(await createProduct(codes)).toMatchObject(codes);

@@ -45,7 +45,7 @@ test('refuses a manager', async () => {
 });
 
 describe('deactivation', () => {
-  test('is accepted once the stock is gone', async () => {
+  test('is accepted once the stock is zero', async () => {
     await adjustStock(business.admin, 1);
     await adjustStock(business.admin, -1);
     expect(await editWarehouse({active: false})).toMatchObject({active: false});

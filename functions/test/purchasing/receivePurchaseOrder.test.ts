@@ -116,9 +116,14 @@ describe('an order of 10 at 7.00', () => {
     await expect(receive(clerk, 4)).rejects.toMatchObject(buildRefusal('invalidStatus'));
   });
 
-  test('posts and flags an offline receipt that arrives after it is cancelled', async () => {
+  test('flags an offline receipt that arrives after it is cancelled', async () => {
     await cancelOrder(business, order);
     expect((await receive(clerk, 4, OFFLINE)).flags).toEqual(['overReceipt']);
+  });
+
+  test('posts an offline receipt that arrives after it is cancelled', async () => {
+    await cancelOrder(business, order);
+    await receive(clerk, 4, OFFLINE);
     expect(await getStockLevel(business, product)).toMatchObject({onHand: 4, onOrder: 0});
     expect((await business.getRecord('purchaseOrders', order.id)).status).toBe('received');
   });

@@ -35,7 +35,7 @@ export function getClaims({idToken}) {
   return JSON.parse(Buffer.from(idToken.split('.')[1], 'base64url').toString());
 }
 
-/** Returns the HTTP status with which the rules answer `client`'s read of the business document. */
+/** Returns the HTTP status of `client`'s read of the business document. */
 export async function getReadStatus({idToken}, {businessId}) {
   const origin = `http://${EMULATOR_ENVIRONMENT.FIRESTORE_EMULATOR_HOST}`;
   const url = `${origin}/v1/projects/${PROJECT_ID}/databases/(default)/documents/businesses/${businessId}`;

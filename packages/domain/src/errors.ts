@@ -71,7 +71,7 @@ export interface SerializedError {
   details?: RefusalDetails;
 }
 
-/** A final refusal: sending the same request again gives the same answer. */
+/** A final refusal: sending the same request again gives the same refusal. */
 export class RefusalError extends Error {
   readonly code: RefusalCode;
   readonly details: RefusalDetails;

@@ -59,7 +59,7 @@ async function checkRemoval(
   });
 }
 
-/** Returns the variances that the device can know. A product that has moved on the server since waits for its answer. */
+/** Returns the variances that the device can know. A product that has moved on the server since the count gets no effect. */
 async function listCountEffects(
   {sql}: PlanContext,
   {warehouseId, lines}: Payload<'postStockCount'>,

@@ -28,7 +28,7 @@ export type ProvisionalRecord = {
   [Collection in CollectionName]: {collection: Collection; id: string; fields: RecordFields<Records[Collection]>};
 }[CollectionName];
 
-/** What a queued operation means on the device before the server has answered. */
+/** What a queued operation means on the device before the server has responded. */
 export interface OperationPlan {
   /** The server's checks, applied to cached figures. The first one refuses the operation. */
   violations?: Violation[];

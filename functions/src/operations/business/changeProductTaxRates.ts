@@ -11,7 +11,7 @@ export const changeProductTaxRates: OperationHandler<'changeProductTaxRates'> = 
     for (const {id, name, taxRateBp} of productsById.values()) {
       if (taxRateBp === fromTaxRateBp && taxRateBp !== toTaxRateBp) {
         unit.edit('products', id, {taxRateBp: toTaxRateBp});
-        context.audit({
+        context.addAuditEvent({
           type: 'price',
           subjectId: id,
           subjectName: name,

@@ -58,7 +58,7 @@ export const saveBusiness: OperationHandler<'saveBusiness'> = {
     if (changedLockedField && hasPostings({changeSeqByCollection: unit.getChangeSeqByCollection()})) {
       throw createValidationError(changedLockedField, 'cannot change once anything is posted');
     }
-    context.audit({
+    context.addAuditEvent({
       type: 'settings',
       subjectId: current.id,
       subjectName: name,

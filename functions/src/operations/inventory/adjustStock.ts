@@ -17,14 +17,14 @@ export const adjustStock: OperationHandler<'adjustStock'> = {
   async run(context, {id, warehouseId, productId, qty, reason, note = null}) {
     const {unit} = context;
     await requireUnusedId(unit, 'stockAdjustments', id);
-    context.enforce(checkActive([await unit.get('warehouses', warehouseId)]));
+    context.enforceRules(checkActive([await unit.get('warehouses', warehouseId)]));
     await loadStock(unit, [productId]);
     const product = unit.require('products', productId);
     requireTrackedProduct(product, 'productId');
 
     const line = {...createProductSnapshot(product, null), qty};
     const adjustment = createAdjustment(context, id, {warehouseId, reason, note, line, productCount: 1});
-    context.enforce(checkAdjustmentStock(unit, adjustment, line));
+    context.enforceRules(checkAdjustmentStock(unit, adjustment, line));
     if (adjustment.status === 'applied') {
       await applyAdjustment(context, adjustment, line);
     }

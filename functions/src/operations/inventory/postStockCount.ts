@@ -32,7 +32,7 @@ function resolveCountedAt(context: OperationContext, countedAt: string, lineInde
     `lines.${lineIndex}.countedAt`,
     `${countedAt} is too far from server time ${now}`,
   );
-  context.enforce([{flag: 'clockSkew', error}]);
+  context.enforceRules([{flag: 'clockSkew', error}]);
   return now;
 }
 
@@ -75,7 +75,7 @@ export const postStockCount: OperationHandler<'postStockCount'> = {
     const {id, warehouseId, partCount = null, category = null, note = null} = payload;
     const countId = payload.countId ?? id;
     await requireUnusedId(unit, 'stockAdjustments', id);
-    context.enforce(checkActive([await unit.get('warehouses', warehouseId)]));
+    context.enforceRules(checkActive([await unit.get('warehouses', warehouseId)]));
     await requireSameWarehouse(unit, countId, warehouseId);
     const lines = await buildCountLines(context, payload.lines);
     unit.create('stockCountParts', id, {countId, lines});

@@ -40,7 +40,7 @@ export async function loadLineProducts(
     const product = getProduct(productsById, productId);
     const pack = product.removedPacks?.find(({id}) => id === packId);
     if (pack) {
-      context.enforce(checkActive([{id: productId, name: `${product.name} (${pack.name})`, active: false}]));
+      context.enforceRules(checkActive([{id: productId, name: `${product.name} (${pack.name})`, active: false}]));
       productsById.set(productId, {...product, packs: [...product.packs, pack]});
     }
   }

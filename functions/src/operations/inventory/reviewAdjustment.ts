@@ -39,7 +39,7 @@ async function applySinglePart(context: OperationContext, adjustment: StockAdjus
   await loadStock(unit, [line.productId]);
   requireTrackedProduct(unit.require('products', line.productId), 'id');
   if (!adjustment.offline) {
-    context.enforce(checkAdjustmentStock(unit, adjustment, line));
+    context.enforceRules(checkAdjustmentStock(unit, adjustment, line));
   }
   await applyAdjustment(context, adjustment, line);
 }
@@ -72,7 +72,7 @@ export const reviewAdjustment: OperationHandler<'reviewAdjustment'> = {
       throw new RefusalError('notFound', `No adjustment or count has id ${id}.`, {recordId: id});
     }
     if (approved) {
-      context.enforce(checkActive([await unit.get('warehouses', firstPart.warehouseId)]));
+      context.enforceRules(checkActive([await unit.get('warehouses', firstPart.warehouseId)]));
     }
     if (parts.length === 1) {
       await reviewSinglePart(context, firstPart, approved);

@@ -39,7 +39,7 @@ async function postOpeningStock(
     if (product.version > 1 || !product.tracksStock) {
       throw createValidationError('openingStock', 'is allowed only when creating a product that tracks stock');
     }
-    context.enforce(checkActive([await context.unit.get('warehouses', warehouseId)]));
+    context.enforceRules(checkActive([await context.unit.get('warehouses', warehouseId)]));
     const reference = {collection: 'products', id: product.id} as const;
     await moveStock(context, {productId: product.id, warehouseId, qty, type: 'adjust', reason: 'opening', reference});
   }
@@ -76,7 +76,7 @@ export const saveProduct: OperationHandler<'saveProduct'> = {
     if (current) {
       await recordRemovedPacks(unit, current, product);
       auditPrices(context, current, product);
-      context.audit({
+      context.addAuditEvent({
         type: 'cost',
         subjectId: id,
         subjectName: product.name,

@@ -31,7 +31,7 @@ export const transferStock: OperationHandler<'transferStock'> = {
     const {unit, time, member} = context;
     const {id, fromWarehouseId, toWarehouseId, note = null} = payload;
     await requireUnusedId(unit, 'stockTransfers', id);
-    context.enforce(checkActive((await unit.getMany('warehouses', [fromWarehouseId, toWarehouseId])).values()));
+    context.enforceRules(checkActive((await unit.getMany('warehouses', [fromWarehouseId, toWarehouseId])).values()));
     const productsById = await loadLineProducts(context, payload.lines);
     await loadStock(unit, [...productsById.keys()]);
     const lines = payload.lines.map(({productId, packId, qty}, lineIndex) => {
@@ -44,7 +44,7 @@ export const transferStock: OperationHandler<'transferStock'> = {
     for (const [productId, units] of sumUnitsByProduct(lines)) {
       requireUnitsInRange(productId, units);
       const level = getStockLevel(unit, productId, fromWarehouseId);
-      context.enforce(
+      context.enforceRules(
         checkStockRemoval(unit.require('products', productId), level, {units, occurredAt: time.occurredAt}),
       );
       await moveStock(context, {productId, warehouseId: fromWarehouseId, qty: -units, type: 'transferOut', reference});

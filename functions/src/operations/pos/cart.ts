@@ -21,7 +21,7 @@ export async function loadCart(context: OperationContext, payload: CartPayload):
   await requireUnusedId(unit, 'salesDocs', id);
   const productsById = await loadLineProducts(context, payload.lines);
   const customer = customerId ? unit.require('customers', customerId) : null;
-  context.enforce(checkActive([unit.require('warehouses', warehouseId), ...productsById.values()]));
+  context.enforceRules(checkActive([unit.require('warehouses', warehouseId), ...productsById.values()]));
   const origin = {...time, clientOpId: request.clientOpId, createdBy: member.userId};
   return buildLoadedCart(payload, {customer, productsById}, origin);
 }

@@ -17,6 +17,6 @@ export async function cancelHeldSale(context: OperationContext, heldSaleId: stri
   if (heldSale.status === 'held') {
     context.unit.edit('salesDocs', heldSaleId, {status: 'cancelled'});
   } else {
-    context.enforce([{flag: 'duplicateHeldSale', error: createStatusError()}]);
+    context.enforceRules([{flag: 'duplicateHeldSale', error: createStatusError()}]);
   }
 }

@@ -36,19 +36,19 @@ export const postSale: OperationHandler<'postSale'> = {
     if (heldSaleId) {
       await cancelHeldSale(context, heldSaleId);
     }
-    if (!context.override && !context.can('override')) {
+    if (!context.override && !context.hasPermission('override')) {
       const pricing = await loadCustomerPricing(unit, customer, productIds);
-      context.enforce(checkCashierPrices(fields.lines, productsById, pricing, unit.business.maxCashierDiscountBp));
+      context.enforceRules(checkCashierPrices(fields.lines, productsById, pricing, unit.business.maxCashierDiscountBp));
     }
     if (!context.override) {
-      context.enforce(
+      context.enforceRules(
         checkLineStock(fields.lines, productsById, productId =>
           getAvailableQty(getStockLevel(unit, productId, warehouseId)),
         ),
       );
     }
     if (customer) {
-      context.enforce(checkCreditLimit(customer, settlement.account));
+      context.enforceRules(checkCreditLimit(customer, settlement.account));
     }
 
     const invoice = await postInvoice(context, {

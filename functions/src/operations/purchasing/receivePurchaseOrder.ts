@@ -59,8 +59,8 @@ export const receivePurchaseOrder: OperationHandler<'receivePurchaseOrder'> = {
     if (!delivery) {
       throw new RefusalError('invalidStatus', `Purchase order ${order.id} was never sent.`, {recordId: order.id});
     }
-    context.enforce(checkReceipt(delivery, payload.lines));
-    context.enforce(checkActive([await unit.get('warehouses', order.warehouseId)]));
+    context.enforceRules(checkReceipt(delivery, payload.lines));
+    context.enforceRules(checkActive([await unit.get('warehouses', order.warehouseId)]));
 
     const receipt = unit.create('goodsReceipts', id, {
       ...time,

@@ -40,7 +40,7 @@ export const savePurchaseOrder: OperationHandler<'savePurchaseOrder'> = {
       'products',
       payload.lines.map(line => line.productId),
     );
-    context.enforce(checkActive([await unit.get('warehouses', warehouseId), ...productsById.values()]));
+    context.enforceRules(checkActive([await unit.get('warehouses', warehouseId), ...productsById.values()]));
 
     const lines = buildPurchaseLines(payload.lines, productsById);
     const fields = {

@@ -31,7 +31,7 @@ export const sendPurchaseOrder: OperationHandler<'sendPurchaseOrder'> = {
       unit,
       draft.lines.map(line => line.productId),
     );
-    context.enforce(checkActive([await unit.get('warehouses', draft.warehouseId), ...productsById.values()]));
+    context.enforceRules(checkActive([await unit.get('warehouses', draft.warehouseId), ...productsById.values()]));
 
     // A draft holds no stock, so nothing has kept `tracksStock` from changing since it was saved.
     const lines = draft.lines.map(line => ({

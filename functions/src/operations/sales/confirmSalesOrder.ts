@@ -17,14 +17,14 @@ export const confirmSalesOrder: OperationHandler<'confirmSalesOrder'> = {
       unit,
       order.lines.map(line => line.productId),
     );
-    context.enforce(checkActive([await unit.get('warehouses', warehouseId), ...productsById.values()]));
+    context.enforceRules(checkActive([await unit.get('warehouses', warehouseId), ...productsById.values()]));
     // A product may have started or stopped tracking stock since the draft was saved.
     const lines = order.lines.map(line => ({
       ...line,
       tracksStock: getProduct(productsById, line.productId).tracksStock,
     }));
     if (!context.override) {
-      context.enforce(
+      context.enforceRules(
         checkLineStock(lines, productsById, productId => getAvailableQty(getStockLevel(unit, productId, warehouseId))),
       );
     }

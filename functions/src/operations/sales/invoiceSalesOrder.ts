@@ -63,7 +63,7 @@ export const invoiceSalesOrder: OperationHandler<'invoiceSalesOrder'> = {
     const productsById = await loadStock(unit, productIds);
     if (!context.override) {
       const trackedLines = lines.filter(line => line.tracksStock);
-      context.enforce(
+      context.enforceRules(
         checkLineStock(trackedLines, productsById, productId => getStockLevel(unit, productId, warehouseId).onHand),
       );
     }

@@ -83,7 +83,7 @@ export const postReturn: OperationHandler<'postReturn'> = {
     const warehouse = await unit.get('warehouses', payload.warehouseId ?? invoice.warehouseId);
     requireWarehouseAccess(member, warehouse.id);
     if (payload.lines.some(line => line.restock)) {
-      context.enforce(checkActive([warehouse]));
+      context.enforceRules(checkActive([warehouse]));
     }
     if (refundMethod === 'account' && !invoice.customerId) {
       throw createValidationError('refundMethod', 'account requires an invoice with a customer');

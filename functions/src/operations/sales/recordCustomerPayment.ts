@@ -63,7 +63,7 @@ export const recordCustomerPayment: OperationHandler<'recordCustomerPayment'> = 
       {method, amount, keepAsCredit: payload.keepAsCredit ?? false, offline: request.offline},
       invoices,
     );
-    context.enforce(violations);
+    context.enforceRules(violations);
 
     const payment = {kind: 'collection', method, groupId: id, shiftId: payload.shiftId ?? null} as const;
     for (const part of parts) {

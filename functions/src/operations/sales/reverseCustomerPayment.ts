@@ -38,7 +38,7 @@ export const reverseCustomerPayment: OperationHandler<'reverseCustomerPayment'> 
     addAccountEntry(context, {customerId, type: 'reversal', amount, refId: id, refNumber: null, method});
     await withdrawCustomerCredit(context, customerId, id);
     await applyCustomerCredit(context, customerId, id);
-    context.audit({
+    context.addAuditEvent({
       type: 'paymentReversal',
       subjectId: customerId,
       subjectName: customer.name,

@@ -21,7 +21,7 @@ export const saveCustomer: OperationHandler<'saveCustomer'> = {
       await unit.get('priceLists', fields.priceListId);
     }
     unit.save('customers', id, fields);
-    context.audit({type: 'creditLimit', subjectId: id, subjectName: fields.name, changes});
+    context.addAuditEvent({type: 'creditLimit', subjectId: id, subjectName: fields.name, changes});
     return {id};
   },
 };

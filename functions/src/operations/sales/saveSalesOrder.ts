@@ -24,7 +24,7 @@ export const saveSalesOrder: OperationHandler<'saveSalesOrder'> = {
       requireStatus(current, ['draft']);
     }
     const productsById = await loadLineProducts(context, payload.lines);
-    context.enforce(checkActive([unit.require('warehouses', warehouseId), ...productsById.values()]));
+    context.enforceRules(checkActive([unit.require('warehouses', warehouseId), ...productsById.values()]));
 
     const {occurredAt, date} = current ?? context.time;
     const order = unit.save('salesDocs', id, {

@@ -22,7 +22,7 @@ export const openShift: OperationHandler<'openShift'> = {
     const {unit, member, request, time} = context;
     const {id, warehouseId} = payload;
     await requireUnusedId(unit, 'shifts', id);
-    context.enforce(checkActive([await unit.get('warehouses', warehouseId)]));
+    context.enforceRules(checkActive([await unit.get('warehouses', warehouseId)]));
     // Refusing a shift that was opened offline would also refuse every sale made in it.
     if (!request.offline) {
       await requireNoOpenShift(unit, member.userId, warehouseId);

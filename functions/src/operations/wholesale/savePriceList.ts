@@ -8,7 +8,7 @@ export const savePriceList: OperationHandler<'savePriceList'> = {
     const {id, name, discountBp} = payload;
     const current = await loadForSave(context.unit, 'priceLists', payload);
     context.unit.save('priceLists', id, {name, discountBp});
-    context.audit({
+    context.addAuditEvent({
       type: 'price',
       subjectId: id,
       subjectName: name,

@@ -46,7 +46,7 @@ export const savePrices: OperationHandler<'savePrices'> = {
     }
 
     unit.save('prices', id, {priceListId, productId, priceBreaks});
-    context.audit({
+    context.addAuditEvent({
       type: 'price',
       subjectId: productId,
       subjectName: `${product.name} (${priceList.name})`,

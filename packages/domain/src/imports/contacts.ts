@@ -74,10 +74,10 @@ export function createContactMatcher<Contact extends ContactRecord>(
     const recordId = row.getText('recordId');
     const derivedId = `import-${hashText([name, email, phone, row.getText('accountCode'), recordId].join('\n'))}`;
     const recordWithId = recordsById.get(recordId) ?? recordsById.get(derivedId);
-    const namesakes = (recordsByName.get(name) ?? []).filter(
+    const sameNameRecords = (recordsByName.get(name) ?? []).filter(
       ({id}) => (claimsByRecordId.get(id) ?? derivedId) === derivedId,
     );
-    const candidates = recordWithId ? [recordWithId] : listCandidates(namesakes, values);
+    const candidates = recordWithId ? [recordWithId] : listCandidates(sameNameRecords, values);
     if (candidates.length > 1) {
       const message = `${candidates.length} existing records have this name. Add the email address or phone number of the one you mean.`;
       row.addError('ambiguousRecord', 'name', message);

@@ -13,7 +13,7 @@ const TARGET_DAYS_OF_COVER = 30;
 
 export const reorderRequestSchema = z.strictObject({
   warehouseId: idSchema,
-  /** Considers only these products, which spares the server a scan of the catalog. */
+  /** Considers only these products, which avoids a scan of the catalog. */
   productIds: createListSchema(idSchema, 0, MAX_REORDER_SUGGESTIONS).nullish(),
 });
 

@@ -9,7 +9,7 @@ export interface LastPaidPrice {
 
 /**
  * Searches a customer's invoices, newest first. Reading their recent invoices once, when they are
- * chosen, spares every sale a write for each of its lines.
+ * chosen, avoids a write for each line of every sale.
  */
 export function findLastPaidPrice(
   invoices: readonly Pick<SalesDoc, 'id' | 'number' | 'date' | 'lines'>[],
