@@ -1,4 +1,5 @@
 import {RefusalError, type RefusalDetails} from '@cratewell/domain';
+import {TimeoutError} from 'es-toolkit';
 import {FirebaseError} from 'firebase/app';
 
 /** No usable response arrived. The request may or may not have been applied, and is safe to repeat. */
@@ -28,8 +29,11 @@ const ACCESS_PROBLEMS: Record<string, AccessProblem> = {
   'auth/invalid-refresh-token': 'sessionExpired',
 };
 
-/** Sorts a Firebase SDK error into the classes above or a `RefusalError`. Other errors pass through. */
+/** Converts a timeout or a Firebase SDK error to a class above or a `RefusalError`. Other errors pass through. */
 export function translateError(error: unknown): unknown {
+  if (error instanceof TimeoutError) {
+    return new ConnectionError(error.message);
+  }
   if (!(error instanceof FirebaseError)) {
     return error;
   }

@@ -1,4 +1,5 @@
 import {getConditions, type Business, type Member, type PageRequest, type RecordQuery} from '@cratewell/domain';
+import {withTimeout} from 'es-toolkit';
 import {deleteApp} from 'firebase/app';
 import {onIdTokenChanged, sendPasswordResetEmail, signInWithEmailAndPassword, signOut, type User} from 'firebase/auth';
 import {doc as listenerDoc, onSnapshot} from 'firebase/firestore';
@@ -22,7 +23,6 @@ import {httpsCallable} from 'firebase/functions';
 import type {Backend} from './Backend';
 import {AccessError, isForbidden, translateError} from './errors';
 import type {FirebaseClients} from './firebaseClients';
-import {rejectAfterTimeout} from './timeout';
 
 const REQUEST_TIMEOUT_MS = 20_000;
 /** Above the time that any call takes. An abandoned call is safe to repeat with its `clientOpId`. */
@@ -30,7 +30,7 @@ const CALL_TIMEOUT_MS = 70_000;
 
 async function sendRequest<Result>(request: () => Promise<Result>, timeoutMs = REQUEST_TIMEOUT_MS): Promise<Result> {
   try {
-    return await rejectAfterTimeout(request(), timeoutMs);
+    return await withTimeout(request, timeoutMs);
   } catch (error) {
     throw translateError(error);
   }

@@ -6,9 +6,9 @@ import {
   type RecordQuery,
   type Records,
 } from '@cratewell/domain';
+import {TimeoutError, withTimeout} from 'es-toolkit';
 
 import {ConnectionError} from '../api/errors';
-import {rejectAfterTimeout} from '../api/timeout';
 import {applyEffects} from '../database/effects';
 import {findRecord, putRecords, queryRecords} from '../database/records';
 import type {Session} from './Session';
@@ -34,9 +34,9 @@ export async function tryFetch<Result>(
   timeoutMs = SLOW_READ_TIMEOUT_MS,
 ): Promise<Result | undefined> {
   try {
-    return session.store.getState().isOffline ? undefined : await rejectAfterTimeout(fetch(), timeoutMs);
+    return session.store.getState().isOffline ? undefined : await withTimeout(fetch, timeoutMs);
   } catch (error) {
-    if (error instanceof ConnectionError) {
+    if (error instanceof ConnectionError || error instanceof TimeoutError) {
       return undefined;
     }
     throw error;

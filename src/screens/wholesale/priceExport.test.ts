@@ -1,5 +1,5 @@
 import {planFile} from '../../../test/support/importFixtures';
-import {buildSpreadsheet} from '../../documents/tableExport';
+
 import {Formatter} from '../../format/Formatter';
 import {PRICE_EXPORT_COLUMNS} from './priceExport';
 
