@@ -1,3 +1,5 @@
+import {foldText} from '@cratewell/domain';
+
 interface SampleCategory {
   name: string;
   skuPrefix: string;
@@ -216,3 +218,7 @@ Riverside Care Home|(202) 555-0141|1000000|45
 Señor Taco Truck|(202) 555-0118|0|30
 Fernhill Golf and Country Club Catering|(202) 555-0197|1200000|30
 Bean There Coffee|(202) 555-0102|300000|7`;
+
+export function getEmailDomain(companyName: string): string {
+  return `${foldText(companyName).split(' ').slice(0, 2).join('')}.example`;
+}

@@ -1,21 +1,12 @@
 import {findAccount} from '../../functions/src/team/accounts';
-import {addInventorySamples} from './inventory';
+import {addCounterSales} from './counterSales';
+import {addEdits} from './edits';
+import {addExpenses} from './expenses';
+import {addInventoryOperations} from './inventory';
 import {SAMPLE_LOGINS} from './logins';
-import {addPurchasingSamples} from './purchasing';
-import {addRunningSamples} from './running';
-import {addSalesSamples} from './sales';
+import {addPurchases, listFastestSelling, raiseReorderLevels} from './purchasing';
+import {addSalesOrders} from './salesOrders';
 import {setUpSample} from './setUp';
-import {addTrade} from './trade';
-import {addWholesaleSamples} from './wholesale';
-
-const STEPS = [
-  addTrade,
-  addInventorySamples,
-  addSalesSamples,
-  addPurchasingSamples,
-  addWholesaleSamples,
-  addRunningSamples,
-];
 
 /** Creates the sample business through the real operations, unless the emulators already hold it. */
 export async function ensureSampleBusiness(): Promise<void> {
@@ -24,7 +15,13 @@ export async function ensureSampleBusiness(): Promise<void> {
   }
   console.log('Creating the sample business');
   const sample = await setUpSample();
-  for (const addStep of STEPS) {
-    await addStep(sample);
-  }
+  addCounterSales(sample);
+  const runningOutProducts = listFastestSelling(sample);
+  addSalesOrders(sample);
+  addInventoryOperations(sample);
+  addPurchases(sample, runningOutProducts);
+  addExpenses(sample);
+  addEdits(sample);
+  await sample.history.post();
+  await raiseReorderLevels(sample, runningOutProducts);
 }

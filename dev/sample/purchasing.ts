@@ -1,29 +1,31 @@
 import {randomUUID} from 'node:crypto';
 
 import {
-  addDaysToDate,
   applyRateBp,
-  foldText,
   getAvailableQty,
-  getBusinessDate,
-  sumQty,
+  getStockLevelId,
+  toDateString,
   type OperationRequest,
   type PayloadInput,
   type Product,
 } from '@cratewell/domain';
-import {pick, sortBy, sumBy} from 'es-toolkit';
+import {addDays} from 'date-fns';
+import {difference, sortBy, sumBy} from 'es-toolkit';
 
 import {createRequest} from '../support/ApiClient';
-import {REDUCED_TAX_RATE_BP} from './catalog';
-import type {Sample} from './sample';
+import {getEmailDomain, REDUCED_TAX_RATE_BP} from './catalog';
+import {createProductEdit} from './edits';
+import {CLOSING_TIME} from './History';
+import {getUnallocatedQty, SET_UP_DAYS_AGO, type Sample} from './sample';
 
 const RUNNING_OUT_COUNT = 12;
 const ORDER_LINE_COUNT = 5;
 const COST_RATIO = 0.68;
+const DELIVERY_DAYS = 2;
 
 const SUPPLIERS = [
   {name: 'Millbrook Grain and Spice', categories: ['Dry goods', 'Spices'], paymentTermsDays: 30},
-  {name: 'Casa Verde Imports', categories: ['Oils and sauces', 'Tinned'], paymentTermsDays: 45},
+  {name: 'Casa Verde Imports', categories: ['Oils and sauces', 'Tinned'], paymentTermsDays: 21},
   {name: 'Highland Springs Beverages', categories: ['Drinks'], paymentTermsDays: 30},
   {name: 'Valley Farms Dairy', categories: ['Chilled'], paymentTermsDays: 14},
   {name: 'Brightway Catering Supplies', categories: ['Disposables'], paymentTermsDays: 30},
@@ -31,27 +33,29 @@ const SUPPLIERS = [
 
 interface OrderScenario {
   supplierIndex: number;
+  daysAgo: number;
   stage: 'draft' | 'sent' | 'cancelled' | 'partReceived' | 'received';
   expectedInDays?: number;
-  bill?: {dueInDays: number; paidFraction: number; surcharge?: number};
+  /** Recorded on the day of the delivery. */
+  bill?: {surcharge?: number; payment?: {daysAgo: number; fraction: number}};
 }
 
-/** The first order of each supplier is for the products that are running out, which links them to that supplier. */
+/** The first order of each supplier includes its products that are running out, which links them to it. */
 const SCENARIOS: OrderScenario[] = [
-  {supplierIndex: 0, stage: 'received', bill: {dueInDays: -20, paidFraction: 1}},
-  {supplierIndex: 1, stage: 'received', bill: {dueInDays: -38, paidFraction: 0.5}},
-  {supplierIndex: 2, stage: 'received', bill: {dueInDays: -6, paidFraction: 0}},
-  {supplierIndex: 3, stage: 'received', bill: {dueInDays: -3, paidFraction: 1}},
-  {supplierIndex: 4, stage: 'received', bill: {dueInDays: 9, paidFraction: 0}},
-  {supplierIndex: 0, stage: 'received', bill: {dueInDays: 18, paidFraction: 0}},
-  {supplierIndex: 4, stage: 'cancelled'},
-  {supplierIndex: 1, stage: 'received', bill: {dueInDays: 31, paidFraction: 0.25, surcharge: 2400}},
-  {supplierIndex: 3, stage: 'received'},
-  {supplierIndex: 0, stage: 'sent', expectedInDays: -2},
-  {supplierIndex: 1, stage: 'partReceived', expectedInDays: 1},
-  {supplierIndex: 2, stage: 'sent', expectedInDays: 0},
-  {supplierIndex: 3, stage: 'sent', expectedInDays: 4},
-  {supplierIndex: 4, stage: 'draft', expectedInDays: 7},
+  {supplierIndex: 0, daysAgo: 58, stage: 'received', bill: {payment: {daysAgo: 27, fraction: 1}}},
+  {supplierIndex: 1, daysAgo: 56, stage: 'received', bill: {payment: {daysAgo: 30, fraction: 0.5}}},
+  {supplierIndex: 2, daysAgo: 38, stage: 'received', bill: {}},
+  {supplierIndex: 3, daysAgo: 29, stage: 'received', bill: {payment: {daysAgo: 16, fraction: 1}}},
+  {supplierIndex: 4, daysAgo: 23, stage: 'received', bill: {}},
+  {supplierIndex: 0, daysAgo: 18, stage: 'received', bill: {}},
+  {supplierIndex: 4, daysAgo: 15, stage: 'cancelled'},
+  {supplierIndex: 1, daysAgo: 13, stage: 'received', bill: {surcharge: 2400, payment: {daysAgo: 2, fraction: 0.25}}},
+  {supplierIndex: 3, daysAgo: 8, stage: 'received'},
+  {supplierIndex: 0, daysAgo: 6, stage: 'sent', expectedInDays: -2},
+  {supplierIndex: 1, daysAgo: 4, stage: 'partReceived', expectedInDays: 1},
+  {supplierIndex: 2, daysAgo: 2, stage: 'sent', expectedInDays: 0},
+  {supplierIndex: 3, daysAgo: 1, stage: 'sent', expectedInDays: 4},
+  {supplierIndex: 4, daysAgo: 0, stage: 'draft', expectedInDays: 7},
 ];
 
 type OrderPayload = PayloadInput<'savePurchaseOrder'>;
@@ -63,7 +67,7 @@ function buildSupplierPayloads(): PayloadInput<'saveSupplier'>[] {
     name,
     paymentTermsDays,
     phone: `(202) 555-01${21 + index * 14}`,
-    email: `sales@${foldText(name).split(' ').slice(0, 2).join('')}.example`,
+    email: `sales@${getEmailDomain(name)}`,
     address: `${30 + index * 45} Depot Way\nEastfield, DC 20018`,
   }));
 }
@@ -74,30 +78,32 @@ function buildOrderLine(product: Product, qtyOrdered: number): OrderPayload['lin
   return {productId: product.id, packId: pack?.id, qtyOrdered, unitCost};
 }
 
-function buildBillRequests(
-  order: OrderPayload,
-  bill: NonNullable<OrderScenario['bill']>,
-  reference: string,
-  today: string,
-): OperationRequest[] {
-  const netAmount = sumBy(order.lines, line => line.qtyOrdered * line.unitCost) + (bill.surcharge ?? 0);
+function addBill(
+  {history}: Sample,
+  {id: purchaseOrderId, lines}: OrderPayload,
+  {surcharge = 0, payment}: NonNullable<OrderScenario['bill']>,
+  daysAgo: number,
+): void {
+  const netAmount = sumBy(lines, line => line.qtyOrdered * line.unitCost) + surcharge;
   const taxAmount = applyRateBp(netAmount, REDUCED_TAX_RATE_BP);
   const amount = netAmount + taxAmount;
-  const purchaseOrderId = order.id;
-  const dueDate = addDaysToDate(today, bill.dueInDays);
-  const payment = {
-    id: randomUUID(),
-    purchaseOrderId,
-    method: 'bank',
-    amount: Math.round(amount * bill.paidFraction),
-  } as const;
-  return [
-    createRequest('recordSupplierBill', {id: randomUUID(), purchaseOrderId, reference, amount, taxAmount, dueDate}),
-    ...(payment.amount > 0 ? [createRequest('recordSupplierPayment', payment)] : []),
-  ];
+  const reference = `SI-${21_000 - daysAgo * 13}`;
+  history.add('purchaser', daysAgo, '08:55', [
+    createRequest('recordSupplierBill', {id: randomUUID(), purchaseOrderId, reference, amount, taxAmount}),
+  ]);
+  if (payment) {
+    history.add('manager', payment.daysAgo, '17:20', [
+      createRequest('recordSupplierPayment', {
+        id: randomUUID(),
+        purchaseOrderId,
+        method: 'bank',
+        amount: Math.round(amount * payment.fraction),
+      }),
+    ]);
+  }
 }
 
-function buildReceiptRequest({id, lines}: OrderPayload, isComplete: boolean): OperationRequest {
+function createReceipt({id, lines}: OrderPayload, isComplete: boolean): OperationRequest {
   const receiptLines = lines.map(({qtyOrdered}, lineIndex) => ({lineIndex, qty: qtyOrdered}));
   const firstPart = receiptLines.slice(0, 3).map(line => (line.lineIndex === 2 ? {...line, qty: 2} : line));
   return createRequest('receivePurchaseOrder', {
@@ -107,49 +113,41 @@ function buildReceiptRequest({id, lines}: OrderPayload, isComplete: boolean): Op
   });
 }
 
-/** Returns the main warehouse's products with their available stock, the fewest days of cover first. */
-async function listByCover({business, mainWarehouseId}: Sample): Promise<{product: Product; availableQty: number}[]> {
-  const productsById = new Map((await business.listRecords('products')).map(product => [product.id, product]));
-  const rows = (await business.listRecords('stockLevels')).flatMap(level => {
-    const product = productsById.get(level.productId);
-    const availableQty = getAvailableQty(level);
-    const coverRatio = availableQty / (sumQty(Object.values(level.unitsSoldByWeek ?? {})) + 1);
-    return product?.active && level.warehouseId === mainWarehouseId ? [{product, availableQty, coverRatio}] : [];
-  });
-  return sortBy(rows, [row => row.coverRatio, row => row.product.sku]);
+function addOrder(sample: Sample, order: OrderPayload, {daysAgo, stage, bill}: OrderScenario): void {
+  const {history} = sample;
+  history.add('purchaser', daysAgo, '08:50', [createRequest('savePurchaseOrder', order)]);
+  if (stage !== 'draft') {
+    const op = stage === 'cancelled' ? 'cancelPurchaseOrder' : 'sendPurchaseOrder';
+    history.add('purchaser', daysAgo, '08:50', [createRequest(op, {id: order.id, version: 1})]);
+  }
+  if (stage === 'partReceived' || stage === 'received') {
+    history.add('clerk', daysAgo - DELIVERY_DAYS, '08:30', [createReceipt(order, stage === 'received')]);
+  }
+  if (bill) {
+    addBill(sample, order, bill, daysAgo - DELIVERY_DAYS);
+  }
 }
 
-/** Raises the reorder level of each of `products` to its available stock, rounded up to ten. */
-async function raiseReorderLevels(sample: Sample, products: readonly Product[]): Promise<void> {
-  const requests = (await listByCover(sample))
-    .filter(({product}) => products.some(({id}) => id === product.id))
-    .filter(({product, availableQty}) => availableQty > product.reorderLevel)
-    .map(({product, availableQty}) =>
-      createRequest('saveProduct', {
-        ...pick(product, ['id', 'version', 'sku', 'name', 'unit', 'salePrice', 'taxRateBp', 'active']),
-        reorderLevel: Math.ceil(availableQty / 10) * 10,
-      }),
-    );
-  await sample.clients.manager.postAll(requests);
+/** Returns the products with the smallest share of their opening stock left. */
+export function listFastestSelling(sample: Sample): Product[] {
+  const getRemainingFraction = (product: Product): number =>
+    getUnallocatedQty(sample, product) / (sample.openingStock.main.get(product.id) ?? 1);
+  const stockedProducts = sample.products.filter(product => product.tracksStock);
+  return sortBy(stockedProducts, [getRemainingFraction]).slice(0, RUNNING_OUT_COUNT);
 }
 
-/** Suppliers, orders in every status, bills of several ages, and products that are running out. */
-export async function addPurchasingSamples(sample: Sample): Promise<void> {
-  const {business, clients, random, mainWarehouseId} = sample;
-  const today = getBusinessDate(new Date(), (await business.getBusiness()).timeZone);
+/** Suppliers, orders in every status, and bills of several ages. */
+export function addPurchases(sample: Sample, runningOutProducts: readonly Product[]): void {
+  const {history, products, random, mainWarehouseId} = sample;
   const suppliers = buildSupplierPayloads();
-  const products = (await listByCover(sample)).map(({product}) => product);
-  const runningOutProducts = products.slice(0, RUNNING_OUT_COUNT);
-  const requests: Record<'purchaser' | 'clerk' | 'manager', OperationRequest[]> = {
-    purchaser: suppliers.map(supplier => createRequest('saveSupplier', supplier)),
-    clerk: [],
-    manager: [],
-  };
+  const supplierRequests = suppliers.map(supplier => createRequest('saveSupplier', supplier));
+  history.add('purchaser', SET_UP_DAYS_AGO, '16:00', supplierRequests);
 
-  SCENARIOS.forEach(({supplierIndex, stage, expectedInDays, bill}, index) => {
+  SCENARIOS.forEach((scenario, index) => {
+    const {supplierIndex, stage, expectedInDays} = scenario;
     const isSupplied = ({category}: Product): boolean =>
       SUPPLIERS[supplierIndex]?.categories.includes(category ?? '') ?? false;
-    const stockedProducts = products.slice(RUNNING_OUT_COUNT).filter(isSupplied);
+    const stockedProducts = difference(products, runningOutProducts).filter(isSupplied);
     const firstIndex = random.getInteger(0, Math.max(stockedProducts.length - ORDER_LINE_COUNT, 0));
     const lines = [
       ...(index < SUPPLIERS.length ? runningOutProducts.filter(isSupplied) : []).map(product =>
@@ -165,24 +163,25 @@ export async function addPurchasingSamples(sample: Sample): Promise<void> {
       supplierId: suppliers[supplierIndex]?.id ?? '',
       warehouseId: mainWarehouseId,
       lines,
-      expectedDate: expectedInDays === undefined ? null : addDaysToDate(today, expectedInDays),
+      expectedDate: expectedInDays === undefined ? null : toDateString(addDays(history.now, expectedInDays)),
       note: stage === 'sent' ? 'Deliver to the rear bay before 11:00.' : null,
     };
-    requests.purchaser.push(createRequest('savePurchaseOrder', order));
-    if (stage !== 'draft') {
-      const op = stage === 'cancelled' ? 'cancelPurchaseOrder' : 'sendPurchaseOrder';
-      requests.purchaser.push(createRequest(op, {id: order.id, version: 1}));
-    }
-    if (stage === 'partReceived' || stage === 'received') {
-      requests.clerk.push(buildReceiptRequest(order, stage === 'received'));
-    }
-    if (bill) {
-      requests.manager.push(...buildBillRequests(order, bill, `SI-${20_417 + index * 36}`, today));
-    }
+    addOrder(sample, order, scenario);
   });
+}
 
-  for (const role of ['purchaser', 'clerk', 'manager'] as const) {
-    await clients[role].postAll(requests[role]);
+/** Raises the reorder level of each of `products` to its available stock, rounded up to ten. */
+export async function raiseReorderLevels(
+  {business, history, mainWarehouseId}: Sample,
+  products: readonly Product[],
+): Promise<void> {
+  for (const {id} of products) {
+    const product = await business.getRecord('products', id);
+    const availableQty = getAvailableQty(await business.getRecord('stockLevels', getStockLevelId(id, mainWarehouseId)));
+    if (availableQty > product.reorderLevel) {
+      const reorderLevel = Math.ceil(availableQty / 10) * 10;
+      history.add('manager', 0, CLOSING_TIME, [createProductEdit(product, {reorderLevel})]);
+    }
   }
-  await raiseReorderLevels(sample, runningOutProducts);
+  await history.post();
 }

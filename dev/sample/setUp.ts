@@ -1,13 +1,23 @@
 import {randomUUID} from 'node:crypto';
 
-import {foldText, type PayloadInput} from '@cratewell/domain';
+import type {PayloadInput} from '@cratewell/domain';
+import {memoize, sortBy} from 'es-toolkit';
 
 import {createRequest} from '../support/ApiClient';
 import {EmulatorBusiness} from '../support/EmulatorBusiness';
 import {SeededRandom} from '../support/random';
-import {REDUCED_TAX_RATE_BP, SAMPLE_CATEGORIES, SAMPLE_CUSTOMERS, STANDARD_TAX_RATE_BP} from './catalog';
-import {SAMPLE_LOGINS, SAMPLE_MANAGER_PIN} from './logins';
-import type {Sample} from './sample';
+import {
+  getEmailDomain,
+  REDUCED_TAX_RATE_BP,
+  SAMPLE_CATEGORIES,
+  SAMPLE_CUSTOMERS,
+  STANDARD_TAX_RATE_BP,
+} from './catalog';
+import {getTimeMs, History, OPENING_TIME, runAtTime} from './History';
+import {SAMPLE_LOGINS} from './logins';
+import {buildPriceLists, type SamplePriceList} from './priceLists';
+import {SET_UP_DAYS_AGO, type Sample} from './sample';
+import {getCaller, inviteTeam} from './team';
 
 const CASE_PRICE_RATIO = 0.9;
 
@@ -61,7 +71,7 @@ function buildProductPayloads(warehouseIds: readonly string[], random: SeededRan
   return [...products, {...delivery, id: randomUUID(), version: 0, reorderLevel: 0, active: true}];
 }
 
-function buildCustomerPayloads(): PayloadInput<'saveCustomer'>[] {
+function buildCustomerPayloads(priceLists: readonly SamplePriceList[]): PayloadInput<'saveCustomer'>[] {
   return SAMPLE_CUSTOMERS.split('\n').map((row, index) => {
     const [name = '', phone, creditLimit, paymentTermsDays] = row.split('|');
     return {
@@ -69,60 +79,80 @@ function buildCustomerPayloads(): PayloadInput<'saveCustomer'>[] {
       version: 0,
       name,
       phone,
-      email: `orders@${foldText(name).split(' ').slice(0, 2).join('')}.example`,
+      email: `orders@${getEmailDomain(name)}`,
       address: `${12 + index * 7} Market Street\nPortside, DC 20001`,
       taxId: `00-${1_234_567 + index * 1111}`,
       creditLimit: Number(creditLimit),
       paymentTermsDays: Number(paymentTermsDays),
+      priceListId: priceLists.find(({customerNames}) => customerNames.includes(name))?.id,
     };
   });
 }
 
-/** Creates the business with its warehouses, team, products and customers. */
+const BUSINESS_PROFILE: PayloadInput<'saveBusiness'> = {
+  version: 1,
+  address: '48 Wharf Road\nPortside, DC 20001',
+  phone: '(202) 555-0100',
+  email: 'accounts@portside.example',
+  taxId: '00-7654321',
+  receiptFooter: 'Thank you. Returns within 14 days, with this receipt.',
+  defaultTaxRateBp: STANDARD_TAX_RATE_BP,
+  taxRates: [
+    {name: 'Standard', rateBp: STANDARD_TAX_RATE_BP},
+    {name: 'Reduced', rateBp: REDUCED_TAX_RATE_BP},
+  ],
+};
+
+/** Creates the business with its warehouses, team, products, price lists and customers. */
 export async function setUpSample(): Promise<Sample> {
+  const now = new Date();
   const random = new SeededRandom(2027);
-  const business = await EmulatorBusiness.create({
-    name: 'Portside Provisions',
-    timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
-    adminEmail: SAMPLE_LOGINS.admin.email,
-    adminName: SAMPLE_LOGINS.admin.name,
-    warehouseName: 'Main depot',
-  });
-  const {admin, warehouseId: mainWarehouseId} = business;
-  const {id: secondWarehouseId} = await admin.post('saveWarehouse', {
-    id: randomUUID(),
-    version: 0,
-    name: 'North store',
-    active: true,
-  });
-  await admin.post('saveBusiness', {
-    version: 1,
-    address: '48 Wharf Road\nPortside, DC 20001',
-    phone: '(202) 555-0100',
-    email: 'accounts@portside.example',
-    taxId: '00-7654321',
-    receiptFooter: 'Thank you. Returns within 14 days, with this receipt.',
-    defaultTaxRateBp: STANDARD_TAX_RATE_BP,
-    taxRates: [
-      {name: 'Standard', rateBp: STANDARD_TAX_RATE_BP},
-      {name: 'Reduced', rateBp: REDUCED_TAX_RATE_BP},
-    ],
-  });
-  const clients = {
-    admin,
-    manager: await business.addMember('manager', SAMPLE_LOGINS.manager),
-    cashier: await business.addMember('cashier', {...SAMPLE_LOGINS.cashier, warehouseIds: [mainWarehouseId]}),
-    clerk: await business.addMember('clerk', SAMPLE_LOGINS.clerk),
-    purchaser: await business.addMember('purchaser', SAMPLE_LOGINS.purchaser),
-  };
-  await clients.manager.call('setOverridePin', {pin: SAMPLE_MANAGER_PIN});
-  await clients.manager.postAll([
-    ...buildProductPayloads([mainWarehouseId, secondWarehouseId], random).map(payload =>
-      createRequest('saveProduct', payload),
-    ),
-    ...buildCustomerPayloads().map(payload => createRequest('saveCustomer', payload)),
+  const business = await runAtTime(getTimeMs(now, SET_UP_DAYS_AGO, OPENING_TIME), () =>
+    EmulatorBusiness.create({
+      name: 'Portside Provisions',
+      timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
+      adminEmail: SAMPLE_LOGINS.admin.email,
+      adminName: SAMPLE_LOGINS.admin.name,
+      warehouseName: 'Main depot',
+    }),
+  );
+  const history = new History(now, memoize(getCaller));
+  const mainWarehouseId = business.warehouseId;
+  const secondWarehouseId = randomUUID();
+  history.add('admin', SET_UP_DAYS_AGO, '08:30', [
+    createRequest('saveWarehouse', {id: secondWarehouseId, version: 0, name: 'North store', active: true}),
+    createRequest('saveBusiness', BUSINESS_PROFILE),
   ]);
-  const products = (await business.listRecords('products')).sort((a, b) => a.sku.localeCompare(b.sku));
-  const customers = (await business.listRecords('customers')).sort((a, b) => a.name.localeCompare(b.name));
-  return {business, clients, mainWarehouseId, secondWarehouseId, products, customers, random};
+  await history.post();
+  await runAtTime(getTimeMs(now, SET_UP_DAYS_AGO, '09:00'), () => inviteTeam(mainWarehouseId));
+
+  const productRequests = buildProductPayloads([mainWarehouseId, secondWarehouseId], random).map(payload =>
+    createRequest('saveProduct', payload),
+  );
+  history.add('manager', SET_UP_DAYS_AGO, '10:30', productRequests);
+  await history.post();
+  const products = sortBy(await business.listRecords('products'), ['sku']);
+
+  const priceLists = buildPriceLists(products);
+  history.add('manager', SET_UP_DAYS_AGO, '14:00', [
+    ...priceLists.flatMap(({requests}) => requests),
+    ...buildCustomerPayloads(priceLists).map(payload => createRequest('saveCustomer', payload)),
+  ]);
+  await history.post();
+
+  const levels = await business.listRecords('stockLevels');
+  const getStock = (warehouseId: string): Map<string, number> =>
+    new Map(levels.filter(level => level.warehouseId === warehouseId).map(level => [level.productId, level.onHand]));
+  return {
+    business,
+    history,
+    mainWarehouseId,
+    secondWarehouseId,
+    products,
+    customers: sortBy(await business.listRecords('customers'), ['name']),
+    pricingByPriceListId: new Map(priceLists.map(({id, pricing}) => [id, pricing])),
+    openingStock: {main: getStock(mainWarehouseId), second: getStock(secondWarehouseId)},
+    unallocatedStock: getStock(mainWarehouseId),
+    random,
+  };
 }
