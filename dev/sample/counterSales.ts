@@ -38,7 +38,9 @@ function buildSale(sample: Sample, unpaidSales: UnpaidSales): PayloadInput<'post
 
 function addDaySales(sample: Sample, unpaidSales: UnpaidSales, daysAgo: number): void {
   const {history, random} = sample;
-  const saleCount = daysAgo % 7 === 3 ? random.getInteger(1, 2) : random.getInteger(4, 8);
+  // Trade grows, and one day a week is quiet.
+  const minSaleCount = 5 - Math.floor(daysAgo / 20);
+  const saleCount = daysAgo % 7 === 3 ? random.getInteger(1, 2) : minSaleCount + random.getInteger(0, 4);
   const sales = range(saleCount)
     .map(() => buildSale(sample, unpaidSales))
     .filter(({lines}) => lines.length > 0);
