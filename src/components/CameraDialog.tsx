@@ -23,6 +23,12 @@ export function CameraDialog({onScan, onClose}: {onScan(code: string): void; onC
     }
   }
 
+  /** Closes the dialog, which would still report the denial after the user has granted the permission. */
+  function openSettings(): void {
+    onClose();
+    void Linking.openSettings();
+  }
+
   return (
     <Dialog hasList title={scanning.cameraTitle} onClose={onClose}>
       {problem === 'noCamera' && (
@@ -33,7 +39,7 @@ export function CameraDialog({onScan, onClose}: {onScan(code: string): void; onC
           icon="camera-lock-outline"
           title={scanning.permissionDeniedTitle}
           message={scanning.permissionDeniedMessage}
-          actions={[{label: scanning.openSettings, onPress: () => void Linking.openSettings()}]}
+          actions={[{label: scanning.openSettings, onPress: openSettings}]}
         />
       )}
       {problem === null && (

@@ -1,19 +1,13 @@
-import {act, fireEvent, render, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {Modal, Platform} from 'react-native';
-import {SafeAreaProvider} from 'react-native-safe-area-context';
 
+import {renderInSafeArea} from '../../test/support/renderInSafeArea';
 import {requestConfirmation, useOverlays} from '../store/overlays';
 import {ConfirmationHost} from './ConfirmationHost';
 
-const METRICS = {frame: {x: 0, y: 0, width: 390, height: 844}, insets: {top: 0, right: 0, bottom: 0, left: 0}};
-
 beforeEach(() => {
   useOverlays.setState({confirmation: null});
-  render(
-    <SafeAreaProvider initialMetrics={METRICS}>
-      <ConfirmationHost />
-    </SafeAreaProvider>,
-  );
+  renderInSafeArea(<ConfirmationHost />);
 });
 
 function showConfirmation(title) {

@@ -4,7 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {common} from '../constants/strings/common';
 import {colors, radii, sizes, spacing} from '../constants/theme';
-import type {ModalVisibility} from '../hooks/useModalVisibility';
+import {useStackedModal, type ModalVisibility} from '../hooks/useModalVisibility';
 import {AppText} from './AppText';
 import {ButtonRow} from './Button';
 import {IconButton} from './IconButton';
@@ -33,9 +33,10 @@ export function DialogFrame({
   overlay,
 }: DialogProps & {overlay?: ReactNode}): ReactElement {
   const insets = useSafeAreaInsets();
+  const visibilityProps = useStackedModal(modalProps);
   return (
     <Modal
-      {...modalProps}
+      {...visibilityProps}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

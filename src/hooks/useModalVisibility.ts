@@ -1,5 +1,11 @@
-import {useRef, useState} from 'react';
+import {delay} from 'es-toolkit';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
 import {Platform, type ModalProps} from 'react-native';
+
+import {registerModal} from '../store/overlays';
+
+/** iOS reports no dismissal for a modal that it never presented. */
+const DISMISSAL_TIMEOUT_MS = 1000;
 
 export interface ModalVisibility {
   modalProps: Pick<ModalProps, 'visible' | 'onDismiss'>;
@@ -34,4 +40,15 @@ export function useModalVisibility(isInitiallyVisible: boolean): ModalVisibility
       }
     },
   };
+}
+
+/** Returns the props of a modal that `dismissOverlays` can hide, on top of its owner's `modalProps`. */
+export function useStackedModal(ownerProps?: ModalVisibility['modalProps']): ModalVisibility['modalProps'] {
+  const {modalProps, hide} = useModalVisibility(true);
+  const isVisible = modalProps.visible && (ownerProps?.visible ?? true);
+  const hideAndWait = useEffectEvent(() =>
+    Promise.race([new Promise<void>(resolve => hide(resolve)), delay(DISMISSAL_TIMEOUT_MS)]),
+  );
+  useEffect(() => (isVisible ? registerModal(() => hideAndWait()) : undefined), [isVisible]);
+  return {visible: isVisible, onDismiss: modalProps.visible ? ownerProps?.onDismiss : modalProps.onDismiss};
 }

@@ -10,6 +10,7 @@ import {useSyncState} from '../hooks/useSessionState';
 import {FirstSyncScreen} from '../screens/auth/FirstSyncScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {WarehousePickerScreen} from '../screens/auth/WarehousePickerScreen';
+import {dismissOverlays} from '../store/overlays';
 import type {Session} from '../sync/Session';
 import {MainNavigator} from './MainNavigator';
 
@@ -50,6 +51,13 @@ function SessionScope({session}: {session: Session | null}): ReactElement {
 }
 
 export function RootNavigator(): ReactElement {
-  const session = useStore(useSessionManager().store, state => state.session);
+  const {store} = useSessionManager();
+  const currentSession = useStore(store, state => state.session);
+  const [session, setSession] = useState(currentSession);
+  useEffect(() => {
+    if (currentSession !== session) {
+      void dismissOverlays().then(() => setSession(store.getState().session));
+    }
+  }, [currentSession, session, store]);
   return <SessionScope key={session && `${session.member.userId}/${session.member.role}`} session={session} />;
 }

@@ -54,3 +54,23 @@ export function registerDialog(dialogId: string): () => void {
   useOverlays.setState(({dialogIds}) => ({dialogIds: [...dialogIds, dialogId]}));
   return () => useOverlays.setState(({dialogIds}) => ({dialogIds: dialogIds.filter(id => id !== dialogId)}));
 }
+
+/** The hide function of each presented modal, outermost first. */
+const modalHiders = new Set<() => Promise<void>>();
+
+/** Registers a presented modal, and returns the function that removes it. */
+export function registerModal(hide: () => Promise<void>): () => void {
+  modalHiders.add(hide);
+  return () => modalHiders.delete(hide);
+}
+
+/**
+ * Prepares for the unmounting of every screen: declines the pending confirmation, and hides stacked
+ * modals from the top. When several unmount at once, iOS dismisses one, and the rest block the screen.
+ */
+export async function dismissOverlays(): Promise<void> {
+  for (const hide of [...modalHiders].slice(1).reverse()) {
+    await hide();
+  }
+  useOverlays.getState().confirmation?.resolve(false);
+}

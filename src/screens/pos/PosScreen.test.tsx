@@ -4,6 +4,7 @@ import {useEffect} from 'react';
 import {HeadlessDevice} from '../../../dev/support/HeadlessDevice';
 import {addProduct, EmulatorBusiness} from '../../../test/support/fixtures';
 import {renderApp} from '../../../test/support/renderApp';
+import {requestConfirmation} from '../../store/overlays';
 
 const BARCODE = '4006381333931';
 
@@ -69,6 +70,21 @@ test('a denied camera permission leads to the settings', async () => {
   renderApp(device, {CameraScanner: createCamera(({onUnavailable}) => onUnavailable('permissionDenied'))});
   await userEvent.press(await screen.findByLabelText('Scan with the camera'));
   expect(await screen.findByRole('button', {name: 'Open Settings'})).toBeOnTheScreen();
+});
+
+test('opening the settings closes the camera dialog, so that the next attempt checks the permission again', async () => {
+  renderApp(device, {CameraScanner: createCamera(({onUnavailable}) => onUnavailable('permissionDenied'))});
+  await userEvent.press(await screen.findByLabelText('Scan with the camera'));
+  await userEvent.press(await screen.findByText('Open Settings'));
+  await waitFor(() => expect(screen.queryByText('Open Settings')).toBeNull());
+});
+
+test('a sign-out declines the pending confirmation', async () => {
+  renderApp(device);
+  await screen.findByLabelText('Scan or search');
+  const answer = requestConfirmation({title: 'Clear the cart?', message: '', confirmLabel: 'Clear'});
+  await device.manager.signOut();
+  expect(await answer).toBe(false);
 });
 
 test("Share PDF hands the printer an invoice in which the product's name stays text", async () => {
