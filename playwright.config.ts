@@ -9,6 +9,7 @@ const SIZES = {
   tablet: {viewport: {width: 1280, height: 800}},
   phone: {viewport: {width: 390, height: 844}},
   'tablet-portrait': {viewport: {width: 800, height: 1280}},
+  'tablet-large-text': {viewport: {width: 1280, height: 800}, fontScale: 1.3},
   'phone-small': {viewport: {width: 360, height: 740}},
   'phone-large-text': {viewport: {width: 360, height: 740}, fontScale: 1.3},
   'phone-landscape': {viewport: {width: 844, height: 390}},

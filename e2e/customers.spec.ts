@@ -35,7 +35,7 @@ test('one payment settles two invoices, appears on the statement and can be reve
   await app.pressButton('Statement');
   const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Share PDF')]);
   expect(await readFile(await download.path(), 'utf8')).toMatch(/Closing balance<\/td>\s*<td[^>]*>−\$10\.00/);
-  await app.getButton('Close').first().click();
+  await app.pressButton('Close');
 
   await app.getRow('Bank transfer').click();
   await app.pressButton('Reverse payment');

@@ -70,7 +70,7 @@ test('part of an order of cases is invoiced, and the rest becomes a backorder', 
   await app.pressButton('Print or share');
   const [download] = await Promise.all([page.waitForEvent('download'), app.pressButton('Share delivery note')]);
   expect(await readFile(await download.path(), 'utf8')).toContain('case of 2');
-  await app.getButton('Close').first().click();
+  await app.pressButton('Close');
   await app.getRow('Backorder').click();
   await expect(app.getText('Order SO-000002')).toBeVisible();
 });

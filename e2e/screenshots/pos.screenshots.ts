@@ -41,7 +41,7 @@ test('a sale', async ({app}) => {
   await app.takeScreenshot('pos-no-results');
   await app.page.keyboard.press('Enter');
   await app.takeScreenshot('pos-unknown-code');
-  await app.pressButton('Close');
+  await app.pressButton('Dismiss');
   await app.openCart();
   await app.pressButton('Choose customer');
   await app.takeScreenshot('pos-customer-picker');

@@ -1,8 +1,5 @@
-/**
- * Runs in the page before the app, and multiplies every font size and line height by `fontScale`, as a device's
- * text size setting does. Icons keep their size. `useWindowDimensions().fontScale` stays 1 in a browser.
- */
-export function scaleText(fontScale) {
+/** Runs in the page before the app, and multiplies every font size and line height by `fontScale`. Icons keep their size. */
+function scaleStyles(fontScale) {
   const scaleLength = length => `calc(${length} * ${fontScale})`;
   const {insertRule} = CSSStyleSheet.prototype;
   CSSStyleSheet.prototype.insertRule = function insertScaledRule(rule, index) {
@@ -28,4 +25,13 @@ export function scaleText(fontScale) {
     document,
     {subtree: true, childList: true, attributeFilter: ['style']},
   );
+}
+
+/** Simulates a device's text size setting. A browser has none, and react-native-web always reports a scale of 1. */
+export async function scaleText(page, fontScale) {
+  await page.addInitScript(scaleStyles, fontScale);
+  await page.route('/index.js', async route => {
+    const response = await route.fetch();
+    await route.fulfill({response, body: (await response.text()).replaceAll('fontScale:1,', `fontScale:${fontScale},`)});
+  });
 }
