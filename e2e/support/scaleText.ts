@@ -32,6 +32,9 @@ export async function scaleText(page, fontScale) {
   await page.addInitScript(scaleStyles, fontScale);
   await page.route('/index.js', async route => {
     const response = await route.fetch();
-    await route.fulfill({response, body: (await response.text()).replaceAll('fontScale:1,', `fontScale:${fontScale},`)});
+    await route.fulfill({
+      response,
+      body: (await response.text()).replaceAll('fontScale:1,', `fontScale:${fontScale},`),
+    });
   });
 }

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
 
-import {useIsWide} from '../hooks/useIsWide';
+import {useIsTablet} from '../hooks/useWindowSize';
 import {Button} from './Button';
 import {IconButton} from './IconButton';
 
-/** A filter strip's main action: labelled in a wide window, and a plus otherwise. */
+/** A filter strip's main action: labelled on a tablet, and a plus otherwise. */
 export function AddButton(props: {label: string; onPress(): void}): ReactElement {
-  return useIsWide() ? <Button icon="plus" {...props} /> : <IconButton variant="primary" icon="plus" {...props} />;
+  return useIsTablet() ? <Button icon="plus" {...props} /> : <IconButton variant="primary" icon="plus" {...props} />;
 }

@@ -3,7 +3,7 @@ import {StyleSheet, type StyleProp, type ViewProps, type ViewStyle} from 'react-
 import {Button as PaperButton} from 'react-native-paper';
 
 import {colors, fonts, radii, sizes, spacing, textSizes, type ColorName} from '../constants/theme';
-import {useIsWide} from '../hooks/useIsWide';
+import {useIsWide} from '../hooks/useWindowSize';
 import {Icon, type IconName} from './Icon';
 import {Row} from './Stack';
 
@@ -28,6 +28,7 @@ export interface ButtonProps {
   isFlexible?: boolean;
   isBusy?: boolean;
   isDisabled?: boolean;
+  accessibilityHint?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -40,6 +41,7 @@ export function Button({
   isFlexible,
   isBusy,
   isDisabled,
+  accessibilityHint,
   style,
 }: ButtonProps): ReactElement {
   const {background, text} = VARIANTS[variant];
@@ -50,6 +52,7 @@ export function Button({
       mode={variant === 'text' ? 'text' : 'contained'}
       compact
       accessibilityLabel={label}
+      accessibilityHint={accessibilityHint}
       buttonColor={colors[background]}
       textColor={colors[text]}
       icon={icon && (() => <Icon name={icon} color={isDisabled ? 'inputBorder' : text} />)}

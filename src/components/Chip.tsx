@@ -1,12 +1,12 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import {Chip as PaperChip} from 'react-native-paper';
 
-import {colors, fonts, radii, sizes, spacing, textSizes} from '../constants/theme';
+import {colors, fonts, radii, spacing, textSizes} from '../constants/theme';
 import {Icon, type IconName} from './Icon';
 
-const CHIP_HEIGHT = 36;
-const HIT_SLOP = (sizes.touchTarget - CHIP_HEIGHT) / 2;
+/** The touch target extends this far above and below the visible pill. */
+const PILL_INSET = spacing.xs;
 
 interface ChipProps {
   label: string;
@@ -18,18 +18,19 @@ interface ChipProps {
 export function Chip({label, onPress, isSelected = false, icon}: ChipProps): ReactElement {
   const color = isSelected ? 'onPrimary' : 'text';
   return (
-    <PaperChip
-      mode="outlined"
-      selected={isSelected}
-      showSelectedCheck={false}
-      accessibilityLabel={label}
-      icon={icon && (() => <Icon name={icon} size={18} color={color} />)}
-      hitSlop={HIT_SLOP}
-      onPress={() => onPress()}
-      style={[styles.chip, isSelected && styles.selected]}
-      textStyle={[styles.label, {color: colors[color]}]}>
-      {label}
-    </PaperChip>
+    <View>
+      <View style={[styles.pill, isSelected && styles.selected]} />
+      <PaperChip
+        selected={isSelected}
+        showSelectedCheck={false}
+        accessibilityLabel={label}
+        icon={icon && (() => <Icon name={icon} size={18} color={color} />)}
+        onPress={() => onPress()}
+        style={styles.chip}
+        textStyle={[styles.label, {color: colors[color]}]}>
+        {label}
+      </PaperChip>
+    </View>
   );
 }
 
@@ -77,9 +78,20 @@ export function ChoiceChips<Value>({
 }
 
 const styles = StyleSheet.create({
-  chip: {maxWidth: 260, borderRadius: radii.pill, borderColor: colors.primaryRule, backgroundColor: colors.surface},
+  pill: {
+    position: 'absolute',
+    top: PILL_INSET,
+    bottom: PILL_INSET,
+    left: 0,
+    right: 0,
+    borderWidth: 1,
+    borderRadius: radii.pill,
+    borderColor: colors.primaryRule,
+    backgroundColor: colors.surface,
+  },
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},
-  label: {...textSizes.body, fontFamily: fonts.medium, letterSpacing: 0, minHeight: 0, marginVertical: 7},
-  row: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginVertical: -HIT_SLOP},
-  rowContent: {gap: spacing.sm, alignItems: 'center', paddingHorizontal: spacing.gutter, paddingVertical: HIT_SLOP},
+  chip: {maxWidth: 260, borderRadius: radii.pill, backgroundColor: colors.transparent},
+  label: {...textSizes.body, fontFamily: fonts.medium, letterSpacing: 0, minHeight: 0, marginVertical: spacing.md},
+  row: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginVertical: -PILL_INSET},
+  rowContent: {gap: spacing.sm, alignItems: 'center', paddingHorizontal: spacing.gutter},
 });

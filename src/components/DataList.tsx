@@ -1,8 +1,8 @@
-import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {useState, type ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {common, states} from '../constants/strings/common';
-import {useIsWide} from '../hooks/useIsWide';
+import {useIsWide} from '../hooks/useWindowSize';
 import type {ListState} from '../hooks/useLists';
 import {usePullToRefresh} from '../hooks/usePullToRefresh';
 import {EmptyState, type EmptyStateProps} from './EmptyState';
@@ -10,7 +10,7 @@ import {ListRow, type RowSummary} from './ListRow';
 import {Notice} from './Notice';
 import {LoadError} from './QueryView';
 import {Skeleton} from './Skeleton';
-import {TableHeader, TableRow, type TableColumn} from './Table';
+import {getMinTableWidth, TableHeader, TableRow, type TableColumn} from './Table';
 import {VirtualList} from './VirtualList';
 
 export interface ListStatusProps {
@@ -45,7 +45,7 @@ export interface DataListProps<Item> extends ListStatusProps {
   getKey(item: Item, index: number): string;
   /** The two-line row of a narrow window. */
   getSummary(item: Item): RowSummary;
-  /** The table of a wide window. Without it, rows have two lines at every width. */
+  /** The table of a wide window. Without it, or where it does not fit, rows have two lines. */
   columns?: readonly TableColumn<Item>[];
   onPress?(item: Item): void;
   /** Scrolls with the rows, and stays above an empty state. */
@@ -65,7 +65,9 @@ export function DataList<Item>({
   footer,
   ...statusProps
 }: DataListProps<Item>): ReactElement {
-  const tableColumns = useIsWide() ? columns : undefined;
+  const {width: windowWidth, fontScale} = useWindowDimensions();
+  const [listWidth, setListWidth] = useState(windowWidth);
+  const tableColumns = useIsWide() && columns && getMinTableWidth(columns, fontScale) <= listWidth ? columns : null;
   const pullToRefresh = usePullToRefresh(list.refresh);
   const hasRows = list.items.length > 0;
 
@@ -104,7 +106,7 @@ export function DataList<Item>({
     return status;
   }
   return (
-    <View style={styles.list}>
+    <View onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setListWidth(layout.width)} style={styles.list}>
       {tableColumns && hasRows && <TableHeader columns={tableColumns} />}
       <VirtualList
         data={list.items}

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 
 import {spacing} from '../constants/theme';
-import {useIsWide} from '../hooks/useIsWide';
+import {useIsWide} from '../hooks/useWindowSize';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {DataList, type DataListProps} from './DataList';

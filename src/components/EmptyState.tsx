@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {colors, radii, spacing, tones, type Tone} from '../constants/theme';
-import {useIsShort} from '../hooks/useIsWide';
+import {useIsShort} from '../hooks/useWindowSize';
 import {AppText} from './AppText';
 import {Button, type ButtonProps} from './Button';
 import {Icon, type IconName} from './Icon';

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, spacing} from '../constants/theme';
-import {useIsWide} from '../hooks/useIsWide';
+import {useIsWide} from '../hooks/useWindowSize';
 import {ChipRow} from './Chip';
 import {Column, Row} from './Stack';
 

@@ -3,7 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors, radii, sizes, spacing} from '../constants/theme';
-import {useIsWide} from '../hooks/useIsWide';
+import {useIsTablet} from '../hooks/useWindowSize';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconButton} from './IconButton';
@@ -41,9 +41,9 @@ export function HeaderPill({
   );
 }
 
-/** A sheet's action: labelled in a wide window, and an icon otherwise. */
+/** A sheet's action: labelled on a tablet, and an icon otherwise. */
 export function HeaderAction(props: HeaderActionProps): ReactElement {
-  return useIsWide() ? <HeaderPill {...props} /> : <IconButton variant="header" {...props} />;
+  return useIsTablet() ? <HeaderPill {...props} /> : <IconButton variant="header" {...props} />;
 }
 
 const styles = StyleSheet.create({

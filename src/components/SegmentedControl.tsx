@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 
+import {common} from '../constants/strings/common';
 import {Button, ButtonRow} from './Button';
 import type {Choice} from './Chip';
 import type {IconName} from './Icon';
@@ -27,6 +28,7 @@ export function SegmentedControl<Value>({
           isLarge={isLarge}
           variant={choice.value === value ? 'primary' : 'outline'}
           label={choice.label}
+          accessibilityHint={choice.value === value ? common.selected : undefined}
           icon={choice.icon}
           onPress={() => onChange(choice.value)}
         />

@@ -1,6 +1,6 @@
 import {MAX_QTY, parseQty, roundQty} from '@cratewell/domain';
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, TextInput} from 'react-native';
+import {StyleSheet, TextInput, useWindowDimensions} from 'react-native';
 
 import {common} from '../constants/strings/common';
 import {fieldErrors} from '../constants/strings/errors';
@@ -26,6 +26,7 @@ interface StepperProps {
 /** A quantity with − and +, which can also be typed with up to three decimals. */
 export function Stepper({name, value, onChange, max = MAX_QTY}: StepperProps): ReactElement {
   const format = useFormat();
+  const {fontScale} = useWindowDimensions();
   const [draft, setDraft] = useState<string | null>(null);
   const focusHandlers = useFieldFocus(endEditing);
   const text = draft ?? format.formatInput(value);
@@ -67,7 +68,7 @@ export function Stepper({name, value, onChange, max = MAX_QTY}: StepperProps): R
         value={text}
         onChangeText={changeDraft}
         {...focusHandlers}
-        style={[styles.input, {width: Math.max(text.length * CHARACTER_WIDTH + 8, sizes.touchTarget)}]}
+        style={[styles.input, {width: Math.max(text.length * CHARACTER_WIDTH * fontScale + 8, sizes.touchTarget)}]}
       />
       <Touchable aria-label={common.increase(name)} onPress={() => step(1)} style={styles.button}>
         <Icon name="plus" color={value < max ? 'primary' : 'inputBorder'} />
@@ -91,7 +92,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   input: {
-    height: sizes.touchTarget - 2,
+    height: sizes.touchTarget,
+    marginVertical: -1,
     padding: 0,
     textAlign: 'center',
     fontSize: textSizes.label.fontSize,

@@ -48,7 +48,7 @@ export function ToastHost({dialogId}: {dialogId?: string}): ReactElement | null 
             </AppText>
           </Touchable>
         )}
-        <IconButton variant="header" icon="close" label={common.close} onPress={hideToast} />
+        <IconButton variant="header" icon="close" label={common.dismiss} onPress={hideToast} />
       </Row>
     </View>
   );

@@ -59,6 +59,8 @@ export const sizes = {
   control: 48,
   largeControl: 56,
   header: 56,
+  /** From this window width: labelled actions. */
+  tabletLayout: 720,
   /** From this window width: two panes, table columns and two-column forms. */
   wideLayout: 840,
   formWidth: 840,

@@ -20,7 +20,7 @@ import {colors, spacing} from '../constants/theme';
 import {listOwingAccounts, type AccountCollection} from '../database/accounts';
 import type {ExportColumn} from '../documents/tableExport';
 import type {Formatter} from '../format/Formatter';
-import {useIsWide} from '../hooks/useIsWide';
+import {useIsWide} from '../hooks/useWindowSize';
 import {toListState} from '../hooks/useLists';
 import {useLocalQuery} from '../hooks/useQueries';
 import {useFormat} from '../hooks/useSessionState';

@@ -4,14 +4,14 @@ import type {ReactElement} from 'react';
 import {Button} from '../components/Button';
 import {IconButton} from '../components/IconButton';
 import {shiftText} from '../constants/strings/wholesale';
-import {useIsWide} from '../hooks/useIsWide';
+import {useIsTablet} from '../hooks/useWindowSize';
 import {useOpenShiftId} from '../hooks/useOpenShiftId';
 import {useBusiness} from '../hooks/useSessionState';
 
 /** Leads to the Shifts sheet, and says whether a shift is open. It is absent until the business opens its first shift. */
 export function ShiftButton(): ReactElement | null {
   const navigation = useNavigation();
-  const isWide = useIsWide();
+  const isTablet = useIsTablet();
   const isShiftOpen = useOpenShiftId() !== null;
   const hasPostedShifts = useBusiness(business => business.changeSeqByCollection.shifts !== undefined);
   if (!isShiftOpen && !hasPostedShifts) {
@@ -23,5 +23,5 @@ export function ShiftButton(): ReactElement | null {
     label: isShiftOpen ? shiftText.shift : shiftText.noShift,
     onPress: () => navigation.navigate('Shifts'),
   } as const;
-  return isWide ? <Button {...button} /> : <IconButton {...button} />;
+  return isTablet ? <Button {...button} /> : <IconButton {...button} />;
 }

@@ -2,7 +2,7 @@ import {Children, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {common} from '../../constants/strings/common';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {AppText} from '../AppText';
 import {Column} from '../Stack';
 

@@ -17,6 +17,8 @@ export const common = {
   clear: 'Clear',
   clearSearch: 'Clear search',
   close: 'Close',
+  dismiss: 'Dismiss',
+  selected: 'Selected',
   discard: 'Discard',
   done: 'Done',
   edit: 'Edit',

@@ -15,7 +15,7 @@ import {Column} from '../../components/Stack';
 import {dashboard} from '../../constants/strings/dashboard';
 import {spacing} from '../../constants/theme';
 import {useSession} from '../../hooks/contexts';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {usePullToRefresh} from '../../hooks/usePullToRefresh';
 import {useFormat} from '../../hooks/useSessionState';
 import {MetricCards, MetricSkeleton} from './MetricCards';

@@ -11,7 +11,7 @@ import {Touchable} from '../../components/Touchable';
 import {common} from '../../constants/strings/common';
 import {dashboard} from '../../constants/strings/dashboard';
 import {colors, radii, spacing, type ColorName} from '../../constants/theme';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {useBusiness, useFormat} from '../../hooks/useSessionState';
 import {describeComparison, describeMetric, METRIC_NAMES, type Metric, type MetricName} from './metrics';
 

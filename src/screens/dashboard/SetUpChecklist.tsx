@@ -15,7 +15,7 @@ import {colors, radii, spacing} from '../../constants/theme';
 import {getSetting, putSetting} from '../../database/settings';
 import {useSession} from '../../hooks/contexts';
 import {useAction} from '../../hooks/useAction';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {useMemberProfiles} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useAccess, useBusiness} from '../../hooks/useSessionState';

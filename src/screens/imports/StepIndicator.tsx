@@ -6,7 +6,7 @@ import {Icon} from '../../components/Icon';
 import {Row} from '../../components/Stack';
 import {imports, importStepNames} from '../../constants/strings/imports';
 import {colors, radii, spacing} from '../../constants/theme';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 
 type StepName = keyof typeof importStepNames;
 

@@ -15,7 +15,7 @@ import {cartText, pos} from '../../constants/strings/pos';
 import {findProductByCode} from '../../database/catalog';
 import {getProductTotals, listProducts, listProductStock, type ProductFilter} from '../../database/productStock';
 import {useSession} from '../../hooks/contexts';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {useLocalList} from '../../hooks/useLists';
 import {useWarehouseName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';

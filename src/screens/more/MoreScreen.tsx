@@ -12,7 +12,7 @@ import {ScrollContent} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
 import {more} from '../../constants/strings/shell';
 import {colors} from '../../constants/theme';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {useQueueCounts} from '../../hooks/useLookups';
 import {useReviewCount} from '../../hooks/useReviewCount';
 import {useAccess} from '../../hooks/useSessionState';

@@ -5,7 +5,7 @@ import {Sheet} from '../../components/Sheet';
 import {Column, Row} from '../../components/Stack';
 import {cartText} from '../../constants/strings/pos';
 import {colors} from '../../constants/theme';
-import {useIsShort} from '../../hooks/useIsWide';
+import {useIsShort} from '../../hooks/useWindowSize';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {CartCheckout, CartContent} from './CartPane';
 

@@ -14,7 +14,7 @@ import {colors} from '../../constants/theme';
 import {queryRecords} from '../../database/records';
 import {usePosCart} from '../../hooks/contexts';
 import {useAction, useSubmitOperation} from '../../hooks/useAction';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsTablet} from '../../hooks/useWindowSize';
 import {toListState} from '../../hooks/useLists';
 import {useMemberName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
@@ -87,7 +87,7 @@ function HeldCartsDialog({heldSales, onClose}: {heldSales: SalesDoc[]; onClose()
 /** The button that counts the warehouse's held carts and opens their list. */
 export function HeldCarts(): ReactElement {
   const warehouseId = useWarehouseId();
-  const isWide = useIsWide();
+  const isTablet = useIsTablet();
   const resumedId = useStore(usePosCart().store, state => state.heldSaleId);
   const [isOpen, setIsOpen] = useState(false);
   const {data = []} = useLocalQuery(['heldSales', warehouseId], ['salesDocs'], sql =>
@@ -103,8 +103,8 @@ export function HeldCarts(): ReactElement {
   } as const;
   return (
     <View>
-      {isWide ? <Button {...button} /> : <IconButton {...button} />}
-      {!isWide && heldSales.length > 0 && (
+      {isTablet ? <Button {...button} /> : <IconButton {...button} />}
+      {!isTablet && heldSales.length > 0 && (
         <View style={styles.count}>
           <CountBadge isAccent label={String(heldSales.length)} />
         </View>

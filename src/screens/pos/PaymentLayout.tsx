@@ -5,7 +5,7 @@ import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Stack';
 import {payment} from '../../constants/strings/pos';
 import {colors, spacing} from '../../constants/theme';
-import {useIsShort, useIsWide} from '../../hooks/useIsWide';
+import {useIsShort, useIsWide} from '../../hooks/useWindowSize';
 
 type PaymentSlots = Record<
   'totalPanel' | 'tenderRows' | 'tenderInput' | 'keypad' | 'notice' | 'balancePanel' | 'completeButton',

@@ -9,7 +9,7 @@ import {common} from '../../constants/strings/common';
 import {cartText, customerStrip, payment, pos} from '../../constants/strings/pos';
 import {usePosCart} from '../../hooks/contexts';
 import {useAction} from '../../hooks/useAction';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {showToast} from '../../store/overlays';

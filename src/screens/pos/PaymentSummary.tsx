@@ -9,7 +9,7 @@ import {Column, Row} from '../../components/Stack';
 import {paymentMethodNames} from '../../constants/strings/common';
 import {payment} from '../../constants/strings/pos';
 import {colors, radii, sizes, spacing} from '../../constants/theme';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {useFormat} from '../../hooks/useSessionState';
 import type {TenderEntry} from './tenderEntry';
 import {TENDER_ICONS} from './TenderInput';

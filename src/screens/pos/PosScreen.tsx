@@ -12,7 +12,7 @@ import {cartText, pos} from '../../constants/strings/pos';
 import {colors, spacing} from '../../constants/theme';
 import {describeError} from '../../format/describeError';
 import {usePosCart} from '../../hooks/contexts';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {useScanHandler} from '../../hooks/useScanHandler';
 import {useFormat} from '../../hooks/useSessionState';
 import {showToast} from '../../store/overlays';

@@ -9,7 +9,7 @@ import {Row} from '../../components/Stack';
 import {paymentMethodNames} from '../../constants/strings/common';
 import {payment} from '../../constants/strings/pos';
 import {colors, fonts, radii, spacing, textSizes} from '../../constants/theme';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {useFormat} from '../../hooks/useSessionState';
 import {useOverlays} from '../../store/overlays';
 import {setTenderText, type TenderEntry} from './tenderEntry';

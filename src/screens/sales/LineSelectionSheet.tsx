@@ -13,7 +13,7 @@ import {VirtualList} from '../../components/VirtualList';
 import {cartText} from '../../constants/strings/pos';
 import {colors, radii, spacing} from '../../constants/theme';
 import {describeLineUnit} from '../../format/lines';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {useFormat} from '../../hooks/useSessionState';
 
 export interface SelectableLine {

@@ -17,7 +17,7 @@ import {common} from '../../constants/strings/common';
 import {orderEditor, salesDetail, salesKindNames} from '../../constants/strings/sales';
 import {colors, spacing} from '../../constants/theme';
 import type {Editor} from '../../hooks/useEditor';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {useAssignedWarehouses} from '../../hooks/useLookups';
 import {useRecord} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';

@@ -23,7 +23,7 @@ import {
 } from '../../format/shifts';
 import {useSession} from '../../hooks/contexts';
 import {useDocumentActions} from '../../hooks/useDocumentActions';
-import {useIsWide} from '../../hooks/useIsWide';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';

@@ -15,7 +15,7 @@ import {cartText} from '../../../constants/strings/pos';
 import {orderDocument, orderEditor} from '../../../constants/strings/purchasing';
 import {colors, spacing} from '../../../constants/theme';
 import {describeLineUnit} from '../../../format/lines';
-import {useIsWide} from '../../../hooks/useIsWide';
+import {useIsWide} from '../../../hooks/useWindowSize';
 import {useFormat} from '../../../hooks/useSessionState';
 import {changePack, getLastCost, getLineTotal, type EditorLine} from './editorLines';
 

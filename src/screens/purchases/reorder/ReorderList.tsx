@@ -16,7 +16,7 @@ import {purchases, reordering} from '../../../constants/strings/purchasing';
 import type {ExportTable} from '../../../documents/tableExport';
 import type {Formatter} from '../../../format/Formatter';
 import {describeLineUnit} from '../../../format/lines';
-import {useIsWide} from '../../../hooks/useIsWide';
+import {useIsWide} from '../../../hooks/useWindowSize';
 import {toListState} from '../../../hooks/useLists';
 import {useWarehouseName} from '../../../hooks/useLookups';
 import {usePullToRefresh} from '../../../hooks/usePullToRefresh';
