@@ -1,5 +1,5 @@
 import {planFile} from '../../../test/support/importFixtures';
-
+import {SpreadsheetWriter} from '../../documents/spreadsheet';
 import {Formatter} from '../../format/Formatter';
 import {PRICE_EXPORT_COLUMNS} from './priceExport';
 
@@ -19,7 +19,7 @@ test.each(['USD', 'JPY', 'KWD'])('an exported price list in %s imports back unch
     prices: [{priceListId: 'trade', productId: 'a', version: 1, priceBreaks}],
   };
   const table = {title: 'Trade', columns: PRICE_EXPORT_COLUMNS};
-  const {fileName, base64} = await buildSpreadsheet(table, priceRows, new Formatter(currency, 'UTC'), () => undefined);
+  const {fileName, base64} = new SpreadsheetWriter(table, new Formatter(currency, 'UTC')).addRows(priceRows).finish();
 
   const plan = await planFile('prices', Buffer.from(base64, 'base64'), {
     fileName,
