@@ -18,6 +18,7 @@ import {inferDateOrder, type DateOrder} from './values';
 const CHUNK_ROW_COUNT = 250;
 /** The part of the progress that the first pass over the rows stands for. */
 const INFERENCE_SHARE = 0.2;
+const MAX_FOOTER_ROWS = 3;
 const TOTAL_LABEL = /^(grand )?totals?:?$/i;
 
 const PLANNER_FACTORIES: Record<ImportType, (options: ImportOptions) => RowPlanner> = {
@@ -88,14 +89,22 @@ function isTotalsRow({cells}: ImportRow): boolean {
   return TOTAL_LABEL.test(label) && !otherTexts.some(text => /\p{L}/u.test(text) && !/\d/.test(text));
 }
 
-function planRow(table: ImportTable, row: RowReader, planRecord: RowPlanner): RowOutcome {
-  const {headers, rows} = table;
+/** Returns the `rowNumber` of the totals row, which only a footer of single cells may follow, or Infinity. */
+function findTotalsRowNumber(rows: readonly ImportRow[]): number {
+  const row = rows
+    .slice(-MAX_FOOTER_ROWS - 1)
+    .reverse()
+    .find(candidate => isTotalsRow(candidate) || candidate.cells.filter(Boolean).length > 1);
+  return row && isTotalsRow(row) ? row.rowNumber : Infinity;
+}
+
+function planRow(row: RowReader, totalsRowNumber: number, planRecord: RowPlanner): RowOutcome {
+  const {headers} = row.layout;
   if (headers.every((header, index) => row.getText(index) === header)) {
     return skipRow(row, 'It repeats the header.');
   }
-  const isLastRow = row.rowNumber === rows[rows.length - 1]?.rowNumber;
-  if (isLastRow && isTotalsRow(row)) {
-    return skipRow(row, 'It holds the totals.');
+  if (row.rowNumber >= totalsRowNumber) {
+    return skipRow(row, row.rowNumber === totalsRowNumber ? 'It holds the totals.' : 'It is a note under the totals.');
   }
   if (row.cells.slice(headers.length).some(Boolean)) {
     const message =
@@ -159,11 +168,12 @@ export async function planImport(
     dateOrder: notation.dateOrder,
   };
 
+  const totalsRowNumber = findTotalsRowNumber(table.rows);
   const rows: PlannedRow[] = [];
   for (const chunkRows of chunks) {
     for (const tableRow of chunkRows) {
       const row = new RowReader(layout, tableRow);
-      rows.push({rowNumber: row.rowNumber, cells: row.cells, ...planRow(table, row, planRecord)});
+      rows.push({rowNumber: row.rowNumber, cells: row.cells, ...planRow(row, totalsRowNumber, planRecord)});
     }
     await onChunk(INFERENCE_SHARE + ((1 - INFERENCE_SHARE) * rows.length) / table.rows.length);
   }

@@ -81,3 +81,12 @@ test('a name that two price lists share is an error', async () => {
   const {rows} = await planFile('customers', 'Name,Price list\nBob,Trade', {existing: {priceLists}});
   expect(rows).toMatchObject([{status: 'error', issues: [{code: 'ambiguousRecord'}]}]);
 });
+
+test('the totals row above a footer is no customer', async () => {
+  const plan = await planCustomers(['Name,Balance', 'Ann,10', 'Bob,5', 'TOTAL,15', '', 'Printed on 10 January']);
+  expect(listStatuses(plan)).toEqual(['create', 'create', 'skipped', 'skipped']);
+});
+
+test('a customer named Total above other customers is imported', async () => {
+  expect(listStatuses(await planCustomers(['Name,Balance', 'Total,15', 'Uma,5']))).toEqual(['create', 'create']);
+});

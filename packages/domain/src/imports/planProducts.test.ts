@@ -177,3 +177,12 @@ test('an unchanged cost is not sent, so it cannot overwrite a receipt that posts
   const [payload] = listPayloads(await planFile('products', 'SKU,Price,Cost\nOIL-1,12,6', {existing}));
   expect(payload.avgCost).toBeUndefined();
 });
+
+test.each([
+  ['an existing category', 'dry\u00a0GOODS', 'Dry goods'],
+  ['the category of an earlier row', 'ＴＥＡ', 'Tea'],
+])('another spelling of %s takes its spelling', async (_, category, expectedCategory) => {
+  const existing = {products: [{...OIL, category: 'Dry goods'}]};
+  const plan = await planFile('products', `SKU,Name,Price,Category\nA,Assam,1,Tea\nB,Other,1,${category}`, {existing});
+  expect(listPayloads(plan)[1].category).toBe(expectedCategory);
+});

@@ -44,6 +44,19 @@ function createVariantResolver(): (row: RowReader) => void {
   };
 }
 
+/** Returns a function that gives a category the spelling of an existing or earlier one that differs only in case or spacing. */
+function createCategoryResolver(products: readonly Product[]): (category: string) => string {
+  const getKey = (category: string): string => category.normalize('NFKC').toLowerCase().replace(/\s+/g, ' ');
+  const existingCategories = new Set(products.flatMap(product => product.category ?? []));
+  const categoriesByKey = new Map([...existingCategories].map(category => [getKey(category), category]));
+  return category => {
+    const key = getKey(category);
+    const spelling = existingCategories.has(category) ? category : (categoriesByKey.get(key) ?? category);
+    categoriesByKey.set(key, spelling);
+    return spelling;
+  };
+}
+
 /** Returns the normalized SKUs of the rows that have a name. */
 function collectNamedSkus(layout: TableLayout): Set<string> {
   const rows = layout.columnIndexByField.has('name') ? layout.rows.map(row => new RowReader(layout, row)) : [];
@@ -58,6 +71,7 @@ export function createProductPlanner({business, existing, createId, generateSkus
   const defaults = {...PRODUCT_DEFAULTS, taxRateBp: business.defaultTaxRateBp};
   const duplicateRows = new DuplicateRowIndex('SKU');
   const resolveVariant = createVariantResolver();
+  const resolveCategory = createCategoryResolver(existing.products ?? []);
   const getNamedSkus = memoize(collectNamedSkus);
 
   function readSku(row: RowReader, name: string | undefined): string | undefined {
@@ -92,6 +106,7 @@ export function createProductPlanner({business, existing, createId, generateSkus
       return skipRow(row, skipReason);
     }
     const values = readProductValues(row);
+    values.category &&= resolveCategory(values.category);
     const stockCells = readStockCells(row, existing);
     const sku = readSku(row, values.name);
     if (!sku || row.errors.length > 0) {
