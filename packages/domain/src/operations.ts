@@ -24,6 +24,10 @@ export const OPERATIONS = {
 } as const satisfies Record<string, OperationDefinition>;
 
 export type OperationName = keyof typeof OPERATIONS;
+/** The operations that a device may queue, always or when they create a record. */
+export type QueueableOperationName = {
+  [Name in OperationName]: (typeof OPERATIONS)[Name]['offline'] extends 'never' ? never : Name;
+}[OperationName];
 /** A payload as a client sends it. */
 export type PayloadInput<Name extends OperationName> = z.input<(typeof OPERATIONS)[Name]['schema']>;
 /** A payload after validation. */

@@ -1,4 +1,4 @@
-import type {OperationName} from '@cratewell/domain';
+import type {OperationName, QueueableOperationName} from '@cratewell/domain';
 
 import {formatCount} from './common';
 
@@ -112,7 +112,7 @@ export const operationNames: Partial<Record<OperationName, string>> = {
   openShift: 'Shift opened',
   recordCashMovement: 'Cash in or out',
   closeShift: 'Shift closed',
-};
+} satisfies Record<QueueableOperationName, string>;
 
 export const more = {
   sections: {daily: 'Day to day', money: 'Money', setUp: 'Set-up'},

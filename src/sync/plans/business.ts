@@ -2,7 +2,7 @@ import {buildExpenseFields} from '@cratewell/domain';
 
 import type {Planners} from './plan';
 
-export const BUSINESS_PLANNERS: Planners = {
+export const BUSINESS_PLANNERS = {
   async saveExpense(payload, {member}) {
     return {
       subject: payload.category,
@@ -10,4 +10,4 @@ export const BUSINESS_PLANNERS: Planners = {
       records: [{collection: 'expenses', id: payload.id, fields: buildExpenseFields(payload, member.userId)}],
     };
   },
-};
+} satisfies Planners;

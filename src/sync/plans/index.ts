@@ -1,4 +1,4 @@
-import type {OperationName, Payload} from '@cratewell/domain';
+import type {OperationName, Payload, QueueableOperationName} from '@cratewell/domain';
 
 import {BUSINESS_PLANNERS} from './business';
 import {INVENTORY_PLANNERS} from './inventory';
@@ -15,7 +15,7 @@ const PLANNERS: Planners = {
   ...PURCHASING_PLANNERS,
   ...SALES_PLANNERS,
   ...WHOLESALE_PLANNERS,
-};
+} satisfies Record<QueueableOperationName, unknown>;
 
 export async function planOperation<Name extends OperationName>(
   op: Name,

@@ -77,7 +77,7 @@ async function listCountEffects(
     .map(({productId, varianceQty}) => createStockEffect(productId, warehouseId, varianceQty));
 }
 
-export const INVENTORY_PLANNERS: Planners = {
+export const INVENTORY_PLANNERS = {
   async adjustStock({id, warehouseId, productId, qty, reason, note = null}, context) {
     const removal = await loadLines(context, [{productId, qty: -qty}]);
     const [line = null] = removal.lines.map(removedLine => ({...removedLine, qty}));
@@ -129,4 +129,4 @@ export const INVENTORY_PLANNERS: Planners = {
       records: [{collection: 'stockTransfers', id, fields}],
     };
   },
-};
+} satisfies Planners;

@@ -61,7 +61,7 @@ function createCancelEffects(heldSaleId: string | null | undefined): Effect[] {
   return heldSaleId ? [{collection: 'salesDocs', id: heldSaleId, field: 'status', value: 'cancelled'}] : [];
 }
 
-export const POS_PLANNERS: Planners = {
+export const POS_PLANNERS = {
   async postSale(payload, context) {
     const {id, warehouseId, tenders} = payload;
     const cart = await loadCachedCart(payload, context);
@@ -109,4 +109,4 @@ export const POS_PLANNERS: Planners = {
     const heldSale = await findRecord(sql, 'salesDocs', id);
     return {subject: heldSale?.customerName, amount: heldSale?.total, effects: createCancelEffects(id)};
   },
-};
+} satisfies Planners;

@@ -3,7 +3,7 @@ import {buildReceiptLines, checkReceipt, RefusalError, sumUnitsByProduct} from '
 import {createReceiptEffect, findDelivery} from '../../database/deliveries';
 import {createStockEffect, type Planners} from './plan';
 
-export const PURCHASING_PLANNERS: Planners = {
+export const PURCHASING_PLANNERS = {
   async receivePurchaseOrder({id, purchaseOrderId, lines}, {sql, member, time}) {
     const delivery = await findDelivery(sql, purchaseOrderId);
     if (!delivery) {
@@ -39,4 +39,4 @@ export const PURCHASING_PLANNERS: Planners = {
       ],
     };
   },
-};
+} satisfies Planners;

@@ -41,7 +41,7 @@ function createPaidEffects({invoice, amount}: {invoice: SalesDoc; amount: number
   ];
 }
 
-export const SALES_PLANNERS: Planners = {
+export const SALES_PLANNERS = {
   async saveCustomer(payload) {
     return {
       subject: payload.name,
@@ -87,4 +87,4 @@ export const SALES_PLANNERS: Planners = {
       ],
     };
   },
-};
+} satisfies Planners;

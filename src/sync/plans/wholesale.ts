@@ -3,7 +3,7 @@ import {buildOpenShift} from '@cratewell/domain';
 import type {Planners} from './plan';
 
 // A shift's totals are not effects: `findCurrentShift` derives them from the queued operations.
-export const WHOLESALE_PLANNERS: Planners = {
+export const WHOLESALE_PLANNERS = {
   async openShift(payload, {member, time}) {
     return {
       amount: payload.openingFloat,
@@ -18,4 +18,4 @@ export const WHOLESALE_PLANNERS: Planners = {
   async closeShift({id, countedCash}) {
     return {amount: countedCash, effects: [{collection: 'shifts', id, field: 'status', value: 'closed'}]};
   },
-};
+} satisfies Planners;
