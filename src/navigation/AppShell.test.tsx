@@ -43,7 +43,8 @@ function listTextOutsideText() {
 }
 
 async function expectScreenToRender(name) {
-  await waitFor(() => expect(screen.queryAllByLabelText(common.loading)).toHaveLength(0));
+  // Each failed attempt would print whole component trees if the elements themselves were matched.
+  await waitFor(() => expect(screen.queryAllByLabelText(common.loading).length).toBe(0));
   const hasCrashed = screen.queryByText(states.crashTitle) !== null;
   expect({name, hasCrashed, bareText: listTextOutsideText()}).toEqual({name, hasCrashed: false, bareText: []});
 }

@@ -76,7 +76,7 @@ test('opening the settings closes the camera dialog, so that the next attempt ch
   renderApp(device, {CameraScanner: createCamera(({onUnavailable}) => onUnavailable('permissionDenied'))});
   await userEvent.press(await screen.findByLabelText('Scan with the camera'));
   await userEvent.press(await screen.findByText('Open Settings'));
-  await waitFor(() => expect(screen.queryByText('Open Settings')).toBeNull());
+  await waitFor(() => expect(screen.queryByText('Open Settings')).not.toBeOnTheScreen());
 });
 
 test('a sign-out declines the pending confirmation', async () => {
