@@ -1,6 +1,5 @@
-import {OPERATIONS, SUPPLIER_DEFAULTS, type Supplier} from '@cratewell/domain';
+import type {Supplier} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
-import {pick} from 'es-toolkit';
 import type {ReactElement, ReactNode} from 'react';
 
 import {EditorSheet} from '../../../components/EditorSheet';
@@ -9,34 +8,16 @@ import {NumberField} from '../../../components/fields/NumberField';
 import {TextField} from '../../../components/fields/TextField';
 import {QuerySheet} from '../../../components/Sheet';
 import {supplierText} from '../../../constants/strings/purchasing';
-import {useNewId, useSubmitOperation} from '../../../hooks/useAction';
-import {useEditor} from '../../../hooks/useEditor';
 import {useRecord} from '../../../hooks/useQueries';
 import type {SheetScreenProps} from '../../../navigation/routes';
 import {showToast} from '../../../store/overlays';
-
-type SupplierValues = Pick<Supplier, 'name' | 'phone' | 'email' | 'address'> & {paymentTermsDays: number | null};
-
-function toValues(supplier: SupplierValues): SupplierValues {
-  return pick(supplier, ['name', 'phone', 'email', 'address', 'paymentTermsDays']);
-}
+import {useSupplierEditor} from './useSupplierEditor';
 
 function SupplierForm({supplier}: {supplier?: Supplier}): ReactElement {
   const navigation = useNavigation();
-  const submitOperation = useSubmitOperation();
-  const newId = useNewId();
-  const editor = useEditor({
-    actionName: supplierText.saveAction,
-    schema: OPERATIONS.saveSupplier.schema,
-    initialValues: toValues(supplier ?? SUPPLIER_DEFAULTS),
-    initialVersion: supplier?.version,
-    toRequest: (values, {version}) => ({...values, id: supplier?.id ?? newId, version}),
-    submit: request => submitOperation('saveSupplier', request),
-    onSaved: () => {
-      navigation.goBack();
-      showToast(supplierText.saved);
-    },
-    toValues,
+  const editor = useSupplierEditor(supplier ?? {}, () => {
+    navigation.goBack();
+    showToast(supplierText.saved);
   });
   const {bindField} = editor;
   return (

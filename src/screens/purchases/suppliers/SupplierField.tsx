@@ -1,11 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 
 import {Button} from '../../../components/Button';
+import {EditorDialog} from '../../../components/EditorDialog';
 import {ButtonField} from '../../../components/fields/ButtonField';
+import {TextField} from '../../../components/fields/TextField';
 import {SearchDialog} from '../../../components/PickerDialog';
 import {orderEditor, purchases, supplierText} from '../../../constants/strings/purchasing';
+import {useModalVisibility} from '../../../hooks/useModalVisibility';
 import {useRecord} from '../../../hooks/useQueries';
+import {useSupplierEditor} from './useSupplierEditor';
 import {useSupplierSearch} from './useSupplierSearch';
 
 interface SupplierFieldProps {
@@ -14,16 +17,39 @@ interface SupplierFieldProps {
   onChange(supplierId: string): void;
 }
 
+interface NewSupplierDialogProps {
+  initialName: string;
+  onAdded(supplierId: string): void;
+  onClose(): void;
+}
+
+function NewSupplierDialog({initialName, onAdded, onClose}: NewSupplierDialogProps): ReactElement {
+  const {modalProps, hide} = useModalVisibility(true);
+  const editor = useSupplierEditor({name: initialName}, supplierId => hide(() => onAdded(supplierId)));
+  return (
+    <EditorDialog modalProps={modalProps} title={supplierText.newTitle} editor={editor} onClose={onClose}>
+      <TextField autoFocus autoCapitalize="words" label={supplierText.name} {...editor.bindField('name')} />
+      <TextField
+        isOptional
+        inputMode="tel"
+        label={supplierText.phone}
+        onSubmit={editor.save}
+        {...editor.bindField('phone')}
+      />
+    </EditorDialog>
+  );
+}
+
 function SupplierPickerDialog({
   onChange,
   onClose,
 }: Pick<SupplierFieldProps, 'onChange'> & {onClose(): void}): ReactElement {
-  const navigation = useNavigation();
   const [text, setText] = useState('');
+  const [isAdding, setIsAdding] = useState(false);
 
-  function addSupplier(): void {
+  function selectSupplier(supplierId: string): void {
     onClose();
-    navigation.navigate('SupplierEditor', {});
+    onChange(supplierId);
   }
 
   return (
@@ -36,12 +62,16 @@ function SupplierPickerDialog({
       list={useSupplierSearch(text)}
       getKey={supplier => supplier.id}
       getSummary={({name, phone, email}) => ({title: name, details: [phone, email]})}
-      onPress={supplier => {
-        onClose();
-        onChange(supplier.id);
-      }}
+      onPress={supplier => selectSupplier(supplier.id)}
       empty={{icon: 'storefront-outline', title: supplierText.emptyTitle}}
-      actions={<Button isFlexible variant="outline" icon="plus" label={supplierText.add} onPress={addSupplier} />}
+      actions={
+        <>
+          <Button isFlexible icon="plus" label={supplierText.add} onPress={() => setIsAdding(true)} />
+          {isAdding && (
+            <NewSupplierDialog initialName={text} onAdded={selectSupplier} onClose={() => setIsAdding(false)} />
+          )}
+        </>
+      }
     />
   );
 }
