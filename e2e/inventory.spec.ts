@@ -114,6 +114,23 @@ test('an offline adjustment and transfer post once after a restart', async ({app
   expect(await business.listRecords('stockMovements')).toHaveLength(4);
 });
 
+test('an unsent transfer survives a restart until it is discarded', async ({app}) => {
+  await addWarehouse(business);
+  await app.signIn(await business.addMember('clerk', {warehouseIds: [business.warehouseId]}));
+  await startStockAction(app, 'Transfer stock', 'Scan products');
+  await app.scanCode(`3*${CASE.barcode}`);
+  await expect(app.getButton('Transfer 1 line')).toBeVisible();
+
+  await app.restart();
+  await startStockAction(app, 'Transfer stock', 'Scan products');
+
+  await expect(app.getField('Quantity of Olive oil')).toHaveValue('3');
+  await app.pressButton('Back');
+  await app.pressButton('Discard');
+  await startStockAction(app, 'Transfer stock', 'Scan products');
+  await expect(app.getText('Nothing to move yet')).toBeVisible();
+});
+
 test('a clerk’s blind count survives a restart and applies when a manager approves it', async ({app}) => {
   await app.signIn(await business.addMember('clerk'));
   await app.chooseMenuItem('More actions', 'Count stock');

@@ -88,6 +88,45 @@ test('a clerk receives part of a delivery by scanner while offline', async ({app
   await expect.poll(() => getStockLevel(business, product)).toMatchObject({onHand: 48, onOrder: 72});
 });
 
+test('a delivery’s count survives a restart, and is gone once it is received', async ({app}) => {
+  await addSentOrder(business, supplier, [buildPurchaseLine(await addProduct(business))]);
+  await openPurchases(app, await business.addMember('clerk'));
+  await app.getRow('PO-000001').click();
+  await app.getField('Quantity of Olive oil').fill('4');
+  await expect(app.getButton('Receive 1 line')).toBeVisible();
+
+  await app.restart();
+  await app.getTab('Purchases').click();
+  await app.getRow('Count started').click();
+
+  await expect(app.getField('Quantity of Olive oil')).toHaveValue('4');
+  await app.pressButton('Receive 1 line');
+  await app.pressButton('Add to stock');
+  await app.getRow('Part received').click();
+  await expect(app.getField('Quantity of Olive oil')).toHaveValue('0');
+});
+
+test('an unsaved order survives a restart, with the supplier that was added from its picker', async ({app}) => {
+  await addProduct(business, {sku: 'OIL-1'});
+  await openPurchases(app, await business.addMember('purchaser'));
+  await app.getButton('New order').first().click();
+  await app.pressButton('Supplier: Choose');
+  await app.getField('Name, phone or email').fill('Casa Verde');
+  await app.pressButton('Add supplier');
+  await app.pressButton('Save');
+  await expect(app.getButton('Supplier: Casa Verde')).toBeVisible();
+  await app.scanCode('7*OIL-1');
+  await app.getField('Cost each').fill('3');
+
+  await app.restart();
+  await app.getTab('Purchases').click();
+  await app.getButton('New order').first().click();
+  await app.pressButton('Save draft');
+
+  await expect(app.getButton('Send order')).toBeVisible();
+  expect(await business.listRecords('purchaseOrders')).toMatchObject([{supplierName: 'Casa Verde', total: 2100}]);
+});
+
 test('a clerk is stopped when a colleague receives a line that they are counting', async ({app}) => {
   const order = await addSentOrder(business, supplier, [buildPurchaseLine(await addProduct(business))]);
   await openPurchases(app, await business.addMember('clerk'));
@@ -96,7 +135,7 @@ test('a clerk is stopped when a colleague receives a line that they are counting
 
   await business.admin.post('receivePurchaseOrder', buildReceipt(order, 4));
 
-  await expect(app.getText(/^Someone else has just received/)).toBeVisible();
+  await expect(app.getText(/^Someone else has received/)).toBeVisible();
   await expect(app.getButton('Receive 1 line')).toBeDisabled();
 });
 

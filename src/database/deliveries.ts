@@ -37,3 +37,15 @@ export async function listOpenDeliveries(sql: SqlReader, warehouseId: string): P
   const getSortKey = ({expectedDate}: ExpectedDelivery): string => expectedDate ?? '9999-12-31';
   return deliveries.sort((a, b) => getSortKey(a).localeCompare(getSortKey(b)));
 }
+
+/** Returns the key of the setting that holds what a member has counted of a delivery and not yet posted. */
+export function getReceiptDraftKey(userId: string, purchaseOrderId: string): string {
+  return `receiptDraft:${userId}:${purchaseOrderId}`;
+}
+
+/** Returns the ids of the orders for which the member has a receipt draft. */
+export async function listReceiptDraftOrderIds(sql: SqlReader, userId: string): Promise<string[]> {
+  const keyPrefix = getReceiptDraftKey(userId, '');
+  const rows = await sql.query<{key: string}>('SELECT key FROM settings WHERE instr(key, ?) = 1', [keyPrefix]);
+  return rows.map(({key}) => key.slice(keyPrefix.length));
+}

@@ -16,7 +16,7 @@ import {editing} from '../constants/strings/common';
 import {describeIssue, describeRefusal} from '../format/describeError';
 import {showToast} from '../store/overlays';
 import {useAction} from './useAction';
-import {useLeaveGuard} from './useLeaveGuard';
+import {DISCARD_QUESTION, useLeaveGuard} from './useLeaveGuard';
 import {useFormat} from './useSessionState';
 
 export interface FieldBinding<Value> {
@@ -33,6 +33,8 @@ export interface EditorOptions<Values, Schema extends z.ZodType, Result> {
   initialValues: Values;
   /** The version of the record that `initialValues` came from; 0 when creating. */
   initialVersion?: number;
+  /** Unsaved input from before a restart, shown in place of `initialValues`. */
+  restoredValues?: Values;
   /** True while input that is held outside the form, such as a cart, is unsaved. */
   hasOtherChanges?: boolean;
   /** `savedValues` are those of `version`, for sending a field only when the user changed it. */
@@ -40,6 +42,8 @@ export interface EditorOptions<Values, Schema extends z.ZodType, Result> {
   submit(request: z.output<Schema>): Promise<Result>;
   /** Usually closes the screen; the leave guard is off by then. */
   onSaved(result: Result): void;
+  /** Called when the user leaves and gives up unsaved input. */
+  onDiscard?(): void;
   /** Converts the `currentRecord` of a version conflict. */
   toValues?(currentRecord: never): Values;
   /** Names the field beside which a refusal is shown, instead of a toast. */
@@ -62,14 +66,16 @@ export function useEditor<Values extends FieldValues, Schema extends z.ZodType, 
   options: EditorOptions<Values, Schema, Result>,
 ): Editor<Values> {
   const format = useFormat();
-  const form = useForm<Values>({defaultValues: options.initialValues as DefaultValues<Values>});
-  const [saved, setSaved] = useState({version: options.initialVersion ?? 0, savedValues: options.initialValues});
+  const {initialValues, restoredValues} = options;
+  const form = useForm<Values>({defaultValues: (restoredValues ?? initialValues) as DefaultValues<Values>});
+  const [saved, setSaved] = useState({version: options.initialVersion ?? 0, savedValues: initialValues});
   const [ownChanges, setOwnChanges] = useState<Partial<Values>>({});
   const values = form.watch();
   const {errors, isDirty} = form.formState;
   const changeCount = Object.keys(ownChanges).length;
-  const hasUnsavedInput = isDirty || changeCount > 0 || options.hasOtherChanges === true;
-  const markSaved = useLeaveGuard(hasUnsavedInput);
+  const hasUnsavedInput =
+    isDirty || changeCount > 0 || restoredValues !== undefined || options.hasOtherChanges === true;
+  const markSaved = useLeaveGuard(hasUnsavedInput, DISCARD_QUESTION, options.onDiscard);
 
   const showFieldError = (path: string, message: string): void => form.setError(path as FieldPath<Values>, {message});
 

@@ -13,11 +13,18 @@ export const DISCARD_QUESTION: Confirmation = {
 };
 
 /** Asks before the screen closes with unsaved input. Returns the function to call once the input is saved. */
-export function useLeaveGuard(hasUnsavedInput: boolean, question = DISCARD_QUESTION): () => void {
+export function useLeaveGuard(
+  hasUnsavedInput: boolean,
+  question = DISCARD_QUESTION,
+  onDiscard?: () => void,
+): () => void {
   const navigation = useNavigation();
   const isSaved = useRef(false);
   usePreventRemove(hasUnsavedInput, async ({data}) => {
-    if (isSaved.current || (await requestConfirmation(question))) {
+    if (isSaved.current) {
+      navigation.dispatch(data.action);
+    } else if (await requestConfirmation(question)) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

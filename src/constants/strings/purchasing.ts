@@ -165,8 +165,12 @@ export const receiving = {
   exceedsOrder: (name: string): string => `That is more ${name} than is still on order.`,
   partOfPack: (name: string, pack: string): string => `${name} was ordered by the ${pack}. Scan that, or use +.`,
   receivedElsewhere:
-    'Someone else has just received part of this order. Check that you aren’t counting the same goods.',
+    'Someone else has received part of this order since you started. Check that you aren’t counting the same goods.',
   recount: 'Count again',
+  started: 'Count started',
+  discard: 'Discard count',
+  discardTitle: 'Discard this count?',
+  discardMessage: 'Every line goes back to 0. The delivery is still expected.',
   complete: 'Everything on this order has arrived.',
   closed: 'This order is closed. Nothing more is expected.',
   receipts: 'Receipts',

@@ -1,4 +1,4 @@
-import {MAX_DOCUMENT_LINES, OPERATIONS, sumUnitsByProduct, type Warehouse} from '@cratewell/domain';
+import {MAX_DOCUMENT_LINES, OPERATIONS, sumUnitsByProduct} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -23,67 +23,71 @@ import {Stepper} from '../../components/Stepper';
 import {inventory, transferring} from '../../constants/strings/inventory';
 import {cartText} from '../../constants/strings/pos';
 import {colors, spacing} from '../../constants/theme';
-import {findRecord, listRecordsByName} from '../../database/records';
 import {describeLineUnit} from '../../format/lines';
 import {useNewId, useSubmitOperation} from '../../hooks/useAction';
-import {useEditor} from '../../hooks/useEditor';
+import {useDraftStorage} from '../../hooks/useDraftStorage';
+import {useEditor, type Editor} from '../../hooks/useEditor';
 import {toListState} from '../../hooks/useLists';
 import {useAssignedWarehouses} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
-import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
+import {useFormat, useMember, useWarehouseId} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {showToast} from '../../store/overlays';
+import {createId} from '../../sync/createId';
 import {ProductPickerDialog} from '../../widgets/ProductPickerDialog';
+import {RestoredDraftNotice} from '../../widgets/RestoredDraftNotice';
+import {
+  findOnlyDestinationId,
+  listDestinations,
+  readTransferForm,
+  toTransferDraft,
+  type TransferFormData,
+  type TransferValues,
+} from './transferForm';
 import {addLine, getLineKey, setLineQty, toStockLine, type TransferLine} from './transferLines';
 import {useOnHand} from './useOnHand';
 import {useStockScanHandler} from './useStockScanHandler';
 
-interface TransferValues {
-  fromWarehouseId: string;
-  toWarehouseId: string | null;
-  lines: TransferLine[];
-  note: string | null;
+interface TransferFormProps extends TransferFormData {
+  /** Reopens the form, once its restored input is discarded. */
+  onReset(): void;
 }
 
-function TransferForm({warehouses, firstLines}: {warehouses: Warehouse[]; firstLines: TransferLine[]}): ReactElement {
+function TransferForm({warehouses, draftKey, initialValues, restoredValues, onReset}: TransferFormProps): ReactElement {
   const navigation = useNavigation();
   const id = useNewId();
   const format = useFormat();
   const submitOperation = useSubmitOperation();
   const sourceWarehouses = useAssignedWarehouses() ?? [];
-  const ownWarehouseId = useWarehouseId();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [repackedLine, setRepackedLine] = useState<TransferLine | null>(null);
-  const listDestinations = (sourceId: string): Warehouse[] => warehouses.filter(warehouse => warehouse.id !== sourceId);
-  const getOnlyDestinationId = (sourceId: string): string | null =>
-    warehouses.length === 2 ? (listDestinations(sourceId)[0]?.id ?? null) : null;
-  const initialValues: TransferValues = {
-    fromWarehouseId: ownWarehouseId,
-    toWarehouseId: getOnlyDestinationId(ownWarehouseId),
-    lines: firstLines,
-    note: null,
-  };
-  const editor = useEditor({
+  const editor: Editor<TransferValues> = useEditor({
     actionName: transferring.action,
     schema: OPERATIONS.transferStock.schema,
     initialValues,
+    restoredValues,
     toRequest: values => ({
       ...values,
       id,
       lines: values.lines.map(({product, packId, qty}) => ({productId: product.id, packId, qty})),
     }),
-    submit: payload => submitOperation('transferStock', payload),
+    async submit(payload) {
+      await submitOperation('transferStock', payload, draftStorage.submitOptions);
+      await draftStorage.close();
+    },
+    onDiscard: () => draftStorage.close(),
     onSaved() {
       navigation.goBack();
       showToast(transferring.done);
     },
   });
+  const draftStorage = useDraftStorage(draftKey, editor.hasUnsavedInput ? toTransferDraft(editor.values) : null);
   const {bindField} = editor;
   const {lines, fromWarehouseId, toWarehouseId} = editor.values;
   const unitsByProductId = sumUnitsByProduct(lines.map(toStockLine));
   const getOnHand = useOnHand([...unitsByProductId.keys()].sort(), fromWarehouseId);
   // Two scans can arrive before the next render.
-  const latestLines = useRef(firstLines);
+  const latestLines = useRef(lines);
 
   function changeLines(newLines: TransferLine[]): void {
     if (newLines.length > MAX_DOCUMENT_LINES) {
@@ -97,7 +101,7 @@ function TransferForm({warehouses, firstLines}: {warehouses: Warehouse[]; firstL
   function changeSource(sourceId: string): void {
     bindField('fromWarehouseId').onChange(sourceId);
     if (sourceId === toWarehouseId) {
-      bindField('toWarehouseId').onChange(getOnlyDestinationId(sourceId));
+      bindField('toWarehouseId').onChange(findOnlyDestinationId(warehouses, sourceId));
     }
   }
 
@@ -160,6 +164,7 @@ function TransferForm({warehouses, firstLines}: {warehouses: Warehouse[]; firstL
         empty={{icon: 'swap-horizontal', title: transferring.emptyTitle, message: transferring.emptyMessage}}
         header={
           <Column style={styles.fields}>
+            {restoredValues && <RestoredDraftNotice onDiscard={() => draftStorage.close().then(onReset)} />}
             <FieldRow>
               <FieldRow isCompact>
                 <SelectField
@@ -170,7 +175,7 @@ function TransferForm({warehouses, firstLines}: {warehouses: Warehouse[]; firstL
                 />
                 <SelectField<string | null>
                   label={transferring.to}
-                  choices={toChoices(listDestinations(fromWarehouseId))}
+                  choices={toChoices(listDestinations(warehouses, fromWarehouseId))}
                   {...bindField('toWarehouseId')}
                 />
               </FieldRow>
@@ -204,19 +209,17 @@ function TransferForm({warehouses, firstLines}: {warehouses: Warehouse[]; firstL
 
 export function TransferStockSheet({route}: SheetScreenProps<'TransferStock'>): ReactElement {
   const {productId} = route.params;
-  const query = useLocalQuery(['transferStart', productId], ['warehouses', 'products'], async sql => {
-    const product = await findRecord(sql, 'products', productId);
-    const warehouses = (await listRecordsByName(sql, 'warehouses')).filter(warehouse => warehouse.active);
-    return {
-      warehouses,
-      firstLines: product ? [{product, packId: null, qty: 1}] : [],
-    };
-  });
+  const {userId} = useMember();
+  const fromWarehouseId = useWarehouseId();
+  const [formId, setFormId] = useState(createId);
+  const query = useLocalQuery(['transferForm', formId], [], sql =>
+    readTransferForm(sql, {userId, fromWarehouseId, productId}),
+  );
   return (
     <QuerySheet title={transferring.title} query={query}>
-      {start =>
-        start.warehouses.length > 1 ? (
-          <TransferForm {...start} />
+      {data =>
+        data.warehouses.length > 1 ? (
+          <TransferForm key={formId} {...data} onReset={() => setFormId(createId())} />
         ) : (
           <Sheet title={transferring.title}>
             <EmptyState

@@ -1,7 +1,7 @@
 import {OPERATIONS, type PurchaseOrder} from '@cratewell/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {sumBy} from 'es-toolkit';
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 
 import {AppText} from '../../../components/AppText';
 import {toChoices} from '../../../components/Chip';
@@ -15,67 +15,60 @@ import {QuerySheet} from '../../../components/Sheet';
 import {Column} from '../../../components/Stack';
 import {ValueRow} from '../../../components/ValueRow';
 import {orderDetail, orderEditor} from '../../../constants/strings/purchasing';
-import {useNewId, useSubmitOperation} from '../../../hooks/useAction';
-import {useEditor} from '../../../hooks/useEditor';
+import {useSubmitOperation} from '../../../hooks/useAction';
+import {useDraftStorage} from '../../../hooks/useDraftStorage';
+import {useEditor, type Editor} from '../../../hooks/useEditor';
 import {useAssignedWarehouses} from '../../../hooks/useLookups';
 import {useSessionQuery} from '../../../hooks/useQueries';
 import {useFormat, useWarehouseId} from '../../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../../navigation/routes';
-import {readRecord} from '../../../sync/remoteReads';
+import {createId} from '../../../sync/createId';
+import {RestoredDraftNotice} from '../../../widgets/RestoredDraftNotice';
 import {SupplierField} from '../suppliers/SupplierField';
 import {AddLineStrip} from './AddLineStrip';
 import {EditorLineRow} from './EditorLineRow';
-import {changeSupplier, getLineTotal, loadEditorLines, type EditorLine} from './editorLines';
+import {changeSupplier, getLineTotal} from './editorLines';
+import {readOrderForm, toOrderRequest, toOrderValues, type OrderFormData, type OrderValues} from './orderForm';
 import {useLineEditing} from './useLineEditing';
 
-interface OrderValues {
-  supplierId: string | null;
-  warehouseId: string;
-  expectedDate: string | null;
-  note: string | null;
-  lines: EditorLine[];
+interface OrderFormProps extends OrderFormData {
+  /** Reopens the form, once its restored input is discarded. */
+  onReset(): void;
 }
 
-/** `loadedLines` supply the packs and last costs, which an order does not hold. */
-function toOrderValues(order: PurchaseOrder, loadedLines: readonly EditorLine[]): OrderValues {
-  const {supplierId, warehouseId, expectedDate, note} = order;
-  const lines = order.lines.map((line, lineIndex) => {
-    const {packs = [], supplierCosts = []} = loadedLines.find(({productId}) => productId === line.productId) ?? {};
-    return {...line, packs, supplierCosts, key: `${order.version}_${lineIndex}`};
-  });
-  return {supplierId, warehouseId, expectedDate, note, lines};
-}
-
-function OrderForm({order, initialValues}: {order: PurchaseOrder | null; initialValues: OrderValues}): ReactElement {
+function OrderForm({
+  id,
+  version,
+  number,
+  draftKey,
+  initialValues,
+  restoredValues,
+  onReset,
+}: OrderFormProps): ReactElement {
   const navigation = useNavigation();
   const format = useFormat();
   const warehouses = useAssignedWarehouses() ?? [];
   const submitOperation = useSubmitOperation();
-  const newId = useNewId();
-  const id = order?.id ?? newId;
-  const editor = useEditor({
+  const editor: Editor<OrderValues> = useEditor({
     actionName: orderEditor.saveAction,
     schema: OPERATIONS.savePurchaseOrder.schema,
     initialValues,
-    initialVersion: order?.version,
-    toRequest: (values, {version}) => ({
-      ...values,
-      id,
-      version,
-      lines: values.lines.map(({productId, packId, qtyOrdered, unitCost}) => ({
-        productId,
-        packId,
-        qtyOrdered,
-        unitCost,
-      })),
-    }),
-    submit: request => submitOperation('savePurchaseOrder', request),
+    initialVersion: version,
+    restoredValues,
+    toRequest: (values, saved) => toOrderRequest(values, id, saved.version),
+    async submit(request) {
+      await submitOperation('savePurchaseOrder', request);
+      await draftStorage.close();
+    },
     onSaved: () =>
-      order
+      number
         ? navigation.goBack()
         : navigation.dispatch(StackActions.replace('PurchaseOrderDetail', {purchaseOrderId: id})),
-    toValues: (currentOrder: PurchaseOrder) => toOrderValues(currentOrder, initialValues.lines),
+    onDiscard: () => draftStorage.close(),
+    toValues: (currentOrder: PurchaseOrder) => toOrderValues(currentOrder, (restoredValues ?? initialValues).lines),
   });
+  const draft = editor.hasUnsavedInput ? toOrderRequest(editor.values, id, version) : null;
+  const draftStorage = useDraftStorage(draftKey, draft, 'purchase');
   const {supplierId, warehouseId, lines} = editor.values;
   const supplierField = editor.bindField('supplierId');
   const linesField = editor.bindField('lines');
@@ -88,11 +81,13 @@ function OrderForm({order, initialValues}: {order: PurchaseOrder | null; initial
 
   return (
     <EditorSheet
-      title={order ? orderEditor.editTitle(order.number) : orderEditor.newTitle}
+      title={number ? orderEditor.editTitle(number) : orderEditor.newTitle}
       editor={editor}
       strip={<AddLineStrip addProduct={addProduct} latestLine={latestLine} warehouseId={warehouseId} />}
       saveButton={{label: orderEditor.saveDraft}}>
+      {restoredValues && <RestoredDraftNotice onDiscard={() => draftStorage.close().then(onReset)} />}
       <FieldRow>
+        {' '}
         <SupplierField {...supplierField} onChange={chooseSupplier} />
         <SelectField
           label={orderEditor.deliverTo}
@@ -130,21 +125,15 @@ function OrderForm({order, initialValues}: {order: PurchaseOrder | null; initial
 }
 
 export function OrderEditorSheet({route}: SheetScreenProps<'PurchaseOrderEditor'>): ReactNode {
-  const {purchaseOrderId, supplierId = null, lines = []} = route.params;
   const warehouseId = useWarehouseId();
-  // Read once for each visit: the form keeps its own copy, and the server reports a later change as a conflict.
-  const query = useSessionQuery(['purchaseOrderEditor', route.key], [], async session => {
-    const order = purchaseOrderId ? await readRecord(session, 'purchaseOrders', purchaseOrderId) : null;
-    if (purchaseOrderId && !order) {
-      return null;
-    }
-    const values = order ? toOrderValues(order, []) : {supplierId, warehouseId, expectedDate: null, note: null, lines};
-    const editorLines = await loadEditorLines(session.database, order?.lines ?? lines, values.supplierId);
-    return {order, initialValues: {...values, lines: editorLines}};
-  });
+  const [formId, setFormId] = useState(createId);
+  // Read once for each form: it keeps its own copy, and the server reports a later change as a conflict.
+  const query = useSessionQuery(['purchaseOrderForm', formId], [], session =>
+    readOrderForm(session, route.params, warehouseId),
+  );
   return (
     <QuerySheet title={orderDetail.title} query={query}>
-      {data => <OrderForm {...data} />}
+      {data => <OrderForm key={formId} {...data} onReset={() => setFormId(createId())} />}
     </QuerySheet>
   );
 }

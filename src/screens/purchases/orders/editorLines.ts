@@ -19,7 +19,7 @@ export interface LineInput {
   productId: string;
   packId: string | null;
   qtyOrdered: number;
-  unitCost?: number;
+  unitCost?: number | null;
 }
 
 export interface EditorLine extends ProductSnapshot {

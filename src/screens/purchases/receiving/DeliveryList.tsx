@@ -11,12 +11,12 @@ import {SearchField} from '../../../components/SearchField';
 import {TotalsBar} from '../../../components/TotalsBar';
 import {common} from '../../../constants/strings/common';
 import {orderList, purchases, receiving} from '../../../constants/strings/purchasing';
-import {listOpenDeliveries} from '../../../database/deliveries';
+import {listOpenDeliveries, listReceiptDraftOrderIds} from '../../../database/deliveries';
 import type {ExportTable} from '../../../documents/tableExport';
 import {toListState} from '../../../hooks/useLists';
 import {useWarehouseName} from '../../../hooks/useLookups';
 import {useLocalQuery} from '../../../hooks/useQueries';
-import {useFormat, useWarehouseId} from '../../../hooks/useSessionState';
+import {useFormat, useMember, useWarehouseId} from '../../../hooks/useSessionState';
 import {getArrivalBadge, getOrderBadge} from '../badges';
 
 function countOpenLines({lines}: ExpectedDelivery): number {
@@ -37,11 +37,15 @@ const EXPORT_TABLE: ExportTable<ExpectedDelivery> = {
 export function DeliveryList(): ReactElement {
   const navigation = useNavigation();
   const format = useFormat();
+  const {userId} = useMember();
   const warehouseId = useWarehouseId();
   const warehouseName = useWarehouseName()(warehouseId);
   const [text, setText] = useState('');
   const query = useLocalQuery(['openDeliveries', warehouseId], ['expectedDeliveries'], sql =>
     listOpenDeliveries(sql, warehouseId),
+  );
+  const {data: startedOrderIds} = useLocalQuery(['receiptDraftOrderIds', userId], ['settings'], sql =>
+    listReceiptDraftOrderIds(sql, userId),
   );
   const list = toListState(
     query.data?.filter(
@@ -50,7 +54,10 @@ export function DeliveryList(): ReactElement {
     query,
   );
 
-  function getBadge({expectedDate, lines}: ExpectedDelivery): BadgeProps | null {
+  function getBadge({id, expectedDate, lines}: ExpectedDelivery): BadgeProps | null {
+    if (startedOrderIds?.includes(id)) {
+      return {label: receiving.started, tone: 'warning'};
+    }
     return lines.some(line => line.qtyReceived > 0)
       ? getOrderBadge({status: 'partReceived'})
       : getArrivalBadge(expectedDate, format.getToday());

@@ -16,13 +16,14 @@ import {Column, Row} from '../../../components/Stack';
 import {VirtualList} from '../../../components/VirtualList';
 import {orderDetail, purchases, receiving} from '../../../constants/strings/purchasing';
 import {colors, sizes, spacing} from '../../../constants/theme';
-import {findDelivery} from '../../../database/deliveries';
+import {findDelivery, getReceiptDraftKey} from '../../../database/deliveries';
+import {getSetting} from '../../../database/settings';
 import {useWarehouseName} from '../../../hooks/useLookups';
 import {useLocalQuery} from '../../../hooks/useQueries';
 import {useFormat, useMember} from '../../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../../navigation/routes';
 import {DeliveryLineRow} from './DeliveryLineRow';
-import type {ReceiptCount} from './receiptCount';
+import type {CountedLine, ReceiptCount} from './receiptCount';
 import {ReceiptsDialog} from './ReceiptsDialog';
 import {useReceiving} from './useReceiving';
 
@@ -52,8 +53,16 @@ function DeliverySummary({delivery, count}: {delivery: ExpectedDelivery; count: 
   );
 }
 
-function LoadedDelivery({delivery}: {delivery: ExpectedDelivery}): ReactElement {
-  const {count, scannedLineIndex, isStale, setQty, scanCode, clearStaleLines, receive} = useReceiving(delivery);
+interface LoadedDeliveryProps {
+  delivery: ExpectedDelivery;
+  storedLines: readonly CountedLine[];
+}
+
+function LoadedDelivery({delivery, storedLines}: LoadedDeliveryProps): ReactElement {
+  const {count, scannedLineIndex, isStale, setQty, scanCode, clearStaleLines, discardCount, receive} = useReceiving(
+    delivery,
+    storedLines,
+  );
   const listRef = useRef<FlashListRef<DeliveryLine>>(null);
   const [areReceiptsOpen, setAreReceiptsOpen] = useState(false);
   const isAssigned = canActInWarehouse(useMember(), delivery.warehouseId);
@@ -88,7 +97,12 @@ function LoadedDelivery({delivery}: {delivery: ExpectedDelivery}): ReactElement 
     <Sheet
       title={delivery.number}
       background="surface"
-      actions={<HeaderAction icon="history" label={receiving.receipts} onPress={() => setAreReceiptsOpen(true)} />}
+      actions={
+        <>
+          {count.size > 0 && <HeaderAction icon="trash-can-outline" label={receiving.discard} onPress={discardCount} />}
+          <HeaderAction icon="history" label={receiving.receipts} onPress={() => setAreReceiptsOpen(true)} />
+        </>
+      }
       footer={isOpen && buttons}>
       {isOpen && <FilterStrip search={<ScanField placeholder={receiving.scanPlaceholder} onSubmit={scanCode} />} />}
       {delivery.status === 'received' && <Notice isBanner tone="success" message={receiving.complete} />}
@@ -128,12 +142,16 @@ function LoadedDelivery({delivery}: {delivery: ExpectedDelivery}): ReactElement 
 /** Receives an order from the cache, so it works offline. It shows no cost. */
 export function DeliverySheet({route}: SheetScreenProps<'Delivery'>): ReactNode {
   const {purchaseOrderId} = route.params;
-  const query = useLocalQuery(['delivery', purchaseOrderId], ['expectedDeliveries'], sql =>
-    findDelivery(sql, purchaseOrderId),
-  );
+  const draftKey = getReceiptDraftKey(useMember().userId, purchaseOrderId);
+  // `route.key` makes each opening read the stored count afresh.
+  const query = useLocalQuery(['delivery', draftKey, route.key], ['expectedDeliveries'], async sql => {
+    const delivery = await findDelivery(sql, purchaseOrderId);
+    const storedLines = delivery?.status === 'open' ? await getSetting<CountedLine[]>(sql, draftKey) : null;
+    return delivery && {delivery, storedLines: storedLines ?? []};
+  });
   return (
     <QuerySheet title={receiving.title} query={query}>
-      {delivery => <LoadedDelivery delivery={delivery} />}
+      {data => <LoadedDelivery {...data} />}
     </QuerySheet>
   );
 }

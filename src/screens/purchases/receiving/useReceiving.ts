@@ -3,15 +3,24 @@ import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {createStore, useStore} from 'zustand';
 
+import {common} from '../../../constants/strings/common';
 import {receiving} from '../../../constants/strings/purchasing';
+import {getReceiptDraftKey} from '../../../database/deliveries';
 import {describeLineUnit} from '../../../format/lines';
 import {useAction, useNewId, useSubmitOperation, type Action} from '../../../hooks/useAction';
-import {useLeaveGuard} from '../../../hooks/useLeaveGuard';
+import {useDraftStorage} from '../../../hooks/useDraftStorage';
 import {useWarehouseName} from '../../../hooks/useLookups';
 import {useScanHandler} from '../../../hooks/useScanHandler';
-import {useFormat} from '../../../hooks/useSessionState';
+import {useFormat, useMember} from '../../../hooks/useSessionState';
 import {requestConfirmation, showToast} from '../../../store/overlays';
-import {countAllRemaining, listStaleLineIndexes, matchScan, setCountedQty, type ReceiptCount} from './receiptCount';
+import {
+  countAllRemaining,
+  listStaleLineIndexes,
+  matchScan,
+  setCountedQty,
+  type CountedLine,
+  type ReceiptCount,
+} from './receiptCount';
 
 interface Receiving {
   count: ReceiptCount;
@@ -21,25 +30,41 @@ interface Receiving {
   setQty(lineIndex: number, qty: number): void;
   scanCode(text: string): Promise<void>;
   clearStaleLines(): void;
+  /** Asks, and then clears every line. */
+  discardCount(): Promise<void>;
   receive: Action<['counted' | 'all']>;
 }
 
-/** Counts one delivery and posts it as a receipt. */
-export function useReceiving({id, number, lines, warehouseId}: ExpectedDelivery): Receiving {
+/** Counts one delivery, starting from `storedLines`, and posts it as a receipt. The count is stored as it changes. */
+export function useReceiving(
+  {id, number, lines, warehouseId}: ExpectedDelivery,
+  storedLines: readonly CountedLine[],
+): Receiving {
   const navigation = useNavigation();
   const format = useFormat();
   const warehouseName = useWarehouseName()(warehouseId);
   const submitOperation = useSubmitOperation();
   const receiptId = useNewId();
   // A store, because the next scan can arrive before the previous one has rendered.
-  const [countStore] = useState(() => createStore<ReceiptCount>(() => new Map()));
+  const [countStore] = useState(() =>
+    createStore<ReceiptCount>(() => new Map(storedLines.map(line => [line.lineIndex, line]))),
+  );
   const count = useStore(countStore);
   const [scannedLineIndex, setScannedLineIndex] = useState<number | null>(null);
-  const markSaved = useLeaveGuard(count.size > 0);
+  const draftKey = getReceiptDraftKey(useMember().userId, id);
+  const draftStorage = useDraftStorage(draftKey, count.size > 0 ? [...count.values()] : null);
   const staleLineIndexes = listStaleLineIndexes(count, lines);
 
   function setQty(lineIndex: number, qty: number): void {
     countStore.setState(current => setCountedQty(current, getOrderLine(lines, lineIndex), lineIndex, qty), true);
+  }
+
+  async function discardCount(): Promise<void> {
+    const question = {title: receiving.discardTitle, message: receiving.discardMessage, confirmLabel: common.discard};
+    if (await requestConfirmation({...question, isDestructive: true})) {
+      countStore.setState(new Map(), true);
+      setScannedLineIndex(null);
+    }
   }
 
   const scanCode = useScanHandler(
@@ -66,8 +91,8 @@ export function useReceiving({id, number, lines, warehouseId}: ExpectedDelivery)
       : {title: receiving.confirmPartTitle, message: receiving.confirmPartMessage(warehouseName)};
     if (await requestConfirmation({...question, confirmLabel: receiving.confirm})) {
       const payload = {id: receiptId, purchaseOrderId: id, lines: [...receipt.values()]};
-      const result = await submitOperation('receivePurchaseOrder', payload);
-      markSaved();
+      const result = await submitOperation('receivePurchaseOrder', payload, draftStorage.submitOptions);
+      await draftStorage.close();
       navigation.goBack();
       showToast(result ? receiving.posted(number) : receiving.queued(number));
     }
@@ -81,6 +106,7 @@ export function useReceiving({id, number, lines, warehouseId}: ExpectedDelivery)
     setQty,
     scanCode,
     clearStaleLines: () => staleLineIndexes.forEach(lineIndex => setQty(lineIndex, 0)),
+    discardCount,
     receive,
   };
 }
