@@ -10,11 +10,16 @@ import {
   type Product,
   type ProductCost,
 } from '@cratewell/domain';
+import {delay, uniq} from 'es-toolkit';
 
 import type {SqlReader} from './Database';
+import {listProducts, listRowIdRanges} from './productStock';
 import {tags} from './recordIndex';
 import {getRecords, listRecordsByName, selectRecords} from './records';
-import {searchRecords} from './search';
+import {searchRecords, type OffsetPage} from './search';
+
+/** Products examined by one statement. Other queries and the UI run between two of them. */
+const TOTALS_CHUNK_SIZE = 1000;
 
 export interface PriceListSummary extends PriceList {
   /** Products with prices of their own on the list. */
@@ -33,6 +38,20 @@ export interface SellingUnit {
 export interface PriceRow extends SellingUnit, Pick<PriceBreak, 'minQty' | 'unitPrice'> {
   /** False when the price comes from a percentage. */
   isPriceBreak: boolean;
+}
+
+export type PriceListTerms = Pick<PriceList, 'id' | 'discountBp'>;
+
+export interface PriceListTotals {
+  priceBreakCount: number;
+  /** Price breaks and percentage prices. */
+  belowCostCount: number;
+  belowCostProductIds: string[];
+}
+
+export interface PriceRowFilter {
+  text?: string;
+  belowCostProductIds?: readonly string[];
 }
 
 export function isBelowCost({unitPrice, cost}: Pick<PriceRow, 'unitPrice' | 'cost'>): boolean {
@@ -79,45 +98,87 @@ export async function listPriceListSummaries(sql: SqlReader): Promise<PriceListS
   }));
 }
 
-/**
- * Selects the products with a `prices` record whose id starts with ?1, and the active ones that the
- * price ratio ?2 may take below cost. It allows a minor unit for rounding; `isBelowCost` decides.
- */
-const LISTED_PRODUCTS = `
-  SELECT p.data FROM records p LEFT JOIN records c ON c.collection = 'productCosts' AND c.id = p.id
-  WHERE p.collection = 'products' AND (
-    EXISTS (SELECT 1 FROM records WHERE collection = 'prices' AND id = ?1 || p.id)
-    OR p.data ->> 'active' AND (
-      (p.data ->> 'salePrice') * ?2 - 1 < (c.data ->> 'avgCostScaled') / ${COST_SCALE}.0
-      OR EXISTS (
-        SELECT 1 FROM json_each(p.data, '$.packs')
-        WHERE (value ->> 'salePrice') * ?2 - 1 < (value ->> 'unitCount') * (c.data ->> 'avgCostScaled') / ${COST_SCALE}.0
-      )
-    )
-  ) ORDER BY p.sort_key`;
-
-/** Returns, by product name, a list's price breaks and the prices that its percentage takes below cost. */
-export async function listPriceRows(
-  sql: SqlReader,
-  {id, discountBp}: Pick<PriceList, 'id' | 'discountBp'>,
-): Promise<PriceRow[]> {
-  const priceRatio = 1 - discountBp / BASIS_POINTS;
-  const products = await selectRecords(sql, 'products', LISTED_PRODUCTS, [getPricesId(id, ''), priceRatio]);
+/** Returns the price breaks of `products` on a list, and the prices that its percentage takes below cost. */
+async function loadPriceRows(sql: SqlReader, terms: PriceListTerms, products: readonly Product[]): Promise<PriceRow[]> {
   const pricesById = await getRecords(
     sql,
     'prices',
-    products.map(product => getPricesId(id, product.id)),
+    products.map(product => getPricesId(terms.id, product.id)),
   );
   return (await loadSellingUnits(sql, products)).flatMap(sellingUnit => {
     const {product, pack} = sellingUnit;
-    const breakRows = (pricesById.get(getPricesId(id, product.id))?.priceBreaks ?? [])
+    const breakRows = (pricesById.get(getPricesId(terms.id, product.id))?.priceBreaks ?? [])
       .filter(({packId}) => packId === (pack?.id ?? null))
       .sort((a, b) => a.minQty - b.minQty)
       .map(({minQty, unitPrice}) => ({...sellingUnit, minQty, unitPrice, isPriceBreak: true}));
-    const percentageRow = buildPercentageRow(sellingUnit, -discountBp);
+    const percentageRow = buildPercentageRow(sellingUnit, -terms.discountBp);
     const isPercentageCharged = product.active && breakRows.every(row => row.minQty > 1);
     return isPercentageCharged && isBelowCost(percentageRow) ? [percentageRow, ...breakRows] : breakRows;
   });
+}
+
+/** Selects the ids of the products that have a `prices` record on a list. Takes `getPricesId(priceListId, '')`. */
+const PRICED_PRODUCT_IDS = `
+  SELECT substr(id, length(prefix) + 1) FROM (SELECT ? AS prefix) CROSS JOIN records
+  WHERE collection = 'prices' AND id BETWEEN prefix AND prefix || char(0x10ffff)`;
+
+/**
+ * Returns a list's price breaks by product name, or with `filter.belowCostProductIds` the prices below cost.
+ * `page` counts products. The rows are empty only when no later product has any.
+ */
+export async function readPriceRowPage(
+  sql: SqlReader,
+  terms: PriceListTerms,
+  filter: PriceRowFilter,
+  {limit, offset}: OffsetPage,
+): Promise<{rows: PriceRow[]; nextOffset: number | null}> {
+  const {text, belowCostProductIds} = filter;
+  const [selectIds, parameter] = belowCostProductIds
+    ? ['SELECT value FROM json_each(?)', JSON.stringify(belowCostProductIds)]
+    : [PRICED_PRODUCT_IDS, getPricesId(terms.id, '')];
+  // The name index holds the rowid and not the id, so this condition needs no read of the table.
+  const condition = `+rowid IN (SELECT rowid FROM product_list WHERE id IN (${selectIds}))`;
+  const products = await listProducts(sql, {text}, {limit, offset}, [[condition, parameter]]);
+  const rows = (await loadPriceRows(sql, terms, products)).filter(row =>
+    belowCostProductIds ? isBelowCost(row) : row.isPriceBreak,
+  );
+  const nextOffset = products.length < limit ? null : offset + limit;
+  return rows.length === 0 && nextOffset !== null
+    ? readPriceRowPage(sql, terms, filter, {limit, offset: nextOffset})
+    : {rows, nextOffset};
+}
+
+/**
+ * Selects, in the rowid range (?3, ?4], the products with a `prices` record whose id starts with ?1, and the active
+ * ones that the price ratio ?2 may take below cost. It allows a minor unit for rounding; `isBelowCost` decides.
+ */
+const LISTED_PRODUCTS = `
+  SELECT p.data FROM product_list l CROSS JOIN records p ON p.collection = 'products' AND p.id = l.id
+  WHERE l.rowid > ?3 AND l.rowid <= ?4 AND (
+    EXISTS (SELECT 1 FROM records WHERE collection = 'prices' AND id = ?1 || l.id)
+    OR l.active AND (
+      (p.data ->> 'salePrice') * ?2 - 1 < l.avg_cost_scaled / ${COST_SCALE}.0
+      OR EXISTS (
+        SELECT 1 FROM json_each(p.data, '$.packs')
+        WHERE (value ->> 'salePrice') * ?2 - 1 < (value ->> 'unitCount') * l.avg_cost_scaled / ${COST_SCALE}.0
+      )
+    )
+  )`;
+
+/** Counts a list's prices over the whole catalogue, in short statements that do not hold up a scan. */
+export async function getPriceListTotals(sql: SqlReader, terms: PriceListTerms): Promise<PriceListTotals> {
+  const parameters = [getPricesId(terms.id, ''), 1 - terms.discountBp / BASIS_POINTS];
+  const totals: PriceListTotals = {priceBreakCount: 0, belowCostCount: 0, belowCostProductIds: []};
+  for (const rowIdRange of await listRowIdRanges(sql, TOTALS_CHUNK_SIZE)) {
+    const products = await selectRecords(sql, 'products', LISTED_PRODUCTS, [...parameters, ...rowIdRange]);
+    const rows = await loadPriceRows(sql, terms, products);
+    const belowCostRows = rows.filter(isBelowCost);
+    totals.priceBreakCount += rows.filter(row => row.isPriceBreak).length;
+    totals.belowCostCount += belowCostRows.length;
+    totals.belowCostProductIds.push(...uniq(belowCostRows.map(row => row.product.id)));
+    await delay(0);
+  }
+  return totals;
 }
 
 /** Returns the units and packs of a category's active products. */

@@ -1,5 +1,5 @@
 import {calculateCost, COST_SCALE, sumQty, type Product} from '@cratewell/domain';
-import {delay} from 'es-toolkit';
+import {delay, range} from 'es-toolkit';
 
 import type {SqlValue} from '../services/types';
 import {getStockByProduct, NO_STOCK, type StockFigures} from './catalog';
@@ -49,7 +49,7 @@ function listFilterClauses(filter: ProductFilter): SqlClause[] {
     isLowStockOnly && lowStockClause,
     (isActiveOnly || isLowStockOnly) && ['active'],
     (isTrackedOnly || isLowStockOnly) && ['tracks_stock'],
-    ...getTermRanges({text: filter.text}).map((range): SqlClause => ['instr(words, ?)', range.needle]),
+    ...getTermRanges({text: filter.text}).map(({needle}): SqlClause => ['instr(words, ?)', needle]),
   ];
   return clauses.filter(clause => Array.isArray(clause));
 }
@@ -128,6 +128,14 @@ export async function listProductStock(
   return addStock(sql, await listProducts(sql, filter, page), filter.warehouseId ?? null);
 }
 
+/** Splits `product_list` into ranges of `rowCount` rowids, each as its exclusive start and its inclusive end. */
+export async function listRowIdRanges(sql: SqlReader, rowCount: number): Promise<[number, number][]> {
+  const [{lastRowId = 0} = {}] = await sql.query<{lastRowId?: number}>(
+    'SELECT coalesce(MAX(rowid), 0) AS lastRowId FROM product_list',
+  );
+  return range(0, lastRowId, rowCount).map(rowId => [rowId, rowId + rowCount]);
+}
+
 /** Counts and values every product that matches `filter`, in short statements that do not hold up a scan. */
 export async function getProductTotals(sql: SqlReader, filter: ProductFilter): Promise<ProductTotals> {
   const {condition, parameters} = joinClauses(listFilterClauses(filter));
@@ -139,13 +147,9 @@ export async function getProductTotals(sql: SqlReader, filter: ProductFilter): P
     SELECT COUNT(*) AS productCount,
       total(round(round((${onHand}) * 1000) * avg_cost_scaled / ${COST_SCALE * 1000})) AS stockValue
     FROM product_list WHERE rowid > ? AND rowid <= ? AND ${condition}`;
-  const [{lastRowId = 0} = {}] = await sql.query<{lastRowId?: number}>(
-    'SELECT coalesce(MAX(rowid), 0) AS lastRowId FROM product_list',
-  );
   const totals = {productCount: 0, stockValue: 0};
-  for (let rowId = 0; rowId < lastRowId; rowId += TOTALS_CHUNK_SIZE) {
-    const range = [rowId, rowId + TOTALS_CHUNK_SIZE];
-    const [chunk] = await sql.query<ProductTotals>(statement, [...onHandParameters, ...range, ...parameters]);
+  for (const rowIdRange of await listRowIdRanges(sql, TOTALS_CHUNK_SIZE)) {
+    const [chunk] = await sql.query<ProductTotals>(statement, [...onHandParameters, ...rowIdRange, ...parameters]);
     totals.productCount += chunk?.productCount ?? 0;
     totals.stockValue += chunk?.stockValue ?? 0;
     await delay(0);

@@ -1,6 +1,6 @@
-import {matchesSearch, type PriceList} from '@cratewell/domain';
+import type {PriceList} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 
 import {AddButton} from '../../components/AddButton';
 import {DataList} from '../../components/DataList';
@@ -15,7 +15,6 @@ import {TotalsBar} from '../../components/TotalsBar';
 import {common} from '../../constants/strings/common';
 import {priceLists, prices} from '../../constants/strings/wholesale';
 import {isBelowCost, type PriceRow} from '../../database/priceLists';
-import {toListState} from '../../hooks/useLists';
 import {useRecord} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
@@ -28,12 +27,8 @@ import {
   describeSellingUnit,
   getCostBadge,
   getPriceRowKey,
-  usePriceRows,
 } from './priceRows';
-
-function matchesProduct(text: string, {product, pack}: PriceRow): boolean {
-  return text === '' || matchesSearch(text, [product.name, product.sku, (pack ?? product).barcode]);
-}
+import {usePriceListTotals, usePriceRows} from './usePrices';
 
 function PriceListDetail({priceList}: {priceList: PriceList}): ReactElement {
   const navigation = useNavigation();
@@ -41,15 +36,13 @@ function PriceListDetail({priceList}: {priceList: PriceList}): ReactElement {
   const [text, setText] = useState('');
   const [isBelowCostChosen, setIsBelowCostChosen] = useState(false);
   const [dialog, setDialog] = useState<'edit' | 'pickProduct' | null>(null);
-  const query = usePriceRows(priceList);
-  const belowCostCount = query.data?.filter(isBelowCost).length ?? 0;
+  const totals = usePriceListTotals(priceList);
+  const belowCostCount = totals?.belowCostCount ?? 0;
   const showsBelowCost = isBelowCostChosen && belowCostCount > 0;
-  const rows = useMemo(
-    () =>
-      query.data?.filter(row => (showsBelowCost ? isBelowCost(row) : row.isPriceBreak) && matchesProduct(text, row)),
-    [query.data, showsBelowCost, text],
-  );
-  const list = toListState(rows, query);
+  const list = usePriceRows(priceList, {
+    text,
+    belowCostProductIds: showsBelowCost ? totals?.belowCostProductIds : undefined,
+  });
 
   const priceListId = priceList.id;
   const percent = priceList.discountBp > 0 ? format.formatPercent(priceList.discountBp) : null;
@@ -74,7 +67,7 @@ function PriceListDetail({priceList}: {priceList: PriceList}): ReactElement {
       title={priceList.name}
       actions={<HeaderAction icon="pencil-outline" label={common.edit} onPress={() => setDialog('edit')} />}
       footer={
-        <TotalsBar summary={prices.priceCount(list.items.length)} label={prices.otherPrices} amount={percentageRule} />
+        <TotalsBar summary={totals ? prices.priceCount(totals.priceBreakCount) : ''} label={prices.otherPrices} amount={percentageRule} />
       }>
       <FilterStrip
         search={<SearchField placeholder={prices.searchPlaceholder} value={text} onChange={setText} />}

@@ -6,10 +6,10 @@ import {NumberField} from '../../components/fields/NumberField';
 import {TextField} from '../../components/fields/TextField';
 import {Notice} from '../../components/Notice';
 import {priceLists, prices} from '../../constants/strings/wholesale';
-import {isBelowCost} from '../../database/priceLists';
 import {useNewId, useSubmitOperation} from '../../hooks/useAction';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useEditor} from '../../hooks/useEditor';
-import {usePriceRows} from './priceRows';
+import {usePriceListTotals} from './usePrices';
 
 interface PriceListValues {
   name: string;
@@ -44,9 +44,8 @@ export function PriceListDialog({priceList, onClose, onSaved}: PriceListDialogPr
       onSaved?.(id);
     },
   });
-  const discountBp = rateBpSchema.safeParse(editor.values.discountBp).data ?? 0;
-  const {data: rows = []} = usePriceRows({id, discountBp});
-  const belowCostCount = rows.filter(isBelowCost).length;
+  const discountBp = useDebouncedValue(rateBpSchema.safeParse(editor.values.discountBp).data ?? 0);
+  const belowCostCount = usePriceListTotals({id, discountBp})?.belowCostCount ?? 0;
   return (
     <EditorDialog title={priceList ? priceLists.editTitle : priceLists.newTitle} editor={editor} onClose={onClose}>
       <TextField autoFocus={!priceList} label={priceLists.name} {...editor.bindField('name')} />

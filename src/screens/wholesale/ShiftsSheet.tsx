@@ -15,12 +15,11 @@ import {ValueRow} from '../../components/ValueRow';
 import {shiftForms, shiftReport, shiftText} from '../../constants/strings/wholesale';
 import type {CurrentShift} from '../../database/shifts';
 import {useMemberProfiles, useWarehouseName} from '../../hooks/useLookups';
-import {useOpenShiftId} from '../../hooks/useOpenShiftId';
 import {useAccess, useFormat, useMember} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {WAITING_BADGE} from '../../widgets/badges';
 import {CashMovementDialog, CloseShiftDialog, OpenShiftDialog} from './shiftDialogs';
-import {useShift, useShiftList} from './useShifts';
+import {useOpenShift, useShiftList} from './useShifts';
 import {useShiftTables} from './useShiftTables';
 
 /** A dialog keeps its own shift, which stops being the open one as soon as the closing is queued. */
@@ -64,7 +63,7 @@ export function ShiftsSheet({navigation}: SheetScreenProps<'Shifts'>): ReactElem
   const {userId} = useMember();
   const canReview = useAccess()('review');
   const profiles = useMemberProfiles();
-  const {data: openShift} = useShift(useOpenShiftId());
+  const openShift = useOpenShift();
   const [dialog, setDialog] = useState<ShiftDialog | null>(null);
   const [chosenUserId, setChosenUserId] = useState<string | null>(null);
   const [isOpenOnly, setIsOpenOnly] = useState(false);

@@ -1,5 +1,4 @@
-import {getPriceBreakKey, type PriceList} from '@cratewell/domain';
-import type {UseQueryResult} from '@tanstack/react-query';
+import {getPriceBreakKey} from '@cratewell/domain';
 
 import {AppText} from '../../components/AppText';
 import {Badge, type BadgeProps} from '../../components/Badge';
@@ -7,19 +6,9 @@ import {MetaText} from '../../components/MetaText';
 import type {TableColumn} from '../../components/Table';
 import {cartText} from '../../constants/strings/pos';
 import {prices} from '../../constants/strings/wholesale';
-import {isBelowCost, listPriceRows, type PriceRow, type SellingUnit} from '../../database/priceLists';
+import {isBelowCost, type PriceRow, type SellingUnit} from '../../database/priceLists';
 import type {Formatter} from '../../format/Formatter';
 import {describeLineUnit} from '../../format/lines';
-import {useLocalQuery} from '../../hooks/useQueries';
-
-export function usePriceRows({id, discountBp}: Pick<PriceList, 'id' | 'discountBp'>): UseQueryResult<PriceRow[]> {
-  return useLocalQuery(
-    ['priceRows', id, discountBp],
-    ['prices', 'products', 'productCosts'],
-    sql => listPriceRows(sql, {id, discountBp}),
-    {keepsPreviousData: true},
-  );
-}
 
 export function getPriceRowKey({product, pack, minQty}: PriceRow): string {
   return `${product.id}_${getPriceBreakKey({packId: pack?.id ?? null, minQty})}`;
