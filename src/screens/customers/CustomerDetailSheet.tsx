@@ -13,17 +13,17 @@ import {IconRow} from '../../components/ValueRow';
 import {accounts, recordPayment} from '../../constants/strings/accounts';
 import {common} from '../../constants/strings/common';
 import {customerDetail, customerEditor, statement} from '../../constants/strings/customers';
-import {invoiceText, pos} from '../../constants/strings/pos';
+import {invoiceText} from '../../constants/strings/pos';
 import {salesList} from '../../constants/strings/sales';
 import {usePosCart} from '../../hooks/contexts';
 import {useAction, type Action} from '../../hooks/useAction';
 import {useRecord} from '../../hooks/useQueries';
-import {useAccess, useFormat, useWarehouseId} from '../../hooks/useSessionState';
+import {useAccess, useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
-import {requestConfirmation} from '../../store/overlays';
 import {AgeingCard, BalanceCard} from '../../widgets/AccountCards';
 import {ACCOUNT_HISTORY_EXPORT_COLUMNS, getAccountHistoryLayout} from '../../widgets/accountHistory';
 import {PaymentDetailDialog} from '../../widgets/PaymentDetailDialog';
+import {useConfirmedHold} from '../../widgets/useCartHold';
 import type {HistoryRow} from './historyRows';
 import {StatementDialog} from './StatementDialog';
 import {useAccountHistory, useUnpaidRows} from './useAccountLists';
@@ -53,17 +53,12 @@ function ContactCard({customer}: {customer: Customer}): ReactElement {
 function useNewSale(customerId: string): Action<[]> {
   const navigation = useNavigation();
   const cart = usePosCart();
-  const warehouseId = useWarehouseId();
+  const holdCurrentCart = useConfirmedHold();
   return useAction(customerDetail.newSaleAction, async () => {
-    const {lines, customer} = cart.store.getState();
-    if (lines.length > 0 && customer?.id !== customerId) {
-      if (!(await requestConfirmation({title: pos.swapTitle, message: pos.swapMessage, confirmLabel: pos.holdCart}))) {
-        return;
-      }
-      await cart.hold(warehouseId);
+    if (cart.store.getState().customer?.id === customerId || (await holdCurrentCart())) {
+      await cart.setCustomer(customerId);
+      navigation.dispatch(StackActions.popTo('Tabs', {screen: 'POS'}));
     }
-    await cart.setCustomer(customerId);
-    navigation.dispatch(StackActions.popTo('Tabs', {screen: 'POS'}));
   });
 }
 

@@ -11,11 +11,11 @@ import {common} from '../../constants/strings/common';
 import {cartText, pos} from '../../constants/strings/pos';
 import {colors, spacing} from '../../constants/theme';
 import {usePosCart} from '../../hooks/contexts';
-import {useAction} from '../../hooks/useAction';
 import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
-import {requestConfirmation, showToast} from '../../store/overlays';
+import {requestConfirmation} from '../../store/overlays';
 import {CartLines, CartTotals} from '../../widgets/CartLines';
 import {CustomerStrip} from '../../widgets/CustomerStrip';
+import {useHoldAction} from '../../widgets/useCartHold';
 import {useLastPaidNote} from '../../widgets/useLastPaidNote';
 
 /** The customer and the lines. */
@@ -61,14 +61,9 @@ export function CartCheckout({onHeld}: {onHeld?(): void}): ReactElement {
   const navigation = useNavigation();
   const cart = usePosCart();
   const format = useFormat();
-  const warehouseId = useWarehouseId();
   const isEmpty = useStore(cart.store, state => state.lines.length === 0);
   const total = useStore(cart.store, state => state.totals.total);
-  const hold = useAction(pos.holdAction, async () => {
-    await cart.hold(warehouseId);
-    showToast(pos.cartHeld);
-    onHeld?.();
-  });
+  const hold = useHoldAction(onHeld);
   return (
     <Column style={styles.checkout}>
       <CartTotals cart={cart} />

@@ -20,23 +20,20 @@ import {useMemberName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
 import {requestConfirmation} from '../../store/overlays';
+import {useConfirmedHold} from '../../widgets/useCartHold';
 
 function HeldCartsDialog({heldSales, onClose}: {heldSales: SalesDoc[]; onClose(): void}): ReactElement {
   const cart = usePosCart();
   const format = useFormat();
-  const warehouseId = useWarehouseId();
+  const holdCurrentCart = useConfirmedHold();
   const getMemberName = useMemberName();
   const submitOperation = useSubmitOperation();
 
   const resume = useAction(pos.resumeAction, async (heldSale: SalesDoc) => {
-    if (cart.store.getState().lines.length > 0) {
-      if (!(await requestConfirmation({title: pos.swapTitle, message: pos.swapMessage, confirmLabel: pos.hold}))) {
-        return;
-      }
-      await cart.hold(warehouseId);
+    if (await holdCurrentCart()) {
+      await cart.loadDocument(heldSale, {keepsPrices: true});
+      onClose();
     }
-    await cart.loadDocument(heldSale, {keepsPrices: true});
-    onClose();
   });
 
   const discard = useAction(pos.discardHeldAction, async ({id}: SalesDoc) => {

@@ -10,11 +10,11 @@ import {cartText, customerStrip, payment, pos} from '../../constants/strings/pos
 import {usePosCart} from '../../hooks/contexts';
 import {useAction} from '../../hooks/useAction';
 import {useIsWide} from '../../hooks/useWindowSize';
-import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
+import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
-import {showToast} from '../../store/overlays';
 import {CustomerPickerDialog} from '../../widgets/CustomerPickerDialog';
 import {OverrideDialog} from '../../widgets/OverrideDialog';
+import {useHoldAction} from '../../widgets/useCartHold';
 import {Keypad} from './Keypad';
 import {PaymentLayout} from './PaymentLayout';
 import {BalancePanel, TenderRows, TotalPanel} from './PaymentSummary';
@@ -26,7 +26,6 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
   const cart = usePosCart();
   const format = useFormat();
   const isWide = useIsWide();
-  const warehouseId = useWarehouseId();
   const {lines, totals, customer} = useStore(cart.store);
   const [entry, setEntry] = useState<TenderEntry>({method: 'cash', texts: {}});
   const [hasTriedToComplete, setHasTriedToComplete] = useState(false);
@@ -38,11 +37,7 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
     } as Parameters<typeof navigation.reset>[0]),
   );
   const setCustomer = useAction(cartText.changeAction, (customerId: string | null) => cart.setCustomer(customerId));
-  const hold = useAction(pos.holdAction, async () => {
-    await cart.hold(warehouseId);
-    showToast(pos.cartHeld);
-    navigation.popToTop();
-  });
+  const hold = useHoldAction(navigation.popToTop);
 
   function changeEntry(newEntry: TenderEntry): void {
     setEntry(newEntry);

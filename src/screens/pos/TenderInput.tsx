@@ -66,7 +66,7 @@ export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputP
           submitBehavior="submit"
           blurOnSubmit={false}
           placeholder={format.formatMoneyInput(amountDue)}
-          placeholderTextColor={colors.inputBorder}
+          placeholderTextColor={colors.textSecondary}
           value={text}
           onChangeText={changeText}
           onSubmitEditing={onSubmit}
