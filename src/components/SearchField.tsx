@@ -1,5 +1,5 @@
 import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
-import {StyleSheet, TextInput, type TextInputProps} from 'react-native';
+import {StyleSheet, TextInput, useWindowDimensions, type TextInputProps} from 'react-native';
 
 import {common} from '../constants/strings/common';
 import {colors, fonts, radii, sizes, spacing, textSizes} from '../constants/theme';
@@ -7,20 +7,32 @@ import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Row} from './Stack';
 
+/** The average width of a placeholder's character at normal text size. */
+const CHARACTER_WIDTH = textSizes.body.fontSize / 2;
+/** The border, the icon and the padding around the text. */
+const CHROME_WIDTH = 54;
+
 interface SearchInputProps extends TextInputProps {
   placeholder: string;
   accessory?: ReactNode;
   ref?: Ref<TextInput>;
 }
 
-/** The look that the search field and the scan field share. */
-export function SearchInput({accessory, onFocus, onBlur, ...inputProps}: SearchInputProps): ReactElement {
+/** The look that the search field and the scan field share. A `placeholder` that does not fit becomes "Search". */
+export function SearchInput({placeholder, accessory, onFocus, onBlur, ...inputProps}: SearchInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const [width, setWidth] = useState(Infinity);
+  const {fontScale} = useWindowDimensions();
+  const isPlaceholderTooWide = placeholder.length * CHARACTER_WIDTH * fontScale > width - CHROME_WIDTH;
   return (
-    <Row gap="none" style={[styles.field, isFocused && styles.focused]}>
+    <Row
+      gap="none"
+      onLayout={({nativeEvent: {layout}}) => layout.width > 0 && setWidth(layout.width)}
+      style={[styles.field, isFocused && styles.focused]}>
       <Icon name="magnify" size={22} />
       <TextInput
-        aria-label={inputProps.placeholder}
+        aria-label={placeholder}
+        placeholder={isPlaceholderTooWide ? common.search : placeholder}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

@@ -130,3 +130,10 @@ export const dateRanges = {
   reversed: 'Choose a day on or after the first one',
   tooLong: (maxDayCount: number): string => `Choose at most ${formatCount(maxDayCount, 'day')}`,
 };
+
+export const contacts = {
+  call: (phone: string): string => `Call ${phone}`,
+  callAction: 'start the call',
+  email: (email: string): string => `Email ${email}`,
+  emailAction: 'open the mail app',
+};

@@ -5,6 +5,7 @@ import {useState, type ReactElement} from 'react';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {ChoiceChips} from '../../components/Chip';
+import {EmailRow, PhoneRow} from '../../components/ContactRows';
 import {DetailSheet} from '../../components/DetailSheet';
 import {ExportMenu} from '../../components/ExportMenu';
 import {HeaderAction} from '../../components/Header';
@@ -38,8 +39,8 @@ function ContactCard({customer}: {customer: Customer}): ReactElement {
   const {data: priceList} = useRecord('priceLists', customer.priceListId);
   return (
     <Card title={accounts.detailsTitle}>
-      {phone && <IconRow icon="phone-outline" text={phone} />}
-      {email && <IconRow icon="email-outline" text={email} />}
+      {phone && <PhoneRow phone={phone} />}
+      {email && <EmailRow email={email} />}
       {address && <IconRow icon="map-marker-outline" text={address} />}
       {taxId && <IconRow icon="card-account-details-outline" text={invoiceText.taxId(taxId)} />}
       <IconRow icon="tag-outline" text={priceList?.name ?? customerEditor.standardPrices} />

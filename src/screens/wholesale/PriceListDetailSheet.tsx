@@ -21,13 +21,7 @@ import type {SheetScreenProps} from '../../navigation/routes';
 import {ProductPickerDialog} from '../../widgets/ProductPickerDialog';
 import {PRICE_EXPORT_COLUMNS} from './priceExport';
 import {PriceListDialog} from './PriceListDialog';
-import {
-  createPriceColumns,
-  createProductColumn,
-  describeSellingUnit,
-  getCostBadge,
-  getPriceRowKey,
-} from './priceRows';
+import {createPriceColumns, createProductColumn, describeSellingUnit, getCostBadge, getPriceRowKey} from './priceRows';
 import {usePriceListTotals, usePriceRows} from './usePrices';
 
 function PriceListDetail({priceList}: {priceList: PriceList}): ReactElement {
@@ -67,7 +61,11 @@ function PriceListDetail({priceList}: {priceList: PriceList}): ReactElement {
       title={priceList.name}
       actions={<HeaderAction icon="pencil-outline" label={common.edit} onPress={() => setDialog('edit')} />}
       footer={
-        <TotalsBar summary={totals ? prices.priceCount(totals.priceBreakCount) : ''} label={prices.otherPrices} amount={percentageRule} />
+        <TotalsBar
+          summary={totals ? prices.priceCount(totals.priceBreakCount) : ''}
+          label={prices.otherPrices}
+          amount={percentageRule}
+        />
       }>
       <FilterStrip
         search={<SearchField placeholder={prices.searchPlaceholder} value={text} onChange={setText} />}

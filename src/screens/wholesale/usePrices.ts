@@ -16,7 +16,10 @@ export function usePriceRows({id, discountBp}: PriceListTerms, filter: PriceRowF
     ['priceRows', id, discountBp, filter],
     PRICE_TOPICS,
     async ({database}, offset, limit) => {
-      const {rows, nextOffset} = await readPriceRowPage(database, {id, discountBp}, filter, {limit, offset: offset ?? 0});
+      const {rows, nextOffset} = await readPriceRowPage(database, {id, discountBp}, filter, {
+        limit,
+        offset: offset ?? 0,
+      });
       return {items: rows, isFromCache: false, nextCursor: nextOffset};
     },
     {keepsPreviousData: true},

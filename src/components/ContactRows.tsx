@@ -1,0 +1,69 @@
+import type {ReactElement} from 'react';
+import {Linking, StyleSheet} from 'react-native';
+
+import {contacts} from '../constants/strings/common';
+import {sizes, spacing} from '../constants/theme';
+import {useAction} from '../hooks/useAction';
+import {AppText} from './AppText';
+import {Icon, type IconName} from './Icon';
+import {Touchable} from './Touchable';
+
+const ZERO_WIDTH_SPACE = '\u200b';
+
+interface LinkRowProps {
+  icon: IconName;
+  text: string;
+  label: string;
+  actionName: string;
+  url: string;
+}
+
+function LinkRow({icon, text, label, actionName, url}: LinkRowProps): ReactElement {
+  const openUrl = useAction(actionName, () => Linking.openURL(url));
+  return (
+    <Touchable role="link" aria-label={label} onPress={() => openUrl.run()} style={styles.row}>
+      <Icon name={icon} color="primary" />
+      <AppText color="primary" weight="medium" style={styles.text}>
+        {text}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** A card's phone number, which opens the dialler. */
+export function PhoneRow({phone}: {phone: string}): ReactElement {
+  return (
+    <LinkRow
+      icon="phone-outline"
+      text={phone}
+      label={contacts.call(phone)}
+      actionName={contacts.callAction}
+      url={`tel:${phone.replace(/\s/g, '')}`}
+    />
+  );
+}
+
+/** A card's email address, which opens the mail app. A long one wraps at its punctuation. */
+export function EmailRow({email}: {email: string}): ReactElement {
+  return (
+    <LinkRow
+      icon="email-outline"
+      text={email.replace(/[@._]/g, `${ZERO_WIDTH_SPACE}$&`)}
+      label={contacts.email(email)}
+      actionName={contacts.emailAction}
+      url={`mailto:${email}`}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The margin takes back the card's gap, which the touch target already provides.
+  row: {
+    minHeight: sizes.touchTarget,
+    marginVertical: -spacing.xs,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  text: {flex: 1},
+});
