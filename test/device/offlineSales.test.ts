@@ -3,7 +3,16 @@ import {randomUUID} from 'node:crypto';
 import {range} from 'es-toolkit';
 
 import {findRecord} from '../../src/database/records';
-import {addCustomer, buildLine, buildRefusal, buildSale, getStockLevel} from '../support/fixtures';
+import {PosCart} from '../../src/store/PosCart';
+import {
+  addCustomer,
+  addProduct,
+  buildLine,
+  buildProductPayload,
+  buildRefusal,
+  buildSale,
+  getStockLevel,
+} from '../support/fixtures';
 import {buildInvoiceNumbers, PosFixture} from './PosFixture';
 
 let pos;
@@ -110,4 +119,22 @@ describe('the cache', () => {
     await device.reconnect();
     expect([await pos.getShownStock(), await pos.listInvoiceNumbers()]).toEqual([98, buildInvoiceNumbers(2)]);
   });
+});
+
+test('an offline sale of a pack that is resized before it syncs deducts the size that was sold', async () => {
+  const pack = {id: 'case', name: 'Case', unitCount: 12, salePrice: 1000};
+  const packedProduct = await addProduct(business, {onHand: 100, packs: [pack]});
+  await device.waitForSync();
+  device.setNetwork(false);
+  const cart = new PosCart(device.session);
+  cart.start();
+  await cart.addProduct({product: packedProduct, packId: 'case'});
+  await cart.submit('postSale', {
+    ...cart.buildPayload(randomUUID(), business.warehouseId),
+    tenders: [{method: 'cash', amount: 1000}],
+  });
+  const {id, version} = packedProduct;
+  await business.admin.post('saveProduct', buildProductPayload({id, version, packs: [{...pack, unitCount: 6}]}));
+  await device.reconnect();
+  expect((await getStockLevel(business, packedProduct)).onHand).toBe(88);
 });

@@ -22,8 +22,8 @@ async function savePacks(packs) {
   await business.admin.post('saveProduct', buildProductPayload({id, version, sku, packs}));
 }
 
-function buildCaseSale() {
-  return buildSale(business, [buildLine(product, {packId: 'case', unitPrice: CASE_OF_12.salePrice})]);
+function buildCaseSale(lineFields = {}) {
+  return buildSale(business, [buildLine(product, {packId: 'case', unitPrice: CASE_OF_12.salePrice, ...lineFields})]);
 }
 
 beforeAll(async () => {
@@ -52,7 +52,7 @@ describe('a removed pack', () => {
 
   test('is refused online', async () => {
     await expect(business.admin.post('postSale', buildCaseSale())).rejects.toMatchObject(
-      buildRefusal('inactiveRecord', {name: 'Olive oil (Case)'}),
+      buildRefusal('inactiveRecord', {name: 'Olive oil (Case of 12)'}),
     );
   });
 
@@ -94,5 +94,20 @@ describe('a removed pack', () => {
   test('sells again once it is added back', async () => {
     await savePacks([CASE_OF_12]);
     expect((await business.admin.post('postSale', buildCaseSale())).flags).toEqual([]);
+  });
+});
+
+describe('a line with the earlier unitCount of a resized pack', () => {
+  beforeEach(() => savePacks([{...CASE_OF_12, unitCount: 6}]));
+
+  test('is refused online', async () => {
+    await expect(business.admin.post('postSale', buildCaseSale({unitCount: 12}))).rejects.toMatchObject(
+      buildRefusal('inactiveRecord'),
+    );
+  });
+
+  test('deducts that unitCount offline', async () => {
+    await business.admin.post('postSale', buildCaseSale({unitCount: 12}), buildOfflineOptions());
+    expect(await getOnHand(business, product)).toBe(88);
   });
 });

@@ -1,4 +1,5 @@
 export const MAX_QTY = 9_999_999.999;
+export const MAX_PACK_UNIT_COUNT = 100_000;
 export const MAX_UNIT_PRICE = 1e11;
 export const MAX_TOTAL = 1e12;
 export const MAX_NAME_LENGTH = 200;

@@ -2,7 +2,15 @@ import {identity} from 'es-toolkit';
 import {z} from 'zod';
 
 import {RefusalError} from './errors';
-import {MAX_DOCUMENT_LINES, MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_QTY, MAX_TOTAL, MAX_UNIT_PRICE} from './limits';
+import {
+  MAX_DOCUMENT_LINES,
+  MAX_NAME_LENGTH,
+  MAX_NOTE_LENGTH,
+  MAX_PACK_UNIT_COUNT,
+  MAX_QTY,
+  MAX_TOTAL,
+  MAX_UNIT_PRICE,
+} from './limits';
 import {BASIS_POINTS} from './money';
 import {roundQty} from './quantity';
 
@@ -42,6 +50,7 @@ export const signedQtySchema = z
   .refine(qty => roundQty(qty) === qty, 'must have at most 3 decimals');
 export const nonNegativeQtySchema = signedQtySchema.min(0);
 export const qtySchema = signedQtySchema.positive();
+export const unitCountSchema = z.int().min(1).max(MAX_PACK_UNIT_COUNT);
 export const overrideSchema = z.strictObject({reason: nameSchema});
 export const paymentTermsDaysSchema = z.int().min(0).max(365);
 export const paymentMethodSchema = z.enum(['cash', 'card', 'bank']);

@@ -69,7 +69,9 @@ function TransferForm({warehouses, draftKey, initialValues, restoredValues, onRe
     toRequest: values => ({
       ...values,
       id,
-      lines: values.lines.map(({product, packId, qty}) => ({productId: product.id, packId, qty})),
+      lines: values.lines
+        .map(toStockLine)
+        .map(({productId, packId, unitCount, qty}) => ({productId, packId, unitCount, qty})),
     }),
     async submit(payload) {
       await submitOperation('transferStock', payload, draftStorage.submitOptions);

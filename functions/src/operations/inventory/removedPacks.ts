@@ -1,4 +1,4 @@
-import {checkActive, filterCurrentBreaks, getProduct, QUERIES, type Product} from '@cratewell/domain';
+import {createViolation, filterCurrentBreaks, getProduct, QUERIES, type Product} from '@cratewell/domain';
 import {differenceBy} from 'es-toolkit';
 
 import type {OperationContext} from '../../runner/OperationContext';
@@ -25,23 +25,27 @@ export async function recordRemovedPacks(unit: UnitOfWork, before: Product, afte
 }
 
 /**
- * Returns the products of a queueable operation's `lines`, with their removed packs among `packs`.
- * A line with a removed pack is an `inactiveRecord` violation, so an offline operation still posts.
+ * Returns the products of a queueable operation's `lines`, each with its packs as the lines saw them. A pack
+ * that was removed or resized since is an `inactiveRecord` violation, so an offline operation still posts.
  */
 export async function loadLineProducts(
   context: OperationContext,
-  lines: readonly {productId: string; packId?: string | null}[],
+  lines: readonly {productId: string; packId?: string | null; unitCount?: number | null}[],
 ): Promise<Map<string, Product>> {
   const productsById = await context.unit.getMany(
     'products',
     lines.map(line => line.productId),
   );
-  for (const {productId, packId} of lines) {
+  for (const {productId, packId, unitCount} of lines) {
     const product = getProduct(productsById, productId);
-    const pack = product.removedPacks?.find(({id}) => id === packId);
-    if (pack) {
-      context.enforceRules(checkActive([{id: productId, name: `${product.name} (${pack.name})`, active: false}]));
-      productsById.set(productId, {...product, packs: [...product.packs, pack]});
+    const currentPack = product.packs.find(({id}) => id === packId);
+    const storedPack = currentPack ?? product.removedPacks?.find(({id}) => id === packId);
+    const linePack = storedPack && {...storedPack, unitCount: unitCount ?? storedPack.unitCount};
+    if (linePack && linePack.unitCount !== currentPack?.unitCount) {
+      const name = `${product.name} (${linePack.name} of ${linePack.unitCount})`;
+      const message = `Product ${productId} has no pack ${packId} with unitCount ${linePack.unitCount}.`;
+      context.enforceRules([createViolation('inactiveRecord', message, {recordId: productId, name})]);
+      productsById.set(productId, {...product, packs: [linePack, ...product.packs.filter(({id}) => id !== packId)]});
     }
   }
   return productsById;

@@ -15,17 +15,17 @@ import {
   rateBpSchema,
   signedQtySchema,
   timestampSchema,
+  unitCountSchema,
   versionSchema,
 } from '../schemas';
 import {ADJUSTMENT_REASONS} from './records';
 
 export const MAX_PACKS = 10;
-const MAX_PACK_UNIT_COUNT = 100_000;
 
 const packSchema = z.strictObject({
   id: idSchema,
   name: nameSchema,
-  unitCount: z.int().min(1).max(MAX_PACK_UNIT_COUNT),
+  unitCount: unitCountSchema,
   salePrice: priceSchema,
   barcode: optionalNameSchema.transform(barcode => barcode ?? null),
 });
@@ -34,6 +34,7 @@ const countLinesSchema = createLinesSchema(
   z.strictObject({
     productId: idSchema,
     packId: idSchema.nullish(),
+    unitCount: unitCountSchema.nullish(),
     countedQty: nonNegativeQtySchema,
     countedAt: timestampSchema,
   }),
@@ -113,7 +114,14 @@ export const INVENTORY_OPERATIONS = {
         id: idSchema,
         fromWarehouseId: idSchema,
         toWarehouseId: idSchema,
-        lines: createLinesSchema(z.strictObject({productId: idSchema, packId: idSchema.nullish(), qty: qtySchema})),
+        lines: createLinesSchema(
+          z.strictObject({
+            productId: idSchema,
+            packId: idSchema.nullish(),
+            unitCount: unitCountSchema.nullish(),
+            qty: qtySchema,
+          }),
+        ),
         note: optionalNoteSchema,
       })
       .refine(transfer => transfer.fromWarehouseId !== transfer.toWarehouseId, {

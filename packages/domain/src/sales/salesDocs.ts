@@ -5,7 +5,15 @@ import {createValidationError, RefusalError} from '../errors';
 import type {Product} from '../inventory/records';
 import {createProductSnapshot} from '../inventory/stock';
 import type {PostingTime, RecordFields} from '../records';
-import {amountSchema, createLinesSchema, idSchema, priceSchema, qtySchema, rateBpSchema} from '../schemas';
+import {
+  amountSchema,
+  createLinesSchema,
+  idSchema,
+  priceSchema,
+  qtySchema,
+  rateBpSchema,
+  unitCountSchema,
+} from '../schemas';
 import type {Customer, SalesDoc, SalesLine, SalesStatus} from './records';
 import {calculateLineAmounts, calculateTotals} from './totals';
 
@@ -16,6 +24,8 @@ const salesLineSchema = z.strictObject({
   discount: amountSchema,
   taxRateBp: rateBpSchema,
   packId: idSchema.nullish(),
+  /** The pack's size as the user saw it. */
+  unitCount: unitCountSchema.nullish(),
 });
 export const salesLinesSchema = createLinesSchema(salesLineSchema);
 export type SalesLineInput = z.output<typeof salesLineSchema>;
@@ -43,8 +53,9 @@ export function buildSalesLines(
   }));
 }
 
-export function toSalesLineInput({productId, qty, unitPrice, discount, taxRateBp, packId}: SalesLine): SalesLineInput {
-  return {productId, qty, unitPrice, discount, taxRateBp, ...(packId && {packId})};
+export function toSalesLineInput(line: SalesLine): SalesLineInput {
+  const {productId, qty, unitPrice, discount, taxRateBp, packId, unitCount} = line;
+  return {productId, qty, unitPrice, discount, taxRateBp, ...(packId && {packId, unitCount})};
 }
 
 /** A quantity of the document line at `lineIndex`. */
