@@ -3,7 +3,7 @@ import {Linking, StyleSheet} from 'react-native';
 
 import {contacts} from '../constants/strings/common';
 import {sizes, spacing} from '../constants/theme';
-import {useAction} from '../hooks/useAction';
+import {showToast} from '../store/overlays';
 import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {Touchable} from './Touchable';
@@ -14,14 +14,15 @@ interface LinkRowProps {
   icon: IconName;
   text: string;
   label: string;
-  actionName: string;
+  /** Shown when no installed app opens `url`. */
+  failureMessage: string;
   url: string;
 }
 
-function LinkRow({icon, text, label, actionName, url}: LinkRowProps): ReactElement {
-  const openUrl = useAction(actionName, () => Linking.openURL(url));
+function LinkRow({icon, text, label, failureMessage, url}: LinkRowProps): ReactElement {
+  const openUrl = (): void => void Linking.openURL(url).catch(() => showToast(failureMessage));
   return (
-    <Touchable role="link" aria-label={label} onPress={() => openUrl.run()} style={styles.row}>
+    <Touchable role="link" aria-label={label} onPress={openUrl} style={styles.row}>
       <Icon name={icon} color="primary" />
       <AppText color="primary" weight="medium" style={styles.text}>
         {text}
@@ -37,7 +38,7 @@ export function PhoneRow({phone}: {phone: string}): ReactElement {
       icon="phone-outline"
       text={phone}
       label={contacts.call(phone)}
-      actionName={contacts.callAction}
+      failureMessage={contacts.noPhoneApp}
       url={`tel:${phone.replace(/\s/g, '')}`}
     />
   );
@@ -50,7 +51,7 @@ export function EmailRow({email}: {email: string}): ReactElement {
       icon="email-outline"
       text={email.replace(/[@._]/g, `${ZERO_WIDTH_SPACE}$&`)}
       label={contacts.email(email)}
-      actionName={contacts.emailAction}
+      failureMessage={contacts.noMailApp}
       url={`mailto:${email}`}
     />
   );

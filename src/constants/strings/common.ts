@@ -133,7 +133,7 @@ export const dateRanges = {
 
 export const contacts = {
   call: (phone: string): string => `Call ${phone}`,
-  callAction: 'start the call',
+  noPhoneApp: 'This device can’t make calls.',
   email: (email: string): string => `Email ${email}`,
-  emailAction: 'open the mail app',
+  noMailApp: 'This device has no mail app.',
 };
