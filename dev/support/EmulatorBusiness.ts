@@ -1,9 +1,9 @@
 import {randomUUID} from 'node:crypto';
 
-import {getCollectionQuery, type Business, type CollectionName, type Records, type Role} from '@cratewell/domain';
+import {type Business, type CollectionName, type Records, type Role} from '@cratewell/domain';
 
 import {getAccounts, getBusinessReference} from '../../functions/src/firebaseAdmin';
-import {scanRecords} from '../../functions/src/firestoreQuery';
+import {readAllRecords} from '../../functions/src/firestoreQuery';
 import {provisionBusiness} from '../../functions/src/team/provisionBusiness';
 import {ApiClient, TEST_PASSWORD} from './ApiClient';
 
@@ -59,11 +59,7 @@ export class EmulatorBusiness {
     return snapshot.data() as Records[Collection];
   }
 
-  async listRecords<Collection extends CollectionName>(collection: Collection): Promise<Records[Collection][]> {
-    const records: Records[Collection][] = [];
-    for await (const record of scanRecords(this.businessId, getCollectionQuery(collection))) {
-      records.push(record);
-    }
-    return records;
+  listRecords<Collection extends CollectionName>(collection: Collection): Promise<Records[Collection][]> {
+    return readAllRecords(this.businessId, collection);
   }
 }

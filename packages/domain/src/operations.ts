@@ -58,7 +58,7 @@ export type OperationOutcome = {result: OperationResult} | {error: SerializedErr
 const requestLinesSchema = z.object({payload: z.object({lines: z.custom<unknown[]>(Array.isArray)})});
 
 /** Returns how many lines a request, valid or not, adds to a batch. */
-export function countRequestLines(request: unknown): number {
+function countRequestLines(request: unknown): number {
   return requestLinesSchema.safeParse(request).data?.payload.lines.length ?? 0;
 }
 

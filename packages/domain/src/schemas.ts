@@ -34,7 +34,7 @@ export const versionSchema = z.int().min(0);
 /** Names a record at the version that the user saw. */
 export const recordVersionSchema = z.strictObject({id: idSchema, version: versionSchema});
 export const nameSchema = createTextSchema(MAX_NAME_LENGTH).min(1);
-export const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
+const noteSchema = createTextSchema(MAX_NOTE_LENGTH);
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 export const dateSchema = z.iso.date();
 /** Normalized to millisecond precision so that timestamps compare as strings. */

@@ -39,7 +39,7 @@ const REQUIRED_FIELDS: Record<ImportType, ImportField[][]> = {
 };
 
 /** `?` and `%` are kept: WooCommerce's "In stock?" is no quantity, and "Tax" is no rate. */
-export function normalizeHeader(header: string): string {
+function normalizeHeader(header: string): string {
   return foldText(header).replace(/[^\p{L}\p{N}\p{M}?%]/gu, '');
 }
 
