@@ -1,6 +1,7 @@
 import {readFile} from 'node:fs/promises';
 
 import {readImportFile} from '@cratewell/domain';
+import {utils, write} from 'xlsx';
 
 import {EmulatorBusiness} from '../test/support/fixtures';
 import {expect, test} from './support/app';
@@ -34,6 +35,35 @@ test('imports with a corrected column, and returns the failed row as a file', as
   const [sheet] = readImportFile({name: 'failed.xlsx', bytes: await readFile(await (await download).path())});
   expect(sheet.rows[1].slice(0, 2)).toEqual([expect.stringContaining('Row 3. Column “Barcode”'), 'RICE']);
   expect(await business.listRecords('products')).toMatchObject([{sku: 'OIL', salePrice: 1375, barcode: '00123'}]);
+});
+
+test('the template has the headers of the chosen type', async ({app, page}) => {
+  await openImport(app);
+  await page.getByRole('radio', {name: 'Suppliers'}).click();
+  const download = page.waitForEvent('download');
+
+  await app.pressButton('Get a template');
+
+  const [sheet] = readImportFile({name: 'template.xlsx', bytes: await readFile(await (await download).path())});
+  expect(sheet.rows[0]).toEqual(expect.arrayContaining(['Name', 'Phone', 'Email']));
+});
+
+test('reads a file again with the separator or the sheet that the user picks', async ({app}) => {
+  await openImport(app);
+  await chooseFile(app, 'products.csv', 'SKU|Name, long, trimmed\nOIL|Oil, olive, 5 L');
+  await app.pressButton('Separator: automatic');
+  await app.getRow('Bars').click();
+  await expect(app.getRow('Name, long, trimmed')).toContainText('Oil, olive, 5 L');
+
+  const workbook = utils.book_new();
+  for (const name of ['Spring', 'Autumn']) {
+    utils.book_append_sheet(workbook, utils.json_to_sheet([{SKU: 'OIL', Name: `${name} oil`, Price: 5}]), name);
+  }
+  await app.pressButton('Other file');
+  await chooseFile(app, 'products.xlsx', write(workbook, {type: 'buffer', bookType: 'xlsx'}));
+  await app.pressButton('Sheet: Spring');
+  await app.getRow('Sheet: Autumn').click();
+  await expect(app.getRow('Name')).toContainText('Autumn oil');
 });
 
 test('resumes after a lost response without repeating a balance', async ({app, page}) => {

@@ -17,8 +17,8 @@ async function openProduct(app, member) {
   await app.getRow('Olive oil').click();
 }
 
-async function startStockAction(app, menuItem, fieldName) {
-  await app.chooseMenuItem('More actions', menuItem);
+async function startStockAction(app, menuItem, fieldName, menuName = 'More actions') {
+  await app.chooseMenuItem(menuName, menuItem);
   await expect(app.getField(fieldName)).toBeFocused();
 }
 
@@ -117,30 +117,30 @@ test('an offline adjustment and transfer post once after a restart', async ({app
 test('an unsent transfer survives a restart until it is discarded', async ({app}) => {
   await addWarehouse(business);
   await app.signIn(await business.addMember('clerk', {warehouseIds: [business.warehouseId]}));
-  await startStockAction(app, 'Transfer stock', 'Scan products');
+  await startStockAction(app, 'Transfer stock', 'Scan products', 'Stock actions');
   await app.scanCode(`3*${CASE.barcode}`);
   await expect(app.getButton('Transfer 1 line')).toBeVisible();
 
   await app.restart();
-  await startStockAction(app, 'Transfer stock', 'Scan products');
+  await startStockAction(app, 'Transfer stock', 'Scan products', 'Stock actions');
 
   await expect(app.getField('Quantity of Olive oil')).toHaveValue('3');
   await app.pressButton('Back');
   await app.pressButton('Discard');
-  await startStockAction(app, 'Transfer stock', 'Scan products');
+  await startStockAction(app, 'Transfer stock', 'Scan products', 'Stock actions');
   await expect(app.getText('Nothing to move yet')).toBeVisible();
 });
 
 test('a clerk’s blind count survives a restart and applies when a manager approves it', async ({app}) => {
   await app.signIn(await business.addMember('clerk'));
-  await app.chooseMenuItem('More actions', 'Count stock');
+  await app.chooseMenuItem('Stock actions', 'Count stock');
   await app.pressButton('Start counting');
   await expect(app.getRow('Olive oil')).not.toContainText('100');
   await app.scanCode(`8*${CASE.barcode}`);
   await app.scanCode('2*OIL-1');
   await expect(app.getRow('Olive oil')).toContainText('8 cases + 2');
   await app.restart();
-  await app.chooseMenuItem('More actions', 'Count stock');
+  await app.pressButton('Continue');
   await app.pressButton('Send for approval');
   await expect(app.getText('Send this count?')).toBeVisible();
   await app.pressButton('Send for approval');

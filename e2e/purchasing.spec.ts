@@ -67,6 +67,18 @@ test('a purchaser goes from what is running out to a sent order, in whole cases 
   await expect(app.getText('Nothing is running out')).toBeVisible();
 });
 
+test('a changed reorder quantity is kept while the purchaser looks at another list', async ({app}) => {
+  await addProduct(business, {onHand: 0, reorderLevel: 5});
+  await openPurchases(app, await business.addMember('purchaser'));
+  await app.getTab('Running out').click();
+  await app.getField('Quantity of Olive oil').fill('77');
+
+  await app.getTab('Suppliers').click();
+  await app.getTab('Running out').click();
+
+  await expect(app.getField('Quantity of Olive oil')).toHaveValue('77');
+});
+
 test('a clerk receives part of a delivery by scanner while offline', async ({app}) => {
   const product = await addProduct(business, {onHand: 0, packs: [{...CASE_OF_24, barcode: '4006381333931'}]});
   await addSentOrder(business, supplier, [buildPurchaseLine(product, {packId: 'case', qtyOrdered: 5})]);

@@ -1,3 +1,4 @@
+import {addProduct, addWarehouse, EmulatorBusiness} from '../../test/support/fixtures';
 import {expect, test} from '../support/app';
 
 test('products', async ({app}) => {
@@ -62,7 +63,10 @@ test('stock actions', async ({app}) => {
   await app.pressButton('Save');
   await app.scanCode('40*DRY-1003');
   await app.takeScreenshot('inventory-count');
-  await app.pressButton('Review differences');
+  await app.pressButton('Back');
+  await app.takeScreenshot('inventory-count-in-progress');
+  await app.pressButton('Continue');
+  await app.pressButton('Review');
   await app.takeScreenshot('inventory-count-preview');
 });
 
@@ -73,19 +77,47 @@ test('reviews and history', async ({app}) => {
   await app.getRow('Damage').click();
   await app.takeScreenshot('inventory-review-adjustment');
   await app.pressButton('Back');
-  await app.getButton(/^Counts/).click();
+  await app.getTab(/^Counts/).click();
   await app.getRow('Count of Spices').click();
   await app.takeScreenshot('inventory-review-count');
   await app.pressButton('Back');
-  await app.getButton(/^Flagged/).click();
+  await app.getTab(/^Flagged/).click();
   await app.getRow('Stock went below zero').click();
   await app.takeScreenshot('inventory-review-flagged');
   await app.pressButton('Close');
   await app.pressButton('Back');
   await app.getTab('Inventory').click();
-  await app.chooseMenuItem('More actions', 'Adjustments and transfers');
+  await app.chooseMenuItem('More actions', 'Stock history');
   await app.takeScreenshot('inventory-history');
-  await app.pressButton('Transfers');
+  await app.getTab('Transfers').click();
+  await app.takeScreenshot('inventory-history-transfers');
   await app.getRow('Weekly top-up').click();
   await app.takeScreenshot('inventory-transfer-detail');
+});
+
+test('a clerk in an empty business, and then with long names and large quantities', async ({app}) => {
+  const business = await EmulatorBusiness.create({warehouseName: 'Northern regional distribution centre, building 14'});
+  await app.signIn(await business.addMember('clerk', {warehouseIds: [business.warehouseId]}));
+  await app.takeScreenshot('inventory-empty');
+  await app.chooseMenuItem('Stock actions', 'Count stock');
+  await app.takeScreenshot('inventory-count-empty');
+  await app.pressButton('Back');
+  await app.chooseMenuItem('Stock actions', 'Stock history');
+  await app.takeScreenshot('inventory-history-empty');
+  await app.pressButton('Back');
+
+  await addWarehouse(business);
+  const name = 'Stainless steel combination steam oven with twenty trays, automatic cleaning and core probe';
+  await addProduct(business, {name, sku: 'EQUIPMENT-2027-000001', onHand: 1_250_000.125});
+  await expect(app.getRow(name)).toBeVisible();
+  await app.chooseMenuItem('Stock actions', 'Transfer stock');
+  await expect(app.getField('Scan products')).toBeFocused();
+  await app.scanCode('1200000*EQUIPMENT-2027-000001');
+  await expect(app.getButton('Transfer 1 line')).toBeVisible();
+  await app.restart();
+  await app.chooseMenuItem('Stock actions', 'Transfer stock');
+  await app.takeScreenshot('inventory-transfer-restored');
+  await app.pressButton('Start again');
+  await app.pressButton('Discard');
+  await expect(app.getText('Nothing to move yet')).toBeVisible();
 });

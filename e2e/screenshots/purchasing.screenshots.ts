@@ -1,3 +1,5 @@
+import {addSentOrder, addSupplier, buildPurchaseLine, buildReceipt} from '../../functions/test/purchasing/fixtures';
+import {addProduct, EmulatorBusiness} from '../../test/support/fixtures';
 import {expect, test} from '../support/app';
 
 async function openPurchases(app, role) {
@@ -9,7 +11,7 @@ test('purchase orders', async ({app}) => {
   await openPurchases(app, 'manager');
   await app.takeScreenshot('purchases-orders');
   await app.getRow('PO-000008').click();
-  await expect(app.getText(/^Bill SI-/)).toBeVisible();
+  await expect(app.getText('Left to pay')).toBeVisible();
   await app.takeScreenshot('purchases-order-billed');
   await app.pressButton('Record payment');
   await app.takeScreenshot('purchases-payment');
@@ -45,6 +47,8 @@ test('the purchase order editor', async ({app}) => {
   await app.takeScreenshot('purchases-editor-errors');
   await app.pressButton('Supplier: Choose');
   await app.takeScreenshot('purchases-supplier-picker');
+  await app.pressButton('Add supplier');
+  await app.takeScreenshot('purchases-supplier-new');
 });
 
 test('reordering, suppliers and payables', async ({app}) => {
@@ -78,4 +82,43 @@ test('receiving', async ({app}) => {
   await app.takeScreenshot('purchases-delivery');
   await app.pressButton('Receive 2 lines');
   await app.takeScreenshot('purchases-delivery-confirm');
+});
+
+test('an empty business, failures, and then long names and large amounts', async ({app, page}) => {
+  const business = await EmulatorBusiness.create();
+  await app.signIn(business.admin);
+  await app.getTab('Purchases').click();
+  await app.takeScreenshot('purchases-orders-empty');
+  await app.getTab('Suppliers').click();
+  await app.takeScreenshot('purchases-suppliers-empty');
+  const pendingRoute = new Promise(resolve => page.route('**/getReorderSuggestions', resolve));
+  await app.getTab('Running out').click();
+  await app.takeScreenshot('purchases-running-out-loading', {isLoading: true});
+  await page.route('**/getReorderSuggestions', route => route.abort());
+  await (await pendingRoute).abort();
+  await app.takeScreenshot('purchases-running-out-offline');
+  await page.unrouteAll();
+  await app.pressButton('Retry');
+  await expect(app.getText('Nothing is running out')).toBeVisible();
+
+  const name = 'Stainless steel combination steam oven with twenty trays, automatic cleaning and core probe';
+  const supplier = await addSupplier(business, {
+    name: 'Transcontinental Hospitality Equipment and Provisions Wholesale',
+  });
+  const product = await addProduct(business, {name, sku: 'EQUIPMENT-2027-000001'});
+  const order = await addSentOrder(business, supplier, [
+    buildPurchaseLine(product, {qtyOrdered: 1250, unitCost: 8_765_432}),
+  ]);
+  await app.getTab('Orders').click();
+  await app.takeScreenshot('purchases-long-orders');
+  await app.getRow('PO-000001').click();
+  await app.takeScreenshot('purchases-long-order');
+  await app.chooseMenuItem('More actions', 'Order again');
+  await app.takeScreenshot('purchases-long-editor');
+  await app.pressButton('Back');
+  await app.pressButton('Receive');
+  await app.getField(`Quantity of ${name}`).fill('1000');
+  await business.admin.post('receivePurchaseOrder', buildReceipt(order, 100));
+  await expect(app.getButton('Count again')).toBeVisible();
+  await app.takeScreenshot('purchases-long-delivery');
 });

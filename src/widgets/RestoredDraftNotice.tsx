@@ -15,6 +15,7 @@ export function RestoredDraftNotice({onDiscard}: {onDiscard(): unknown}): ReactE
 
   return (
     <Notice
+      isBanner
       tone="info"
       icon="restore"
       message={editing.restored}

@@ -89,7 +89,7 @@ export const editing = {
     `Someone else saved first. Your ${formatCount(changeCount, 'change')} can be applied on top.`,
   reapply: 'Apply my changes',
   checkFields: 'Check the fields marked in red.',
-  restored: 'This is what you had entered when the app closed.',
+  restored: 'Kept from when the app closed.',
   startAgain: 'Start again',
   draftNotStored: 'Couldn’t keep this on the device. It is lost if the app closes.',
 };

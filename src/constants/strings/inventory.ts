@@ -26,6 +26,7 @@ export const inventory = {
   outOfStock: 'Out of stock',
   inactive: 'Inactive',
   notStocked: 'Not stocked',
+  stockActions: 'Stock actions',
   hideInactive: 'Hide inactive products',
   showInactive: 'Show inactive products',
   sku: 'SKU',
@@ -58,6 +59,7 @@ export const inventory = {
 
 export const productDetail = {
   adjust: 'Adjust',
+  order: 'Order this product',
   transfer: 'Transfer',
   byWarehouse: 'Available by warehouse',
   prices: 'Prices',
@@ -167,6 +169,8 @@ export const transferring = {
   oneWarehouseTitle: 'Only one warehouse',
   oneWarehouseMessage: 'A transfer needs a second warehouse. An admin can add one under More.',
   chooseUnit: 'Move by',
+  lines: 'Lines',
+  units: 'Units',
   tooManyLines: (maxCount: number): string => `A transfer holds up to ${formatCount(maxCount, 'line')}.`,
   lineCount: (count: number): string => formatCount(count, 'line'),
   submitLines: (count: number): string => `Transfer ${formatCount(count, 'line')}`,
@@ -177,8 +181,18 @@ export const transferring = {
 export const counting = {
   title: 'Stock count',
   menuItem: 'Count stock',
-  introduction:
-    'Scan or type what is on the shelves. The book figures stay hidden, selling can go on, and products that you skip are left alone.',
+  scopeTitle: 'What are you counting?',
+  inScope: 'To count',
+  nothingInScope: 'There are no stocked products to count here.',
+  stepsTitle: 'How it works',
+  scanStep: 'Scan each unit or case, or type what is on the shelf. The book figures stay hidden.',
+  pauseStep: 'Stop whenever you like: the count is kept on this device, and selling can go on.',
+  applyStep: 'You review the differences before stock changes. Products that you skip are left alone.',
+  approvalStep: 'A manager reviews the differences before stock changes. Products that you skip are left alone.',
+  inProgress: 'You have a count in progress.',
+  resume: 'Continue',
+  removeLine: 'Leave uncounted',
+  packs: 'In packs',
   start: 'Start counting',
   startAction: 'start the count',
   saveAction: 'save the count',
@@ -196,7 +210,7 @@ export const counting = {
   allCountedTitle: 'Everything is counted',
   noDifferencesTitle: 'No differences',
   noDifferencesMessage: 'Every counted product matches the books.',
-  review: 'Review differences',
+  review: 'Review',
   apply: 'Apply count',
   applyTitle: 'Apply this count?',
   sendTitle: 'Send this count?',
@@ -212,7 +226,7 @@ export const counting = {
     category ? `Counting ${category}, ${warehouseName}` : `Counting ${warehouseName}`,
   looseUnits: (unit: string): string => `Loose (${unit})`,
   progress: (countedCount: number, productCount: number): string =>
-    `${countedCount.toLocaleString()} of ${formatCount(productCount, 'product')} counted`,
+    `${countedCount.toLocaleString()} of ${productCount.toLocaleString()} counted`,
   submitMessage: (count: number): string =>
     `${formatCount(count, 'product')} counted. The rest are left alone. The count can’t be edited afterwards.`,
   outsideCategory: (name: string, category: string): string => `${name} isn’t in ${category}.`,
@@ -224,13 +238,13 @@ export const counting = {
 };
 
 export const stockHistory = {
-  title: 'Adjustments and transfers',
+  title: 'Stock history',
   adjustments: 'Adjustments and counts',
   transfers: 'Transfers',
   entry: 'Entry',
   noAdjustmentsTitle: 'No adjustments or counts yet',
   noTransfersTitle: 'No transfers yet',
-  emptyMessage: 'Start one from the menu on the Inventory tab.',
+  emptyMessage: 'Start one from the Inventory tab.',
 };
 
 export const warehouses = {

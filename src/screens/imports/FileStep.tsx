@@ -1,4 +1,5 @@
 import {createTemplateFile, IMPORT_TYPES, type ImportType} from '@cratewell/domain';
+import {useNavigation} from '@react-navigation/native';
 import {chunk} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
@@ -22,6 +23,7 @@ import {useServices} from '../../hooks/contexts';
 import {useAction} from '../../hooks/useAction';
 import {useAssignedWarehouses, usePriceLists} from '../../hooks/useLookups';
 import {useIsOffline} from '../../hooks/useSessionState';
+import {showToast} from '../../store/overlays';
 import type {ImportTarget} from './importDraft';
 import type {StepProps} from './useImportFlow';
 
@@ -75,6 +77,7 @@ interface FileStepProps extends StepProps {
 }
 
 export function FileStep({header, flow, problem, target, onChangeTarget}: FileStepProps): ReactElement {
+  const {navigate} = useNavigation();
   const {files} = useServices();
   const isOffline = useIsOffline();
   const warehouses = useAssignedWarehouses() ?? [];
@@ -93,7 +96,9 @@ export function FileStep({header, flow, problem, target, onChangeTarget}: FileSt
 
   function pickFile(): void {
     setHasTriedPicking(true);
-    if (!isPriceListMissing) {
+    if (isPriceListMissing) {
+      showToast(imports.priceListRequired);
+    } else {
       flow.pickFile(target);
     }
   }
@@ -133,20 +138,20 @@ export function FileStep({header, flow, problem, target, onChangeTarget}: FileSt
             </FieldRow>
           ))}
         </Column>
-        {type === 'prices' && (
+        {type === 'prices' && priceLists.length === 0 && (
+          <Notice
+            tone={hasTriedPicking ? 'error' : 'info'}
+            message={imports.noPriceLists}
+            actions={[{label: imports.addPriceList, onPress: () => navigate('PriceLists')}]}
+          />
+        )}
+        {type === 'prices' && priceLists.length > 0 && (
           <SelectField
             label={imports.priceList}
             choices={toChoices(priceLists)}
             value={priceListId}
             onChange={id => onChangeTarget({...target, priceListId: id})}
-            isDisabled={priceLists.length === 0}
-            error={
-              priceLists.length === 0
-                ? imports.noPriceLists
-                : isPriceListMissing && hasTriedPicking
-                  ? imports.priceListRequired
-                  : undefined
-            }
+            error={isPriceListMissing && hasTriedPicking ? imports.priceListRequired : undefined}
           />
         )}
         <Card title={imports.fileTitle}>

@@ -10,6 +10,7 @@ import {Field, FieldRow} from '../../components/fields/Field';
 import {NumberField} from '../../components/fields/NumberField';
 import {SelectField} from '../../components/fields/SelectField';
 import {TextField} from '../../components/fields/TextField';
+import {FilterStrip} from '../../components/FilterStrip';
 import {Notice} from '../../components/Notice';
 import {ScanField} from '../../components/ScanField';
 import {SegmentedControl} from '../../components/SegmentedControl';
@@ -90,8 +91,8 @@ export function AdjustStockSheet({route, navigation}: SheetScreenProps<'AdjustSt
     <EditorSheet
       title={adjusting.title}
       editor={editor}
-      saveButton={{variant: 'commit', label: canApply ? adjusting.title : adjusting.submit}}>
-      <ScanField placeholder={adjusting.scanPlaceholder} onSubmit={handleScan} />
+      saveButton={{variant: 'commit', label: canApply ? adjusting.title : adjusting.submit}}
+      strip={<FilterStrip search={<ScanField placeholder={adjusting.scanPlaceholder} onSubmit={handleScan} />} />}>
       <FieldRow>
         <ButtonField
           label={inventory.product}

@@ -14,6 +14,7 @@ import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {FieldRow} from '../../components/fields/Field';
 import {Notice} from '../../components/Notice';
 import {ActionBar, QuerySheet, ScrollContent, Sheet} from '../../components/Sheet';
 import {IconRow, ValueRow} from '../../components/ValueRow';
@@ -52,12 +53,12 @@ function DetailsCard({adjustment}: {adjustment: StockAdjustment}): ReactElement 
   );
 }
 
-/** Returns Reject and Approve while the adjustment waits for this member, and null otherwise. */
+/** Returns Reject and Approve while the adjustment waits for this member, and false otherwise. */
 function useDecisionButtons({id, status, changeSeq}: StockAdjustment): ReactNode {
   const navigation = useNavigation();
   const submitOperation = useSubmitOperation();
   const canReview = useAccess()('review');
-  const decide = useAction(reviews.decideAction, async (approved: boolean) => {
+  const {run, isRunning} = useAction(reviews.decideAction, async (approved: boolean) => {
     const question = approved
       ? {title: reviews.approveTitle, message: reviews.approveMessage, confirmLabel: reviews.approve}
       : {title: reviews.rejectTitle, message: reviews.rejectMessage, confirmLabel: reviews.reject, isDestructive: true};
@@ -69,28 +70,25 @@ function useDecisionButtons({id, status, changeSeq}: StockAdjustment): ReactNode
       showToast(approved ? reviews.approved : reviews.rejected);
     }
   });
-  if (!canReview || changeSeq === 0 || !OPEN_ADJUSTMENT_STATUSES.includes(status)) {
-    return null;
-  }
+
+  const isAwaitingDecision = canReview && changeSeq > 0 && OPEN_ADJUSTMENT_STATUSES.includes(status);
+  // A partly applied count can only be finished.
+  const canReject = status === 'pending';
   return (
-    <>
-      {status === 'pending' && (
-        <Button
-          isFlexible
-          variant="outline"
-          label={reviews.reject}
-          isDisabled={decide.isRunning}
-          onPress={() => decide.run(false)}
-        />
-      )}
-      <Button
-        isFlexible
-        variant="commit"
-        label={reviews.approve}
-        isBusy={decide.isRunning}
-        onPress={() => decide.run(true)}
-      />
-    </>
+    isAwaitingDecision && (
+      <>
+        {canReject && (
+          <Button
+            isFlexible
+            variant="outline"
+            label={reviews.reject}
+            isDisabled={isRunning}
+            onPress={() => run(false)}
+          />
+        )}
+        <Button isFlexible variant="commit" label={reviews.approve} isBusy={isRunning} onPress={() => run(true)} />
+      </>
+    )
   );
 }
 
@@ -108,24 +106,30 @@ function SingleAdjustmentSheet({adjustment, line}: {adjustment: StockAdjustment;
   return (
     <Sheet title={movementNames.adjust} footer={buttons && <ActionBar>{buttons}</ActionBar>}>
       <ScrollContent>
-        <Card
-          title={line.name}
-          accessory={
-            <Button variant="text" label={reviews.viewProduct} onPress={() => navigate('ProductDetail', {productId})} />
-          }>
-          <AppText size="display" weight="bold" color={getChangeColor(qty)}>
-            {format.formatSignedQty(qty)}
-            <AppText color="textSecondary">{` ${line.unit}`}</AppText>
-          </AppText>
-          {typeof value === 'number' && <ValueRow label={inventory.value} value={format.formatMoney(value)} />}
-          {status === 'pending' && onHand !== undefined && (
-            <>
-              <ValueRow label={adjusting.onHandNow} value={format.formatQty(onHand)} />
-              <ValueRow label={adjusting.onHandAfter} value={format.formatQty(roundQty(onHand + qty))} />
-            </>
-          )}
-        </Card>
-        <DetailsCard adjustment={adjustment} />
+        <FieldRow>
+          <Card
+            title={line.name}
+            accessory={
+              <Button
+                variant="text"
+                label={reviews.viewProduct}
+                onPress={() => navigate('ProductDetail', {productId})}
+              />
+            }>
+            <AppText size="display" weight="bold" color={getChangeColor(qty)}>
+              {format.formatSignedQty(qty)}
+              <AppText color="textSecondary">{` ${line.unit}`}</AppText>
+            </AppText>
+            {typeof value === 'number' && <ValueRow label={inventory.value} value={format.formatMoney(value)} />}
+            {status === 'pending' && onHand !== undefined && (
+              <>
+                <ValueRow label={adjusting.onHandNow} value={format.formatQty(onHand)} />
+                <ValueRow label={adjusting.onHandAfter} value={format.formatQty(roundQty(onHand + qty))} />
+              </>
+            )}
+          </Card>
+          <DetailsCard adjustment={adjustment} />
+        </FieldRow>
       </ScrollContent>
     </Sheet>
   );

@@ -2,8 +2,7 @@ import {nonNegativeQtySchema, roundQty, sumQty} from '@cratewell/domain';
 import {useState, type ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
-import {Dialog} from '../../components/Dialog';
-import {FieldOrder} from '../../components/fields/FieldOrder';
+import {EditorDialog} from '../../components/EditorDialog';
 import {NumberField} from '../../components/fields/NumberField';
 import {ValueRow} from '../../components/ValueRow';
 import {common} from '../../constants/strings/common';
@@ -55,33 +54,26 @@ export function CountLineDialog({row: {product, countedQty}, onSave, onClose}: C
   }
 
   return (
-    <Dialog
+    <EditorDialog
       title={product.name}
-      onClose={onClose}
-      actions={
-        <>
-          {countedQty !== null && (
-            <Button isFlexible variant="outline" label={common.remove} onPress={() => close(null)} />
-          )}
-          <Button isFlexible label={common.save} onPress={save} />
-        </>
-      }>
-      <FieldOrder>
-        {entries.map(({label, qty}, index) => (
-          <NumberField
-            key={index}
-            kind="qty"
-            label={label}
-            autoFocus={index === 0}
-            value={qty}
-            onChange={newQty => changeQty(index, newQty)}
-            {...(index === entries.length - 1 && {error, onSubmit: save})}
-          />
-        ))}
-      </FieldOrder>
+      editor={{save, isSaving: false, conflict: null, hasUnsavedInput: !Object.is(units, countedQty)}}
+      onClose={onClose}>
+      {entries.map(({label, qty}, index) => (
+        <NumberField
+          key={index}
+          kind="qty"
+          label={label}
+          autoFocus={index === 0}
+          value={qty}
+          onChange={newQty => changeQty(index, newQty)}
+          {...(index === entries.length - 1 && {error, onSubmit: save})}
+        />
+      ))}
+
       {entries.length > 1 && (
         <ValueRow emphasis="strong" label={common.total} value={`${format.formatQty(units || 0)} ${product.unit}`} />
       )}
-    </Dialog>
+      {countedQty !== null && <Button variant="text" label={counting.removeLine} onPress={() => close(null)} />}
+    </EditorDialog>
   );
 }

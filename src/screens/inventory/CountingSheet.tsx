@@ -7,7 +7,6 @@ import {ChoiceChips} from '../../components/Chip';
 import {DataList} from '../../components/DataList';
 import {ExportMenu} from '../../components/ExportMenu';
 import {FilterStrip} from '../../components/FilterStrip';
-import {Icon} from '../../components/Icon';
 import {ProgressBar} from '../../components/ProgressBar';
 import {ScanField, type ScanFieldHandle} from '../../components/ScanField';
 import {ActionBar, Sheet} from '../../components/Sheet';
@@ -25,9 +24,6 @@ import {
   type CountDraft,
   type CountRow,
 } from '../../database/countDraft';
-import {getProductTotals} from '../../database/productStock';
-import type {ExportColumn} from '../../documents/tableExport';
-import {describeInPacks} from '../../format/packs';
 import {useSession} from '../../hooks/contexts';
 import {useAction, type Action} from '../../hooks/useAction';
 import {useLocalList} from '../../hooks/useLists';
@@ -35,14 +31,10 @@ import {useWarehouseName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useAccess, useFormat} from '../../hooks/useSessionState';
 import {requestConfirmation, showToast} from '../../store/overlays';
+import {COUNT_EXPORT_COLUMNS, getCountSummary, listCountColumns} from './countColumns';
 import {CountLineDialog} from './CountLineDialog';
+import {getCountScope, useCountScopeSize} from './useCountDraft';
 import {getChoiceUnits, useStockScanHandler} from './useStockScanHandler';
-
-const EXPORT_COLUMNS: ExportColumn<CountRow>[] = [
-  {header: inventory.sku, type: 'text', getValue: ({product}) => product.sku},
-  {header: inventory.name, type: 'text', getValue: ({product}) => product.name},
-  {header: counting.counted, type: 'number', getValue: ({countedQty}) => countedQty},
-];
 
 interface CountingSheetProps {
   draft: CountDraft;
@@ -63,7 +55,7 @@ export function CountingSheet({draft, submitCount}: CountingSheetProps): ReactEl
   const [showsCounted, setShowsCounted] = useState(false);
   const [editedRow, setEditedRow] = useState<CountRow | null>(null);
 
-  const scope = {category, isTrackedOnly: true, isActiveOnly: true};
+  const scope = getCountScope(category);
   const list = useLocalList(
     ['countRows', userId, category, text, showsCounted],
     ['settings', 'products'],
@@ -77,8 +69,7 @@ export function CountingSheet({draft, submitCount}: CountingSheetProps): ReactEl
   const {data: countedCount = 0} = useLocalQuery(['countedCount', userId], ['settings'], sql =>
     countCountLines(sql, userId),
   );
-  const {data: totals} = useLocalQuery(['countScope', category], ['products'], sql => getProductTotals(sql, scope));
-  const productCount = Math.max(totals?.productCount ?? 0, countedCount);
+  const productCount = Math.max(useCountScopeSize(category) ?? 0, countedCount);
 
   function saveLine(productId: string, countedQty: number | null, options?: {isAdded: boolean}): Promise<void> {
     const countedAt = new Date().toISOString();
@@ -118,7 +109,7 @@ export function CountingSheet({draft, submitCount}: CountingSheetProps): ReactEl
         <ExportMenu
           variant="header"
           list={list}
-          table={{title: counting.title, subtitle: warehouseName, columns: EXPORT_COLUMNS}}
+          table={{title: counting.title, subtitle: warehouseName, columns: COUNT_EXPORT_COLUMNS}}
           items={[{label: counting.discard, icon: 'trash-can-outline', isDestructive: true, onPress: discard.run}]}
         />
       }
@@ -161,13 +152,8 @@ export function CountingSheet({draft, submitCount}: CountingSheetProps): ReactEl
       <DataList<CountRow>
         list={list}
         getKey={({product}) => product.id}
-        getSummary={({product, countedQty}) => ({
-          title: product.name,
-          details: [product.sku, product.unit],
-          amount: countedQty === null ? undefined : format.formatQty(countedQty),
-          amountDetail: describeInPacks(countedQty ?? 0, product.packs, format),
-          accessory: <Icon name={countedQty === null ? 'chevron-right' : 'pencil-outline'} color="textSecondary" />,
-        })}
+        getSummary={row => getCountSummary(row, format)}
+        columns={listCountColumns(format)}
         onPress={setEditedRow}
         isFiltered={text !== ''}
         empty={

@@ -2,16 +2,14 @@ import {useNavigation, useRoute, type NavigationProp, type RouteProp} from '@rea
 import {useEffect, useState, type ReactElement} from 'react';
 
 import type {MenuItem} from '../../components/ActionMenu';
-import {AddButton} from '../../components/AddButton';
 import {Chip} from '../../components/Chip';
 import {DataList} from '../../components/DataList';
-import {ExportMenu} from '../../components/ExportMenu';
 import {FilterStrip} from '../../components/FilterStrip';
+import {Notice} from '../../components/Notice';
 import {ScanField} from '../../components/ScanField';
 import {Screen} from '../../components/Screen';
 import {TotalsBar} from '../../components/TotalsBar';
-import {adjusting, counting, inventory, stockHistory, transferring} from '../../constants/strings/inventory';
-import {cartText, pos} from '../../constants/strings/pos';
+import {counting, inventory} from '../../constants/strings/inventory';
 import {findProductByCode} from '../../database/catalog';
 import {getProductTotals, listProducts, listProductStock, type ProductFilter} from '../../database/productStock';
 import {useSession} from '../../hooks/contexts';
@@ -24,8 +22,10 @@ import {useAccess, useFormat, useWarehouseId} from '../../hooks/useSessionState'
 import type {TabRoutes} from '../../navigation/routes';
 import {CategoryChip, WarehouseChip} from '../../widgets/filterChips';
 import {useFirstProductState} from '../../widgets/useFirstProductState';
+import {InventoryActions} from './InventoryActions';
 import {getProductSummary, listProductColumns} from './productColumns';
 import {listProductExportColumns} from './productExport';
+import {useCountDraft} from './useCountDraft';
 
 const LIST_TOPICS = ['products', 'stockLevels', 'productCosts', 'warehouses'] as const;
 
@@ -49,25 +49,6 @@ function useListFilter(): [ListFilter, (changes: Partial<ListFilter>) => void] {
   return [filter, changes => setFilter(current => ({...current, ...changes}))];
 }
 
-function useStockMenuItems(): (MenuItem | false)[] {
-  const {navigate} = useNavigation();
-  const can = useAccess();
-  const stockItems: MenuItem[] = [
-    {label: adjusting.title, icon: 'plus-minus-variant', onPress: () => navigate('AdjustStock', {})},
-    {label: transferring.title, icon: 'swap-horizontal', onPress: () => navigate('TransferStock', {})},
-    {label: counting.menuItem, icon: 'clipboard-list-outline', onPress: () => navigate('StockCount')},
-    {label: stockHistory.title, icon: 'history', onPress: () => navigate('StockHistory')},
-  ];
-  return [
-    ...(can('handleStock') ? stockItems : []),
-    can('editProducts') && {
-      label: pos.importProducts,
-      icon: 'file-import-outline',
-      onPress: () => navigate('Import', {type: 'products'}),
-    },
-  ];
-}
-
 function ProductTotalsBar({filter}: {filter: ProductFilter}): ReactElement {
   const format = useFormat();
   const canViewCost = useAccess()('viewCost');
@@ -89,7 +70,7 @@ export function InventoryScreen(): ReactElement {
   const format = useFormat();
   const isWide = useIsWide();
   const getWarehouseName = useWarehouseName();
-  const stockMenuItems = useStockMenuItems();
+  const hasCountDraft = Boolean(useCountDraft().data?.draft) && can('handleStock');
   const firstProductState = useFirstProductState();
   const [chosenFilter, changeFilter] = useListFilter();
   const [typedText, setTypedText] = useState('');
@@ -156,15 +137,17 @@ export function InventoryScreen(): ReactElement {
             />
           </>
         }
-        actions={
-          <>
-            <ExportMenu list={list} table={exportTable} items={[...stockMenuItems, inactiveItem]} />
-            {can('editProducts') && (
-              <AddButton label={cartText.addProduct} onPress={() => navigation.navigate('ProductEditor', {})} />
-            )}
-          </>
-        }
+        actions={<InventoryActions list={list} table={exportTable} filterItem={inactiveItem} />}
       />
+      {hasCountDraft && (
+        <Notice
+          isBanner
+          tone="warning"
+          icon="clipboard-list-outline"
+          message={counting.inProgress}
+          actions={[{label: counting.resume, onPress: () => navigation.navigate('StockCount')}]}
+        />
+      )}
       <DataList
         list={list}
         getKey={({product}) => product.id}

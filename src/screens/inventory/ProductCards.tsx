@@ -94,6 +94,7 @@ export function ProductCards({overview}: {overview: ProductOverview}): ReactElem
   const {product, avgCost, stockValue} = overview;
   const {salePrice, packs} = product;
   const facts: [label: string, value: string | null][] = [
+    [inventory.name, product.name],
     [inventory.sku, product.sku],
     [productEditor.barcode, product.barcode],
     ...packs.map((pack): [string, string | null] => [productDetail.packBarcode(pack.name), pack.barcode]),

@@ -2,13 +2,14 @@ import {QUERIES, sumQty, type StockMovement} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement, type ReactNode} from 'react';
 
+import type {MenuItem} from '../../components/ActionMenu';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {DetailSheet} from '../../components/DetailSheet';
 import {ExportMenu} from '../../components/ExportMenu';
 import {HeaderAction} from '../../components/Header';
 import {MetaText} from '../../components/MetaText';
-import {QuerySheet, ScrollContent, Sheet} from '../../components/Sheet';
+import {ActionBar, QuerySheet, ScrollContent, Sheet} from '../../components/Sheet';
 import type {TableColumn} from '../../components/Table';
 import {common} from '../../constants/strings/common';
 import {inventory, movementNames, movementReasonNames, productDetail} from '../../constants/strings/inventory';
@@ -56,7 +57,13 @@ function describeReason({type, reason}: StockMovement): string | null {
   return reason !== null && type === 'adjust' ? (movementReasonNames[reason] ?? reason) : reason;
 }
 
-function HistorySheet({overview, editAction}: {overview: ProductOverview; editAction: ReactNode}): ReactElement {
+interface HistorySheetProps {
+  overview: ProductOverview;
+  editAction: ReactNode;
+  menuItems: readonly (MenuItem | false)[];
+}
+
+function HistorySheet({overview, editAction, menuItems}: HistorySheetProps): ReactElement {
   const {navigate} = useNavigation();
   const format = useFormat();
   const getMemberName = useMemberName();
@@ -115,6 +122,7 @@ function HistorySheet({overview, editAction}: {overview: ProductOverview; editAc
             variant="header"
             list={list}
             table={{title: productDetail.history, subtitle: name, columns: exportColumns}}
+            items={menuItems}
           />
         </>
       }
@@ -164,6 +172,9 @@ export function ProductDetailSheet({route, navigation}: SheetScreenProps<'Produc
     ['products', 'stockLevels', 'productCosts', 'warehouses'],
     sql => readOverview(sql, productId),
   );
+  const canOrder = ({product}: ProductOverview): boolean => can('purchase') && product.active && product.tracksStock;
+  const orderProduct = (): void =>
+    navigation.navigate('PurchaseOrderEditor', {lines: [{productId, packId: null, qtyOrdered: 1}]});
   const editAction = can('editProducts') && (
     <HeaderAction
       icon="pencil-outline"
@@ -175,9 +186,24 @@ export function ProductDetailSheet({route, navigation}: SheetScreenProps<'Produc
     <QuerySheet title={inventory.product} query={query}>
       {overview =>
         can('handleStock') && overview.product.tracksStock ? (
-          <HistorySheet overview={overview} editAction={editAction} />
+          <HistorySheet
+            overview={overview}
+            editAction={editAction}
+            menuItems={[
+              canOrder(overview) && {label: productDetail.order, icon: 'truck-outline', onPress: orderProduct},
+            ]}
+          />
         ) : (
-          <Sheet title={overview.product.name} actions={editAction}>
+          <Sheet
+            title={overview.product.name}
+            actions={editAction}
+            footer={
+              canOrder(overview) && (
+                <ActionBar>
+                  <Button isFlexible label={productDetail.order} onPress={orderProduct} />
+                </ActionBar>
+              )
+            }>
             <ScrollContent>
               <ProductCards overview={overview} />
             </ScrollContent>

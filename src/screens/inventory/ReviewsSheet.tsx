@@ -8,10 +8,9 @@ import {
 import {useState, type ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
-import {ChoiceChips} from '../../components/Chip';
 import {Dialog} from '../../components/Dialog';
 import {Notice} from '../../components/Notice';
-import {Sheet} from '../../components/Sheet';
+import {SectionTabs} from '../../components/SectionTabs';
 import {ValueRow} from '../../components/ValueRow';
 import {inventory, stockHistory} from '../../constants/strings/inventory';
 import {explainFlags, flagNames, reviews} from '../../constants/strings/reviews';
@@ -24,7 +23,7 @@ import {useMemberName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';
 import {type RowDefinition, toDecisions, useAdjustmentRows} from './adjustmentRows';
-import {TabbedList} from './TabbedList';
+import {TabbedListSheet} from './TabbedListSheet';
 import {useOpenDocument} from './useOpenDocument';
 
 const TABS = ['adjustments', 'counts', 'flagged'] as const;
@@ -153,18 +152,19 @@ export function ReviewsSheet(): ReactElement {
   const tab = chosenTab ?? TABS.find(name => data?.[name].length) ?? 'adjustments';
   const choices = TABS.map(name => ({value: name, label: reviews.tab(reviews[name], data?.[name].length ?? 0)}));
   const listProps = {
-    title: reviews[tab],
-    tabs: <ChoiceChips choices={choices} value={tab} onChange={setChosenTab} />,
+    title: reviews.title,
+    tabName: reviews[tab],
+    tabs: <SectionTabs choices={choices} value={tab} onChange={setChosenTab} />,
     empty: {icon: 'check', tone: 'success', title: reviews.emptyTitle, message: reviews.emptyMessages[tab]} as const,
   };
   return (
-    <Sheet title={reviews.title}>
+    <>
       {tab === 'flagged' ? (
-        <TabbedList key={tab} {...listProps} list={toListState(data?.flagged, query)} rows={flaggedRows} />
+        <TabbedListSheet {...listProps} list={toListState(data?.flagged, query)} rows={flaggedRows} />
       ) : (
-        <TabbedList key={tab} {...listProps} list={toListState(data?.[tab], query)} rows={adjustmentRows} />
+        <TabbedListSheet {...listProps} list={toListState(data?.[tab], query)} rows={adjustmentRows} />
       )}
       {openedItem && <FlaggedDialog item={openedItem} onClose={() => setOpenedItem(null)} />}
-    </Sheet>
+    </>
   );
 }

@@ -3,8 +3,8 @@ import {useNavigation} from '@react-navigation/native';
 import {uniqBy} from 'es-toolkit';
 import {useState, type ReactElement, type ReactNode} from 'react';
 
-import {ChoiceChips} from '../../components/Chip';
-import {Sheet} from '../../components/Sheet';
+import {Badge} from '../../components/Badge';
+import {SectionTabs} from '../../components/SectionTabs';
 import {inventory, stockHistory, transferring} from '../../constants/strings/inventory';
 import {listPendingRecords, queryRecords} from '../../database/records';
 import {mapList, usePagedList, useRemoteList} from '../../hooks/useLists';
@@ -14,7 +14,7 @@ import {useFormat} from '../../hooks/useSessionState';
 import {getNextCursor} from '../../sync/remoteReads';
 import {WAITING_BADGE} from '../../widgets/badges';
 import {type RowDefinition, toDecisions, useAdjustmentRows} from './adjustmentRows';
-import {TabbedList} from './TabbedList';
+import {TabbedListSheet} from './TabbedListSheet';
 
 function AdjustmentHistory({tabs}: {tabs: ReactNode}): ReactElement {
   const query = QUERIES.stockAdjustmentsByTime();
@@ -27,8 +27,9 @@ function AdjustmentHistory({tabs}: {tabs: ReactNode}): ReactElement {
     },
   );
   return (
-    <TabbedList
-      title={stockHistory.adjustments}
+    <TabbedListSheet
+      title={stockHistory.title}
+      tabName={stockHistory.adjustments}
       tabs={tabs}
       list={mapList(parts, toDecisions)}
       rows={useAdjustmentRows()}
@@ -56,6 +57,24 @@ function TransferHistory({tabs}: {tabs: ReactNode}): ReactElement {
         amount: transferring.lineCount(transfer.lines.length),
         badge: transfer.changeSeq === 0 ? WAITING_BADGE : null,
       }),
+      columns: [
+        {header: inventory.date, width: 160, render: ({occurredAt}) => format.formatDateTime(occurredAt)},
+        {header: transferring.from, weight: 'medium', render: ({fromWarehouseId}) => getWarehouseName(fromWarehouseId)},
+        {header: transferring.to, weight: 'medium', render: ({toWarehouseId}) => getWarehouseName(toWarehouseId)},
+        {header: inventory.madeBy, render: ({userId}) => getMemberName(userId)},
+        {
+          header: inventory.note,
+          color: 'textSecondary',
+          render: ({note, changeSeq}) => (changeSeq === 0 ? <Badge {...WAITING_BADGE} /> : note),
+        },
+        {
+          header: transferring.lines,
+          width: 56,
+          isNumeric: true,
+          weight: 'bold',
+          render: ({lines}) => format.formatQty(lines.length),
+        },
+      ],
     },
     exportColumns: [
       {header: inventory.date, type: 'date', getValue: ({date}) => date},
@@ -67,8 +86,9 @@ function TransferHistory({tabs}: {tabs: ReactNode}): ReactElement {
     ],
   };
   return (
-    <TabbedList
-      title={stockHistory.transfers}
+    <TabbedListSheet
+      title={stockHistory.title}
+      tabName={stockHistory.transfers}
       tabs={tabs}
       list={{...list, items: uniqBy([...pendingTransfers, ...list.items], ({id}) => id)}}
       rows={rows}
@@ -84,10 +104,6 @@ export function StockHistorySheet(): ReactElement {
     {value: false, label: stockHistory.adjustments},
     {value: true, label: stockHistory.transfers},
   ];
-  const tabs = <ChoiceChips choices={choices} value={showsTransfers} onChange={setShowsTransfers} />;
-  return (
-    <Sheet title={stockHistory.title}>
-      {showsTransfers ? <TransferHistory tabs={tabs} /> : <AdjustmentHistory tabs={tabs} />}
-    </Sheet>
-  );
+  const tabs = <SectionTabs choices={choices} value={showsTransfers} onChange={setShowsTransfers} />;
+  return showsTransfers ? <TransferHistory tabs={tabs} /> : <AdjustmentHistory tabs={tabs} />;
 }

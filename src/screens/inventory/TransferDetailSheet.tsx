@@ -65,6 +65,19 @@ export function TransferDetailSheet({route, navigation}: SheetScreenProps<'Trans
                 amount: format.formatQty(line.qty),
                 amountDetail: line.packId ? cartText.unitsInPacks(format.formatQty(toUnits(line))) : undefined,
               }),
+              columns: [
+                {header: inventory.sku, width: 112, color: 'textSecondary', render: line => line.sku},
+                {header: inventory.product, weight: 'medium', render: line => line.name},
+                {header: productEditor.unit, width: 104, render: line => describeLineUnit(line, format)},
+                {header: inventory.quantity, width: 72, isNumeric: true, render: line => format.formatQty(line.qty)},
+                {
+                  header: transferring.units,
+                  width: 72,
+                  isNumeric: true,
+                  weight: 'bold',
+                  render: line => format.formatQty(toUnits(line)),
+                },
+              ],
               onPress: ({productId}) => navigation.push('ProductDetail', {productId}),
               empty: {icon: 'swap-horizontal', title: transferring.emptyTitle},
             }}

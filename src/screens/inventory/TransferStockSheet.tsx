@@ -1,50 +1,38 @@
 import {MAX_DOCUMENT_LINES, OPERATIONS, sumUnitsByProduct} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 
 import {AddButton} from '../../components/AddButton';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
-import {toChoices} from '../../components/Chip';
 import {DataList} from '../../components/DataList';
 import {EmptyState} from '../../components/EmptyState';
-import {FieldRow} from '../../components/fields/Field';
-import {SelectField} from '../../components/fields/SelectField';
 import {TextField} from '../../components/fields/TextField';
 import {FilterStrip} from '../../components/FilterStrip';
 import {Icon} from '../../components/Icon';
 import type {RowSummary} from '../../components/ListRow';
 import {PickerDialog} from '../../components/PickerDialog';
 import {ScanField} from '../../components/ScanField';
-import {ActionBar, QuerySheet, Sheet} from '../../components/Sheet';
-import {Column} from '../../components/Stack';
+import {QuerySheet, Sheet} from '../../components/Sheet';
 import {Stepper} from '../../components/Stepper';
 import {inventory, transferring} from '../../constants/strings/inventory';
 import {cartText} from '../../constants/strings/pos';
-import {colors, spacing} from '../../constants/theme';
 import {describeLineUnit} from '../../format/lines';
 import {useNewId, useSubmitOperation} from '../../hooks/useAction';
 import {useDraftStorage} from '../../hooks/useDraftStorage';
 import {useEditor, type Editor} from '../../hooks/useEditor';
 import {toListState} from '../../hooks/useLists';
-import {useAssignedWarehouses} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat, useMember, useWarehouseId} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {showToast} from '../../store/overlays';
 import {createId} from '../../sync/createId';
+import {LineEntrySheet} from '../../widgets/LineEntrySheet';
 import {ProductPickerDialog} from '../../widgets/ProductPickerDialog';
 import {RestoredDraftNotice} from '../../widgets/RestoredDraftNotice';
-import {
-  findOnlyDestinationId,
-  listDestinations,
-  readTransferForm,
-  toTransferDraft,
-  type TransferFormData,
-  type TransferValues,
-} from './transferForm';
+import {readTransferForm, toTransferDraft, type TransferFormData, type TransferValues} from './transferForm';
 import {addLine, getLineKey, setLineQty, toStockLine, type TransferLine} from './transferLines';
+import {TransferRouteFields} from './TransferRouteFields';
 import {useOnHand} from './useOnHand';
 import {useStockScanHandler} from './useStockScanHandler';
 
@@ -58,7 +46,7 @@ function TransferForm({warehouses, draftKey, initialValues, restoredValues, onRe
   const id = useNewId();
   const format = useFormat();
   const submitOperation = useSubmitOperation();
-  const sourceWarehouses = useAssignedWarehouses() ?? [];
+
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [repackedLine, setRepackedLine] = useState<TransferLine | null>(null);
   const editor: Editor<TransferValues> = useEditor({
@@ -66,13 +54,7 @@ function TransferForm({warehouses, draftKey, initialValues, restoredValues, onRe
     schema: OPERATIONS.transferStock.schema,
     initialValues,
     restoredValues,
-    toRequest: values => ({
-      ...values,
-      id,
-      lines: values.lines
-        .map(toStockLine)
-        .map(({productId, packId, unitCount, qty}) => ({productId, packId, unitCount, qty})),
-    }),
+    toRequest: values => ({...toTransferDraft(values), id}),
     async submit(payload) {
       await submitOperation('transferStock', payload, draftStorage.submitOptions);
       await draftStorage.close();
@@ -85,7 +67,7 @@ function TransferForm({warehouses, draftKey, initialValues, restoredValues, onRe
   });
   const draftStorage = useDraftStorage(draftKey, editor.hasUnsavedInput ? toTransferDraft(editor.values) : null);
   const {bindField} = editor;
-  const {lines, fromWarehouseId, toWarehouseId} = editor.values;
+  const {lines, fromWarehouseId} = editor.values;
   const unitsByProductId = sumUnitsByProduct(lines.map(toStockLine));
   const getOnHand = useOnHand([...unitsByProductId.keys()].sort(), fromWarehouseId);
   // Two scans can arrive before the next render.
@@ -97,13 +79,6 @@ function TransferForm({warehouses, draftKey, initialValues, restoredValues, onRe
     } else {
       latestLines.current = newLines;
       bindField('lines').onChange(newLines);
-    }
-  }
-
-  function changeSource(sourceId: string): void {
-    bindField('fromWarehouseId').onChange(sourceId);
-    if (sourceId === toWarehouseId) {
-      bindField('toWarehouseId').onChange(findOnlyDestinationId(warehouses, sourceId));
     }
   }
 
@@ -139,11 +114,23 @@ function TransferForm({warehouses, draftKey, initialValues, restoredValues, onRe
     };
   }
 
+  const strip = (
+    <>
+      <FilterStrip
+        search={<ScanField placeholder={transferring.scanPlaceholder} onSubmit={handleScan} />}
+        actions={<AddButton label={cartText.addProduct} onPress={() => setIsPickerOpen(true)} />}
+      />
+      {restoredValues && <RestoredDraftNotice onDiscard={() => draftStorage.close().then(onReset)} />}
+    </>
+  );
   return (
-    <Sheet
-      title={transferring.title}
-      footer={
-        <ActionBar>
+    <>
+      <LineEntrySheet
+        title={transferring.title}
+        strip={strip}
+        summary={<TransferRouteFields editor={editor} warehouses={warehouses} />}
+        details={<TextField isOptional label={inventory.note} {...bindField('note')} />}
+        buttons={
           <Button
             isFlexible
             variant="commit"
@@ -152,39 +139,18 @@ function TransferForm({warehouses, draftKey, initialValues, restoredValues, onRe
             isBusy={editor.isSaving}
             onPress={editor.save}
           />
-        </ActionBar>
-      }>
-      <FilterStrip
-        search={<ScanField placeholder={transferring.scanPlaceholder} onSubmit={handleScan} />}
-        actions={<AddButton label={cartText.addProduct} onPress={() => setIsPickerOpen(true)} />}
-      />
-      <DataList<TransferLine>
-        list={toListState(lines)}
-        getKey={getLineKey}
-        getSummary={getSummary}
-        onPress={line => line.product.packs.length > 0 && setRepackedLine(line)}
-        empty={{icon: 'swap-horizontal', title: transferring.emptyTitle, message: transferring.emptyMessage}}
-        header={
-          <Column style={styles.fields}>
-            {restoredValues && <RestoredDraftNotice onDiscard={() => draftStorage.close().then(onReset)} />}
-            <FieldRow>
-              <FieldRow isCompact>
-                <SelectField
-                  label={transferring.from}
-                  choices={toChoices(sourceWarehouses)}
-                  value={fromWarehouseId}
-                  onChange={changeSource}
-                />
-                <SelectField<string | null>
-                  label={transferring.to}
-                  choices={toChoices(listDestinations(warehouses, fromWarehouseId))}
-                  {...bindField('toWarehouseId')}
-                />
-              </FieldRow>
-              <TextField isOptional label={inventory.note} {...bindField('note')} />
-            </FieldRow>
-          </Column>
         }
+        renderLines={(header, footer) => (
+          <DataList<TransferLine>
+            list={toListState(lines)}
+            getKey={getLineKey}
+            getSummary={getSummary}
+            onPress={line => line.product.packs.length > 0 && setRepackedLine(line)}
+            empty={{icon: 'swap-horizontal', title: transferring.emptyTitle, message: transferring.emptyMessage}}
+            header={header}
+            footer={footer}
+          />
+        )}
       />
       {isPickerOpen && (
         <ProductPickerDialog
@@ -205,7 +171,7 @@ function TransferForm({warehouses, draftKey, initialValues, restoredValues, onRe
           onClose={() => setRepackedLine(null)}
         />
       )}
-    </Sheet>
+    </>
   );
 }
 
@@ -235,7 +201,3 @@ export function TransferStockSheet({route}: SheetScreenProps<'TransferStock'>): 
     </QuerySheet>
   );
 }
-
-const styles = StyleSheet.create({
-  fields: {padding: spacing.gutter, borderBottomWidth: 1, borderColor: colors.divider},
-});

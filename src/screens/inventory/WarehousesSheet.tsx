@@ -2,6 +2,7 @@ import {OPERATIONS, type Warehouse} from '@cratewell/domain';
 import {partition, sumBy} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 
+import {Badge, type BadgeProps} from '../../components/Badge';
 import {DataList} from '../../components/DataList';
 import {EditorDialog} from '../../components/EditorDialog';
 import {ExportMenu} from '../../components/ExportMenu';
@@ -30,6 +31,10 @@ const EXPORT_COLUMNS: ExportColumn<ValuedWarehouse>[] = [
   {header: warehouses.active, type: 'text', getValue: ({active}) => formatYesOrNo(active)},
   {header: inventory.stockValue, type: 'money', getValue: ({stockValue}) => stockValue},
 ];
+
+function getStatusBadge({active}: Pick<Warehouse, 'active'>): BadgeProps {
+  return active ? {label: warehouses.active, tone: 'success'} : {label: inventory.inactive, tone: 'neutral'};
+}
 
 function toWarehouseValues({name, active}: WarehouseValues): WarehouseValues {
   return {name, active};
@@ -97,10 +102,21 @@ export function WarehousesSheet(): ReactElement {
           icon: 'warehouse',
           title: name,
           amount: format.formatMoney(stockValue),
-          details: [active ? warehouses.active : inventory.inactive],
+          details: [getStatusBadge({active}).label],
           amountDetail: inventory.stockValue,
           accessory: <Icon name="chevron-right" color="textSecondary" />,
         })}
+        columns={[
+          {header: inventory.name, weight: 'medium', render: ({name}) => name},
+          {header: inventory.status, width: 120, render: warehouse => <Badge {...getStatusBadge(warehouse)} />},
+          {
+            header: inventory.stockValue,
+            width: 160,
+            isNumeric: true,
+            weight: 'bold',
+            render: ({stockValue}) => format.formatMoney(stockValue),
+          },
+        ]}
         onPress={warehouse => setEditing({warehouse})}
         empty={{icon: 'warehouse', title: warehouses.emptyTitle}}
       />

@@ -13,7 +13,7 @@ export interface TransferValues<Line = TransferLine> {
   note: string | null;
 }
 
-/** The stored form of unsaved input. */
+/** A `transferStock` payload without its id, which may not be valid yet. Unsaved input is stored in this form. */
 type TransferDraft = TransferValues<Pick<StockLine, 'productId' | 'packId' | 'unitCount' | 'qty'>>;
 
 export interface TransferFormData {

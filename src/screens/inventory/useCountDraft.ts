@@ -3,6 +3,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 
 import {adjusting, counting} from '../../constants/strings/inventory';
 import {getCountDraft, type CountDraft} from '../../database/countDraft';
+import {getProductTotals, type ProductFilter} from '../../database/productStock';
 import {useSession} from '../../hooks/contexts';
 import {useAction, type Action} from '../../hooks/useAction';
 import {useLocalQuery} from '../../hooks/useQueries';
@@ -14,6 +15,18 @@ import {submitCountDraft} from '../../sync/stockCounts';
 export function useCountDraft(): UseQueryResult<{draft: CountDraft | null}> {
   const {userId} = useMember();
   return useLocalQuery(['countDraft', userId], ['settings'], async sql => ({draft: await getCountDraft(sql, userId)}));
+}
+
+/** Returns the filter of the products that a count of `category` covers. Null is every category. */
+export function getCountScope(category: string | null): ProductFilter {
+  return {category, isTrackedOnly: true, isActiveOnly: true};
+}
+
+/** Returns the number of products in a count's scope; undefined while it loads. */
+export function useCountScopeSize(category: string | null): number | undefined {
+  return useLocalQuery(['countScope', category], ['products'], sql => getProductTotals(sql, getCountScope(category)), {
+    keepsPreviousData: true,
+  }).data?.productCount;
 }
 
 /** Asks, sends the count, and returns to the tabs. A manager's count applies at once. */

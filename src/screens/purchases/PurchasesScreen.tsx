@@ -1,13 +1,14 @@
 import {useState, type ReactElement} from 'react';
 
+import {SectionTabs} from '../../components/SectionTabs';
 import {Column} from '../../components/Stack';
 import {purchases} from '../../constants/strings/purchasing';
 import {useAccess, useWarehouseId} from '../../hooks/useSessionState';
 import {OrderList} from './orders/OrderList';
 import type {StatusFilter} from './orders/orderSearch';
 import {DeliveryList} from './receiving/DeliveryList';
+import type {ReorderQtys} from './reorder/reorderGroups';
 import {ReorderList} from './reorder/ReorderList';
-import {SectionTabs} from './SectionTabs';
 import {SupplierList} from './suppliers/SupplierList';
 
 const SECTIONS = [
@@ -27,6 +28,13 @@ export function PurchasesScreen(): ReactElement {
   const [section, setSection] = useState<Section>(can('purchase') ? 'orders' : 'deliveries');
   const [orderStatus, setOrderStatus] = useState<StatusFilter>('all');
 
+  // Held here, so that looking at another list keeps the quantities that the user changed.
+  const [reorderQtysByWarehouseId, setReorderQtysByWarehouseId] = useState<Record<string, ReorderQtys>>({});
+
+  function changeReorderQtys(update: (qtys: ReorderQtys) => ReorderQtys): void {
+    setReorderQtysByWarehouseId(current => ({...current, [warehouseId]: update(current[warehouseId] ?? {})}));
+  }
+
   function showDrafts(): void {
     setOrderStatus('draft');
     setSection('orders');
@@ -42,7 +50,15 @@ export function PurchasesScreen(): ReactElement {
           onShowSuggestions={() => setSection('reorder')}
         />
       )}
-      {section === 'reorder' && <ReorderList key={warehouseId} warehouseId={warehouseId} onShowDrafts={showDrafts} />}
+      {section === 'reorder' && (
+        <ReorderList
+          key={warehouseId}
+          warehouseId={warehouseId}
+          qtyByProductId={reorderQtysByWarehouseId[warehouseId] ?? {}}
+          onChangeQtys={changeReorderQtys}
+          onShowDrafts={showDrafts}
+        />
+      )}
       {section === 'deliveries' && <DeliveryList />}
       {section === 'suppliers' && <SupplierList />}
     </Column>

@@ -1,7 +1,7 @@
 import {toUnits} from '@cratewell/domain';
 import {isEqual} from 'es-toolkit';
 import {memo, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {ChoiceChips} from '../../../components/Chip';
@@ -13,11 +13,14 @@ import {Column, Row} from '../../../components/Stack';
 import {Stepper} from '../../../components/Stepper';
 import {cartText} from '../../../constants/strings/pos';
 import {orderDocument, orderEditor} from '../../../constants/strings/purchasing';
-import {colors, spacing} from '../../../constants/theme';
+import {colors, sizes, spacing} from '../../../constants/theme';
 import {describeLineUnit} from '../../../format/lines';
-import {useIsWide} from '../../../hooks/useWindowSize';
 import {useFormat} from '../../../hooks/useSessionState';
+import {useHasInlineControls} from '../../../widgets/LineEntrySheet';
 import {changePack, getLastCost, getLineTotal, type EditorLine} from './editorLines';
+
+/** In points at normal text size. */
+const INLINE_COST_WIDTH = 132;
 
 interface EditorLineRowProps {
   line: EditorLine;
@@ -29,7 +32,8 @@ interface EditorLineRowProps {
 
 function LineRow({line, supplierId, qtyError, costError, onChange}: EditorLineRowProps): ReactElement {
   const format = useFormat();
-  const isWide = useIsWide();
+  const {fontScale} = useWindowDimensions();
+  const isInline = useHasInlineControls();
   const lastCost = getLastCost(line, supplierId);
   const packChoices = [
     {value: null, label: line.unit},
@@ -44,16 +48,20 @@ function LineRow({line, supplierId, qtyError, costError, onChange}: EditorLineRo
     onChange(changePack(line, line.packs.find(pack => pack.id === packId) ?? null, supplierId));
   }
 
+  const lineTotal = (
+    <AppText size="label" weight="bold">
+      {format.formatMoney(getLineTotal(line))}
+    </AppText>
+  );
   return (
-    <Column gap="sm" style={[styles.row, isWide && styles.wideRow]}>
-      <Column gap="xs" isFlexible={isWide}>
+    <Column gap="sm" style={[styles.row, isInline && styles.inlineRow]}>
+      {' '}
+      <Column gap="xs" isFlexible={isInline}>
         <Row gap="md" style={styles.topAligned}>
           <AppText size="label" weight="medium" numberOfLines={2} style={styles.flexible}>
             {line.name}
           </AppText>
-          <AppText size="label" weight="bold">
-            {format.formatMoney(getLineTotal(line))}
-          </AppText>
+          {!isInline && lineTotal}
         </Row>
         <MetaText
           numberOfLines={2}
@@ -69,7 +77,7 @@ function LineRow({line, supplierId, qtyError, costError, onChange}: EditorLineRo
           </Row>
         )}
       </Column>
-      <Row style={[styles.topAligned, isWide && styles.wideFields]}>
+      <Row style={styles.topAligned}>
         <Field label={orderDocument.quantity} error={qtyError}>
           <View style={styles.stepper}>
             <Stepper
@@ -79,7 +87,8 @@ function LineRow({line, supplierId, qtyError, costError, onChange}: EditorLineRo
             />
           </View>
         </Field>
-        <Column isFlexible>
+        <Column isFlexible={!isInline} style={isInline && {width: INLINE_COST_WIDTH * fontScale}}>
+          {' '}
           <NumberField
             kind="money"
             label={orderEditor.costPer(line.packName ?? line.unit)}
@@ -88,6 +97,7 @@ function LineRow({line, supplierId, qtyError, costError, onChange}: EditorLineRo
             onChange={unitCost => onChange({...line, unitCost})}
           />
         </Column>
+        {isInline && <View style={styles.inlineTotal}>{lineTotal}</View>}
         <View style={styles.remove}>
           <IconButton
             icon="trash-can-outline"
@@ -104,9 +114,21 @@ function LineRow({line, supplierId, qtyError, costError, onChange}: EditorLineRo
 export const EditorLineRow = memo(LineRow, isEqual);
 
 const styles = StyleSheet.create({
-  row: {paddingVertical: spacing.md, borderBottomWidth: 1, borderColor: colors.divider},
-  wideRow: {flexDirection: 'row', gap: spacing.lg},
-  wideFields: {width: 350},
+  row: {
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.md,
+    borderBottomWidth: 1,
+    borderColor: colors.divider,
+    backgroundColor: colors.surface,
+  },
+  inlineRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.gutter},
+  inlineTotal: {
+    minWidth: 104,
+    minHeight: sizes.touchTarget,
+    marginTop: spacing.lg,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
   topAligned: {alignItems: 'flex-start'},
   flexible: {flex: 1},
   packs: {flexWrap: 'wrap', paddingTop: spacing.xs},

@@ -1,7 +1,6 @@
 import {getBillDifference, QUERIES, type PurchaseOrder} from '@cratewell/domain';
 import type {ReactElement} from 'react';
 
-import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
 import {ListRow} from '../../../components/ListRow';
@@ -36,12 +35,17 @@ export function OrderFiguresCard({order}: {order: PurchaseOrder}): ReactElement 
   return (
     <Card title={order.supplierName} accessory={<Badge {...getOrderBadge(order)} />}>
       <ValueRow emphasis="strong" label={purchases.ordered} value={format.formatMoney(total)} />
-      <ValueRow label={purchases.received} value={formatFigure(receivedTotal)} />
-      <ValueRow
-        label={billedTax > 0 ? orderDetail.billedWithTax(format.formatMoney(billedTax)) : purchases.billed}
-        value={formatFigure(billed)}
-      />
-      <ValueRow label={purchases.paid} value={formatFigure(paid)} />
+      {order.sentAt !== null && (
+        <>
+          {' '}
+          <ValueRow label={purchases.received} value={formatFigure(receivedTotal)} />
+          <ValueRow
+            label={billedTax > 0 ? orderDetail.billedWithTax(format.formatMoney(billedTax)) : purchases.billed}
+            value={formatFigure(billed)}
+          />
+          <ValueRow label={purchases.paid} value={formatFigure(paid)} />
+        </>
+      )}
       {billed > paid && (
         <ValueRow emphasis="strong" label={orderDetail.leftToPay} value={format.formatMoney(billed - paid)} />
       )}
@@ -69,7 +73,7 @@ export function OrderFactsCard({order}: {order: PurchaseOrder}): ReactElement {
       {closedAt !== null && order.status !== 'cancelled' && (
         <IconRow icon="close-circle-outline" text={orderDetail.closedShort} />
       )}
-      {note !== null && <AppText color="textSecondary">{note}</AppText>}
+      {note !== null && <IconRow icon="note-text-outline" text={note} />}
     </Card>
   );
 }

@@ -111,8 +111,12 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
           <>
             {!isAssigned && <Notice tone="neutral" message={orderDetail.otherWarehouse} />}
             <OrderFiguresCard order={order} />
-            {order.billed > 0 && <OrderBillsCard purchaseOrderId={purchaseOrderId} />}
-            <OrderFactsCard order={order} />
+          </>
+        }
+        details={
+          <>
+            {order.billed > 0 && <OrderBillsCard purchaseOrderId={purchaseOrderId} />}{' '}
+            <OrderFactsCard order={order} />{' '}
           </>
         }
         buttons={buttons.length > 0 && buttons}

@@ -2,18 +2,17 @@ import {OPERATIONS, type PurchaseOrder} from '@cratewell/domain';
 import {StackActions, useNavigation} from '@react-navigation/native';
 import {sumBy} from 'es-toolkit';
 import {useState, type ReactElement, type ReactNode} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 
-import {AppText} from '../../../components/AppText';
+import {Button} from '../../../components/Button';
 import {toChoices} from '../../../components/Chip';
-import {EditorSheet} from '../../../components/EditorSheet';
+import {ConflictNotice} from '../../../components/EditorSheet';
+import {EmptyState} from '../../../components/EmptyState';
 import {DateField} from '../../../components/fields/DateField';
-import {FieldRow} from '../../../components/fields/Field';
+import {FieldOrder} from '../../../components/fields/FieldOrder';
 import {SelectField} from '../../../components/fields/SelectField';
 import {TextField} from '../../../components/fields/TextField';
-import {Notice} from '../../../components/Notice';
 import {QuerySheet} from '../../../components/Sheet';
-import {Column} from '../../../components/Stack';
-import {ValueRow} from '../../../components/ValueRow';
 import {orderDetail, orderEditor} from '../../../constants/strings/purchasing';
 import {useSubmitOperation} from '../../../hooks/useAction';
 import {useDraftStorage} from '../../../hooks/useDraftStorage';
@@ -23,6 +22,7 @@ import {useSessionQuery} from '../../../hooks/useQueries';
 import {useFormat, useWarehouseId} from '../../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../../navigation/routes';
 import {createId} from '../../../sync/createId';
+import {LineEntrySheet} from '../../../widgets/LineEntrySheet';
 import {RestoredDraftNotice} from '../../../widgets/RestoredDraftNotice';
 import {SupplierField} from '../suppliers/SupplierField';
 import {AddLineStrip} from './AddLineStrip';
@@ -79,48 +79,65 @@ function OrderForm({
     linesField.onChange(changeSupplier(lines, supplierId, newSupplierId));
   }
 
-  return (
-    <EditorSheet
-      title={number ? orderEditor.editTitle(number) : orderEditor.newTitle}
-      editor={editor}
-      strip={<AddLineStrip addProduct={addProduct} latestLine={latestLine} warehouseId={warehouseId} />}
-      saveButton={{label: orderEditor.saveDraft}}>
-      {restoredValues && <RestoredDraftNotice onDiscard={() => draftStorage.close().then(onReset)} />}
-      <FieldRow>
-        {' '}
-        <SupplierField {...supplierField} onChange={chooseSupplier} />
-        <SelectField
-          label={orderEditor.deliverTo}
-          choices={toChoices(warehouses)}
-          {...editor.bindField('warehouseId')}
+  const renderLines = (header: ReactNode, footer: ReactNode): ReactElement => (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.lines}>
+      {header}
+      {lines.length === 0 && (
+        <EmptyState
+          icon="clipboard-text-outline"
+          tone={linesField.error ? 'error' : 'info'}
+          title={linesField.error ?? orderEditor.emptyTitle}
+          message={orderEditor.emptyMessage}
         />
-        <DateField isOptional label={orderEditor.expectedDate} {...editor.bindField('expectedDate')} />
-      </FieldRow>
-      <AppText role="heading" size="label" weight="bold" color="primary">
-        {orderEditor.products}
-      </AppText>
-      <Column gap="none">
-        {lines.length === 0 && (
-          <Notice tone={linesField.error ? 'error' : 'info'} message={linesField.error ?? orderEditor.noLines} />
-        )}
-        {lines.map((line, lineIndex) => (
-          <EditorLineRow
-            key={line.key}
-            line={line}
-            supplierId={supplierId}
-            qtyError={editor.bindField(`lines.${lineIndex}.qtyOrdered`).error}
-            costError={editor.bindField(`lines.${lineIndex}.unitCost`).error}
-            onChange={changeLine}
-          />
-        ))}
-      </Column>
-      <ValueRow
-        emphasis="strong"
-        label={orderEditor.totalBeforeTax}
-        value={format.formatMoney(sumBy(lines, getLineTotal))}
+      )}
+      {lines.map((line, lineIndex) => (
+        <EditorLineRow
+          key={line.key}
+          line={line}
+          supplierId={supplierId}
+          qtyError={editor.bindField(`lines.${lineIndex}.qtyOrdered`).error}
+          costError={editor.bindField(`lines.${lineIndex}.unitCost`).error}
+          onChange={changeLine}
+        />
+      ))}
+      {footer}
+    </ScrollView>
+  );
+
+  return (
+    <FieldOrder>
+      <LineEntrySheet
+        title={number ? orderEditor.editTitle(number) : orderEditor.newTitle}
+        strip={
+          <>
+            <AddLineStrip addProduct={addProduct} latestLine={latestLine} warehouseId={warehouseId} />
+            <ConflictNotice conflict={editor.conflict} />
+            {restoredValues && <RestoredDraftNotice onDiscard={() => draftStorage.close().then(onReset)} />}
+          </>
+        }
+        summary={
+          <>
+            <SupplierField {...supplierField} onChange={chooseSupplier} />
+            {warehouses.length > 1 && (
+              <SelectField
+                label={orderEditor.deliverTo}
+                choices={toChoices(warehouses)}
+                {...editor.bindField('warehouseId')}
+              />
+            )}
+          </>
+        }
+        details={
+          <>
+            <DateField isOptional label={orderEditor.expectedDate} {...editor.bindField('expectedDate')} />
+            <TextField isOptional multiline label={orderEditor.note} {...editor.bindField('note')} />
+          </>
+        }
+        total={{label: orderEditor.totalBeforeTax, value: format.formatMoney(sumBy(lines, getLineTotal))}}
+        buttons={<Button isFlexible label={orderEditor.saveDraft} isBusy={editor.isSaving} onPress={editor.save} />}
+        renderLines={renderLines}
       />
-      <TextField isOptional multiline label={orderEditor.note} {...editor.bindField('note')} />
-    </EditorSheet>
+    </FieldOrder>
   );
 }
 
@@ -137,3 +154,7 @@ export function OrderEditorSheet({route}: SheetScreenProps<'PurchaseOrderEditor'
     </QuerySheet>
   );
 }
+
+const styles = StyleSheet.create({
+  lines: {flexGrow: 1},
+});

@@ -9,6 +9,7 @@ import {type Choice, ChoiceChips, toChoices} from '../../../components/Chip';
 import {DataList} from '../../../components/DataList';
 import {ExportMenu} from '../../../components/ExportMenu';
 import {FilterStrip} from '../../../components/FilterStrip';
+import type {RowSummary} from '../../../components/ListRow';
 import {PickerChip} from '../../../components/PickerDialog';
 import {Screen} from '../../../components/Screen';
 import {SearchField} from '../../../components/SearchField';
@@ -26,6 +27,7 @@ import {useFormat} from '../../../hooks/useSessionState';
 import {readQueryPage} from '../../../sync/remoteReads';
 import {getArrivalBadge, getOrderBadge} from '../badges';
 import {buildOrderQuery, type OrderFilter, type StatusFilter} from './orderSearch';
+import {StatusText} from './StatusText';
 
 const STATUS_CHOICES: Choice<StatusFilter>[] = [
   {value: 'all', label: common.all},
@@ -61,6 +63,21 @@ function buildExportTable(getWarehouseName: GetWarehouseName): ExportTable<Purch
   };
 }
 
+/** Returns the expected date for as long as goods are still to come. */
+function getAwaitedDate({status, expectedDate}: PurchaseOrder): string | null {
+  return status === 'sent' || status === 'partReceived' ? expectedDate : null;
+}
+
+function buildSummary(order: PurchaseOrder, format: Formatter): RowSummary {
+  const arrival = getArrivalBadge(getAwaitedDate(order), format.getToday());
+  return {
+    title: order.supplierName,
+    details: [format.formatRelativeDate(order.date), order.number, arrival && <StatusText {...arrival} />],
+    amount: format.formatMoney(order.total),
+    badge: getOrderBadge(order),
+  };
+}
+
 function buildColumns(format: Formatter, getWarehouseName: GetWarehouseName): TableColumn<PurchaseOrder>[] {
   return [
     {header: purchases.number, width: 88, color: 'textSecondary', render: order => order.number},
@@ -70,8 +87,9 @@ function buildColumns(format: Formatter, getWarehouseName: GetWarehouseName): Ta
     {
       header: purchases.expected,
       width: 104,
-      render: ({status, expectedDate}) => {
-        if (!expectedDate || (status !== 'sent' && status !== 'partReceived')) {
+      render: order => {
+        const expectedDate = getAwaitedDate(order);
+        if (!expectedDate) {
           return common.emptyValue;
         }
         const badge = getArrivalBadge(expectedDate, format.getToday());
@@ -148,12 +166,7 @@ export function OrderList({status, onChangeStatus, onShowSuggestions}: OrderList
         list={list}
         isFiltered={filter.text !== '' || status !== 'all' || warehouseId !== null}
         getKey={order => order.id}
-        getSummary={order => ({
-          title: order.supplierName,
-          details: [format.formatRelativeDate(order.date), order.number],
-          amount: format.formatMoney(order.total),
-          badge: getOrderBadge(order),
-        })}
+        getSummary={order => buildSummary(order, format)}
         columns={buildColumns(format, getWarehouseName)}
         onPress={order => navigation.navigate('PurchaseOrderDetail', {purchaseOrderId: order.id})}
         empty={{

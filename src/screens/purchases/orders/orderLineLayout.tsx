@@ -4,11 +4,12 @@ import {AppText} from '../../../components/AppText';
 import type {BadgeProps} from '../../../components/Badge';
 import type {DataListProps} from '../../../components/DataList';
 import {MetaText} from '../../../components/MetaText';
+import type {TableColumn} from '../../../components/Table';
 import {purchases} from '../../../constants/strings/purchasing';
-import {tones} from '../../../constants/theme';
 import type {Formatter} from '../../../format/Formatter';
 import {describeLineUnit} from '../../../format/lines';
 import {getLineBadge} from '../badges';
+import {StatusText} from './StatusText';
 
 /** Returns how an order's detail sheet shows its lines. */
 export function getOrderLineLayout(
@@ -18,6 +19,12 @@ export function getOrderLineLayout(
   const hasReceipt = order.lines.some(line => line.qtyReceived > 0);
   const getBadge = (line: PurchaseLine): BadgeProps | null =>
     hasReceipt ? getLineBadge(line, order.closedAt === null, format) : null;
+  const receivedColumn: TableColumn<PurchaseLine> = {
+    header: purchases.received,
+    width: 64,
+    isNumeric: true,
+    render: line => format.formatQty(line.qtyReceived),
+  };
   return {
     getKey: (_, index) => String(index),
     getSummary: line => ({
@@ -34,11 +41,7 @@ export function getOrderLineLayout(
         header: purchases.product,
         render: line => {
           const badge = getBadge(line);
-          const progress = badge && (
-            <AppText size="caption" weight="medium" color={tones[badge.tone].color}>
-              {badge.label}
-            </AppText>
-          );
+          const progress = badge && <StatusText {...badge} />;
           return (
             <>
               <AppText weight="medium" numberOfLines={2}>
@@ -50,7 +53,7 @@ export function getOrderLineLayout(
         },
       },
       {header: purchases.ordered, width: 64, isNumeric: true, render: line => format.formatQty(line.qtyOrdered)},
-      {header: purchases.received, width: 64, isNumeric: true, render: line => format.formatQty(line.qtyReceived)},
+      ...(hasReceipt ? [receivedColumn] : []),
       {header: purchases.unitCost, width: 80, isNumeric: true, render: line => format.formatMoney(line.unitCost)},
       {
         header: purchases.amount,

@@ -1,6 +1,6 @@
 import {getRemainingQty, type DeliveryLine} from '@cratewell/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Badge} from '../../../components/Badge';
@@ -13,6 +13,7 @@ import {orderDetail, purchases, receiving} from '../../../constants/strings/purc
 import {colors, sizes, spacing} from '../../../constants/theme';
 import {describeLineUnit} from '../../../format/lines';
 import {useFormat} from '../../../hooks/useSessionState';
+import {useHasInlineControls} from '../../../widgets/LineEntrySheet';
 import {getLineBadge} from '../badges';
 
 interface DeliveryLineRowProps {
@@ -34,6 +35,28 @@ export function DeliveryLineRow({
   const remainingQty = getRemainingQty(line);
   const isCountable = isOpen && remainingQty > 0;
   const isTicked = countedQty >= remainingQty;
+  const isInline = useHasInlineControls();
+  const name = (
+    <AppText size="label" weight="medium" numberOfLines={2}>
+      {line.name}
+    </AppText>
+  );
+  const progressSize = isInline ? 'body' : 'caption';
+  const progress = (
+    <MetaText
+      size={progressSize}
+      parts={[
+        isCountable && (
+          <AppText size={progressSize} weight="bold">
+            {orderDetail.toCome(format.formatQty(remainingQty))}
+          </AppText>
+        ),
+        (line.qtyReceived > 0 || !isCountable) &&
+          purchases.receivedOf(format.formatQty(line.qtyReceived), format.formatQty(line.qtyOrdered)),
+      ]}
+    />
+  );
+
   return (
     <Row gap="xs" style={[styles.row, isHighlighted && styles.highlighted]}>
       <Touchable
@@ -50,28 +73,23 @@ export function DeliveryLineRow({
         />
       </Touchable>
       <Column gap="none" isFlexible>
-        <AppText size="label" weight="medium" numberOfLines={2}>
-          {line.name}
-        </AppText>
-        <MetaText parts={[line.sku, describeLineUnit(line, format)]} />
-        <MetaText
-          numberOfLines={2}
-          parts={[
-            isCountable && (
-              <AppText size="caption" weight="bold">
-                {orderDetail.toCome(format.formatQty(remainingQty))}
-              </AppText>
-            ),
-            (line.qtyReceived > 0 || !isCountable) &&
-              purchases.receivedOf(format.formatQty(line.qtyReceived), format.formatQty(line.qtyOrdered)),
-          ]}
-        />
+        {!isInline && name}
+        <Row>
+          <Column gap="none" isFlexible>
+            {isInline && name}
+            <MetaText parts={[line.sku, describeLineUnit(line, format)]} />
+            {!isInline && progress}
+          </Column>
+          {isInline && progress}
+          <View style={isInline && styles.inlineControl}>
+            {isCountable ? (
+              <Stepper name={line.name} value={countedQty} max={remainingQty} onChange={onChange} />
+            ) : (
+              <Badge {...getLineBadge(line, isOpen, format)} />
+            )}
+          </View>
+        </Row>
       </Column>
-      {isCountable ? (
-        <Stepper name={line.name} value={countedQty} max={remainingQty} onChange={onChange} />
-      ) : (
-        <Badge {...getLineBadge(line, isOpen, format)} />
-      )}
     </Row>
   );
 }
@@ -85,6 +103,7 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  inlineControl: {minWidth: 150, alignItems: 'flex-end'},
   highlighted: {backgroundColor: colors.warningContainer},
   checkbox: {width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center'},
 });

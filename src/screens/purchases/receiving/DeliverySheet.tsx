@@ -1,7 +1,6 @@
 import {canActInWarehouse, getRemainingQty, type DeliveryLine, type ExpectedDelivery} from '@cratewell/domain';
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, useState, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
@@ -11,17 +10,18 @@ import {MetaText} from '../../../components/MetaText';
 import {Notice} from '../../../components/Notice';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {ScanField} from '../../../components/ScanField';
-import {ActionBar, QuerySheet, Sheet} from '../../../components/Sheet';
-import {Column, Row} from '../../../components/Stack';
+import {QuerySheet} from '../../../components/Sheet';
+import {Column} from '../../../components/Stack';
+import {ValueRow} from '../../../components/ValueRow';
 import {VirtualList} from '../../../components/VirtualList';
 import {orderDetail, purchases, receiving} from '../../../constants/strings/purchasing';
-import {colors, sizes, spacing} from '../../../constants/theme';
 import {findDelivery, getReceiptDraftKey} from '../../../database/deliveries';
 import {getSetting} from '../../../database/settings';
 import {useWarehouseName} from '../../../hooks/useLookups';
 import {useLocalQuery} from '../../../hooks/useQueries';
 import {useFormat, useMember} from '../../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../../navigation/routes';
+import {LineEntrySheet} from '../../../widgets/LineEntrySheet';
 import {DeliveryLineRow} from './DeliveryLineRow';
 import type {CountedLine, ReceiptCount} from './receiptCount';
 import {ReceiptsDialog} from './ReceiptsDialog';
@@ -33,23 +33,20 @@ function DeliverySummary({delivery, count}: {delivery: ExpectedDelivery; count: 
   const {supplierName, warehouseId, expectedDate, lines} = delivery;
   const tickedCount = lines.filter((line, index) => (count.get(index)?.qty ?? 0) >= getRemainingQty(line)).length;
   return (
-    <Column gap="sm" style={styles.summary}>
-      <Row>
-        <Column gap="none" isFlexible>
-          <AppText size="title" weight="bold" numberOfLines={2}>
-            {supplierName}
-          </AppText>
-          <MetaText
-            parts={[
-              getWarehouseName(warehouseId),
-              expectedDate && purchases.expectedOn(format.formatDate(expectedDate)),
-            ]}
-          />
-        </Column>
-        <AppText weight="medium">{receiving.progress(tickedCount, lines.length)}</AppText>
-      </Row>
-      <ProgressBar color="success" label={receiving.progressLabel} fraction={tickedCount / lines.length} />
-    </Column>
+    <>
+      <Column gap="none">
+        <AppText size="title" weight="bold" numberOfLines={2}>
+          {supplierName}
+        </AppText>
+        <MetaText
+          parts={[getWarehouseName(warehouseId), expectedDate && purchases.expectedOn(format.formatDate(expectedDate))]}
+        />
+      </Column>
+      <Column gap="xs">
+        <ValueRow label={receiving.progressLabel} value={receiving.progress(tickedCount, lines.length)} />
+        <ProgressBar color="success" label={receiving.progressLabel} fraction={tickedCount / lines.length} />
+      </Column>
+    </>
   );
 }
 
@@ -75,7 +72,7 @@ function LoadedDelivery({delivery, storedLines}: LoadedDeliveryProps): ReactElem
   }, [scannedLineIndex]);
 
   const buttons = (
-    <ActionBar>
+    <>
       <Button
         isFlexible
         variant="outline"
@@ -91,19 +88,11 @@ function LoadedDelivery({delivery, storedLines}: LoadedDeliveryProps): ReactElem
         isBusy={receive.isRunning}
         onPress={() => receive.run('counted')}
       />
-    </ActionBar>
+    </>
   );
-  return (
-    <Sheet
-      title={delivery.number}
-      background="surface"
-      actions={
-        <>
-          {count.size > 0 && <HeaderAction icon="trash-can-outline" label={receiving.discard} onPress={discardCount} />}
-          <HeaderAction icon="history" label={receiving.receipts} onPress={() => setAreReceiptsOpen(true)} />
-        </>
-      }
-      footer={isOpen && buttons}>
+  const strip = (
+    <>
+      {' '}
       {isOpen && <FilterStrip search={<ScanField placeholder={receiving.scanPlaceholder} onSubmit={scanCode} />} />}
       {delivery.status === 'received' && <Notice isBanner tone="success" message={receiving.complete} />}
       {delivery.status === 'closed' && <Notice isBanner tone="neutral" message={receiving.closed} />}
@@ -116,26 +105,44 @@ function LoadedDelivery({delivery, storedLines}: LoadedDeliveryProps): ReactElem
           actions={[{label: receiving.recount, onPress: clearStaleLines}]}
         />
       )}
-      <View style={styles.lines}>
-        <VirtualList
-          ref={listRef}
-          data={delivery.lines}
-          keyExtractor={(_, index) => String(index)}
-          ListHeaderComponent={<DeliverySummary delivery={delivery} count={count} />}
-          renderItem={({item, index}) => (
-            <DeliveryLineRow
-              key={index}
-              line={item}
-              countedQty={count.get(index)?.qty ?? 0}
-              isOpen={isOpen}
-              isHighlighted={index === scannedLineIndex}
-              onChange={qty => setQty(index, qty)}
-            />
-          )}
-        />
-      </View>
+    </>
+  );
+  return (
+    <>
+      <LineEntrySheet
+        title={delivery.number}
+        actions={
+          <>
+            {count.size > 0 && (
+              <HeaderAction icon="trash-can-outline" label={receiving.discard} onPress={discardCount} />
+            )}
+            <HeaderAction icon="history" label={receiving.receipts} onPress={() => setAreReceiptsOpen(true)} />
+          </>
+        }
+        strip={strip}
+        summary={<DeliverySummary delivery={delivery} count={count} />}
+        buttons={isOpen && buttons}
+        renderLines={header => (
+          <VirtualList
+            ref={listRef}
+            data={delivery.lines}
+            keyExtractor={(_, index) => String(index)}
+            ListHeaderComponent={header}
+            renderItem={({item, index}) => (
+              <DeliveryLineRow
+                key={index}
+                line={item}
+                countedQty={count.get(index)?.qty ?? 0}
+                isOpen={isOpen}
+                isHighlighted={index === scannedLineIndex}
+                onChange={qty => setQty(index, qty)}
+              />
+            )}
+          />
+        )}
+      />
       {areReceiptsOpen && <ReceiptsDialog purchaseOrderId={delivery.id} onClose={() => setAreReceiptsOpen(false)} />}
-    </Sheet>
+    </>
   );
 }
 
@@ -155,8 +162,3 @@ export function DeliverySheet({route}: SheetScreenProps<'Delivery'>): ReactNode 
     </QuerySheet>
   );
 }
-
-const styles = StyleSheet.create({
-  lines: {flex: 1, width: '100%', maxWidth: sizes.formWidth, alignSelf: 'center'},
-  summary: {padding: spacing.gutter, borderBottomWidth: 1, borderColor: colors.divider},
-});

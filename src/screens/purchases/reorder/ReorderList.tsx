@@ -1,6 +1,7 @@
 import {MAX_DOCUMENT_LINES, MAX_REORDER_SUGGESTIONS} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {omit} from 'es-toolkit';
+import type {ReactElement} from 'react';
 
 import {AppText} from '../../../components/AppText';
 import {Button} from '../../../components/Button';
@@ -22,7 +23,7 @@ import {useWarehouseName} from '../../../hooks/useLookups';
 import {usePullToRefresh} from '../../../hooks/usePullToRefresh';
 import {useFormat} from '../../../hooks/useSessionState';
 import {showToast} from '../../../store/overlays';
-import {groupBySupplier, type ChosenLine, type ReorderGroup} from './reorderGroups';
+import {groupBySupplier, type ChosenLine, type ReorderGroup, type ReorderQtys} from './reorderGroups';
 import {buildReorderColumns, ReorderGroupRow, ReorderLineRow} from './ReorderRows';
 import {useCreateDrafts} from './useCreateDrafts';
 import {useReorderLines} from './useReorderLines';
@@ -45,23 +46,32 @@ function buildExportTable(format: Formatter, salesDayCount: number): ExportTable
   };
 }
 
+interface ReorderListProps {
+  warehouseId: string;
+  qtyByProductId: ReorderQtys;
+  onChangeQtys(update: (qtys: ReorderQtys) => ReorderQtys): void;
+  onShowDrafts(): void;
+}
+
 /** What is running out in a warehouse, by supplier, with the quantities for the draft orders. */
-export function ReorderList({warehouseId, onShowDrafts}: {warehouseId: string; onShowDrafts(): void}): ReactElement {
+export function ReorderList({warehouseId, qtyByProductId, onChangeQtys, onShowDrafts}: ReorderListProps): ReactElement {
   const navigation = useNavigation();
   const format = useFormat();
   const isWide = useIsWide();
   const warehouseName = useWarehouseName()(warehouseId);
   const query = useReorderLines(warehouseId);
-  const [qtyByProductId, setQtyByProductId] = useState<ReadonlyMap<string, number>>(new Map());
+
   const {lines = [], salesDayCount = 0} = query.data ?? {};
   const groups = groupBySupplier(lines, qtyByProductId);
   const readyGroups = groups.filter(group => group.supplierId !== null && group.orderedLines.length > 0);
   const list = toListState(query.data && groups.flatMap(group => group.lines), query);
 
   const pullToRefresh = usePullToRefresh(list.refresh);
-  const createDrafts = useCreateDrafts(warehouseId, async orderIds => {
+  const createDrafts = useCreateDrafts(warehouseId, async (orderIds, orderedGroups) => {
     // The list must show the new drafts before its buttons work again.
     await query.refetch();
+    const orderedProductIds = orderedGroups.flatMap(group => group.orderedLines.map(line => line.productId));
+    onChangeQtys(qtys => omit(qtys, orderedProductIds));
     const [purchaseOrderId] = orderIds;
     if (purchaseOrderId && orderIds.length === 1) {
       navigation.navigate('PurchaseOrderDetail', {purchaseOrderId});
@@ -81,7 +91,7 @@ export function ReorderList({warehouseId, onShowDrafts}: {warehouseId: string; o
   }
 
   function changeQty(productId: string, qty: number): void {
-    setQtyByProductId(current => new Map(current).set(productId, qty));
+    onChangeQtys(qtys => ({...qtys, [productId]: qty}));
   }
 
   const columns = buildReorderColumns(format, salesDayCount, changeQty);

@@ -12,6 +12,9 @@ export interface ReorderLine extends ReorderSuggestion {
   draft: Pick<PurchaseOrder, 'id' | 'number'> | null;
 }
 
+/** The quantities that the user changed, by product id. */
+export type ReorderQtys = Readonly<Record<string, number>>;
+
 export type ChosenLine = ReorderLine & {qtyOrdered: number};
 
 export interface ReorderGroup {
@@ -55,13 +58,10 @@ export async function loadReorderLines(
 }
 
 /** Groups by supplier, in the order of each one's most urgent product. Products without a supplier come last. */
-export function groupBySupplier(
-  reorderLines: readonly ReorderLine[],
-  qtyByProductId: ReadonlyMap<string, number>,
-): ReorderGroup[] {
+export function groupBySupplier(reorderLines: readonly ReorderLine[], qtyByProductId: ReorderQtys): ReorderGroup[] {
   const chosenLines = reorderLines.map(line => ({
     ...line,
-    qtyOrdered: line.draft ? 0 : (qtyByProductId.get(line.productId) ?? line.suggestedQty),
+    qtyOrdered: line.draft ? 0 : (qtyByProductId[line.productId] ?? line.suggestedQty),
   }));
   return Object.values(groupBy(chosenLines, line => `supplier:${line.supplierId}`))
     .map(lines => ({

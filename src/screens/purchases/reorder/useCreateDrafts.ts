@@ -10,7 +10,7 @@ import type {ReorderGroup} from './reorderGroups';
 /** Saves a draft for each group that has a supplier, and passes their ids to `onCreated`. */
 export function useCreateDrafts(
   warehouseId: string,
-  onCreated: (orderIds: string[]) => Promise<void>,
+  onCreated: (orderIds: string[], groups: readonly ReorderGroup[]) => Promise<void>,
 ): Action<[readonly ReorderGroup[]]> {
   const submitOperation = useSubmitOperation();
   // A retry after a failure repeats each draft's ids, so the server saves it once.
@@ -34,6 +34,6 @@ export function useCreateDrafts(
       orderIds.push(id);
     }
     idsByDraft.clear();
-    await onCreated(orderIds);
+    await onCreated(orderIds, groups);
   });
 }

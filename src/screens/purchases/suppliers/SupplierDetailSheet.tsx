@@ -4,6 +4,7 @@ import {useState, type ReactElement, type ReactNode} from 'react';
 
 import {Button} from '../../../components/Button';
 import {Card} from '../../../components/Card';
+import {EmailRow, PhoneRow} from '../../../components/ContactRows';
 import {DetailSheet} from '../../../components/DetailSheet';
 import {ExportMenu} from '../../../components/ExportMenu';
 import {HeaderAction} from '../../../components/Header';
@@ -50,8 +51,8 @@ function SupplierDetail({supplier}: {supplier: Supplier}): ReactElement {
             <BalanceCard label={supplierText.youOwe} balance={balance} />
             <AgeingCard account={supplier} />
             <Card title={accounts.detailsTitle}>
-              {phone !== null && <IconRow icon="phone-outline" text={phone} />}
-              {email !== null && <IconRow icon="email-outline" text={email} />}
+              {phone !== null && <PhoneRow phone={phone} />}
+              {email !== null && <EmailRow email={email} />}
               {address !== null && <IconRow icon="map-marker-outline" text={address} />}
               <IconRow icon="calendar-outline" text={accounts.daysToPay(supplier.paymentTermsDays)} />
             </Card>

@@ -61,7 +61,7 @@ function SupplierPickerDialog({
       onChangeText={setText}
       list={useSupplierSearch(text)}
       getKey={supplier => supplier.id}
-      getSummary={({name, phone, email}) => ({title: name, details: [phone, email]})}
+      getSummary={({name, phone, email}) => ({title: name, details: [phone ?? email]})}
       onPress={supplier => selectSupplier(supplier.id)}
       empty={{icon: 'storefront-outline', title: supplierText.emptyTitle}}
       actions={

@@ -2,10 +2,10 @@ import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
-import {AppText} from '../../components/AppText';
-import type {Choice} from '../../components/Chip';
-import {Touchable} from '../../components/Touchable';
-import {colors, sizes, spacing} from '../../constants/theme';
+import {colors, sizes, spacing} from '../constants/theme';
+import {AppText} from './AppText';
+import type {Choice} from './Chip';
+import {Touchable} from './Touchable';
 
 interface SectionTabsProps<Value> {
   choices: readonly Choice<Value>[];
@@ -13,7 +13,7 @@ interface SectionTabsProps<Value> {
   onChange(value: Value): void;
 }
 
-/** A second row of tabs, for a tab that holds several lists. */
+/** A row of tabs under the header, for a screen that holds several lists. */
 export function SectionTabs<Value>({choices, value, onChange}: SectionTabsProps<Value>): ReactElement {
   const {left, right} = useSafeAreaInsets();
   return (

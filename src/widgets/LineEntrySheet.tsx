@@ -1,0 +1,105 @@
+import type {ReactElement, ReactNode} from 'react';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+
+import {AppText} from '../components/AppText';
+import {ButtonRow} from '../components/Button';
+import {ActionBar, Sheet, type SheetProps} from '../components/Sheet';
+import {Column} from '../components/Stack';
+import {ValueRow} from '../components/ValueRow';
+import {colors, spacing} from '../constants/theme';
+import type {LabelledValue} from '../format/LabelledValue';
+import {useIsWide} from '../hooks/useWindowSize';
+
+const SIDE_PANE_WIDTH = 360;
+/** In points at normal text size. */
+const MIN_INLINE_CONTROLS_WIDTH = 660;
+
+interface LineEntrySheetProps extends Pick<SheetProps, 'title' | 'actions'> {
+  /** The scan field and any banners, which stay above the lines. */
+  strip: ReactNode;
+  /** On the right in a wide window, and before the lines otherwise. */
+  summary: ReactNode;
+  /** Under `summary` in a wide window, and after the lines otherwise. */
+  details?: ReactNode;
+  total?: LabelledValue;
+  /** Pinned at the bottom. Make them `isFlexible`. */
+  buttons: ReactNode;
+  /** Returns the scrolling lines, with `header` before them and `footer` after them. */
+  renderLines(header: ReactElement | null, footer: ReactElement | null): ReactNode;
+}
+
+/** True when a line of a `LineEntrySheet` has room for its controls beside its name. */
+export function useHasInlineControls(): boolean {
+  const {width, fontScale} = useWindowDimensions();
+  return width - (useIsWide() ? SIDE_PANE_WIDTH : 0) >= MIN_INLINE_CONTROLS_WIDTH * fontScale;
+}
+
+/** A sheet in which a document's lines are scanned: an order, a delivery or a transfer. */
+export function LineEntrySheet({
+  strip,
+  summary,
+  details,
+  total,
+  buttons,
+  renderLines,
+  ...sheetProps
+}: LineEntrySheetProps): ReactElement {
+  const isWide = useIsWide();
+  const header = <Column style={[styles.section, styles.header]}>{summary}</Column>;
+  const footer = details ? <Column style={styles.section}>{details}</Column> : null;
+  const actionBar = buttons && (
+    <ActionBar>
+      {total && (
+        <View style={styles.total}>
+          <AppText size="caption" color="textSecondary">
+            {total.label}
+          </AppText>
+          <AppText size="title" weight="bold">
+            {total.value}
+          </AppText>
+        </View>
+      )}
+      {buttons}
+    </ActionBar>
+  );
+  return (
+    <Sheet {...sheetProps} footer={!isWide && actionBar}>
+      <View style={styles.panes}>
+        <Column gap="none" isFlexible>
+          {strip}
+          {isWide ? renderLines(null, null) : renderLines(header, footer)}
+        </Column>
+        {isWide && (
+          <View style={styles.sidePane}>
+            <ScrollView keyboardShouldPersistTaps="handled">
+              <Column style={styles.section}>
+                {summary}
+                {details}
+              </Column>
+            </ScrollView>
+            {buttons && (
+              <Column style={[styles.section, styles.sideFooter]}>
+                {total && <ValueRow emphasis="strong" label={total.label} value={total.value} />}
+                <ButtonRow>{buttons}</ButtonRow>
+              </Column>
+            )}
+          </View>
+        )}
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row'},
+  sidePane: {
+    width: SIDE_PANE_WIDTH,
+    borderLeftWidth: 1,
+    borderColor: colors.primaryRule,
+    backgroundColor: colors.surface,
+  },
+  sideFooter: {borderTopWidth: 1, borderColor: colors.primaryRule},
+  section: {padding: spacing.gutter},
+  header: {borderBottomWidth: 1, borderColor: colors.divider},
+  total: {flexGrow: 1},
+});
