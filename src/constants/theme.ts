@@ -6,6 +6,8 @@ export const colors = {
   /** A control's fill on the navy header. */
   onPrimaryFill: 'rgba(255, 255, 255, 0.14)',
   primaryContainer: '#e6ecfd',
+  /** The shaded face of a drawn crate. */
+  primaryShade: '#7f94d6',
   primaryRule: '#c4d4ff',
   primaryTint: '#f3f6fe',
   accent: '#f1c74b',

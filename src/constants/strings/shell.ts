@@ -14,6 +14,8 @@ export const tabNames = {
 
 export const auth = {
   tagline: 'Sales, stock and accounts',
+  headline: 'From the stockroom to the counter',
+  description: 'Every sale, delivery and balance in one place, with or without a network.',
   email: 'Email',
   password: 'Password',
   showPassword: 'Show password',

@@ -1,12 +1,14 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StatusBar, StyleSheet} from 'react-native';
+import {ScrollView, StatusBar, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {AppText} from '../../components/AppText';
 import {Logo} from '../../components/Logo';
 import {Screen} from '../../components/Screen';
 import {Column} from '../../components/Stack';
-import {spacing} from '../../constants/theme';
+import {colors, spacing} from '../../constants/theme';
+import {useIsWide} from '../../hooks/useWindowSize';
+import {BrandPanel} from './BrandPanel';
 
 interface AuthLayoutProps {
   title: string;
@@ -18,37 +20,47 @@ interface AuthLayoutProps {
 
 /** The centred column of the screens that come before the tabs. */
 export function AuthLayout({title, message, isBrandTitle = false, footer, children}: AuthLayoutProps): ReactElement {
+  const isWide = useIsWide();
   const {top} = useSafeAreaInsets();
   return (
-    <Screen background="surface">
+    <View style={styles.panes}>
       <StatusBar barStyle="dark-content" />
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, {paddingTop: top + spacing.lg}]}>
-        <Column gap="gutter" style={styles.main}>
-          <Column gap="xs" style={styles.heading}>
-            <Logo size={72} />
-            <AppText
-              role="heading"
-              size={isBrandTitle ? 'display' : 'heading'}
-              weight="medium"
-              color="primary"
-              align="center">
-              {title}
-            </AppText>
-            <AppText color="textSecondary" align="center">
-              {message}
-            </AppText>
+      {isWide && (
+        <View style={[styles.brandPane, {marginTop: top}]}>
+          <BrandPanel />
+        </View>
+      )}
+      <Screen background="surface">
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.content, {paddingTop: top + spacing.lg}]}>
+          <Column gap="gutter" style={styles.main}>
+            <Column gap="xs" style={styles.heading}>
+              <Logo size={72} />
+              <AppText
+                role="heading"
+                size={isBrandTitle ? 'display' : 'heading'}
+                weight="medium"
+                color="primary"
+                align="center">
+                {title}
+              </AppText>
+              <AppText color="textSecondary" align="center">
+                {message}
+              </AppText>
+            </Column>
+            {children}
           </Column>
-          {children}
-        </Column>
-        {footer}
-      </ScrollView>
-    </Screen>
+          {footer}
+        </ScrollView>
+      </Screen>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  panes: {flex: 1, flexDirection: 'row', backgroundColor: colors.surface},
+  brandPane: {flex: 1, padding: spacing.gutter},
   content: {flexGrow: 1, width: '100%', maxWidth: 440, alignSelf: 'center', gap: spacing.gutter, padding: spacing.lg},
   main: {flexGrow: 1, justifyContent: 'center'},
   heading: {alignItems: 'center', marginBottom: spacing.lg},
