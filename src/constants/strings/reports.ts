@@ -12,7 +12,9 @@ export const reports = {
     stockValuation: {title: 'Stock valuation', detail: 'What is on hand now, at average cost'},
     stockWrittenOff: {title: 'Stock written off', detail: 'Damage, loss and count differences, at cost'},
   },
+  shareOfTotal: (percent: string): string => `${percent} of the total`,
   columns: {
+    share: 'Share',
     sku: 'SKU',
     product: 'Product',
     customer: 'Customer',

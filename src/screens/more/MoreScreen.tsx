@@ -1,18 +1,11 @@
 import type {Permission} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 
-import {CountBadge} from '../../components/Badge';
-import {Card} from '../../components/Card';
-import {Icon, type IconName} from '../../components/Icon';
-import {ListRow} from '../../components/ListRow';
+import type {IconName} from '../../components/Icon';
+import {LinkSections} from '../../components/LinkSections';
 import {Screen} from '../../components/Screen';
-import {ScrollContent} from '../../components/Sheet';
-import {Column} from '../../components/Stack';
 import {more} from '../../constants/strings/shell';
-import {colors} from '../../constants/theme';
-import {useIsWide} from '../../hooks/useWindowSize';
 import {useQueueCounts} from '../../hooks/useLookups';
 import {useReviewCount} from '../../hooks/useReviewCount';
 import {useAccess} from '../../hooks/useSessionState';
@@ -54,50 +47,25 @@ const SECTIONS: {title: string; items: {route: MoreRoute; icon: IconName; permis
 export function MoreScreen(): ReactElement {
   const navigation = useNavigation();
   const can = useAccess();
-  const isWide = useIsWide();
   const {pendingCount, refusedCount} = useQueueCounts();
   const counts: Partial<Record<MoreRoute, number>> = {
     Reviews: useReviewCount(),
     SyncQueue: pendingCount + refusedCount,
   };
-  const sections = SECTIONS.map(section => ({
-    ...section,
-    items: section.items.filter(item => can(item.permission)),
-  })).filter(({items}) => items.length > 0);
+  const sections = SECTIONS.map(({title, items}) => ({
+    title,
+    links: items
+      .filter(item => can(item.permission))
+      .map(({route, icon}) => ({
+        ...more.items[route],
+        icon,
+        count: counts[route],
+        onPress: () => navigation.navigate(route),
+      })),
+  }));
   return (
     <Screen>
-      <ScrollContent maxWidth={1280}>
-        <Column style={isWide && styles.columns}>
-          {sections.map(({title, items}) => (
-            <Card key={title} isFlush title={title} style={isWide && styles.flexible}>
-              <Column gap="none" style={styles.rows}>
-                {items.map(({route, icon}) => (
-                  <ListRow
-                    key={route}
-                    icon={icon}
-                    title={more.items[route].title}
-                    details={[more.items[route].detail]}
-                    accessory={
-                      counts[route] ? (
-                        <CountBadge label={String(counts[route])} />
-                      ) : (
-                        <Icon name="chevron-right" color="textSecondary" />
-                      )
-                    }
-                    onPress={() => navigation.navigate(route)}
-                  />
-                ))}
-              </Column>
-            </Card>
-          ))}
-        </Column>
-      </ScrollContent>
+      <LinkSections sections={sections} />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  columns: {flexDirection: 'row', alignItems: 'flex-start'},
-  flexible: {flex: 1},
-  rows: {marginBottom: -1, borderTopWidth: 1, borderColor: colors.divider},
-});

@@ -5,6 +5,7 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {DataList} from '../../../components/DataList';
 import {ExportMenu} from '../../../components/ExportMenu';
 import {FilterStrip} from '../../../components/FilterStrip';
+import type {RowSummary} from '../../../components/ListRow';
 import {SearchField} from '../../../components/SearchField';
 import {Sheet} from '../../../components/Sheet';
 import {TotalsBar} from '../../../components/TotalsBar';
@@ -15,7 +16,7 @@ import type {SheetScreenProps} from '../../../navigation/routes';
 import {PeriodChips} from '../PeriodChips';
 import {StaleFiguresNotice} from '../StaleFiguresNotice';
 import {useReport} from '../useFigures';
-import {toTableColumns} from './reportColumns';
+import {buildShareColumns, formatShare, toTableColumns} from './reportColumns';
 import {REPORT_DEFINITIONS, type ReportDefinition} from './reportDefinitions';
 
 type Row = ReportRows[ReportType];
@@ -28,9 +29,8 @@ export function ReportSheet({route, navigation}: SheetScreenProps<'Report'>): Re
   const [period, setPeriod] = useState<Period>(route.params.period ?? 'last30Days');
   const [text, setText] = useState('');
   const query = useReport(type, period);
-  const {columns, getSummary, getSearchTexts, describeCount, totalLabel, getAmount, emptyTitle} = REPORT_DEFINITIONS[
-    type
-  ] as ReportDefinition<Row>;
+  const {columns, getSummary, getSearchTexts, describeCount, totalLabel, getAmount, showsShare, emptyTitle} =
+    REPORT_DEFINITIONS[type] as ReportDefinition<Row>;
   const report = query.data?.response;
   const rows = useMemo(
     (): Row[] | undefined =>
@@ -41,6 +41,16 @@ export function ReportSheet({route, navigation}: SheetScreenProps<'Report'>): Re
   const list = toListState(rows, {error: rows ? null : query.error, refetch: query.refetch});
   const range = report?.range ?? resolvePeriod(period, format.getToday());
   const {title} = reports.items[type];
+
+  const total = sumBy(rows ?? [], getAmount);
+  const getShare = showsShare && total > 0 ? (row: Row) => getAmount(row) / total : null;
+
+  function getRowSummary(row: Row): RowSummary {
+    const summary = getSummary(row, format);
+    return getShare
+      ? {...summary, details: [...(summary.details ?? []), reports.shareOfTotal(formatShare(getShare(row), format))]}
+      : summary;
+  }
 
   function openRow(row: Row): void {
     if ('productId' in row) {
@@ -63,13 +73,7 @@ export function ReportSheet({route, navigation}: SheetScreenProps<'Report'>): Re
         )
       }
       footer={
-        rows && (
-          <TotalsBar
-            summary={describeCount(rows.length)}
-            label={totalLabel}
-            amount={format.formatMoney(sumBy(rows, getAmount))}
-          />
-        )
+        rows && <TotalsBar summary={describeCount(rows.length)} label={totalLabel} amount={format.formatMoney(total)} />
       }>
       <FilterStrip
         search={getSearchTexts && <SearchField placeholder={reports.search} value={text} onChange={setText} />}
@@ -79,8 +83,8 @@ export function ReportSheet({route, navigation}: SheetScreenProps<'Report'>): Re
       <DataList
         list={list}
         getKey={(_, index) => String(index)}
-        getSummary={row => getSummary(row, format)}
-        columns={toTableColumns(columns, format)}
+        getSummary={getRowSummary}
+        columns={[...toTableColumns(columns, format), ...(getShare ? buildShareColumns(getShare, format) : [])]}
         onPress={TYPES_WITHOUT_DETAILS.includes(type) ? undefined : openRow}
         isFiltered={text !== ''}
         empty={{icon: 'chart-box-outline', title: emptyTitle, message: reports.emptyMessage}}

@@ -1,13 +1,9 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
 
-import {Card} from '../../../components/Card';
-import {Icon, type IconName} from '../../../components/Icon';
-import {ListRow} from '../../../components/ListRow';
-import {ScrollContent, Sheet} from '../../../components/Sheet';
-import {Column} from '../../../components/Stack';
+import type {IconName} from '../../../components/Icon';
+import {LinkSections} from '../../../components/LinkSections';
+import {Sheet} from '../../../components/Sheet';
 import {reports} from '../../../constants/strings/reports';
-import {colors} from '../../../constants/theme';
 import type {SheetScreenProps} from '../../../navigation/routes';
 
 const SECTIONS: {title: string; items: {type: keyof typeof reports.items; icon: IconName}[]}[] = [
@@ -36,34 +32,18 @@ const SECTIONS: {title: string; items: {type: keyof typeof reports.items; icon: 
 ];
 
 export function ReportsSheet({navigation}: SheetScreenProps<'Reports'>): ReactElement {
+  const sections = SECTIONS.map(({title, items}) => ({
+    title,
+    links: items.map(({type, icon}) => ({
+      ...reports.items[type],
+      icon,
+      onPress: () =>
+        type === 'stockValuation' ? navigation.navigate('StockValuation') : navigation.navigate('Report', {type}),
+    })),
+  }));
   return (
     <Sheet title={reports.title}>
-      <ScrollContent>
-        {SECTIONS.map(({title, items}) => (
-          <Card key={title} isFlush title={title}>
-            <Column gap="none" style={styles.rows}>
-              {items.map(({type, icon}) => (
-                <ListRow
-                  key={type}
-                  icon={icon}
-                  title={reports.items[type].title}
-                  details={[reports.items[type].detail]}
-                  accessory={<Icon name="chevron-right" color="textSecondary" />}
-                  onPress={() =>
-                    type === 'stockValuation'
-                      ? navigation.navigate('StockValuation')
-                      : navigation.navigate('Report', {type})
-                  }
-                />
-              ))}
-            </Column>
-          </Card>
-        ))}
-      </ScrollContent>
+      <LinkSections sections={sections} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  rows: {marginBottom: -1, borderTopWidth: 1, borderColor: colors.divider},
-});

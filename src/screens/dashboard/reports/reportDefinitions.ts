@@ -15,6 +15,8 @@ export interface ReportDefinition<Row> {
   describeCount(rowCount: number): string;
   totalLabel: string;
   getAmount(row: Row): number;
+  /** Shows each row's amount as a share of the total. */
+  showsShare?: boolean;
   emptyTitle: string;
 }
 
@@ -105,6 +107,7 @@ export const REPORT_DEFINITIONS: {[Type in ReportType]: ReportDefinition<ReportR
     describeCount: reports.countMethods,
     totalLabel: common.total,
     getAmount: row => row.amount,
+    showsShare: true,
     emptyTitle: reports.noPayments,
   },
   stockWrittenOff: {
@@ -138,6 +141,7 @@ export const REPORT_DEFINITIONS: {[Type in ReportType]: ReportDefinition<ReportR
     describeCount: reports.countCategories,
     totalLabel: common.total,
     getAmount: row => row.amount,
+    showsShare: true,
     emptyTitle: reports.noExpenses,
   },
 };
