@@ -42,6 +42,20 @@ test('an admin deactivates and reactivates a member', async ({app}) => {
   await expect(app.getButton('Resend invitation')).toBeVisible();
 });
 
+test('an admin changes a member’s role', async ({app}) => {
+  const business = await EmulatorBusiness.create();
+  await business.addMember('cashier', {name: 'Luis Ortega'});
+  await app.signIn(business.admin);
+  await app.openMore('Team');
+
+  await app.getRow('Luis Ortega').click();
+  await app.pressButton('Role: Cashier');
+  await app.getRow('Purchaser').click();
+  await app.pressButton('Save');
+
+  await expect(app.getRow('Luis Ortega')).toContainText('Purchaser');
+});
+
 test('a changed tax rate updates the products that used it', async ({app}) => {
   const business = await EmulatorBusiness.create();
   const taxRates = [{name: 'Standard', rateBp: 1500}];

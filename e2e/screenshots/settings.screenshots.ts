@@ -1,5 +1,5 @@
 import {SAMPLE_LOGINS} from '../../dev/sample/logins';
-import {test} from '../support/app';
+import {expect, test} from '../support/app';
 
 test('the team', async ({app}) => {
   await app.signInToSample('admin');
@@ -7,6 +7,10 @@ test('the team', async ({app}) => {
   await app.takeScreenshot('team');
   await app.getRow(SAMPLE_LOGINS.clerk.name).click();
   await app.takeScreenshot('team-member');
+  await app.pressButton('Resend invitation');
+  await expect(app.getText(/^Invitation sent/)).toBeVisible();
+  await app.takeScreenshot('team-invitation-sent');
+  await app.pressButton('Dismiss');
   await app.pressButton('Deactivate');
   await app.takeScreenshot('team-deactivate');
   await app.pressButton('Close');

@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 
 import {Menu} from '../components/ActionMenu';
 import {AppText} from '../components/AppText';
+import {Avatar} from '../components/Avatar';
 import {toChoices} from '../components/Chip';
 import {HeaderPill} from '../components/Header';
 import {MetaText} from '../components/MetaText';
@@ -12,20 +13,12 @@ import {Column} from '../components/Stack';
 import {Touchable} from '../components/Touchable';
 import {roleNames} from '../constants/strings/common';
 import {account, sync} from '../constants/strings/shell';
-import {colors, radii, sizes, spacing} from '../constants/theme';
+import {colors, sizes, spacing} from '../constants/theme';
 import {useSession, useSessionManager} from '../hooks/contexts';
 import {useAction} from '../hooks/useAction';
 import {useAssignedWarehouses, useQueueCounts, useWarehouseName} from '../hooks/useLookups';
 import {useBusiness, useIsOffline, useMember, useWarehouseId} from '../hooks/useSessionState';
 import {requestConfirmation} from '../store/overlays';
-
-function getInitials(name: string): string {
-  return name
-    .split(/[\s._-]+/, 2)
-    .map(word => [...word][0] ?? '')
-    .join('')
-    .toUpperCase();
-}
 
 /** The warehouse switch and the account menu, which every role has. */
 export function AccountControls(): ReactElement {
@@ -85,11 +78,7 @@ export function AccountControls(): ReactElement {
         ]}
         renderAnchor={open => (
           <Touchable aria-label={account.menu} onPress={open} style={styles.avatarTarget}>
-            <View style={styles.avatar}>
-              <AppText weight="bold" maxFontSizeMultiplier={1.1}>
-                {getInitials(member.name)}
-              </AppText>
-            </View>
+            <Avatar isAccent name={member.name} />
           </Touchable>
         )}
       />
@@ -109,12 +98,4 @@ export function AccountControls(): ReactElement {
 const styles = StyleSheet.create({
   identity: {padding: spacing.gutter, borderBottomWidth: 1, borderColor: colors.divider},
   avatarTarget: {width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center'},
-  avatar: {
-    width: 36,
-    height: 36,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.pill,
-    backgroundColor: colors.accent,
-  },
 });

@@ -1,10 +1,13 @@
 import {Children, type ReactElement, type ReactNode} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {common} from '../../constants/strings/common';
 import {useIsWide} from '../../hooks/useWindowSize';
 import {AppText} from '../AppText';
 import {Column} from '../Stack';
+
+/** The window width that two short fields need, at normal text size. */
+const MIN_COMPACT_ROW_WIDTH = 300;
 
 export interface FieldProps {
   label: string;
@@ -33,7 +36,8 @@ export function Field({label, isOptional, hint, error, children}: FieldProps & {
 
 /** Fields side by side in a wide window. Short ones, with `isCompact`, stay so on a phone. */
 export function FieldRow({isCompact = false, children}: {isCompact?: boolean; children: ReactNode}): ReactElement {
-  const isSideBySide = useIsWide() || isCompact;
+  const {width, fontScale} = useWindowDimensions();
+  const isSideBySide = useIsWide() || (isCompact && width >= MIN_COMPACT_ROW_WIDTH * fontScale);
   // One element tree for both layouts, so that a rotation keeps the fields' text and focus.
   return (
     <Column style={isSideBySide && styles.row}>

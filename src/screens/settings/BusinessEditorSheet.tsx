@@ -77,7 +77,7 @@ export function BusinessEditorSheet({navigation}: SheetScreenProps<'BusinessEdit
   const timeZoneField = editor.bindField('timeZone');
   const prefix = prefixField.value.trim();
   return (
-    <EditorSheet title={settings.editorTitle} editor={editor}>
+    <EditorSheet hasCards title={settings.editorTitle} editor={editor}>
       <Card title={settings.profile}>
         <FieldRow>
           <TextField label={settings.name} autoCapitalize="words" {...editor.bindField('name')} />

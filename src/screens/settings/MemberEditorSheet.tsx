@@ -3,6 +3,8 @@ import {useNavigation} from '@react-navigation/native';
 import {xor} from 'es-toolkit';
 import type {ReactElement} from 'react';
 
+import {AppText} from '../../components/AppText';
+import {Avatar} from '../../components/Avatar';
 import {EditorSheet} from '../../components/EditorSheet';
 import {Field, FieldRow} from '../../components/fields/Field';
 import {SelectField} from '../../components/fields/SelectField';
@@ -10,7 +12,7 @@ import {SwitchField} from '../../components/fields/SwitchField';
 import {TextField} from '../../components/fields/TextField';
 import {Notice} from '../../components/Notice';
 import {QuerySheet} from '../../components/Sheet';
-import {IconRow} from '../../components/ValueRow';
+import {Column, Row} from '../../components/Stack';
 import {roleNames} from '../../constants/strings/common';
 import {roleDescriptions, team} from '../../constants/strings/team';
 import {useSession} from '../../hooks/contexts';
@@ -95,7 +97,14 @@ function MemberForm({member, members, warehouses}: MemberFormProps): ReactElemen
       )}
       {member ? (
         <>
-          <IconRow icon="email-outline" text={member.email} />
+          <Row gap="md">
+            <Avatar name={member.name} />
+            <Column isFlexible>
+              <AppText selectable weight="medium">
+                {member.email}
+              </AppText>
+            </Column>
+          </Row>
           {nameInput}
         </>
       ) : (

@@ -2,6 +2,7 @@ import {hasPermission, matchesSearch, ROLES, type Member, type Role} from '@crat
 import {useState, type ReactElement} from 'react';
 
 import {AddButton} from '../../components/AddButton';
+import {Avatar} from '../../components/Avatar';
 import {Badge, type BadgeProps} from '../../components/Badge';
 import {DataList} from '../../components/DataList';
 import {ExportMenu} from '../../components/ExportMenu';
@@ -90,6 +91,7 @@ export function TeamSheet({navigation}: SheetScreenProps<'Team'>): ReactElement 
           badge: member.active ? {label: roleNames[member.role], tone: 'info'} : getStatusBadge(member),
         })}
         columns={[
+          {header: '', width: 36, render: member => <Avatar name={member.name} />},
           {header: team.name, weight: 'medium', render: getName},
           {header: team.email, color: 'textSecondary', render: member => member.email},
           {header: team.role, width: 150, render: member => roleNames[member.role]},
