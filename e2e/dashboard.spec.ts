@@ -76,6 +76,34 @@ test('the low-stock card opens Inventory with the same count', async ({app}) => 
   await expect(app.getRow('Sugar')).toBeHidden();
 });
 
+test('a bar of the chart opens the invoices of its day', async ({app}) => {
+  const product = await addProduct(business);
+  const occurredAt = new Date(Date.now() - 24 * 60 * 60 * 1000).toISOString();
+  await business.admin.post('postSale', buildSale(business, [buildLine(product)]), {offline: true, occurredAt});
+  await sellProduct(product, 3);
+  await app.signIn(business.admin);
+  await app.pressButton('Today');
+  await expect(getCard(app, 'Revenue')).toContainText('$30.00');
+
+  await app.tapChart(0.25);
+  await app.pressButton('View invoices');
+
+  await expect(app.getRow('INV-000001')).toBeVisible();
+  await expect(app.getRow('INV-000002')).toBeHidden();
+});
+
+test('an edited expense shows its new amount in the list', async ({app}) => {
+  await business.admin.post('saveExpense', buildExpense());
+  await app.signIn(business.admin);
+  await app.openMore('Expenses');
+
+  await app.getRow('Rent').click();
+  await app.getField('Amount').fill('18.40');
+  await app.pressButton('Save');
+
+  await expect(app.getRow('Rent')).toContainText('$18.40');
+});
+
 test('a voided expense leaves the total', async ({app}) => {
   await business.admin.post('saveExpense', buildExpense({category: 'Repairs', amount: 9000}));
   await business.admin.post('saveExpense', buildExpense());

@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
+import {format, subDays} from 'date-fns';
+
 import {addProduct, buildLine, buildSale, EmulatorBusiness} from '../../test/support/fixtures';
 import {expect, test} from '../support/app';
 
@@ -16,16 +18,18 @@ const REPORT_TITLES = [
 test('the dashboard', async ({app}) => {
   await app.signInToSample('manager');
   await app.takeScreenshot('dashboard');
-  await app
-    .getButton(/^\w+ \d+(, \d+)?, \$/)
-    .nth(17)
-    .click();
+  await app.tapChart(0.58);
   await app.takeScreenshot('dashboard-chart');
   await app.pressButton('Today');
   await app.takeScreenshot('dashboard-today');
   await app.pressButton('Custom');
   await app.takeScreenshot('dashboard-custom-range');
-  await app.pressButton('Close');
+  await app.getButton(/^From:/).click();
+  await app.page.locator('input[type=date]').fill(format(subDays(new Date(), 59), 'yyyy-MM-dd'));
+  await app.pressButton('OK');
+  await app.pressButton('Done');
+  await expect(app.getText('Weekly revenue')).toBeVisible();
+  await app.takeScreenshot('dashboard-weeks');
   await app.page.route('**/dashboard', () => undefined, {times: 1});
   await app.pressButton('This month');
   await app.takeScreenshot('dashboard-loading', {isLoading: true});
@@ -61,7 +65,8 @@ test('a day with more returns than sales', async ({app}) => {
   await app.signIn(business.admin);
   await app.pressButton('Hide the checklist');
   await app.pressButton('7 days');
-  await app.getButton(/^\w+ \d+(, \d+)?, −\$/).click();
+  await expect(app.getButton(/^Revenue, .* previous 7 days/)).toBeVisible();
+  await app.tapChart(0.95);
   await app.takeScreenshot('dashboard-negative-day');
 });
 
@@ -89,6 +94,11 @@ test('expenses and activity', async ({app}) => {
   await app.pressButton('Back');
   await app.openMore('Expenses');
   await app.takeScreenshot('expenses');
+  if (!app.isWide) {
+    await app.pressButton('30 days');
+    await app.takeScreenshot('expenses-periods');
+    await app.pressButton('Close');
+  }
   await app.getRow('Repairs').click();
   await app.takeScreenshot('expense-voided');
   await app.pressButton('Back');

@@ -106,6 +106,16 @@ export class AppDriver {
     await this.getRow(name).click();
   }
 
+  /** Taps the revenue chart at `fraction` of its width. */
+  async tapChart(fraction) {
+    const chart = this.front.getByRole('slider');
+    // Scrolling cancels a touch, so the chart is brought into view first.
+    await chart.scrollIntoViewIfNeeded();
+    await chart.hover();
+    const {width, height} = await chart.boundingBox();
+    await chart.click({position: {x: width * fraction, y: height / 2}});
+  }
+
   async setOffline(isOffline) {
     await this.page.context().setOffline(isOffline);
     // Chromium fires no event on a machine that has only loopback.

@@ -1,3 +1,4 @@
+import {clamp} from 'es-toolkit';
 import {useEffect, useId, useRef, useState, type ReactElement, type ReactNode} from 'react';
 import {Modal, Pressable, ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 
@@ -9,6 +10,8 @@ import {AppText} from './AppText';
 import {Icon, type IconName} from './Icon';
 import {IconButton, type IconButtonProps} from './IconButton';
 import {Touchable} from './Touchable';
+
+const MIN_MENU_WIDTH = 220;
 
 export interface MenuItem {
   label: string;
@@ -36,7 +39,10 @@ export function Menu({items, header, renderAnchor}: MenuProps): ReactElement {
 
   function open(): void {
     anchorRef.current?.measureInWindow((x, y, width, height) =>
-      setPosition({top: y + height + spacing.xs, right: Math.max(window.width - x - width, spacing.sm)}),
+      setPosition({
+        top: y + height + spacing.xs,
+        right: clamp(window.width - x - width, spacing.sm, window.width - MIN_MENU_WIDTH - spacing.sm),
+      }),
     );
     show();
   }
@@ -98,7 +104,7 @@ const styles = StyleSheet.create({
   scrim: {flex: 1, backgroundColor: colors.scrim, opacity: 0.3},
   menu: {
     position: 'absolute',
-    minWidth: 220,
+    minWidth: MIN_MENU_WIDTH,
     maxWidth: 320,
     borderWidth: 1,
     borderColor: colors.primaryRule,

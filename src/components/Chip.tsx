@@ -21,6 +21,7 @@ export function Chip({label, onPress, isSelected = false, icon}: ChipProps): Rea
     <View>
       <View style={[styles.pill, isSelected && styles.selected]} />
       <PaperChip
+        compact
         selected={isSelected}
         showSelectedCheck={false}
         accessibilityLabel={label}

@@ -36,7 +36,14 @@ export function ConflictNotice({conflict}: Pick<Editor<never>, 'conflict'>): Rea
 }
 
 /** A form with Cancel and Save pinned at the bottom. */
-export function EditorSheet({editor, saveButton, strip, hasCards = false, children, ...sheetProps}: EditorSheetProps): ReactElement {
+export function EditorSheet({
+  editor,
+  saveButton,
+  strip,
+  hasCards = false,
+  children,
+  ...sheetProps
+}: EditorSheetProps): ReactElement {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
   return (

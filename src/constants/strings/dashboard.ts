@@ -38,7 +38,7 @@ export const dashboard = {
     week: 'Weekly revenue',
     month: 'Monthly revenue',
   } satisfies Record<RevenueInterval, string>,
-  chartHint: 'Tap a bar for its value',
+  chartHint: 'Tap or drag',
   viewInvoices: 'View invoices',
   magnitudeSuffixes: ['', 'k', 'M', 'B'],
   topProducts: 'Top products',

@@ -10,21 +10,39 @@ import {Column, Row} from '../../components/Stack';
 import {Touchable} from '../../components/Touchable';
 import {common} from '../../constants/strings/common';
 import {dashboard} from '../../constants/strings/dashboard';
-import {colors, radii, spacing, type ColorName} from '../../constants/theme';
+import {colors, radii, spacing, textSizes} from '../../constants/theme';
 import {useIsWide} from '../../hooks/useWindowSize';
 import {useBusiness, useFormat} from '../../hooks/useSessionState';
 import {describeComparison, describeMetric, METRIC_NAMES, type Metric, type MetricName} from './metrics';
 
 const MIN_FOUR_COLUMN_WIDTH = 720;
-/** The characters of a figure that fit a card of the usual width. */
-const MAX_FIGURE_LENGTH = 11;
+/** The width of a bold digit, as a fraction of the font size. */
+const DIGIT_WIDTH_RATIO = 0.56;
 
-function CardGrid({cards, hasLongFigures}: {cards: ReactNode[]; hasLongFigures?: boolean}): ReactElement {
+/** The low-stock card's "10 products" is about as wide as this many digits. */
+const MIN_FIGURE_LENGTH = 10;
+
+type FigureSize = 'figure' | 'heading' | 'title';
+
+/** Returns the most columns, and then the largest text, in which `figureLength` characters fit a card. */
+function useGridLayout(figureLength: number): {columnCount: number; figureSize: FigureSize} {
   const {width, fontScale} = useWindowDimensions();
-  const columnCount = width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? 4 : 2;
+  const isWide = useIsWide();
+  const columnCounts = width / fontScale >= MIN_FOUR_COLUMN_WIDTH ? [4, 2] : [2, 1];
+  const figureSizes: FigureSize[] = isWide ? ['figure', 'heading', 'title'] : ['heading', 'title'];
+  const layouts = columnCounts.flatMap(columnCount => figureSizes.map(figureSize => ({columnCount, figureSize})));
+  const fittingLayout = layouts.find(({columnCount, figureSize}) => {
+    const cardWidth = (width - 2 * spacing.gutter + spacing.md) / columnCount - spacing.md;
+    const figureWidth = figureLength * DIGIT_WIDTH_RATIO * textSizes[figureSize].fontSize * fontScale;
+    return figureWidth <= cardWidth - 2 * (isWide ? spacing.gutter : spacing.md);
+  });
+  return fittingLayout ?? {columnCount: 1, figureSize: 'title'};
+}
+
+function CardGrid({cards, columnCount}: {cards: ReactNode[]; columnCount: number}): ReactElement {
   return (
     <Column>
-      {chunk(cards, hasLongFigures ? columnCount / 2 : columnCount).map((rowCards, index) => (
+      {chunk(cards, columnCount).map((rowCards, index) => (
         <Row key={index} gap="md" style={styles.gridRow}>
           {rowCards}
         </Row>
@@ -33,26 +51,19 @@ function CardGrid({cards, hasLongFigures}: {cards: ReactNode[]; hasLongFigures?:
   );
 }
 
-function Figure({text, color}: {text: string; color?: ColorName}): ReactElement {
-  return (
-    <AppText
-      size={useIsWide() ? 'figure' : 'heading'}
-      weight="bold"
-      color={color}
-      numberOfLines={1}
-      adjustsFontSizeToFit>
-      {text}
-    </AppText>
-  );
-}
-
 interface MetricCardProps {
   metric: Metric;
   comparison: string;
+  figureSize: FigureSize;
   onPress(): void;
 }
 
-function MetricCard({metric: {label, value, share, change}, comparison, onPress}: MetricCardProps): ReactElement {
+function MetricCard({
+  metric: {label, value, share, change},
+  comparison,
+  figureSize,
+  onPress,
+}: MetricCardProps): ReactElement {
   const isWide = useIsWide();
   const spokenChange = [change.direction && dashboard[change.direction], change.size, comparison].filter(Boolean);
   const shareText = share !== null && (
@@ -71,7 +82,9 @@ function MetricCard({metric: {label, value, share, change}, comparison, onPress}
         </AppText>
         {isWide && shareText}
       </Row>
-      <Figure text={value} />
+      <AppText size={figureSize} weight="bold">
+        {value}
+      </AppText>
       <Row gap="xs">
         {change.direction && (
           <Icon name={change.direction === 'up' ? 'triangle' : 'triangle-down'} size={10} color={change.color} />
@@ -86,7 +99,7 @@ function MetricCard({metric: {label, value, share, change}, comparison, onPress}
 }
 
 /** Reads the business document, which stays current without a call to `dashboard`. */
-function LowStockCard(): ReactElement {
+function LowStockCard({figureSize}: {figureSize: FigureSize}): ReactElement {
   const navigation = useNavigation();
   const isWide = useIsWide();
   const lowStockCount = useBusiness(business => business.lowStockCount);
@@ -104,7 +117,9 @@ function LowStockCard(): ReactElement {
         </AppText>
         <Icon name="chevron-right" size={18} color={color} />
       </Row>
-      <Figure text={value} color={hasLowStock ? 'warning' : 'text'} />
+      <AppText size={figureSize} weight="bold" color={hasLowStock ? 'warning' : 'text'}>
+        {value}
+      </AppText>
       <AppText size="caption" color={color}>
         {hasLowStock ? dashboard.lowStockDetail : dashboard.noLowStockDetail}
       </AppText>
@@ -116,7 +131,6 @@ function LowStockCard(): ReactElement {
 export function MetricCards({figures, period}: {figures: Dashboard; period: Period}): ReactElement {
   const navigation = useNavigation();
   const format = useFormat();
-  const isWide = useIsWide();
   const openInvoices = (): void =>
     navigation.navigate('Tabs', {screen: 'Sales', params: {invoiceRange: figures.range}});
   const openMargins = (): void => navigation.navigate('Report', {type: 'salesByProduct', period});
@@ -130,22 +144,29 @@ export function MetricCards({figures, period}: {figures: Dashboard; period: Peri
     averageSale: () => navigation.navigate('Report', {type: 'salesByCustomer', period}),
   };
   const metrics = METRIC_NAMES.map(name => ({name, metric: describeMetric(name, figures, format)}));
-  const hasLongFigures = metrics.some(({metric}) => metric.value.length > MAX_FIGURE_LENGTH);
+  const {columnCount, figureSize} = useGridLayout(
+    Math.max(MIN_FIGURE_LENGTH, ...metrics.map(({metric}) => metric.value.length)),
+  );
   const metricCards = metrics.map(({name, metric}) => (
     <MetricCard
       key={name}
       metric={metric}
       comparison={describeComparison(period, figures)}
+      figureSize={figureSize}
       onPress={drillDowns[name]}
     />
   ));
   return (
-    <CardGrid cards={[...metricCards, <LowStockCard key="lowStock" />]} hasLongFigures={hasLongFigures && !isWide} />
+    <CardGrid
+      cards={[...metricCards, <LowStockCard key="lowStock" figureSize={figureSize} />]}
+      columnCount={columnCount}
+    />
   );
 }
 
 /** The outline of the dashboard while it loads. */
 export function MetricSkeleton(): ReactElement {
+  const {columnCount} = useGridLayout(0);
   const cards = range(METRIC_NAMES.length + 1).map(index => (
     <Column key={index} style={[styles.card, styles.wideCard, styles.skeletonCard]}>
       <View style={styles.skeletonLine} />
@@ -155,7 +176,7 @@ export function MetricSkeleton(): ReactElement {
   ));
   return (
     <Column role="progressbar" aria-label={common.loading} style={styles.skeleton}>
-      <CardGrid cards={cards} />
+      <CardGrid cards={cards} columnCount={columnCount} />
       <View style={[styles.card, styles.skeletonChart]} />
     </Column>
   );

@@ -2,7 +2,7 @@ import {groupRevenue, toMajorUnits, type Dashboard, type RevenueGroup} from '@cr
 import {useNavigation} from '@react-navigation/native';
 import {clamp, range} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
-import {Pressable, StyleSheet, useWindowDimensions, View, type LayoutRectangle} from 'react-native';
+import {StyleSheet, useWindowDimensions, View, type LayoutRectangle} from 'react-native';
 import {BarChart} from 'react-native-gifted-charts';
 
 import {AppText} from '../../components/AppText';
@@ -12,6 +12,7 @@ import {dashboard} from '../../constants/strings/dashboard';
 import {colors, fonts, radii, spacing, textSizes} from '../../constants/theme';
 import {useFormat} from '../../hooks/useSessionState';
 import {calculateScale, formatAxisValue, listLabelledIndexes} from './chartScale';
+import {ChartScrubber} from './ChartScrubber';
 
 const AXIS_CHARACTER_WIDTH = 8;
 const DAY_LABEL_WIDTH = 64;
@@ -22,14 +23,15 @@ const MAX_BAR_WIDTH = 72;
 const BAR_WIDTH_RATIO = 0.72;
 
 interface PlotProps {
+  title: string;
   groups: RevenueGroup[];
   showsYear: boolean;
   size: LayoutRectangle;
   selectedGroup: RevenueGroup | undefined;
-  onSelect(group: RevenueGroup): void;
+  onSelect(index: number): void;
 }
 
-function Plot({groups, showsYear, size, selectedGroup, onSelect}: PlotProps): ReactElement {
+function Plot({title, groups, showsYear, size, selectedGroup, onSelect}: PlotProps): ReactElement {
   const format = useFormat();
   const {fontScale} = useWindowDimensions();
   const [tooltipWidth, setTooltipWidth] = useState(0);
@@ -97,18 +99,17 @@ function Plot({groups, showsYear, size, selectedGroup, onSelect}: PlotProps): Re
           {dateLabels[index]}
         </AppText>
       ))}
-      {/* The library's bars take a press only on their own area, which a day with few sales lacks. */}
-      <View style={[StyleSheet.absoluteFill, styles.slots, {left: axisWidth}]}>
-        {groups.map(group => (
-          <Pressable
-            key={group.from}
-            role="button"
-            aria-label={`${format.formatDateRange(group)}, ${format.formatMoney(group.revenue)}`}
-            onPress={() => onSelect(group)}
-            style={styles.slot}
-          />
-        ))}
-      </View>
+      <ChartScrubber
+        label={title}
+        left={axisWidth}
+        slotWidth={slotWidth}
+        slotCount={groups.length}
+        selectedIndex={selectedIndex}
+        selectedText={
+          selectedGroup && `${format.formatDateRange(selectedGroup)}, ${format.formatMoney(selectedGroup.revenue)}`
+        }
+        onSelect={onSelect}
+      />
       {selectedGroup && (
         <View
           onLayout={event => setTooltipWidth(event.nativeEvent.layout.width)}
@@ -129,13 +130,14 @@ function Plot({groups, showsYear, size, selectedGroup, onSelect}: PlotProps): Re
 export function RevenueChart({figures: {dailyRevenue, previous}}: {figures: Dashboard}): ReactElement {
   const navigation = useNavigation();
   const [size, setSize] = useState<LayoutRectangle | null>(null);
-  const [selectedDate, setSelectedDate] = useState<string | null>(null);
+  const [selectedDate, setSelectedDate] = useState<string>();
   const {interval, groups} = groupRevenue(
     dailyRevenue.length === 1
       ? [{date: previous.range.from, revenue: previous.revenue}, ...dailyRevenue]
       : dailyRevenue,
   );
   const selectedGroup = groups.find(group => group.from === selectedDate);
+  const title = dashboard.chartTitles[interval];
   const accessory = selectedGroup ? (
     <Button
       variant="text"
@@ -154,15 +156,16 @@ export function RevenueChart({figures: {dailyRevenue, previous}}: {figures: Dash
     </AppText>
   );
   return (
-    <Card title={dashboard.chartTitles[interval]} accessory={accessory} style={styles.card}>
+    <Card title={title} accessory={accessory} style={styles.card}>
       <View onLayout={event => setSize(event.nativeEvent.layout)} style={styles.plot}>
         {size !== null && size.width > 0 && (
           <Plot
+            title={title}
             groups={groups}
             showsYear={interval === 'month'}
             size={size}
             selectedGroup={selectedGroup}
-            onSelect={group => setSelectedDate(group === selectedGroup ? null : group.from)}
+            onSelect={index => setSelectedDate(groups[index]?.from)}
           />
         )}
       </View>
@@ -177,8 +180,6 @@ const styles = StyleSheet.create({
   bars: {pointerEvents: 'none'},
   axisLabel: {fontSize: textSizes.caption.fontSize, fontFamily: fonts.regular, color: colors.textSecondary},
   dateLabel: {position: 'absolute', bottom: 0},
-  slots: {flexDirection: 'row'},
-  slot: {flex: 1},
   tooltip: {
     position: 'absolute',
     left: 0,

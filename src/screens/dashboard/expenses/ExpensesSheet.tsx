@@ -18,6 +18,7 @@ import type {Formatter} from '../../../format/Formatter';
 import {useRemoteList} from '../../../hooks/useLists';
 import {useMemberName} from '../../../hooks/useLookups';
 import {useFormat} from '../../../hooks/useSessionState';
+import {useIsWide} from '../../../hooks/useWindowSize';
 import type {SheetScreenProps} from '../../../navigation/routes';
 import {WAITING_BADGE} from '../../../widgets/badges';
 import {PeriodChips} from '../PeriodChips';
@@ -68,6 +69,7 @@ function buildExportColumns(getMemberName: (userId: string) => string): ExportCo
 
 export function ExpensesSheet({route, navigation}: SheetScreenProps<'Expenses'>): ReactElement {
   const format = useFormat();
+  const isWide = useIsWide();
   const getMemberName = useMemberName();
   const [period, setPeriod] = useState<Period>(route.params?.range ?? 'last30Days');
   const [category, setCategory] = useState(route.params?.category);
@@ -98,6 +100,7 @@ export function ExpensesSheet({route, navigation}: SheetScreenProps<'Expenses'>)
       <FilterStrip
         filters={
           <>
+            <PeriodChips isCollapsed={!isWide} period={period} onChange={setPeriod} />
             <PickerChip<string | undefined>
               title={expenses.category}
               choices={[{value: undefined, label: expenses.allCategories}, ...categoryChoices]}
@@ -105,7 +108,6 @@ export function ExpensesSheet({route, navigation}: SheetScreenProps<'Expenses'>)
               onChange={setCategory}
               isSelected={category !== undefined}
             />
-            <PeriodChips period={period} onChange={setPeriod} />
           </>
         }
         actions={<AddButton {...addAction} />}
