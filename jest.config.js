@@ -44,6 +44,8 @@ module.exports = {
   testTimeout: 60_000,
   // The Functions emulator starts one process per concurrent request.
   maxWorkers: 2,
+  // A worker that has rendered the app holds about 1 GB, and takes longer to exit than Jest waits.
+  workerIdleMemoryLimit: '400MB',
   projects: [
     defineNodeProject('unit', ['<rootDir>/{src,packages,scripts,dev}/**/*.test.ts']),
     defineNodeProject(
