@@ -12,7 +12,8 @@ function runJest(...projects: string[]): Promise<void> {
 
 async function runEndToEndTests(): Promise<void> {
   await buildPreview();
-  await runProgram('npx', ['playwright', 'test', '--project', 'tablet', '--project', 'phone']);
+  // `sample` creates the business that `npm run dev` starts with.
+  await runProgram('npx', ['playwright', 'test', '--project', 'tablet', 'phone', 'sample']);
 }
 
 const LEVELS = {

@@ -2,17 +2,16 @@ import {join} from 'node:path';
 
 import {
   calculateGrossAmount,
-  calculateLineAmounts,
-  calculateTotals,
   multiplyAndRound,
-  toMajorUnits,
   toMinorUnits,
   type OperationRequest,
   type SalesLineInput,
 } from '@cratewell/domain';
 import {groupBy, sumBy} from 'es-toolkit';
 
+import {Formatter} from '../../src/format/Formatter';
 import {createRequest} from '../support/ApiClient';
+import {calculateTotal} from '../support/calculateTotal';
 import {EmulatorBusiness} from '../support/EmulatorBusiness';
 import {readCsvRows, type CsvRow} from './csv';
 
@@ -25,9 +24,7 @@ type CustomerRow = CsvRow<'CustomerID' | 'CompanyName'>;
 type OrderRow = CsvRow<'OrderID' | 'CustomerID'>;
 type OrderLineRow = CsvRow<'OrderID' | 'ProductID' | 'UnitPrice' | 'Quantity' | 'Discount'>;
 
-function formatAmount(amount: number): string {
-  return toMajorUnits(amount, CURRENCY).toLocaleString('en-US', {minimumFractionDigits: 2});
-}
+const format = new Formatter(CURRENCY, 'UTC', 'en-US');
 
 function buildLine(row: OrderLineRow): SalesLineInput {
   const line = {qty: Number(row.Quantity), unitPrice: toMinorUnits(Number(row.UnitPrice), CURRENCY)};
@@ -54,7 +51,6 @@ function buildProductRequest(row: ProductRow, orderLines: OrderLineRow[], wareho
 
 function buildOrderRequests(row: OrderRow, lines: SalesLineInput[], warehouseId: string): OperationRequest[] {
   const {OrderID: id, CustomerID: customerId} = row;
-  const {total} = calculateTotals(lines.map(calculateLineAmounts));
   return [
     createRequest('saveSalesOrder', {id, version: 0, warehouseId, customerId, lines, customerReference: id}),
     createRequest('confirmSalesOrder', {id, version: 1}),
@@ -63,7 +59,7 @@ function buildOrderRequests(row: OrderRow, lines: SalesLineInput[], warehouseId:
       id: `payment-${id}`,
       customerId,
       method: 'bank',
-      amount: total,
+      amount: calculateTotal(lines),
       docIds: [id],
     }),
   ];
@@ -72,9 +68,11 @@ function buildOrderRequests(row: OrderRow, lines: SalesLineInput[], warehouseId:
 async function verifyBusiness(business: EmulatorBusiness): Promise<void> {
   const invoices = await business.listRecords('salesDocs');
   const total = sumBy(invoices, invoice => invoice.total);
-  console.log(`Northwind: ${invoices.length} orders, total ${formatAmount(total)}`);
+  console.log(`Northwind: ${invoices.length} orders, total ${format.formatAmount(total)}`);
   const failures = [
-    ...(total === EXPECTED_TOTAL ? [] : [`total is ${formatAmount(total)}, expected ${formatAmount(EXPECTED_TOTAL)}`]),
+    ...(total === EXPECTED_TOTAL
+      ? []
+      : [`total is ${format.formatAmount(total)}, expected ${format.formatAmount(EXPECTED_TOTAL)}`]),
     ...invoices.filter(({status}) => status !== 'paid').map(({id, status}) => `salesDocs/${id} has status ${status}`),
     ...(await business.listRecords('customers'))
       .filter(({balance}) => balance !== 0)

@@ -4,7 +4,8 @@ import type {PayloadInput, Product, TenderMethod} from '@cratewell/domain';
 import {range, sumBy, uniq} from 'es-toolkit';
 
 import {createRequest} from '../support/ApiClient';
-import {allocateStock, buildSalesLine, calculateTotal, getCustomer, SET_UP_DAYS_AGO, type Sample} from './sample';
+import {calculateTotal} from '../support/calculateTotal';
+import {allocateStock, buildSalesLine, getCustomer, SET_UP_DAYS_AGO, type Sample} from './sample';
 import {addShift, SAMPLE_SHIFTS} from './shifts';
 
 /** Each customer's unpaid counter sales, oldest first. */

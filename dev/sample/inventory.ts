@@ -3,8 +3,9 @@ import {randomUUID} from 'node:crypto';
 import type {OperationRequest, PayloadInput, Product} from '@cratewell/domain';
 
 import {createRequest} from '../support/ApiClient';
+import {calculateTotal} from '../support/calculateTotal';
 import {getTimeMs} from './History';
-import {allocateStock, buildSalesLine, calculateTotal, getUnallocatedQty, type Sample} from './sample';
+import {allocateStock, buildSalesLine, getUnallocatedQty, type Sample} from './sample';
 
 /** The pending count's difference from the recorded stock, by index in the category. */
 const COUNT_VARIANCES = [0, -2, 0, 0, 1, 0, -5, 0, 0, 0, -1, 0];

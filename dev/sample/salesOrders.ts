@@ -4,7 +4,8 @@ import type {PayloadInput} from '@cratewell/domain';
 import {range, uniq} from 'es-toolkit';
 
 import {createRequest} from '../support/ApiClient';
-import {allocateStock, buildSalesLine, calculateTotal, getCustomer, getUnallocatedQty, type Sample} from './sample';
+import {calculateTotal} from '../support/calculateTotal';
+import {allocateStock, buildSalesLine, getCustomer, getUnallocatedQty, type Sample} from './sample';
 
 /** More than the largest line takes. */
 const MIN_UNALLOCATED_QTY = 80;

@@ -1,6 +1,4 @@
 import {
-  calculateLineAmounts,
-  calculateTotals,
   getPriceQuote,
   STANDARD_PRICING,
   type Customer,
@@ -61,8 +59,4 @@ export function buildSalesLine(
   const pricing = pricingByPriceListId.get(customer?.priceListId ?? '') ?? STANDARD_PRICING;
   const {unitPrice} = getPriceQuote(product, amount, pricing);
   return {...amount, productId: product.id, unitPrice, discount: 0, taxRateBp: product.taxRateBp};
-}
-
-export function calculateTotal(lines: readonly SalesLineInput[]): number {
-  return calculateTotals(lines.map(line => calculateLineAmounts(line))).total;
 }

@@ -11,7 +11,7 @@ import {waitUntil} from '../tooling/processes';
 import {StorageFaultError, type FaultyDevice} from './FaultyDevice';
 import type {Model} from './Model';
 import {GENERATORS} from './workload';
-import {NoSubjectError, Scene, type GeneratedOperation} from './workload/Scene';
+import {NoSubjectError, GeneratorContext, type GeneratedOperation} from './workload/GeneratorContext';
 
 const SYNC_TIMEOUT_MS = 300_000;
 
@@ -63,8 +63,8 @@ export class Operator {
     const id = `${op}-${this.name}-${++this.operationCount}`;
     let operation: GeneratedOperation | undefined;
     try {
-      const scene = new Scene(id, session, this.faultyDevice.now, this.random, this.model, this.business);
-      operation = await GENERATORS[op]?.(scene);
+      const context = new GeneratorContext(id, session, this.faultyDevice.now, this.random, this.model, this.business);
+      operation = await GENERATORS[op]?.(context);
       if (!operation || (isQueueableOnly && !isQueueable(op, operation.payload))) {
         return false;
       }

@@ -75,7 +75,7 @@ async function checkFigures(model: Model, listStored: ListStored): Promise<strin
   });
 }
 
-/** The cache equals the server, holds nothing that the role may not read, and the queue has left no trace. */
+/** The cache equals the server, holds nothing that the role may not read, and the queue is empty. */
 async function checkDevice({database, member}: Session, listStored: ListStored): Promise<string[]> {
   const violations: string[] = [];
   for (const collection of getSyncedCollections(member.role)) {
@@ -96,10 +96,10 @@ async function checkDevice({database, member}: Session, listStored: ListStored):
     const records = await listRecords(database, collection);
     violations.push(...records.map(({id}) => `${collection}/${id} is cached, but the role may not read it.`));
   }
-  const leftovers = await database.query<{id: string}>(
+  const queuedRows = await database.query<{id: string}>(
     'SELECT client_op_id AS id FROM queue UNION SELECT client_op_id FROM pending_effects',
   );
-  violations.push(...leftovers.map(({id}) => `${id} is still in the queue.`));
+  violations.push(...queuedRows.map(({id}) => `${id} is still in the queue.`));
   return violations.map(violation => `Device of ${member.role} ${member.userId}: ${violation}`);
 }
 

@@ -1,6 +1,8 @@
 import {randomUUID} from 'node:crypto';
 
-import {calculateLineAmounts, calculateTotals, getStockLevelId} from '@cratewell/domain';
+import {getStockLevelId} from '@cratewell/domain';
+
+import {calculateTotal} from '../../dev/support/calculateTotal';
 
 export {ApiClient, createRequest, TEST_PASSWORD} from '../../dev/support/ApiClient';
 export {EmulatorBusiness} from '../../dev/support/EmulatorBusiness';
@@ -56,7 +58,7 @@ export function buildLine(product, fields = {}) {
 
 /** Returns a `postSale` payload that is paid exactly with `method`, unless `tenders` is given. */
 export function buildSale(business, lines, {method = 'cash', ...fields} = {}) {
-  const {total} = calculateTotals(lines.map(line => calculateLineAmounts(line)));
+  const total = calculateTotal(lines);
   return {
     id: randomUUID(),
     warehouseId: business.warehouseId,

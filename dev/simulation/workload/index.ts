@@ -2,7 +2,7 @@ import {hasPermission, OPERATIONS, type OperationName, type Role} from '@cratewe
 
 import type {SeededRandom} from '../../support/random';
 import {MANAGEMENT_GENERATORS} from './management';
-import type {Generators} from './Scene';
+import type {Generators} from './GeneratorContext';
 import {SELLING_GENERATORS} from './selling';
 import {STOCK_GENERATORS} from './stock';
 

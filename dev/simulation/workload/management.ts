@@ -1,7 +1,7 @@
 import {pick} from 'es-toolkit';
 
 import {findRecord} from '../../../src/database/records';
-import type {Generators} from './Scene';
+import type {Generators} from './GeneratorContext';
 
 const OPENING_QTY = 500;
 const MAX_WAREHOUSE_COUNT = 3;
@@ -9,17 +9,17 @@ const MAX_WAREHOUSE_COUNT = 3;
 const PRICE_CHANGE_BP = 10_000;
 
 export const MANAGEMENT_GENERATORS: Generators = {
-  async saveBusiness(scene) {
-    const invoicePrefix = scene.pickItem(['INV-', 'A27']);
-    return {payload: {version: scene.session.business.version, invoicePrefix}};
+  async saveBusiness(context) {
+    const invoicePrefix = context.pickItem(['INV-', 'A27']);
+    return {payload: {version: context.session.business.version, invoicePrefix}};
   },
-  async saveWarehouse(scene) {
-    const isNew = scene.session.business.warehouseIds.length < MAX_WAREHOUSE_COUNT;
-    const {id, version} = isNew ? {id: scene.id, version: 0} : await scene.pickCached('warehouses');
-    return {payload: {id, version, name: scene.id, active: true}};
+  async saveWarehouse(context) {
+    const isNew = context.session.business.warehouseIds.length < MAX_WAREHOUSE_COUNT;
+    const {id, version} = isNew ? {id: context.id, version: 0} : await context.pickCached('warehouses');
+    return {payload: {id, version, name: context.id, active: true}};
   },
-  async saveProduct(scene) {
-    const {id, warehouseId, random} = scene;
+  async saveProduct(context) {
+    const {id, warehouseId, random} = context;
     const fields = {
       name: id,
       unit: 'each',
@@ -27,10 +27,10 @@ export const MANAGEMENT_GENERATORS: Generators = {
       taxRateBp: 2000,
       reorderLevel: 50,
     };
-    const products = await scene.listCached('products');
-    if (products.length > 3 && scene.hasChance(0.6)) {
-      const product = pick(scene.pickItem(products), ['id', 'version', 'sku']);
-      return {payload: {...fields, ...product, active: scene.hasChance(0.8)}};
+    const products = await context.listCached('products');
+    if (products.length > 3 && context.hasChance(0.6)) {
+      const product = pick(context.pickItem(products), ['id', 'version', 'sku']);
+      return {payload: {...fields, ...product, active: context.hasChance(0.8)}};
     }
     const openingStock = [{warehouseId, qty: OPENING_QTY}];
     return {
@@ -38,19 +38,19 @@ export const MANAGEMENT_GENERATORS: Generators = {
       changes: [[`onHand/${id}_${warehouseId}`, OPENING_QTY]],
     };
   },
-  async changeProductTaxRates(scene) {
-    const {id, taxRateBp} = await scene.pickCached('products');
+  async changeProductTaxRates(context) {
+    const {id, taxRateBp} = await context.pickCached('products');
     return {payload: {fromTaxRateBp: taxRateBp, toTaxRateBp: 2000 - taxRateBp, lines: [{productId: id}]}};
   },
-  async repriceProducts(scene) {
-    const {id, version} = await scene.pickCached('products');
+  async repriceProducts(context) {
+    const {id, version} = await context.pickCached('products');
     return {payload: {changeBp: PRICE_CHANGE_BP, lines: [{productId: id, version}]}};
   },
   savePriceList: async ({id}) => ({payload: {id, version: 0, name: id, discountBp: 1000}}),
-  async savePrices(scene) {
-    const {id: priceListId} = await scene.pickCached('priceLists');
-    const {id: productId} = await scene.pickCached('products');
-    const prices = await findRecord(scene.session.database, 'prices', `${priceListId}_${productId}`);
+  async savePrices(context) {
+    const {id: priceListId} = await context.pickCached('priceLists');
+    const {id: productId} = await context.pickCached('products');
+    const prices = await findRecord(context.session.database, 'prices', `${priceListId}_${productId}`);
     return {
       payload: {priceListId, productId, version: prices?.version ?? 0, priceBreaks: [{minQty: 5, unitPrice: 100}]},
     };
@@ -67,12 +67,12 @@ export const MANAGEMENT_GENERATORS: Generators = {
       changes: [['expenses', amount]],
     };
   },
-  async voidExpense(scene) {
-    const {id, version, amount} = await scene.pickStored('expenses', 'saveExpense');
+  async voidExpense(context) {
+    const {id, version, amount} = await context.pickStored('expenses', 'saveExpense');
     return {payload: {id, version}, changes: [['expenses', -amount]]};
   },
-  async resolveReviewItem(scene) {
-    const {id} = await scene.pickCached('reviewItems', "data ->> 'status' = 'open'");
+  async resolveReviewItem(context) {
+    const {id} = await context.pickCached('reviewItems', "data ->> 'status' = 'open'");
     return {payload: {id}};
   },
 };

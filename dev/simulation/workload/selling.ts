@@ -2,17 +2,17 @@ import type {SalesLineInput} from '@cratewell/domain';
 import {sumBy} from 'es-toolkit';
 
 import type {FigureChanges} from '../Model';
-import type {Generators, Scene} from './Scene';
+import type {Generators, GeneratorContext} from './GeneratorContext';
 
 type Line = Pick<SalesLineInput, 'productId' | 'qty' | 'unitPrice' | 'taxRateBp'>;
 
 const MONEY_METHODS = ['cash', 'card', 'bank'] as const;
 
 /** Prices are multiples of 100 and quantities of 0.5, so no amount needs rounding. */
-async function buildLines(scene: Scene): Promise<SalesLineInput[]> {
-  return (await scene.pickProducts()).map(({id, salePrice, taxRateBp}) => ({
+async function buildLines(context: GeneratorContext): Promise<SalesLineInput[]> {
+  return (await context.pickProducts()).map(({id, salePrice, taxRateBp}) => ({
     productId: id,
-    qty: scene.random.getInteger(1, 6) / 2,
+    qty: context.random.getInteger(1, 6) / 2,
     unitPrice: salePrice,
     discount: 0,
     taxRateBp,
@@ -31,65 +31,67 @@ function listInvoiceChanges(warehouseId: string, lines: readonly Line[]): Figure
   ];
 }
 
-async function listHeldSaleIds(scene: Scene): Promise<string[]> {
-  const heldSales = await scene.listCached('salesDocs', "id GLOB 'holdSale-*'");
+async function listHeldSaleIds(context: GeneratorContext): Promise<string[]> {
+  const heldSales = await context.listCached('salesDocs', "id GLOB 'holdSale-*'");
   return heldSales.filter(heldSale => heldSale.status === 'held').map(heldSale => heldSale.id);
 }
 
-async function pickShiftId(scene: Scene): Promise<string> {
-  const shiftId = await scene.findShiftId();
-  return scene.pickItem(shiftId ? [shiftId] : []);
+async function pickShiftId(context: GeneratorContext): Promise<string> {
+  const shiftId = await context.findShiftId();
+  return context.pickItem(shiftId ? [shiftId] : []);
 }
 
 export const SELLING_GENERATORS: Generators = {
-  async postSale(scene) {
-    const {id, warehouseId} = scene;
-    const lines = await buildLines(scene);
+  async postSale(context) {
+    const {id, warehouseId} = context;
+    const lines = await buildLines(context);
     const amount = sumTotal(lines);
-    const customerId = scene.hasChance(0.4) ? (await scene.pickCached('customers')).id : null;
-    const method = scene.pickItem(['cash', 'card', customerId ? 'account' : 'cash'] as const);
-    const [heldSaleId] = scene.hasChance(0.1) ? await listHeldSaleIds(scene) : [];
+    const customerId = context.hasChance(0.4) ? (await context.pickCached('customers')).id : null;
+    const method = context.pickItem(['cash', 'card', customerId ? 'account' : 'cash'] as const);
+    const [heldSaleId] = context.hasChance(0.1) ? await listHeldSaleIds(context) : [];
     const tenders = [{method, amount: method === 'cash' ? amount + 50 : amount}];
     return {
-      payload: {id, warehouseId, lines, tenders, customerId, heldSaleId, shiftId: await scene.findShiftId()},
+      payload: {id, warehouseId, lines, tenders, customerId, heldSaleId, shiftId: await context.findShiftId()},
       changes: [
         ...listInvoiceChanges(warehouseId, lines),
         [method === 'account' ? `customer/${customerId}` : 'money', amount],
       ],
     };
   },
-  holdSale: async scene => ({payload: {id: scene.id, warehouseId: scene.warehouseId, lines: await buildLines(scene)}}),
-  discardHeldSale: async scene => ({payload: {id: scene.pickItem(await listHeldSaleIds(scene))}}),
+  holdSale: async context => ({
+    payload: {id: context.id, warehouseId: context.warehouseId, lines: await buildLines(context)},
+  }),
+  discardHeldSale: async context => ({payload: {id: context.pickItem(await listHeldSaleIds(context))}}),
 
-  async saveCustomer(scene) {
-    const isManager = ['admin', 'manager'].includes(scene.session.member.role);
-    const {id, version} = scene.hasChance(0.2) ? await scene.pickCached('customers') : {id: scene.id, version: 0};
-    return {payload: {id, version, name: scene.id, ...(isManager && {creditLimit: 50_000})}};
+  async saveCustomer(context) {
+    const isManager = ['admin', 'manager'].includes(context.session.member.role);
+    const {id, version} = context.hasChance(0.2) ? await context.pickCached('customers') : {id: context.id, version: 0};
+    return {payload: {id, version, name: context.id, ...(isManager && {creditLimit: 50_000})}};
   },
-  async recordCustomerPayment(scene) {
-    const {id: customerId} = await scene.pickCached('customers');
-    const amount = scene.random.getInteger(1, 3000);
-    const method = scene.pickItem(MONEY_METHODS);
+  async recordCustomerPayment(context) {
+    const {id: customerId} = await context.pickCached('customers');
+    const amount = context.random.getInteger(1, 3000);
+    const method = context.pickItem(MONEY_METHODS);
     return {
-      payload: {id: scene.id, customerId, method, amount, keepAsCredit: true, shiftId: await scene.findShiftId()},
+      payload: {id: context.id, customerId, method, amount, keepAsCredit: true, shiftId: await context.findShiftId()},
       changes: [
         [`customer/${customerId}`, -amount],
         ['money', amount],
       ],
     };
   },
-  async reverseCustomerPayment(scene) {
-    const id = scene.pickItem(scene.model.listRecordIds('recordCustomerPayment').slice(-20));
-    const changes = scene.model.acceptedOperations.get(id)?.changes ?? [];
+  async reverseCustomerPayment(context) {
+    const id = context.pickItem(context.model.listRecordIds('recordCustomerPayment').slice(-20));
+    const changes = context.model.acceptedOperations.get(id)?.changes ?? [];
     return {payload: {id}, changes: changes.map(([figure, amount]) => [figure, -amount])};
   },
-  async postReturn(scene) {
-    const {id: invoiceId, customerId, warehouseId, lines} = await scene.pickStored('salesDocs', 'postSale');
-    const line = {...scene.pickItem(lines.slice(0, 1)), qty: 0.5};
-    const restock = scene.hasChance(0.5);
+  async postReturn(context) {
+    const {id: invoiceId, customerId, warehouseId, lines} = await context.pickStored('salesDocs', 'postSale');
+    const line = {...context.pickItem(lines.slice(0, 1)), qty: 0.5};
+    const restock = context.hasChance(0.5);
     const refundMethod = customerId ? 'account' : 'cash';
     return {
-      payload: {id: scene.id, invoiceId, lines: [{lineIndex: 0, qty: line.qty, restock}], refundMethod},
+      payload: {id: context.id, invoiceId, lines: [{lineIndex: 0, qty: line.qty, restock}], refundMethod},
       changes: [
         ['revenue', -line.qty * line.unitPrice],
         [`onHand/${line.productId}_${warehouseId}`, restock ? line.qty : 0],
@@ -98,39 +100,39 @@ export const SELLING_GENERATORS: Generators = {
     };
   },
 
-  async saveSalesOrder(scene) {
-    const {id: customerId} = await scene.pickCached('customers');
-    const lines = await buildLines(scene);
-    return {payload: {id: scene.id, version: 0, warehouseId: scene.warehouseId, customerId, lines}};
+  async saveSalesOrder(context) {
+    const {id: customerId} = await context.pickCached('customers');
+    const lines = await buildLines(context);
+    return {payload: {id: context.id, version: 0, warehouseId: context.warehouseId, customerId, lines}};
   },
-  async confirmSalesOrder(scene) {
-    const {id, version} = await scene.pickStored('salesDocs', 'saveSalesOrder', order => order.status === 'draft');
+  async confirmSalesOrder(context) {
+    const {id, version} = await context.pickStored('salesDocs', 'saveSalesOrder', order => order.status === 'draft');
     return {payload: {id, version}};
   },
-  async invoiceSalesOrder(scene) {
-    const order = await scene.pickStored('salesDocs', 'confirmSalesOrder', ({status}) => status === 'confirmed');
-    const lines = order.lines.slice(0, scene.random.getInteger(1, 4));
+  async invoiceSalesOrder(context) {
+    const order = await context.pickStored('salesDocs', 'confirmSalesOrder', ({status}) => status === 'confirmed');
+    const lines = order.lines.slice(0, context.random.getInteger(1, 4));
     const selections = lines.map(({qty}, lineIndex) => ({lineIndex, qty}));
     return {
-      payload: {id: order.id, version: order.version, lines: selections, backorderId: scene.id},
+      payload: {id: order.id, version: order.version, lines: selections, backorderId: context.id},
       changes: [...listInvoiceChanges(order.warehouseId, lines), [`customer/${order.customerId}`, sumTotal(lines)]],
     };
   },
-  async cancelSalesOrder(scene) {
-    const {id, version} = await scene.pickStored('salesDocs', 'saveSalesOrder', ({status}) =>
+  async cancelSalesOrder(context) {
+    const {id, version} = await context.pickStored('salesDocs', 'saveSalesOrder', ({status}) =>
       ['draft', 'confirmed'].includes(status),
     );
     return {payload: {id, version}};
   },
 
   openShift: async ({id, warehouseId}) => ({payload: {id, warehouseId, openingFloat: 5000}}),
-  async recordCashMovement(scene) {
-    const shiftId = await pickShiftId(scene);
-    const direction = scene.pickItem(['in', 'out'] as const);
+  async recordCashMovement(context) {
+    const shiftId = await pickShiftId(context);
+    const direction = context.pickItem(['in', 'out'] as const);
     return {
-      payload: {id: scene.id, shiftId, direction, amount: 100, reason: 'Change'},
+      payload: {id: context.id, shiftId, direction, amount: 100, reason: 'Change'},
       changes: [['drawerCash', direction === 'in' ? 100 : -100]],
     };
   },
-  closeShift: async scene => ({payload: {id: await pickShiftId(scene), countedCash: 5000}}),
+  closeShift: async context => ({payload: {id: await pickShiftId(context), countedCash: 5000}}),
 };

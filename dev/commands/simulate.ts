@@ -2,7 +2,7 @@ import {parseArgs} from 'node:util';
 
 import {runCommand} from '../../scripts/command';
 import {runWithEmulators} from '../tooling/emulators';
-import {Simulation} from './Simulation';
+import {Simulation} from '../simulation/Simulation';
 
 const USAGE = 'Usage: npm run simulate -- [--operations COUNT] [--seed INTEGER]';
 const OPERATIONS_PER_VERIFICATION = 5000;

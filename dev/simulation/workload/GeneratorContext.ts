@@ -20,10 +20,10 @@ export interface GeneratedOperation<Name extends OperationName = OperationName> 
   changes?: FigureChanges;
 }
 
-export type Generators = {[Name in OperationName]?: (scene: Scene) => Promise<GeneratedOperation<Name>>};
+export type Generators = {[Name in OperationName]?: (context: GeneratorContext) => Promise<GeneratedOperation<Name>>};
 
 /** What one user can act on at one moment. */
-export class Scene {
+export class GeneratorContext {
   constructor(
     /** Unused, for the record that the operation creates. */
     readonly id: string,
