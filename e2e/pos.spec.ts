@@ -83,7 +83,7 @@ test('a keyboard sale, its queue entry and the next cart survive an offline rest
   await scanIntoCart(app, `2*${BARCODE}`);
   await openPayment(app);
   await app.scanCode('');
-  await expect(app.getField('Scan to start the next sale')).toBeFocused();
+  await expect(app.page.getByTestId('next-sale-input')).toBeFocused();
   await app.scanCode('');
   await expect(app.getField(/^Scan (a|or) /)).toBeFocused();
   await scanIntoCart(app);

@@ -110,6 +110,29 @@ test('after a shift worked offline, the server has the stock, balance and totals
   expect((await business.getRecord('salesDocs', olderSale.id)).status).toBe('paid');
 });
 
+test('a cash payment and a cash refund taken online count in the open shift’s drawer', async ({app}) => {
+  const customer = await addCustomer(business, {creditLimit: 50_000});
+  const lines = [buildLine(product, {qty: 30})];
+  await business.admin.post('postSale', buildSale(business, lines, {customerId: customer.id, method: 'account'}));
+  await business.admin.post('openShift', {id: randomUUID(), warehouseId: business.warehouseId, openingFloat: 5000});
+  await app.signIn(business.admin);
+  await app.getTab('Sales').click();
+  await app.getRow('INV-000001').click();
+
+  await app.pressButton('Record payment');
+  await app.pressButton('Record $30.00');
+  await expect(app.getText('$30.00 recorded.')).toBeVisible();
+  await app.pressButton('Return items');
+  await app.pressButton(`One more ${product.name}`);
+  await app.pressButton('Cash');
+  await app.pressButton('Credit $1.00');
+  await app.pressButton('Post return');
+
+  await expect(app.getText('Refunded by cash')).toBeVisible();
+  const [shift] = await business.listRecords('shifts');
+  expect(shift.totals).toMatchObject({collections: {cash: 3000}, refunds: {cash: 100}});
+});
+
 test('a manager closes a cashier’s shift and shares its report', async ({app}) => {
   const cashier = await business.addMember('cashier', {name: 'Luis Ortega'});
   const shiftId = randomUUID();
@@ -171,7 +194,7 @@ test('the export of one price list imports into another', async ({app}) => {
 test('repricing a category applies the previewed prices once, although a response is lost', async ({app, page}) => {
   await app.signIn(business.admin);
   await app.openMore('Price lists');
-  await app.pressButton('Reprice a category');
+  await app.pressButton('Reprice');
   await app.getButton(/^Category/).click();
   await app.getRow('Tinned').click();
   await app.getField('Percentage').fill('5');

@@ -5,6 +5,9 @@ test('customers', async ({app}) => {
   await app.getTab('Customers').click();
   await expect(app.getRow('Corner Deli')).toBeVisible();
   await app.takeScreenshot('customers-list');
+  await app.getField('Name, phone or email').fill('nobody');
+  await app.takeScreenshot('customers-no-results');
+  await app.getField('Name, phone or email').fill('lake');
   await app.getRow('Lakeside Hotel').click();
   await expect(app.getRow('Bank transfer')).toBeVisible();
   await app.takeScreenshot('customers-detail');

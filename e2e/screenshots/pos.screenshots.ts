@@ -1,3 +1,4 @@
+import {EmulatorBusiness} from '../../test/support/fixtures';
 import {expect, test} from '../support/app';
 
 test('a sale', async ({app}) => {
@@ -32,6 +33,7 @@ test('a sale', async ({app}) => {
   await app.pressButton('Apply');
   await app.takeScreenshot('pos-cart');
   await app.getButton(/^Charge/).click();
+  await app.takeScreenshot('pos-payment-exact');
   await app.pressButton('Card');
   await app.getField('Card amount').fill('100');
   await app.pressButton('Cash');
@@ -50,7 +52,27 @@ test('an override', async ({app}) => {
   await app.scanCode('9000*SPC-1013');
   await expect(app.getText(/Cart \(1\)/i)).toBeVisible();
   await app.scanCode('');
+  await app.pressButton('On account');
+  await app.takeScreenshot('pos-payment-problem');
+  await app.pressButton('Cash');
   await app.pressButton('Complete sale');
   await expect(app.getField('Reason')).toBeVisible();
   await app.takeScreenshot('pos-override');
+});
+
+test('the counter of an empty business', async ({app}) => {
+  await app.signIn(await (await EmulatorBusiness.create()).addMember('cashier'));
+  await app.takeScreenshot('pos-no-products');
+  await app.pressButton('Held');
+  await app.takeScreenshot('pos-no-held-carts');
+  await app.pressButton('Close');
+  await app.getTab('Sales').click();
+  await app.takeScreenshot('sales-empty');
+  await app.getTab('Customers').click();
+  await app.takeScreenshot('customers-empty');
+  await app.openMore('Receivables');
+  await app.takeScreenshot('customers-receivables-empty');
+  await app.pressButton('Back');
+  await app.openMore('Shifts');
+  await app.takeScreenshot('shifts-empty');
 });

@@ -1,4 +1,11 @@
+import {delay} from 'es-toolkit';
+
 import {expect, test} from '../support/app';
+
+const QUERY_URL = '**/*:runQuery*';
+/** Long enough for a screenshot, and shorter than the wait after which the cache answers. */
+const QUERY_DELAY_MS = 2500;
+const QUERY_ERROR = {error: {status: 'PERMISSION_DENIED'}};
 
 async function openSales(app) {
   await app.signInToSample('manager');
@@ -16,6 +23,11 @@ test('the sales list and an invoice', async ({app}) => {
   await app.takeScreenshot('sales-list');
   await app.pressButton('Overdue');
   await app.takeScreenshot('sales-overdue');
+  await app.page.route(QUERY_URL, route => delay(QUERY_DELAY_MS).then(() => route.fulfill({status: 403, json: QUERY_ERROR})));
+  await app.pressButton('Unpaid');
+  await app.takeScreenshot('sales-loading', {isLoading: true});
+  await app.takeScreenshot('sales-error');
+  await app.page.unroute(QUERY_URL);
   await app.pressButton('All');
   await app.getField('Customer or number').fill('nothing like this');
   await expect(app.getText('Nothing matches')).toBeVisible();
@@ -70,4 +82,9 @@ test('orders', async ({app}) => {
   await app.getButton(/^Save/).click();
   await expect(app.getText('Waiting to sync')).toBeVisible();
   await app.takeScreenshot('sales-order-offline');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+  await app.pressButton('Clear search');
+  await expect(app.getRow('Waiting to sync')).toBeVisible();
+  await app.takeScreenshot('sales-offline');
 });

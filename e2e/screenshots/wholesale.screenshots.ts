@@ -61,7 +61,7 @@ test('price lists', async ({app}) => {
 test('repricing', async ({app}) => {
   await app.signInToSample('manager');
   await app.openMore('Price lists');
-  await app.pressButton('Reprice a category');
+  await app.pressButton('Reprice');
   await app.takeScreenshot('reprice-empty');
   await app.getButton(/^Category/).click();
   await app.getRow('Oils and sauces').click();

@@ -51,6 +51,8 @@ export const textSizes = {
   heading: {fontSize: 22, lineHeight: 28},
   figure: {fontSize: 26, lineHeight: 32},
   display: {fontSize: 32, lineHeight: 40},
+  /** The amount that a customer reads across the counter, on a tablet. */
+  displayLarge: {fontSize: 44, lineHeight: 58},
 } as const;
 
 export const spacing = {xs: 4, sm: 8, md: 12, gutter: 16, lg: 24, xl: 32} as const;

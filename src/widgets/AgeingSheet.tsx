@@ -1,7 +1,7 @@
 import {type Ageing, AGEING_BUCKETS, type AgeingBucket, calculateAccountAgeing, matchesSearch} from '@cratewell/domain';
 import {sumBy} from 'es-toolkit';
 import {useMemo, useState, type ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../components/AppText';
 import {Card} from '../components/Card';
@@ -12,7 +12,7 @@ import {ExportMenu} from '../components/ExportMenu';
 import {FilterStrip} from '../components/FilterStrip';
 import {SearchField} from '../components/SearchField';
 import {Sheet} from '../components/Sheet';
-import {TableRow, type TableColumn} from '../components/Table';
+import {getMinTableWidth, TableRow, type TableColumn} from '../components/Table';
 import {TotalsBar} from '../components/TotalsBar';
 import {accounts, ageingBucketNames} from '../constants/strings/accounts';
 import {common} from '../constants/strings/common';
@@ -86,7 +86,7 @@ interface AgeingSheetProps {
 /** Every account that owes or is owed money, by age, from the cache. */
 export function AgeingSheet({collection, title, nameHeader, empty, onPress}: AgeingSheetProps): ReactElement {
   const format = useFormat();
-  const isWide = useIsWide();
+  const {width, fontScale} = useWindowDimensions();
   const [text, setText] = useState('');
   const [isOverdueOnly, setIsOverdueOnly] = useState(false);
   const today = format.getToday();
@@ -107,6 +107,7 @@ export function AgeingSheet({collection, title, nameHeader, empty, onPress}: Age
   const list = toListState(rows, query);
   const totals = sumRows(list.items);
   const columns = buildColumns(nameHeader, format);
+  const isTable = useIsWide() && getMinTableWidth(columns, fontScale) <= width;
   const hasRows = list.items.length > 0;
 
   const totalsCard = (
@@ -135,8 +136,8 @@ export function AgeingSheet({collection, title, nameHeader, empty, onPress}: Age
       />
       <DataList
         list={list}
-        columns={columns}
-        header={hasRows && !isWide ? totalsCard : null}
+        columns={isTable ? columns : undefined}
+        header={hasRows && !isTable ? totalsCard : null}
         getKey={row => row.id}
         getSummary={row => ({
           title: row.name,
@@ -148,7 +149,7 @@ export function AgeingSheet({collection, title, nameHeader, empty, onPress}: Age
         isFiltered={text !== '' || isOverdueOnly}
         empty={empty}
       />
-      {hasRows && isWide && (
+      {hasRows && isTable && (
         <View style={styles.totalsRow}>
           <TableRow columns={columns} item={totals} />
         </View>

@@ -1,4 +1,5 @@
 import {BASIS_POINTS, calculateGrossAmount, MAX_TOTAL, priceSchema, qtySchema} from '@cratewell/domain';
+import {isEqual} from 'es-toolkit';
 import {useState, type ReactElement} from 'react';
 
 import {Button} from '../components/Button';
@@ -13,8 +14,10 @@ import {common} from '../constants/strings/common';
 import {fieldErrors} from '../constants/strings/errors';
 import {cartText} from '../constants/strings/pos';
 import {describeValue} from '../format/describeError';
+import {DISCARD_QUESTION} from '../hooks/useLeaveGuard';
 import {useAccess, useFormat} from '../hooks/useSessionState';
 import {buildCartLine, NO_DISCOUNT, type CartLine, type CartLineInput} from '../store/cartLines';
+import {requestConfirmation} from '../store/overlays';
 
 const DISCOUNT_KINDS = [
   {value: 'money', label: cartText.discountAmount},
@@ -58,6 +61,12 @@ export function CartLineDialog({line: {input, product, pricing}, onApply, onClos
     onApply(lineChanges);
   }
 
+  async function confirmAndClose(): Promise<void> {
+    if (isEqual({...input, ...changes}, input) || (await requestConfirmation(DISCARD_QUESTION))) {
+      onClose();
+    }
+  }
+
   function changePack(newPackId: string | null): void {
     setPackId(newPackId);
     setPriceOverride(null);
@@ -72,7 +81,7 @@ export function CartLineDialog({line: {input, product, pricing}, onApply, onClos
   return (
     <Dialog
       title={product.name}
-      onClose={onClose}
+      onClose={confirmAndClose}
       actions={
         <>
           <Button

@@ -19,25 +19,58 @@ interface CartLineRowProps {
   cart: Cart;
   line: CartLine;
   isLatest: boolean;
+  /** Lays the name, the stepper and the amount out as columns. */
+  hasColumns: boolean;
   warehouseId: string;
   note?: string;
   onEdit(lineKey: string): void;
 }
 
-export const CartLineRow = memo(function CartLineRow({
-  cart,
-  line,
-  isLatest,
-  warehouseId,
-  note,
-  onEdit,
-}: CartLineRowProps): ReactElement {
+/** A line's price and where it comes from, its discount, its next price break and its warning. */
+function LineDetails({cart, line, hasColumns, warehouseId, note}: CartLineRowProps): ReactElement {
   const format = useFormat();
   const {input, salesLine, quote, pricing} = line;
   const warning = useLineWarning(cart, salesLine, warehouseId);
   const priceSource =
     input.priceOverride === null ? quote.source !== 'standard' && pricing.priceList?.name : cartText.priceChanged;
   const nextBreak = input.priceOverride === null && quote.nextBreak;
+  const priceParts = [
+    cartText.priceEach(format.formatMoney(salesLine.unitPrice), describeLineUnit(salesLine, format)),
+    priceSource,
+  ];
+  const otherParts = [salesLine.packId !== null && cartText.unitsInPacks(format.formatQty(toUnits(salesLine))), note];
+  return (
+    <>
+      <MetaText numberOfLines={3} parts={hasColumns ? [...priceParts, ...otherParts] : priceParts} />
+      {!hasColumns && otherParts.map(part => part && <MetaText key={part} parts={[part]} />)}
+      {salesLine.discount > 0 && (
+        <MetaText color="success" parts={[cartText.amountOff(format.formatMoney(salesLine.discount))]} />
+      )}
+      {nextBreak && (
+        <MetaText
+          color="primary"
+          parts={[cartText.nextBreak(format.formatQty(nextBreak.minQty), format.formatMoney(nextBreak.unitPrice))]}
+        />
+      )}
+      {warning !== undefined && <MetaText color="error" weight="medium" parts={[warning]} />}
+    </>
+  );
+}
+
+export const CartLineRow = memo(function CartLineRow(props: CartLineRowProps): ReactElement {
+  const format = useFormat();
+  const {cart, line, isLatest, hasColumns, onEdit} = props;
+  const {input, salesLine} = line;
+  const name = (
+    <AppText size="label" weight="medium" numberOfLines={2} style={!hasColumns && styles.flexible}>
+      {salesLine.name}
+    </AppText>
+  );
+  const amount = (
+    <AppText size="label" weight="bold" align="right" style={hasColumns && [styles.amountColumn, styles.ignoresTouches]}>
+      {format.formatMoney(salesLine.lineTotal)}
+    </AppText>
+  );
   return (
     <View style={[styles.row, isLatest && styles.latest]}>
       {/* Behind the content, so that the stepper's controls are not nested in it. */}
@@ -46,37 +79,16 @@ export const CartLineRow = memo(function CartLineRow({
         onPress={() => onEdit(input.key)}
         style={StyleSheet.absoluteFill}
       />
-      <Row gap="md" style={[styles.titleRow, styles.passive]}>
-        <AppText size="label" weight="medium" numberOfLines={2} style={styles.name}>
-          {salesLine.name}
-        </AppText>
-        <AppText size="label" weight="bold">
-          {format.formatMoney(salesLine.lineTotal)}
-        </AppText>
-      </Row>
-      <Row style={styles.transparent}>
-        <Column gap="none" isFlexible style={styles.passive}>
-          <MetaText
-            numberOfLines={3}
-            parts={[
-              cartText.priceEach(format.formatMoney(salesLine.unitPrice), describeLineUnit(salesLine, format)),
-              priceSource,
-            ]}
-          />
-          {salesLine.packId !== null && (
-            <MetaText parts={[cartText.unitsInPacks(format.formatQty(toUnits(salesLine)))]} />
-          )}
-          {note !== undefined && <MetaText parts={[note]} />}
-          {salesLine.discount > 0 && (
-            <MetaText color="success" parts={[cartText.amountOff(format.formatMoney(salesLine.discount))]} />
-          )}
-          {nextBreak && (
-            <MetaText
-              color="primary"
-              parts={[cartText.nextBreak(format.formatQty(nextBreak.minQty), format.formatMoney(nextBreak.unitPrice))]}
-            />
-          )}
-          {warning !== undefined && <MetaText color="error" weight="medium" parts={[warning]} />}
+      {!hasColumns && (
+        <Row gap="md" style={[styles.titleRow, styles.ignoresTouches]}>
+          {name}
+          {amount}
+        </Row>
+      )}
+      <Row style={styles.passesTouches}>
+        <Column gap="none" isFlexible style={styles.ignoresTouches}>
+          {hasColumns && name}
+          <LineDetails {...props} />
         </Column>
         <Stepper
           key={input.key}
@@ -84,6 +96,7 @@ export const CartLineRow = memo(function CartLineRow({
           value={input.qty}
           onChange={qty => cart.updateLine(input.key, {qty})}
         />
+        {hasColumns && amount}
       </Row>
     </View>
   );
@@ -100,7 +113,8 @@ const styles = StyleSheet.create({
   },
   latest: {backgroundColor: colors.warningContainer},
   titleRow: {alignItems: 'flex-start'},
-  name: {flex: 1},
-  passive: {pointerEvents: 'none'},
-  transparent: {pointerEvents: 'box-none'},
+  flexible: {flex: 1},
+  amountColumn: {minWidth: 112},
+  ignoresTouches: {pointerEvents: 'none'},
+  passesTouches: {pointerEvents: 'box-none'},
 });

@@ -17,13 +17,15 @@ import {CartLineRow} from './CartLineRow';
 interface CartLinesProps {
   cart: Cart;
   warehouseId: string;
+  /** For a list as wide as an upright tablet: the name, the stepper and the amount are columns. */
+  hasColumns?: boolean;
   empty: EmptyStateProps;
   /** An extra line of text under a line's price. */
   getNote?(line: CartLine): string | undefined;
 }
 
 /** The editable lines of a sale or an order. The line just scanned is highlighted and scrolled into view. */
-export function CartLines({cart, warehouseId, empty, getNote}: CartLinesProps): ReactElement {
+export function CartLines({cart, warehouseId, hasColumns = false, empty, getNote}: CartLinesProps): ReactElement {
   const lines = useStore(cart.store, state => state.lines);
   const latestLineKey = useStore(cart.store, state => state.latestLineKey);
   const listRef = useRef<FlashListRef<CartLine>>(null);
@@ -51,6 +53,7 @@ export function CartLines({cart, warehouseId, empty, getNote}: CartLinesProps): 
             cart={cart}
             line={item}
             isLatest={item.input.key === latestLineKey}
+            hasColumns={hasColumns}
             warehouseId={warehouseId}
             note={getNote?.(item)}
             onEdit={setEditedLineKey}

@@ -122,6 +122,8 @@ export const payment = {
   leftToPay: 'Left to pay',
   changeDue: 'Change due',
   complete: 'Complete sale',
+  discardTitle: 'Discard this split payment?',
+  discardMessage: 'The cart stays, but the amounts that you entered are cleared.',
   deleteDigit: 'Delete',
   needsApproval: (reason: string): string => `Needs a manager’s approval. ${reason}`,
   invalidAmount: 'That isn’t an amount.',
@@ -141,7 +143,7 @@ export const receipt = {
   newSale: 'New sale',
   nextSaleAction: 'start the next sale',
   nextScan: 'Scan to start the next sale',
-  printReceipt: 'Print receipt (80 mm)',
+  printReceipt: 'Print receipt',
   printInvoice: 'Print invoice',
   shareReceipt: 'Share receipt (80 mm)',
 };

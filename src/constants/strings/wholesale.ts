@@ -31,7 +31,7 @@ export const shiftForms = {
   openShift: 'Open shift',
   openAction: 'open the shift',
   floatHint: 'The cash in the drawer before the first sale.',
-  opened: 'Shift opened',
+  opened: 'Shift opened.',
   cashMovement: 'Cash in or out',
   cashMovementAction: 'record the cash',
   amount: 'Amount',
@@ -39,8 +39,8 @@ export const shiftForms = {
   reasonExamples: {in: 'Change from the safe', out: 'Bank drop, window cleaner'},
   record: {in: 'Record cash in', out: 'Record cash out'},
   recorded: {
-    in: (amount: string): string => `${amount} added to the drawer`,
-    out: (amount: string): string => `${amount} taken from the drawer`,
+    in: (amount: string): string => `${amount} added to the drawer.`,
+    out: (amount: string): string => `${amount} taken from the drawer.`,
   },
   tooManyMovements: 'This shift can’t hold more cash entries. Close it and open another.',
   closeShift: 'Close shift',
@@ -125,7 +125,7 @@ export const prices = {
     `Customers on this list pay ${percent ? `${percent} less than ` : ''}the standard price. Add a product to set its price or a quantity break.`,
   editorTitle: (listName: string): string => `Prices on ${listName}`,
   saveAction: 'save the prices',
-  saved: 'Prices saved',
+  saved: 'Prices saved.',
   addBreak: 'Add quantity break',
   removePrice: 'Remove this price',
   setPrice: 'Set a price',
@@ -135,6 +135,7 @@ export const prices = {
 
 export const repricing = {
   title: 'Reprice a category',
+  shortTitle: 'Reprice',
   category: 'Category',
   raise: 'Raise',
   lower: 'Lower',

@@ -3,28 +3,24 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 
 import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
 import {ChoiceChips} from '../../components/Chip';
-import {EmailRow, PhoneRow} from '../../components/ContactRows';
 import {DetailSheet} from '../../components/DetailSheet';
 import {ExportMenu} from '../../components/ExportMenu';
 import {HeaderAction} from '../../components/Header';
 import {QuerySheet} from '../../components/Sheet';
-import {IconRow} from '../../components/ValueRow';
 import {accounts, recordPayment} from '../../constants/strings/accounts';
 import {common} from '../../constants/strings/common';
-import {customerDetail, customerEditor, statement} from '../../constants/strings/customers';
-import {invoiceText} from '../../constants/strings/pos';
+import {customerDetail, statement} from '../../constants/strings/customers';
 import {salesList} from '../../constants/strings/sales';
 import {usePosCart} from '../../hooks/contexts';
 import {useAction, type Action} from '../../hooks/useAction';
 import {useRecord} from '../../hooks/useQueries';
 import {useAccess, useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
-import {AgeingCard, BalanceCard} from '../../widgets/AccountCards';
 import {ACCOUNT_HISTORY_EXPORT_COLUMNS, getAccountHistoryLayout} from '../../widgets/accountHistory';
 import {PaymentDetailDialog} from '../../widgets/PaymentDetailDialog';
 import {useConfirmedHold} from '../../widgets/useCartHold';
+import {CustomerCards} from './CustomerCards';
 import type {HistoryRow} from './historyRows';
 import {StatementDialog} from './StatementDialog';
 import {useAccountHistory, useUnpaidRows} from './useAccountLists';
@@ -33,22 +29,6 @@ const UNPAID_CHOICES = [
   {value: false, label: common.all},
   {value: true, label: accounts.unpaid},
 ];
-
-function ContactCard({customer}: {customer: Customer}): ReactElement {
-  const {phone, email, address, taxId, taxExempt} = customer;
-  const {data: priceList} = useRecord('priceLists', customer.priceListId);
-  return (
-    <Card title={accounts.detailsTitle}>
-      {phone && <PhoneRow phone={phone} />}
-      {email && <EmailRow email={email} />}
-      {address && <IconRow icon="map-marker-outline" text={address} />}
-      {taxId && <IconRow icon="card-account-details-outline" text={invoiceText.taxId(taxId)} />}
-      <IconRow icon="tag-outline" text={priceList?.name ?? customerEditor.standardPrices} />
-      <IconRow icon="calendar-clock-outline" text={accounts.daysToPay(customer.paymentTermsDays)} />
-      {taxExempt && <IconRow icon="percent-outline" text={customerEditor.taxExempt} />}
-    </Card>
-  );
-}
 
 /** Opens the POS for a customer. Another customer's cart is held first. */
 function useNewSale(customerId: string): Action<[]> {
@@ -119,13 +99,7 @@ function CustomerDetail({customer}: {customer: Customer}): ReactElement {
             />
           </>
         }
-        summary={
-          <>
-            <BalanceCard balance={customer.balance} creditLimit={customer.creditLimit} />
-            <AgeingCard account={customer} />
-            <ContactCard customer={customer} />
-          </>
-        }
+        summary={<CustomerCards customer={customer} />}
         buttons={
           <>
             <Button

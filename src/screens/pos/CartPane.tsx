@@ -4,7 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 
 import {AppText} from '../../components/AppText';
-import {Button, ButtonRow} from '../../components/Button';
+import {Button, ButtonRow, type ButtonProps} from '../../components/Button';
 import {Icon} from '../../components/Icon';
 import {Column, Row} from '../../components/Stack';
 import {common} from '../../constants/strings/common';
@@ -19,7 +19,7 @@ import {useHoldAction} from '../../widgets/useCartHold';
 import {useLastPaidNote} from '../../widgets/useLastPaidNote';
 
 /** The customer and the lines. */
-export function CartContent(): ReactElement {
+export function CartContent({hasColumns}: {hasColumns?: boolean}): ReactElement {
   const cart = usePosCart();
   const lineCount = useStore(cart.store, state => state.lines.length);
 
@@ -49,6 +49,7 @@ export function CartContent(): ReactElement {
       <CartLines
         cart={cart}
         warehouseId={useWarehouseId()}
+        hasColumns={hasColumns}
         getNote={useLastPaidNote(cart)}
         empty={{icon: 'cart-outline', title: cartText.emptyTitle, message: cartText.emptyMessage}}
       />
@@ -56,18 +57,41 @@ export function CartContent(): ReactElement {
   );
 }
 
-/** The totals, with Hold and Charge. */
-export function CartCheckout({onHeld}: {onHeld?(): void}): ReactElement {
+export function ChargeButton(buttonProps: Pick<ButtonProps, 'isFlexible' | 'style'>): ReactElement {
   const navigation = useNavigation();
   const cart = usePosCart();
   const format = useFormat();
   const isEmpty = useStore(cart.store, state => state.lines.length === 0);
   const total = useStore(cart.store, state => state.totals.total);
+  return (
+    <Button
+      isLarge
+      variant="commit"
+      label={isEmpty ? pos.charge : pos.chargeAmount(format.formatMoney(total))}
+      isDisabled={isEmpty}
+      onPress={() => navigation.navigate('Payment')}
+      {...buttonProps}
+    />
+  );
+}
+
+interface CartCheckoutProps {
+  /** Puts the buttons beside the totals instead of under them. */
+  isHorizontal?: boolean;
+  onHeld?(): void;
+}
+
+/** The totals, with Hold and Charge. */
+export function CartCheckout({isHorizontal = false, onHeld}: CartCheckoutProps): ReactElement {
+  const cart = usePosCart();
+  const isEmpty = useStore(cart.store, state => state.lines.length === 0);
   const hold = useHoldAction(onHeld);
   return (
-    <Column style={styles.checkout}>
-      <CartTotals cart={cart} />
-      <ButtonRow>
+    <Column style={[styles.checkout, isHorizontal && styles.horizontalCheckout]}>
+      <Column isFlexible={isHorizontal}>
+        <CartTotals cart={cart} />
+      </Column>
+      <ButtonRow style={isHorizontal && styles.flexible}>
         <Button
           isLarge
           variant="dark"
@@ -77,14 +101,7 @@ export function CartCheckout({onHeld}: {onHeld?(): void}): ReactElement {
           isBusy={hold.isRunning}
           onPress={hold.run}
         />
-        <Button
-          isLarge
-          isFlexible
-          variant="commit"
-          label={isEmpty ? pos.charge : pos.chargeAmount(format.formatMoney(total))}
-          isDisabled={isEmpty}
-          onPress={() => navigation.navigate('Payment')}
-        />
+        <ChargeButton isFlexible />
       </ButtonRow>
     </Column>
   );
@@ -106,4 +123,5 @@ const styles = StyleSheet.create({
     borderColor: colors.primaryRule,
     backgroundColor: colors.surface,
   },
+  horizontalCheckout: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.xl},
 });

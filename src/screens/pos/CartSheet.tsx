@@ -5,19 +5,20 @@ import {Sheet} from '../../components/Sheet';
 import {Column, Row} from '../../components/Stack';
 import {cartText} from '../../constants/strings/pos';
 import {colors} from '../../constants/theme';
-import {useIsShort} from '../../hooks/useWindowSize';
+import {useIsShort, useIsTablet} from '../../hooks/useWindowSize';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {CartCheckout, CartContent} from './CartPane';
 
 /** The cart of a narrow window, which has no room for a second pane. */
 export function CartSheet({navigation}: SheetScreenProps<'Cart'>): ReactElement {
   const isShort = useIsShort();
-  const checkout = <CartCheckout onHeld={navigation.goBack} />;
+  const isTablet = useIsTablet();
+  const checkout = <CartCheckout isHorizontal={isTablet} onHeld={navigation.goBack} />;
   return (
     <Sheet title={cartText.title} background="surface" footer={!isShort && checkout}>
       <Row gap="none" isFlexible style={styles.panes}>
         <Column gap="none" isFlexible>
-          <CartContent />
+          <CartContent hasColumns={isTablet} />
         </Column>
         {isShort && (
           <ScrollView style={styles.checkoutPane} contentContainerStyle={styles.checkoutContent}>

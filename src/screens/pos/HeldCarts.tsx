@@ -8,7 +8,7 @@ import {Button} from '../../components/Button';
 import {DataList} from '../../components/DataList';
 import {Dialog} from '../../components/Dialog';
 import {IconButton} from '../../components/IconButton';
-import {common, formatCount} from '../../constants/strings/common';
+import {common} from '../../constants/strings/common';
 import {pos} from '../../constants/strings/pos';
 import {colors} from '../../constants/theme';
 import {queryRecords} from '../../database/records';
@@ -60,9 +60,9 @@ function HeldCartsDialog({heldSales, onClose}: {heldSales: SalesDoc[]; onClose()
           return {
             title: name,
             details: [
-              formatCount(heldSale.lines.length, 'line'),
               format.formatDateTime(heldSale.occurredAt),
               getMemberName(heldSale.createdBy),
+              heldSale.lines.map(line => line.name).join(', '),
             ],
             amount: format.formatMoney(heldSale.total),
             action: (

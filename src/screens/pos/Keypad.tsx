@@ -56,7 +56,7 @@ export function Keypad({text, onChange}: {text: string; onChange(text: string): 
 }
 
 const styles = StyleSheet.create({
-  keypad: {flexGrow: 1, maxHeight: 460},
+  keypad: {flexGrow: 1},
   keyRow: {flexGrow: 1, alignItems: 'stretch'},
   key: {
     flex: 1,

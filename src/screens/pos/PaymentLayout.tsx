@@ -5,27 +5,32 @@ import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Stack';
 import {payment} from '../../constants/strings/pos';
 import {colors, spacing} from '../../constants/theme';
-import {useIsShort, useIsWide} from '../../hooks/useWindowSize';
+import {useIsShort, useIsTablet, useIsWide} from '../../hooks/useWindowSize';
 
 type PaymentSlots = Record<
   'totalPanel' | 'tenderRows' | 'tenderInput' | 'keypad' | 'notice' | 'balancePanel' | 'completeButton',
   ReactNode
 >;
 
-function WideLayout(slots: PaymentSlots): ReactElement {
+/** The summary is beside the entry in a wide window, and above it on an upright tablet. */
+function TabletLayout(slots: PaymentSlots): ReactElement {
+  const isWide = useIsWide();
   return (
-    <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.widePanes}>
-      <Column gap="gutter" style={styles.summaryPane}>
-        {slots.totalPanel}
-        <Card title={payment.payments} style={styles.flexible}>
+    <ScrollView
+      keyboardShouldPersistTaps="always"
+      contentContainerStyle={[styles.panes, isWide && styles.widePanes]}>
+      <Column gap="gutter" style={isWide ? styles.summaryPane : styles.summaryRow}>
+        <View style={!isWide && styles.half}>{slots.totalPanel}</View>
+        <Card title={payment.payments} style={isWide ? styles.flexible : styles.half}>
           <View style={styles.flexible}>{slots.tenderRows}</View>
-          {slots.notice}
+          {isWide && slots.notice}
           {slots.balancePanel}
         </Card>
       </Column>
-      <Column style={styles.entryPane}>
+      <Column style={isWide ? styles.entryPane : styles.flexible}>
         {slots.tenderInput}
         {slots.keypad}
+        {!isWide && slots.notice}
         {slots.completeButton}
       </Column>
     </ScrollView>
@@ -49,7 +54,7 @@ function ShortLayout(slots: PaymentSlots): ReactElement {
   );
 }
 
-function NarrowLayout(slots: PaymentSlots): ReactElement {
+function PhoneLayout(slots: PaymentSlots): ReactElement {
   return (
     <>
       <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.column}>
@@ -69,25 +74,19 @@ function NarrowLayout(slots: PaymentSlots): ReactElement {
 
 /** Arranges the payment sheet so that the keypad and the commit button show together in any window. */
 export function PaymentLayout(slots: PaymentSlots): ReactElement {
-  const isWide = useIsWide();
+  const isTablet = useIsTablet();
   const isShort = useIsShort();
-  if (isWide) {
-    return <WideLayout {...slots} />;
+  if (isTablet) {
+    return <TabletLayout {...slots} />;
   }
-  return isShort ? <ShortLayout {...slots} /> : <NarrowLayout {...slots} />;
+  return isShort ? <ShortLayout {...slots} /> : <PhoneLayout {...slots} />;
 }
 
 const styles = StyleSheet.create({
-  widePanes: {
-    flexGrow: 1,
-    width: '100%',
-    maxWidth: 1088,
-    maxHeight: 860,
-    alignSelf: 'center',
-    flexDirection: 'row',
-    gap: spacing.lg,
-    padding: spacing.lg,
-  },
+  panes: {flexGrow: 1, width: '100%', maxWidth: 1088, maxHeight: 1280, alignSelf: 'center', gap: spacing.lg, padding: spacing.lg},
+  widePanes: {maxHeight: 860, flexDirection: 'row'},
+  // High enough for all three tenders, so that the keypad does not move when one is added.
+  summaryRow: {minHeight: 284, flexDirection: 'row'},
   summaryPane: {flex: 7},
   entryPane: {flex: 10},
   flexible: {flexGrow: 1},

@@ -9,7 +9,8 @@ import {common} from '../../constants/strings/common';
 import {cartText, customerStrip, payment, pos} from '../../constants/strings/pos';
 import {usePosCart} from '../../hooks/contexts';
 import {useAction} from '../../hooks/useAction';
-import {useIsWide} from '../../hooks/useWindowSize';
+import {DISCARD_QUESTION, useLeaveGuard} from '../../hooks/useLeaveGuard';
+import {useIsTablet} from '../../hooks/useWindowSize';
 import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {CustomerPickerDialog} from '../../widgets/CustomerPickerDialog';
@@ -22,22 +23,30 @@ import {setTenderText, summarizeTenders, type TenderEntry} from './tenderEntry';
 import {TenderInput} from './TenderInput';
 import {useCheckout} from './useCheckout';
 
+const SPLIT_DISCARD_QUESTION = {...DISCARD_QUESTION, title: payment.discardTitle, message: payment.discardMessage};
+
 export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactElement {
   const cart = usePosCart();
   const format = useFormat();
-  const isWide = useIsWide();
+  const isTablet = useIsTablet();
   const {lines, totals, customer} = useStore(cart.store);
   const [entry, setEntry] = useState<TenderEntry>({method: 'cash', texts: {}});
   const [hasTriedToComplete, setHasTriedToComplete] = useState(false);
   const [isPickingCustomer, setIsPickingCustomer] = useState(false);
   const {tenders, settlement, amountDue, problem} = summarizeTenders(entry, totals.total, customer, format);
-  const checkout = useCheckout(salesDocId =>
+  // One amount is quick to type again, but part of a split may have been taken on the card terminal.
+  const markSaved = useLeaveGuard(tenders.length > 1, SPLIT_DISCARD_QUESTION);
+  const checkout = useCheckout(salesDocId => {
+    markSaved();
     navigation.reset({
       routes: [...navigation.getState().routes.slice(0, 1), {name: 'Receipt', params: {salesDocId}}],
-    } as Parameters<typeof navigation.reset>[0]),
-  );
+    } as Parameters<typeof navigation.reset>[0]);
+  });
   const setCustomer = useAction(cartText.changeAction, (customerId: string | null) => cart.setCustomer(customerId));
-  const hold = useHoldAction(navigation.popToTop);
+  const hold = useHoldAction(() => {
+    markSaved();
+    navigation.popToTop();
+  });
 
   function changeEntry(newEntry: TenderEntry): void {
     setEntry(newEntry);
@@ -84,7 +93,7 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
   );
   const tenderRows = (
     <TenderRows
-      tenders={tenders.filter(tender => isWide || tender.method !== entry.method)}
+      tenders={tenders.filter(tender => isTablet || tender.method !== entry.method)}
       entry={entry}
       onRemove={removeTender}
     />

@@ -9,27 +9,26 @@ import {Column, Row} from '../../components/Stack';
 import {paymentMethodNames} from '../../constants/strings/common';
 import {payment} from '../../constants/strings/pos';
 import {colors, radii, sizes, spacing} from '../../constants/theme';
-import {useIsWide} from '../../hooks/useWindowSize';
+import {useIsTablet} from '../../hooks/useWindowSize';
 import {useFormat} from '../../hooks/useSessionState';
 import type {TenderEntry} from './tenderEntry';
 import {TENDER_ICONS} from './TenderInput';
 
 export function TotalPanel({total, summary}: {total: number; summary: string}): ReactElement {
   const format = useFormat();
-  const isWide = useIsWide();
+  const isTablet = useIsTablet();
   return (
-    <Column gap="none" style={[styles.totalPanel, isWide && styles.wideTotalPanel]}>
-      {isWide && <AppText color="onPrimaryMuted">{payment.totalToPay}</AppText>}
+    <Column gap="none" style={[styles.totalPanel, isTablet && styles.largeTotalPanel]}>
+      {isTablet && <AppText color="onPrimaryMuted">{payment.totalToPay}</AppText>}
       <AppText
-        size="display"
+        size={isTablet ? 'displayLarge' : 'display'}
         weight="bold"
         color="onPrimary"
         numberOfLines={1}
-        adjustsFontSizeToFit
-        style={isWide && styles.wideTotal}>
+        adjustsFontSizeToFit>
         {format.formatMoney(total)}
       </AppText>
-      <AppText color="onPrimaryMuted" numberOfLines={isWide ? 2 : 1}>
+      <AppText color="onPrimaryMuted" numberOfLines={isTablet ? 2 : 1}>
         {summary}
       </AppText>
     </Column>
@@ -67,15 +66,15 @@ export function TenderRows({
 /** What is left to pay, or else the change due. */
 export function BalancePanel({settlement: {remaining, change}}: {settlement: Settlement}): ReactElement {
   const format = useFormat();
-  const isWide = useIsWide();
+  const isTablet = useIsTablet();
   const color = remaining > 0 ? 'warning' : 'success';
   return (
     <Row
-      style={[styles.balancePanel, isWide && styles.wideBalancePanel, {backgroundColor: colors[`${color}Container`]}]}>
-      <AppText size="title" weight="medium" color={color} style={styles.flexible}>
+      style={[styles.balancePanel, isTablet && styles.largeBalancePanel, {backgroundColor: colors[`${color}Container`]}]}>
+      <AppText size="title" weight="medium" color={color} style={styles.balanceLabel}>
         {remaining > 0 ? payment.leftToPay : payment.changeDue}
       </AppText>
-      <AppText size={isWide ? 'display' : 'heading'} weight="bold" color={color}>
+      <AppText size={isTablet ? 'display' : 'heading'} weight="bold" color={color}>
         {format.formatMoney(remaining > 0 ? remaining : change)}
       </AppText>
     </Row>
@@ -89,11 +88,11 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.primary,
   },
-  wideTotalPanel: {paddingHorizontal: spacing.lg, paddingVertical: spacing.lg},
-  wideTotal: {fontSize: 44, lineHeight: 58},
+  largeTotalPanel: {flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.lg, paddingVertical: spacing.lg},
   tenderRow: {minHeight: sizes.touchTarget},
   flexible: {flex: 1},
   untypedAmount: {marginRight: sizes.touchTarget + spacing.sm},
-  balancePanel: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.gutter, borderRadius: radii.control},
-  wideBalancePanel: {minHeight: 76},
+  balanceLabel: {flexGrow: 1},
+  balancePanel: {flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end', rowGap: 0, minHeight: sizes.touchTarget, paddingHorizontal: spacing.gutter, borderRadius: radii.control},
+  largeBalancePanel: {minHeight: 76},
 });

@@ -87,6 +87,26 @@ test('a sign-out declines the pending confirmation', async () => {
   expect(await answer).toBe(false);
 });
 
+test('leaving a split payment asks first', async () => {
+  renderApp(device);
+  await submitScanField(BARCODE);
+  await submitScanField('');
+  fireEvent.changeText(await screen.findByLabelText('Cash received'), '1');
+  await userEvent.press(screen.getByLabelText('Card'));
+  await userEvent.press(screen.getByLabelText('Back'));
+  expect(await screen.findByText('Discard this split payment?')).toBeOnTheScreen();
+});
+
+test('closing a line with an unapplied discount asks first', async () => {
+  renderApp(device);
+  await submitScanField(BARCODE);
+  await userEvent.press(await screen.findByText('View cart (1)'));
+  await userEvent.press(await screen.findByLabelText('Edit Oil <b>5 L</b>'));
+  fireEvent.changeText(await screen.findByLabelText('Discount'), '1');
+  await userEvent.press(screen.getByLabelText('Close'));
+  expect(await screen.findByText('Keep editing')).toBeOnTheScreen();
+});
+
 test("Share PDF hands the printer an invoice in which the product's name stays text", async () => {
   const sharePdf = jest.fn(async () => undefined);
   renderApp(device, {printer: {sharePdf}});

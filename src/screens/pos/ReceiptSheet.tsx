@@ -1,167 +1,156 @@
 import {settleTenders, type SalesDoc} from '@cratewell/domain';
-import {useEffect, useRef, type ReactElement} from 'react';
-import {StyleSheet, TextInput, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
 
 import {ActionMenu} from '../../components/ActionMenu';
 import {AppText} from '../../components/AppText';
-import {Badge} from '../../components/Badge';
-import {Button} from '../../components/Button';
-import {Card} from '../../components/Card';
+import {Button, ButtonRow} from '../../components/Button';
 import {IconDisc} from '../../components/EmptyState';
-import {MetaText} from '../../components/MetaText';
-import {ActionBar, QuerySheet, ScrollContent, Sheet} from '../../components/Sheet';
+import {Icon} from '../../components/Icon';
+import {ActionBar, QuerySheet, Sheet} from '../../components/Sheet';
 import {Column, Row} from '../../components/Stack';
-import {ValueRows} from '../../components/ValueRow';
-import {common, exporting} from '../../constants/strings/common';
+import {exporting} from '../../constants/strings/common';
 import {receipt} from '../../constants/strings/pos';
-import {colors} from '../../constants/theme';
+import {colors, radii, spacing} from '../../constants/theme';
 import {findRecord} from '../../database/records';
 import {renderInvoice} from '../../documents/invoiceDocument';
 import {renderReceipt} from '../../documents/receiptDocument';
-import {describeLine, listReceiptTotals} from '../../format/lines';
-import {usePosCart, useSession} from '../../hooks/contexts';
-import {useAction} from '../../hooks/useAction';
+import {useSession} from '../../hooks/contexts';
 import {useDocumentActions} from '../../hooks/useDocumentActions';
-import {useWarehouseName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
-import {useScanHandler} from '../../hooks/useScanHandler';
 import {useFormat} from '../../hooks/useSessionState';
+import {useIsShort, useIsTablet, useIsWide} from '../../hooks/useWindowSize';
 import type {SheetScreenProps} from '../../navigation/routes';
-import {useOverlays} from '../../store/overlays';
+import type {PrintableDocument} from '../../services/types';
+import {NextSaleListener} from './NextSaleListener';
+import {ReceiptCard} from './ReceiptCard';
 
-const RECEIPT_WIDTH = 560;
-
-function ReceiptCard({invoice}: {invoice: SalesDoc}): ReactElement {
+/** The change due, or the total when there is none. */
+function Outcome({invoice: {total, tenders}}: {invoice: SalesDoc}): ReactElement {
   const format = useFormat();
-  const getWarehouseName = useWarehouseName();
+  const isTablet = useIsTablet();
+  const isWide = useIsWide();
+  const isShort = useIsShort();
+  const {change} = settleTenders(total, tenders);
   return (
-    <Card>
-      <Row>
-        <AppText weight="medium" style={styles.flexible}>
-          {invoice.customerName ?? common.walkInCustomer}
-        </AppText>
-        <Badge tone={invoice.number ? 'info' : 'warning'} label={invoice.number ?? common.pendingNumber} />
-      </Row>
-      <MetaText
-        numberOfLines={2}
-        parts={[
-          format.formatDateTime(invoice.occurredAt),
-          getWarehouseName(invoice.warehouseId),
-          receipt.reference(invoice.shortReference),
-        ]}
-      />
-      <View style={styles.rule} />
-      {invoice.lines.map((line, index) => (
-        <Row key={index} gap="md" style={styles.line}>
-          <AppText style={styles.flexible}>{describeLine(line, format)}</AppText>
-          <AppText>{format.formatMoney(line.lineTotal)}</AppText>
+    <Column gap="sm" style={[styles.outcome, isTablet && styles.outcomePanel, isWide && styles.flexible]}>
+      {!isShort && <IconDisc icon="check" tone="success" />}
+      <AppText size="title" weight="medium">
+        {receipt.complete}
+      </AppText>
+      <AppText size={isTablet ? 'displayLarge' : 'display'} weight="bold" align="center">
+        {change > 0 ? receipt.change(format.formatMoney(change)) : format.formatMoney(total)}
+      </AppText>
+      {isTablet && (
+        <Row>
+          <Icon name="barcode-scan" color="textSecondary" />
+          <AppText color="textSecondary">{receipt.nextScan}</AppText>
         </Row>
-      ))}
-      <View style={styles.rule} />
-      <ValueRows values={listReceiptTotals(invoice, format)} />
-    </Card>
+      )}
+    </Column>
   );
 }
 
-/** An invisible input, because keys reach only a text input. Enter, or the next scan, starts a new sale. */
-function NextSaleListener({onNextSale}: {onNextSale(): void}): ReactElement {
-  const cart = usePosCart();
-  const inputRef = useRef<TextInput>(null);
-  const isCovered = useOverlays(state => state.dialogIds.length > 0);
-  const addScannedProduct = useAction(
-    receipt.nextSaleAction,
-    useScanHandler((choice, qty) => cart.addProduct(choice, qty)),
-  );
-
-  useEffect(() => {
-    if (!isCovered) {
-      inputRef.current?.focus();
-    }
-  }, [isCovered]);
-
-  return (
-    <TextInput
-      ref={inputRef}
-      aria-label={receipt.nextScan}
-      showSoftInputOnFocus={false}
-      autoCapitalize="none"
-      autoCorrect={false}
-      onSubmitEditing={({nativeEvent}) => {
-        addScannedProduct.run(nativeEvent.text.trim());
-        onNextSale();
-      }}
-      style={styles.hiddenInput}
-    />
-  );
-}
-
-export function ReceiptSheet({navigation, route: {params}}: SheetScreenProps<'Receipt'>): ReactElement {
+function Receipt({invoice}: {invoice: SalesDoc}): ReactElement {
+  const navigation = useNavigation();
   const session = useSession();
   const format = useFormat();
+  const isTablet = useIsTablet();
+  const isWide = useIsWide();
   const {sharePdf, print} = useDocumentActions();
+  const buildReceipt = (): PrintableDocument => renderReceipt(invoice, session.business, format);
+  const buildInvoice = (): PrintableDocument => renderInvoice(invoice, session.business, format);
+
+  const printReceipt = {
+    label: receipt.printReceipt,
+    icon: 'receipt-text-outline',
+    onPress: () => print.run(buildReceipt),
+  } as const;
+  const menu = (
+    <ActionMenu
+      variant="header"
+      icon="printer-outline"
+      label={exporting.print}
+      items={[
+        printReceipt,
+        {label: receipt.printInvoice, icon: 'file-document-outline', onPress: () => print.run(buildInvoice)},
+        {label: receipt.shareReceipt, icon: 'share-variant-outline', onPress: () => sharePdf.run(buildReceipt)},
+      ]}
+    />
+  );
+  const documentButtons = (
+    <>
+      {isTablet && <Button isLarge isFlexible variant="outline" isBusy={print.isRunning} {...printReceipt} />}
+      <Button
+        isLarge
+        isFlexible
+        variant="outline"
+        icon="share-variant-outline"
+        label={exporting.sharePdf}
+        isBusy={sharePdf.isRunning}
+        onPress={() => sharePdf.run(buildInvoice)}
+      />
+    </>
+  );
+  const newSaleButton = (
+    <Button isLarge isFlexible={!isWide} variant="commit" label={receipt.newSale} onPress={navigation.goBack} />
+  );
+  const actionBar = (
+    <ActionBar>
+      {documentButtons}
+      {newSaleButton}
+    </ActionBar>
+  );
+
+  return (
+    <Sheet title={receipt.title} actions={menu} footer={!isWide && actionBar}>
+      <NextSaleListener onNextSale={navigation.goBack} />
+      {isWide ? (
+        <Row gap="lg" isFlexible style={styles.panes}>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.flexible} contentContainerStyle={styles.pane}>
+            <ReceiptCard invoice={invoice} />
+          </ScrollView>
+          <Column isFlexible>
+            <Outcome invoice={invoice} />
+            <ButtonRow>{documentButtons}</ButtonRow>
+            {newSaleButton}
+          </Column>
+        </Row>
+      ) : (
+        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
+          <Outcome invoice={invoice} />
+          <ReceiptCard invoice={invoice} />
+        </ScrollView>
+      )}
+    </Sheet>
+  );
+}
+
+export function ReceiptSheet({route: {params}}: SheetScreenProps<'Receipt'>): ReactElement {
   const query = useLocalQuery(['receipt', params.salesDocId], ['salesDocs'], sql =>
     findRecord(sql, 'salesDocs', params.salesDocId),
   );
-
   return (
     <QuerySheet title={receipt.title} query={query}>
-      {invoice => {
-        const {change} = settleTenders(invoice.total, invoice.tenders);
-        const asReceipt = (): ReturnType<typeof renderReceipt> => renderReceipt(invoice, session.business, format);
-        const asInvoice = (): ReturnType<typeof renderInvoice> => renderInvoice(invoice, session.business, format);
-        return (
-          <Sheet
-            title={receipt.title}
-            actions={
-              <ActionMenu
-                variant="header"
-                icon="printer-outline"
-                label={exporting.print}
-                items={[
-                  {label: receipt.printReceipt, icon: 'receipt-text-outline', onPress: () => print.run(asReceipt)},
-                  {label: receipt.printInvoice, icon: 'file-document-outline', onPress: () => print.run(asInvoice)},
-                  {label: receipt.shareReceipt, icon: 'share-variant-outline', onPress: () => sharePdf.run(asReceipt)},
-                ]}
-              />
-            }
-            footer={
-              <ActionBar maxWidth={RECEIPT_WIDTH}>
-                <Button
-                  isLarge
-                  isFlexible
-                  variant="outline"
-                  icon="share-variant-outline"
-                  label={exporting.sharePdf}
-                  isBusy={sharePdf.isRunning}
-                  onPress={() => sharePdf.run(asInvoice)}
-                />
-                <Button isLarge isFlexible variant="commit" label={receipt.newSale} onPress={navigation.goBack} />
-              </ActionBar>
-            }>
-            <NextSaleListener onNextSale={navigation.goBack} />
-            <ScrollContent maxWidth={RECEIPT_WIDTH}>
-              <Column gap="sm" style={styles.outcome}>
-                <IconDisc icon="check" tone="success" />
-                <AppText size="title" weight="medium">
-                  {receipt.complete}
-                </AppText>
-                <AppText size="display" weight="bold" align="center">
-                  {change > 0 ? receipt.change(format.formatMoney(change)) : format.formatMoney(invoice.total)}
-                </AppText>
-              </Column>
-              <ReceiptCard invoice={invoice} />
-            </ScrollContent>
-          </Sheet>
-        );
-      }}
+      {invoice => <Receipt invoice={invoice} />}
     </QuerySheet>
   );
 }
 
 const styles = StyleSheet.create({
-  outcome: {alignItems: 'center'},
   flexible: {flex: 1},
-  line: {alignItems: 'flex-start'},
-  rule: {borderTopWidth: 1, borderColor: colors.primaryRule},
-  hiddenInput: {position: 'absolute', width: 1, height: 1, padding: 0, opacity: 0.02},
+  panes: {width: '100%', maxWidth: 1088, maxHeight: 860, alignSelf: 'center', alignItems: 'stretch', padding: spacing.lg},
+  pane: {flexGrow: 1},
+  column: {flexGrow: 1, gap: spacing.md, padding: spacing.gutter},
+  outcome: {alignItems: 'center', justifyContent: 'center'},
+  outcomePanel: {
+    minHeight: 340,
+    gap: spacing.md,
+    padding: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
 });

@@ -9,7 +9,7 @@ import {Row} from '../../components/Stack';
 import {paymentMethodNames} from '../../constants/strings/common';
 import {payment} from '../../constants/strings/pos';
 import {colors, fonts, radii, spacing, textSizes} from '../../constants/theme';
-import {useIsWide} from '../../hooks/useWindowSize';
+import {useIsTablet} from '../../hooks/useWindowSize';
 import {useFormat} from '../../hooks/useSessionState';
 import {useOverlays} from '../../store/overlays';
 import {setTenderText, type TenderEntry} from './tenderEntry';
@@ -29,13 +29,13 @@ interface TenderInputProps {
 /** The method, its amount and quick cash amounts. A hardware keyboard types into the amount. */
 export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputProps): ReactElement {
   const format = useFormat();
-  const isWide = useIsWide();
+  const isTablet = useIsTablet();
   const inputRef = useRef<TextInput>(null);
   const isCovered = useOverlays(state => state.dialogIds.length > 0);
   const {method} = entry;
   const text = entry.texts[method] ?? '';
   const changeText = (newText: string): void => onChange(setTenderText(entry, newText));
-  const cashAmountCount = (isWide ? 3 : 2) - (format.formatMoney(amountDue).length >= LONG_AMOUNT_LENGTH ? 1 : 0);
+  const cashAmountCount = (isTablet ? 3 : 2) - (format.formatMoney(amountDue).length >= LONG_AMOUNT_LENGTH ? 1 : 0);
   const cashAmounts =
     method === 'cash' ? getQuickCashAmounts(amountDue, format.currency).slice(0, cashAmountCount) : [];
 
@@ -48,11 +48,11 @@ export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputP
   return (
     <>
       <SegmentedControl
-        isLarge={isWide}
+        isLarge={isTablet}
         choices={(['cash', 'card', 'account'] as const).map(value => ({
           value,
           label: paymentMethodNames[value],
-          icon: isWide ? TENDER_ICONS[value] : undefined,
+          icon: isTablet ? TENDER_ICONS[value] : undefined,
         }))}
         value={method}
         onChange={newMethod => onChange({...entry, method: newMethod})}
@@ -70,7 +70,7 @@ export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputP
           value={text}
           onChangeText={changeText}
           onSubmitEditing={onSubmit}
-          style={[styles.amount, isWide && styles.largeAmount]}
+          style={[styles.amount, isTablet && styles.largeAmount]}
         />
       </Row>
       <ButtonRow>

@@ -1,6 +1,6 @@
 import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '@cratewell/domain';
 import {useState, type ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {Button} from '../../components/Button';
@@ -28,6 +28,10 @@ import {CartLines, CartTotals} from '../../widgets/CartLines';
 import {CustomerStrip} from '../../widgets/CustomerStrip';
 import {useLastPaidNote} from '../../widgets/useLastPaidNote';
 import {useOrderEditor, type OrderSource, type OrderValues} from './useOrderEditor';
+
+const SIDE_PANE_WIDTH = 400;
+/** The narrowest list whose lines have columns, at normal text size. */
+const MIN_COLUMNS_WIDTH = 600;
 
 interface OrderPartProps {
   cart: Cart;
@@ -70,12 +74,15 @@ function OrderFields({editor}: Pick<OrderPartProps, 'editor'>): ReactElement {
 
 function OrderLines({cart, warehouseId}: {cart: Cart; warehouseId: string}): ReactElement {
   const getNote = useLastPaidNote(cart);
+  const {width, fontScale} = useWindowDimensions();
+  const listWidth = useIsWide() ? width - SIDE_PANE_WIDTH : width;
   return (
     <Column gap="none" isFlexible>
       <AddProductStrip warehouseId={warehouseId} onAdd={(choice, qty) => cart.addProduct(choice, qty)} />
       <CartLines
         cart={cart}
         warehouseId={warehouseId}
+        hasColumns={listWidth >= MIN_COLUMNS_WIDTH * fontScale}
         getNote={getNote}
         empty={{icon: 'clipboard-text-outline', title: orderEditor.emptyTitle, message: orderEditor.emptyMessage}}
       />
@@ -163,7 +170,7 @@ export function OrderEditorSheet({route}: SheetScreenProps<'SalesOrderEditor'>):
 
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
-  sidePane: {width: 400, borderLeftWidth: 1, borderColor: colors.primaryRule, backgroundColor: colors.surface},
+  sidePane: {width: SIDE_PANE_WIDTH, borderLeftWidth: 1, borderColor: colors.primaryRule, backgroundColor: colors.surface},
   fields: {gap: spacing.md, padding: spacing.gutter},
   totals: {padding: spacing.gutter, borderTopWidth: 1, borderColor: colors.primaryRule},
 });

@@ -8,7 +8,7 @@ import {Card} from '../../components/Card';
 import {Notice} from '../../components/Notice';
 import {ActionBar, QuerySheet, ScrollContent, Sheet} from '../../components/Sheet';
 import {Column} from '../../components/Stack';
-import {ValueRows} from '../../components/ValueRow';
+import {IconRow, ValueRows} from '../../components/ValueRow';
 import {exporting} from '../../constants/strings/common';
 import {shiftForms, shiftReport} from '../../constants/strings/wholesale';
 import {colors, radii, spacing, tones} from '../../constants/theme';
@@ -23,7 +23,7 @@ import {
 } from '../../format/shifts';
 import {useSession} from '../../hooks/contexts';
 import {useDocumentActions} from '../../hooks/useDocumentActions';
-import {useIsWide} from '../../hooks/useWindowSize';
+import {useIsTablet, useIsWide} from '../../hooks/useWindowSize';
 import {useMemberName, useWarehouseName} from '../../hooks/useLookups';
 import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
@@ -66,6 +66,7 @@ function StatusPanel({shift}: {shift: CurrentShift}): ReactElement {
 function ShiftReport({shift}: {shift: CurrentShift}): ReactElement {
   const session = useSession();
   const format = useFormat();
+  const isTablet = useIsTablet();
   const isWide = useIsWide();
   const {sharePdf, print} = useDocumentActions();
   const [isCounting, setIsCounting] = useState(false);
@@ -76,6 +77,12 @@ function ShiftReport({shift}: {shift: CurrentShift}): ReactElement {
   const note = shift.closing?.note;
   const renderReport = (): PrintableDocument => renderShiftReport(shift, details, session.business, format);
 
+  const drawerCards = (
+    <>
+      <SectionCard section={drawer} />
+      <SectionCard section={cashMovements} />
+    </>
+  );
   const buttons = shift.closing ? (
     <>
       <Button
@@ -101,22 +108,20 @@ function ShiftReport({shift}: {shift: CurrentShift}): ReactElement {
   return (
     <Sheet title={shiftReport.title} footer={<ActionBar>{buttons}</ActionBar>}>
       <ScrollContent maxWidth={REPORT_WIDTH}>
-        <Column style={isWide && styles.columns}>
-          <Column isFlexible={isWide}>
+        <Column style={isTablet && styles.columns}>
+          <Column isFlexible={isTablet}>
             <StatusPanel shift={shift} />
             {shift.hasUnsentChanges && (
               <Notice tone="warning" icon="cloud-off-outline" message={shiftReport.unsynced} />
             )}
             {lateChanges && <Notice tone="info" message={lateChanges} />}
             <SectionCard section={{title: shiftReport.details, rows: details}}>
-              {note && <AppText selectable>{note}</AppText>}
+              {note && <IconRow icon="note-text-outline" text={note} />}
             </SectionCard>
+            {!isWide && drawerCards}
           </Column>
-          <Column isFlexible={isWide}>
-            <SectionCard section={drawer} />
-            <SectionCard section={cashMovements} />
-          </Column>
-          <Column isFlexible={isWide}>
+          {isWide && <Column isFlexible>{drawerCards}</Column>}
+          <Column isFlexible={isTablet}>
             {tenders.map(section => (
               <SectionCard key={section.title} section={section} />
             ))}

@@ -43,8 +43,8 @@ export function useShiftTables(): ShiftTables {
       },
     ],
     getSummary: shift => ({
-      title: getMemberName(shift.userId),
-      details: [formatOpening(shift), getWarehouseName(shift.warehouseId)],
+      title: formatOpening(shift),
+      details: [getMemberName(shift.userId), getWarehouseName(shift.warehouseId)],
       amount: formatSales(shift),
       badge: describeShiftStatus(shift, format),
     }),
