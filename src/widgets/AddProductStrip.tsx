@@ -15,7 +15,7 @@ interface AddProductStripProps {
   onAdd(choice: ProductChoice, qty: number): Promise<void>;
 }
 
-/** Adds a line to a sales or purchase order, by a scan or from the product picker. */
+/** Adds a line to a cart or a purchase order, by a scan or from the product picker. */
 export function AddProductStrip({warehouseId, onAdd}: AddProductStripProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const addScannedProduct = useScanHandler(onAdd);

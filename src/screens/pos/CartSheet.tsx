@@ -5,12 +5,17 @@ import {Sheet} from '../../components/Sheet';
 import {Column, Row} from '../../components/Stack';
 import {cartText} from '../../constants/strings/pos';
 import {colors} from '../../constants/theme';
+import {usePosCart} from '../../hooks/contexts';
+import {useWarehouseId} from '../../hooks/useSessionState';
 import {useIsShort, useIsTablet} from '../../hooks/useWindowSize';
 import type {SheetScreenProps} from '../../navigation/routes';
+import {AddProductStrip} from '../../widgets/AddProductStrip';
 import {CartCheckout, CartContent} from './CartPane';
 
-/** The cart of a narrow window, which has no room for a second pane. */
+/** The cart of a narrow window, which has no room for a second pane. On an upright tablet it also takes scans. */
 export function CartSheet({navigation}: SheetScreenProps<'Cart'>): ReactElement {
+  const cart = usePosCart();
+  const warehouseId = useWarehouseId();
   const isShort = useIsShort();
   const isTablet = useIsTablet();
   const checkout = <CartCheckout isHorizontal={isTablet} onHeld={navigation.goBack} />;
@@ -18,6 +23,9 @@ export function CartSheet({navigation}: SheetScreenProps<'Cart'>): ReactElement 
     <Sheet title={cartText.title} background="surface" footer={!isShort && checkout}>
       <Row gap="none" isFlexible style={styles.panes}>
         <Column gap="none" isFlexible>
+          {isTablet && (
+            <AddProductStrip warehouseId={warehouseId} onAdd={(choice, qty) => cart.addProduct(choice, qty)} />
+          )}
           <CartContent hasColumns={isTablet} />
         </Column>
         {isShort && (

@@ -18,6 +18,8 @@ export const TENDER_ICONS = {cash: 'cash', card: 'credit-card-outline', account:
 
 /** From this many characters, the row has room for one quick cash amount fewer. */
 const LONG_AMOUNT_LENGTH = 10;
+/** From this many characters, a phone's amount field has no room for its label. */
+const LONG_INPUT_LENGTH = 7;
 
 interface TenderInputProps {
   entry: TenderEntry;
@@ -34,6 +36,8 @@ export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputP
   const isCovered = useOverlays(state => state.dialogIds.length > 0);
   const {method} = entry;
   const text = entry.texts[method] ?? '';
+  const placeholder = format.formatMoneyInput(amountDue);
+  const isLabelShown = isTablet || (text || placeholder).length < LONG_INPUT_LENGTH;
   const changeText = (newText: string): void => onChange(setTenderText(entry, newText));
   const cashAmountCount = (isTablet ? 3 : 2) - (format.formatMoney(amountDue).length >= LONG_AMOUNT_LENGTH ? 1 : 0);
   const cashAmounts =
@@ -58,14 +62,14 @@ export function TenderInput({entry, amountDue, onChange, onSubmit}: TenderInputP
         onChange={newMethod => onChange({...entry, method: newMethod})}
       />
       <Row style={styles.amountBox}>
-        <AppText color="textSecondary">{payment.amountLabels[method]}</AppText>
+        <AppText color="textSecondary">{isLabelShown ? payment.amountLabels[method] : format.currencySymbol}</AppText>
         <TextInput
           ref={inputRef}
           aria-label={payment.amountLabels[method]}
           showSoftInputOnFocus={false}
           submitBehavior="submit"
           blurOnSubmit={false}
-          placeholder={format.formatMoneyInput(amountDue)}
+          placeholder={placeholder}
           placeholderTextColor={colors.textSecondary}
           value={text}
           onChangeText={changeText}
