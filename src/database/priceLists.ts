@@ -9,6 +9,7 @@ import {
   type PriceList,
   type Product,
   type ProductCost,
+  type ProductPrices,
 } from '@cratewell/domain';
 import {delay, uniq} from 'es-toolkit';
 
@@ -67,6 +68,13 @@ export function listSellingUnits(product: Product, productCost: ProductCost | nu
   }));
 }
 
+/** Returns the breaks of one pack, or of single units when `pack` is null, by quantity. */
+export function listPackBreaks(productPrices: ProductPrices | null | undefined, pack: Pack | null): PriceBreak[] {
+  return (productPrices?.priceBreaks ?? [])
+    .filter(({packId}) => packId === (pack?.id ?? null))
+    .sort((a, b) => a.minQty - b.minQty);
+}
+
 async function loadSellingUnits(sql: SqlReader, products: readonly Product[]): Promise<SellingUnit[]> {
   const costsById = await getRecords(
     sql,
@@ -107,10 +115,9 @@ async function loadPriceRows(sql: SqlReader, terms: PriceListTerms, products: re
   );
   return (await loadSellingUnits(sql, products)).flatMap(sellingUnit => {
     const {product, pack} = sellingUnit;
-    const breakRows = (pricesById.get(getPricesId(terms.id, product.id))?.priceBreaks ?? [])
-      .filter(({packId}) => packId === (pack?.id ?? null))
-      .sort((a, b) => a.minQty - b.minQty)
-      .map(({minQty, unitPrice}) => ({...sellingUnit, minQty, unitPrice, isPriceBreak: true}));
+    const breakRows = listPackBreaks(pricesById.get(getPricesId(terms.id, product.id)), pack).map(
+      ({minQty, unitPrice}) => ({...sellingUnit, minQty, unitPrice, isPriceBreak: true}),
+    );
     const percentageRow = buildPercentageRow(sellingUnit, -terms.discountBp);
     const isPercentageCharged = product.active && breakRows.every(row => row.minQty > 1);
     return isPercentageCharged && isBelowCost(percentageRow) ? [percentageRow, ...breakRows] : breakRows;

@@ -56,7 +56,7 @@ export function CartLineDialog({line: {input, product, pricing}, onApply, onClos
   const isValid = preview !== null && !discountError;
   const quotedPrice = preview?.quote.unitPrice ?? usualPrice;
 
-  function apply(lineChanges: Partial<CartLineInput>): void {
+  function applyChanges(lineChanges: Partial<CartLineInput>): void {
     onClose();
     onApply(lineChanges);
   }
@@ -73,7 +73,7 @@ export function CartLineDialog({line: {input, product, pricing}, onApply, onClos
   }
 
   const applyIfValid = (): void =>
-    void (isValid && apply({...changes, priceOverride: priceOverride === quotedPrice ? null : priceOverride}));
+    void (isValid && applyChanges({...changes, priceOverride: priceOverride === quotedPrice ? null : priceOverride}));
   const packChoices = product.packs.map(pack => ({
     value: pack.id,
     label: `${pack.name} (${format.formatQty(pack.unitCount)})`,
@@ -89,7 +89,7 @@ export function CartLineDialog({line: {input, product, pricing}, onApply, onClos
             variant="outline"
             icon="trash-can-outline"
             label={common.remove}
-            onPress={() => apply({qty: 0})}
+            onPress={() => applyChanges({qty: 0})}
           />
           <Button isFlexible label={cartText.apply} isDisabled={!isValid} onPress={applyIfValid} />
         </>

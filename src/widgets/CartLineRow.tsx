@@ -38,7 +38,8 @@ function LineDetails({cart, line, hasColumns, warehouseId, note}: CartLineRowPro
     cartText.priceEach(format.formatMoney(salesLine.unitPrice), describeLineUnit(salesLine, format)),
     priceSource,
   ];
-  const otherParts = [salesLine.packId !== null && cartText.unitsInPacks(format.formatQty(toUnits(salesLine))), note];
+  const hasSeveralPacks = salesLine.packId !== null && salesLine.qty !== 1;
+  const otherParts = [hasSeveralPacks && cartText.unitsInPacks(format.formatQty(toUnits(salesLine))), note];
   return (
     <>
       <MetaText numberOfLines={3} parts={hasColumns ? [...priceParts, ...otherParts] : priceParts} />
@@ -67,7 +68,11 @@ export const CartLineRow = memo(function CartLineRow(props: CartLineRowProps): R
     </AppText>
   );
   const amount = (
-    <AppText size="label" weight="bold" align="right" style={hasColumns && [styles.amountColumn, styles.ignoresTouches]}>
+    <AppText
+      size="label"
+      weight="bold"
+      align="right"
+      style={hasColumns && [styles.amountColumn, styles.ignoresTouches]}>
       {format.formatMoney(salesLine.lineTotal)}
     </AppText>
   );

@@ -73,7 +73,7 @@ export function CustomerPickerDialog({
     searchRecords(sql, 'customers', {text}, page),
   );
 
-  function select(customerId: string | null): void {
+  function selectCustomer(customerId: string | null): void {
     onClose();
     onSelect(customerId);
   }
@@ -92,17 +92,19 @@ export function CustomerPickerDialog({
         details: [phone ?? email],
         amount: balance === 0 ? undefined : format.formatMoney(balance),
       })}
-      onPress={customer => select(customer.id)}
+      onPress={customer => selectCustomer(customer.id)}
       empty={{icon: 'account-group-outline', title: customerStrip.emptyTitle}}
       actions={
         <>
           {noCustomerLabel !== undefined && (
-            <Button isFlexible variant="outline" label={noCustomerLabel} onPress={() => select(null)} />
+            <Button isFlexible variant="outline" label={noCustomerLabel} onPress={() => selectCustomer(null)} />
           )}
           {allowsNewCustomer && (
             <Button isFlexible icon="plus" label={customerStrip.add} onPress={() => setIsAdding(true)} />
           )}
-          {isAdding && <QuickAddDialog initialName={text} onAdded={select} onClose={() => setIsAdding(false)} />}
+          {isAdding && (
+            <QuickAddDialog initialName={text} onAdded={selectCustomer} onClose={() => setIsAdding(false)} />
+          )}
         </>
       }
     />

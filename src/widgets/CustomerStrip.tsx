@@ -28,9 +28,7 @@ function CreditSummary({customer: {balance, creditLimit}}: {customer: Customer})
       {(creditLeft < 0 ? customerStrip.overLimit : customerStrip.creditLeft)(format.formatMoney(Math.abs(creditLeft)))}
     </AppText>
   );
-  return (
-    <MetaText numberOfLines={2} parts={[owed, creditLimit === 0 && balance <= 0 ? customerStrip.noCredit : credit]} />
-  );
+  return <MetaText parts={[owed, creditLimit === 0 && balance <= 0 ? customerStrip.noCredit : credit]} />;
 }
 
 /** A cart's customer with their balance and credit left. Pressing it opens the picker. */

@@ -61,7 +61,8 @@ export function OverrideDialog<Name extends OperationName>({
   const [pin, setPin] = useState('');
   const [errors, setErrors] = useState<{reason?: string; manager?: string; pin?: string}>({});
   const managerId = chosenManagerId ?? (managers.length === 1 ? managers[0]?.id : null) ?? null;
-  const obstacle = needsPin && (isOffline ? overrideText.offline : managers.length === 0 && overrideText.noManagers);
+  const unavailableMessage =
+    needsPin && (isOffline ? overrideText.offline : managers.length === 0 && overrideText.noManagers);
 
   const approve = useAction(overrideText.action, async () => {
     const inputErrors = {
@@ -91,7 +92,7 @@ export function OverrideDialog<Name extends OperationName>({
   });
 
   const unlistedCount = causes.length - MAX_LISTED_CAUSES;
-  const mainButton = obstacle
+  const mainButton = unavailableMessage
     ? alternative
     : {label: overrideText.approve, isBusy: approve.isRunning, onPress: approve.run};
   return (
@@ -111,8 +112,8 @@ export function OverrideDialog<Name extends OperationName>({
           ...(unlistedCount > 0 ? [overrideText.andMore(unlistedCount)] : []),
         ].join('\n')}
       />
-      {obstacle ? (
-        <Notice tone="neutral" message={obstacle} />
+      {unavailableMessage ? (
+        <Notice tone="neutral" message={unavailableMessage} />
       ) : (
         <FieldOrder>
           <TextField

@@ -50,7 +50,6 @@ export function getAccountHistoryLayout(
         render: row => (
           <MetaText
             size="body"
-            numberOfLines={2}
             parts={[
               <AppText key="title" weight="medium">
                 {row.title}

@@ -105,7 +105,7 @@ export const orderEditor = {
   editTitle: (number: string): string => `Edit ${number}`,
   action: 'save the order',
   loadAction: 'load the order',
-  scanPlaceholder: 'Scan or type a code',
+  scanPlaceholder: 'Scan or type SKU',
   addProduct: 'Add product',
   addAction: 'add the product',
   emptyTitle: 'No items yet',
@@ -123,7 +123,7 @@ export const orderEditor = {
 };
 
 export const invoicing = {
-  title: (number: string): string => `Invoice ${number}`,
+  title: (number: string): string => `Invoice order ${number}`,
   action: 'invoice the order',
   listTitle: 'Ship now',
   selectAll: 'All',

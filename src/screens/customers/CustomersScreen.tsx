@@ -17,6 +17,7 @@ import {accounts} from '../../constants/strings/accounts';
 import {common} from '../../constants/strings/common';
 import {customerEditor, customerList} from '../../constants/strings/customers';
 import {customerStrip} from '../../constants/strings/pos';
+import type {ColorName} from '../../constants/theme';
 import {listOwingAccounts} from '../../database/accounts';
 import type {SqlReader} from '../../database/Database';
 import {searchRecords, type OffsetPage} from '../../database/search';
@@ -53,13 +54,17 @@ async function listCustomers(
     .slice(page.offset, page.offset + page.limit);
 }
 
+function getBalanceColor(balance: number): ColorName {
+  return balance < 0 ? 'success' : 'text';
+}
+
 function getSummary(customer: Customer, format: Formatter, today: string): RowSummary {
   const {overdue} = calculateAccountAgeing(customer, today);
   return {
     title: customer.name,
     details: [customer.phone ?? customer.email],
     amount: format.formatMoney(customer.balance),
-    amountColor: customer.balance < 0 ? 'success' : 'text',
+    amountColor: getBalanceColor(customer.balance),
     badge: getOverdueBadge(overdue, format),
   };
 }
@@ -99,8 +104,11 @@ function buildColumns(format: Formatter, today: string): TableColumn<Customer>[]
       header: accounts.balance,
       width: 112,
       isNumeric: true,
-      weight: 'bold',
-      render: ({balance}) => format.formatMoney(balance),
+      render: ({balance}) => (
+        <AppText weight="bold" color={getBalanceColor(balance)}>
+          {format.formatMoney(balance)}
+        </AppText>
+      ),
     },
   ];
 }

@@ -34,7 +34,7 @@ export function StatementDialog({customer, onClose}: {customer: Customer; onClos
   const history = useAccountHistory(customer, period.from);
   const isReversed = period.to < period.from;
 
-  async function render(): Promise<PrintableDocument> {
+  async function buildStatement(): Promise<PrintableDocument> {
     return renderStatement({customer, period, entries: await readAllItems(history)}, session.business, format);
   }
 
@@ -50,14 +50,14 @@ export function StatementDialog({customer, onClose}: {customer: Customer; onClos
             label={exporting.print}
             isDisabled={isReversed}
             isBusy={print.isRunning}
-            onPress={() => print.run(render)}
+            onPress={() => print.run(buildStatement)}
           />
           <Button
             isFlexible
             label={exporting.sharePdf}
             isDisabled={isReversed}
             isBusy={sharePdf.isRunning}
-            onPress={() => sharePdf.run(render)}
+            onPress={() => sharePdf.run(buildStatement)}
           />
         </>
       }>

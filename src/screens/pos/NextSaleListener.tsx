@@ -28,18 +28,18 @@ export function NextSaleListener({onNextSale}: {onNextSale(): void}): ReactEleme
 
   return (
     <View aria-hidden style={styles.hidden}>
-    <TextInput
-      ref={inputRef}
-      testID="next-sale-input"
-      showSoftInputOnFocus={false}
-      autoCapitalize="none"
-      autoCorrect={false}
-      onSubmitEditing={({nativeEvent}) => {
-        addScannedProduct.run(nativeEvent.text.trim());
-        onNextSale();
-      }}
-    />
-</View>
+      <TextInput
+        ref={inputRef}
+        testID="next-sale-input"
+        showSoftInputOnFocus={false}
+        autoCapitalize="none"
+        autoCorrect={false}
+        onSubmitEditing={({nativeEvent}) => {
+          addScannedProduct.run(nativeEvent.text.trim());
+          onNextSale();
+        }}
+      />
+    </View>
   );
 }
 

@@ -16,9 +16,7 @@ type PaymentSlots = Record<
 function TabletLayout(slots: PaymentSlots): ReactElement {
   const isWide = useIsWide();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="always"
-      contentContainerStyle={[styles.panes, isWide && styles.widePanes]}>
+    <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={[styles.panes, isWide && styles.widePanes]}>
       <Column gap="gutter" style={isWide ? styles.summaryPane : styles.summaryRow}>
         <View style={!isWide && styles.half}>{slots.totalPanel}</View>
         <Card title={payment.payments} style={isWide ? styles.flexible : styles.half}>
@@ -83,7 +81,15 @@ export function PaymentLayout(slots: PaymentSlots): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  panes: {flexGrow: 1, width: '100%', maxWidth: 1088, maxHeight: 1280, alignSelf: 'center', gap: spacing.lg, padding: spacing.lg},
+  panes: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 1088,
+    maxHeight: 1280,
+    alignSelf: 'center',
+    gap: spacing.lg,
+    padding: spacing.lg,
+  },
   widePanes: {maxHeight: 860, flexDirection: 'row'},
   // High enough for all three tenders, so that the keypad does not move when one is added.
   summaryRow: {minHeight: 284, flexDirection: 'row'},

@@ -70,7 +70,11 @@ export function BalancePanel({settlement: {remaining, change}}: {settlement: Set
   const color = remaining > 0 ? 'warning' : 'success';
   return (
     <Row
-      style={[styles.balancePanel, isTablet && styles.largeBalancePanel, {backgroundColor: colors[`${color}Container`]}]}>
+      style={[
+        styles.balancePanel,
+        isTablet && styles.largeBalancePanel,
+        {backgroundColor: colors[`${color}Container`]},
+      ]}>
       <AppText size="title" weight="medium" color={color} style={styles.balanceLabel}>
         {remaining > 0 ? payment.leftToPay : payment.changeDue}
       </AppText>
@@ -93,6 +97,14 @@ const styles = StyleSheet.create({
   flexible: {flex: 1},
   untypedAmount: {marginRight: sizes.touchTarget + spacing.sm},
   balanceLabel: {flexGrow: 1},
-  balancePanel: {flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end', rowGap: 0, minHeight: sizes.touchTarget, paddingHorizontal: spacing.gutter, borderRadius: radii.control},
+  balancePanel: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    rowGap: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.gutter,
+    borderRadius: radii.control,
+  },
   largeBalancePanel: {minHeight: 76},
 });

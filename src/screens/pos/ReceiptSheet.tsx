@@ -27,14 +27,14 @@ import {NextSaleListener} from './NextSaleListener';
 import {ReceiptCard} from './ReceiptCard';
 
 /** The change due, or the total when there is none. */
-function Outcome({invoice: {total, tenders}}: {invoice: SalesDoc}): ReactElement {
+function SaleResult({invoice: {total, tenders}}: {invoice: SalesDoc}): ReactElement {
   const format = useFormat();
   const isTablet = useIsTablet();
   const isWide = useIsWide();
   const isShort = useIsShort();
   const {change} = settleTenders(total, tenders);
   return (
-    <Column gap="sm" style={[styles.outcome, isTablet && styles.outcomePanel, isWide && styles.flexible]}>
+    <Column gap="sm" style={[styles.result, isTablet && styles.resultPanel, isWide && styles.flexible]}>
       {!isShort && <IconDisc icon="check" tone="success" />}
       <AppText size="title" weight="medium">
         {receipt.complete}
@@ -112,14 +112,14 @@ function Receipt({invoice}: {invoice: SalesDoc}): ReactElement {
             <ReceiptCard invoice={invoice} />
           </ScrollView>
           <Column isFlexible>
-            <Outcome invoice={invoice} />
+            <SaleResult invoice={invoice} />
             <ButtonRow>{documentButtons}</ButtonRow>
             {newSaleButton}
           </Column>
         </Row>
       ) : (
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.column}>
-          <Outcome invoice={invoice} />
+          <SaleResult invoice={invoice} />
           <ReceiptCard invoice={invoice} />
         </ScrollView>
       )}
@@ -140,11 +140,18 @@ export function ReceiptSheet({route: {params}}: SheetScreenProps<'Receipt'>): Re
 
 const styles = StyleSheet.create({
   flexible: {flex: 1},
-  panes: {width: '100%', maxWidth: 1088, maxHeight: 860, alignSelf: 'center', alignItems: 'stretch', padding: spacing.lg},
+  panes: {
+    width: '100%',
+    maxWidth: 1088,
+    maxHeight: 860,
+    alignSelf: 'center',
+    alignItems: 'stretch',
+    padding: spacing.lg,
+  },
   pane: {flexGrow: 1},
   column: {flexGrow: 1, gap: spacing.md, padding: spacing.gutter},
-  outcome: {alignItems: 'center', justifyContent: 'center'},
-  outcomePanel: {
+  result: {alignItems: 'center', justifyContent: 'center'},
+  resultPanel: {
     minHeight: 340,
     gap: spacing.md,
     padding: spacing.lg,

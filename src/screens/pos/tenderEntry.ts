@@ -13,7 +13,7 @@ import {payment} from '../../constants/strings/pos';
 import {describeRefusal} from '../../format/describeError';
 import type {Formatter} from '../../format/Formatter';
 
-/** No note is this large, so such change means that a barcode was scanned into the amount. */
+/** Change of at least this many major units means that a barcode was scanned into the amount. */
 const IMPLAUSIBLE_CHANGE_MAJOR_UNITS = 1_000_000;
 
 /** What the user has typed for each method, and which one they are editing. */

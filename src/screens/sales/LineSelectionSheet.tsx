@@ -51,7 +51,7 @@ function SelectableLineRow({
             {line.name}
           </AppText>
           <MetaText parts={[cartText.priceEach(format.formatMoney(line.unitPrice), describeLineUnit(line, format))]} />
-          <MetaText numberOfLines={2} parts={details} />
+          <MetaText parts={details} />
           {warning && <MetaText color="error" weight="medium" parts={[warning]} />}
         </Column>
         <Stepper

@@ -170,7 +170,12 @@ export function OrderEditorSheet({route}: SheetScreenProps<'SalesOrderEditor'>):
 
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
-  sidePane: {width: SIDE_PANE_WIDTH, borderLeftWidth: 1, borderColor: colors.primaryRule, backgroundColor: colors.surface},
+  sidePane: {
+    width: SIDE_PANE_WIDTH,
+    borderLeftWidth: 1,
+    borderColor: colors.primaryRule,
+    backgroundColor: colors.surface,
+  },
   fields: {gap: spacing.md, padding: spacing.gutter},
   totals: {padding: spacing.gutter, borderTopWidth: 1, borderColor: colors.primaryRule},
 });

@@ -100,7 +100,7 @@ function ReturnForm({invoice, creditNotes}: {invoice: SalesDoc; creditNotes: rea
 
   async function postReturn(): Promise<void> {
     const payload = {id, invoiceId: invoice.id, lines: selections, refundMethod, warehouseId, note, shiftId};
-    // On a phone the refund method can be below the fold, so the question repeats it.
+    // On a phone the refund method can be scrolled out of view, so the confirmation repeats it.
     const refundText = refundAmount > 0 ? `\n${describeRefund(refundMethod)}: ${format.formatMoney(refundAmount)}` : '';
     const message = returns.confirmMessage(totalText) + refundText;
     if (!can('override')) {

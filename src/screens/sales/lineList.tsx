@@ -36,10 +36,7 @@ export function buildLineList(lines: readonly NotedLine[], format: Formatter): D
             <AppText weight="medium" numberOfLines={2}>
               {line.name}
             </AppText>
-            <MetaText
-              numberOfLines={2}
-              parts={[line.sku, describeLineUnit(line, format), describeDiscount(line), line.note]}
-            />
+            <MetaText parts={[line.sku, describeLineUnit(line, format), describeDiscount(line), line.note]} />
           </>
         ),
       },

@@ -73,7 +73,7 @@ function buildViewQueries(
   return view === 'all' ? [salesDocs, creditNotes] : [salesDocs];
 }
 
-async function readEach(
+async function readPages(
   session: Session,
   queries: readonly SalesQuery[],
   after: FieldValue[] | null,
@@ -94,7 +94,7 @@ async function readMergedPage(
   if (!query) {
     return {items: [], isFromCache: false, nextCursor: null};
   }
-  const page = await readEach(session, queries, after, limit);
+  const page = await readPages(session, queries, after, limit);
   const getSortKey = (record: SalesRecord): string => getCursor(query, record).join(' ');
   const items = orderBy(page.items, [getSortKey], [query.direction]).slice(0, limit);
   return {...page, items, nextCursor: getNextCursor(query, items, limit)};
@@ -134,7 +134,7 @@ export async function readSalesPage(
   const referenceQueries = buildReferenceQueries(session, filter.text);
   const [page, referencePage, queuedDocs] = await Promise.all([
     readMergedPage(session, listQueries, after, limit),
-    readEach(session, referenceQueries, null, limit),
+    readPages(session, referenceQueries, null, limit),
     listPendingRecords(session.database, 'salesDocs'),
   ]);
   const salesDocQueries = [...listQueries, ...referenceQueries].filter(query => query.collection === 'salesDocs');

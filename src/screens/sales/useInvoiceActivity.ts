@@ -4,7 +4,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {getServerTopics, useSessionQuery} from '../../hooks/useQueries';
 import {readPage} from '../../sync/remoteReads';
 
-const WHOLE_HISTORY = {limit: 1000};
+const ACTIVITY_PAGE = {limit: 1000};
 
 export interface InvoiceActivity {
   creditNotes: CreditNote[];
@@ -18,8 +18,8 @@ export function useInvoiceActivity(invoiceId: string, {isEnabled = true} = {}): 
     getServerTopics('creditNotes', 'payments'),
     async session => {
       const [creditNotes, payments] = await Promise.all([
-        readPage(session, QUERIES.creditNotesByDate({where: {invoiceId}}), WHOLE_HISTORY),
-        readPage(session, QUERIES.paymentsByTime({where: {docId: invoiceId}}), WHOLE_HISTORY),
+        readPage(session, QUERIES.creditNotesByDate({where: {invoiceId}}), ACTIVITY_PAGE),
+        readPage(session, QUERIES.paymentsByTime({where: {docId: invoiceId}}), ACTIVITY_PAGE),
       ]);
       return {creditNotes: creditNotes.items, payments: payments.items};
     },

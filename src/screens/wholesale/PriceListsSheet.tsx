@@ -59,7 +59,11 @@ export function PriceListsSheet({navigation}: SheetScreenProps<'PriceLists'>): R
     <Sheet
       title={priceLists.title}
       actions={
-        <HeaderPill icon="percent-outline" label={repricing.shortTitle} onPress={() => navigation.navigate('Reprice')} />
+        <HeaderPill
+          icon="percent-outline"
+          label={repricing.shortTitle}
+          onPress={() => navigation.navigate('Reprice')}
+        />
       }
       footer={list.items.length > 0 && <TotalsBar summary={priceLists.listCount(list.items.length)} />}>
       <FilterStrip

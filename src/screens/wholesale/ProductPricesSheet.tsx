@@ -11,7 +11,7 @@ import {
 import {useNavigation} from '@react-navigation/native';
 import {upperFirst} from 'es-toolkit';
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
@@ -25,8 +25,14 @@ import {Notice} from '../../components/Notice';
 import {QuerySheet} from '../../components/Sheet';
 import {Column, Row} from '../../components/Stack';
 import {priceLists, prices} from '../../constants/strings/wholesale';
-import {spacing} from '../../constants/theme';
-import {buildPercentageRow, isBelowCost, listSellingUnits, type PriceRow} from '../../database/priceLists';
+import {spacing, textSizes} from '../../constants/theme';
+import {
+  buildPercentageRow,
+  isBelowCost,
+  listPackBreaks,
+  listSellingUnits,
+  type PriceRow,
+} from '../../database/priceLists';
 import {findRecord} from '../../database/records';
 import {useSubmitOperation} from '../../hooks/useAction';
 import {useEditor, type Editor} from '../../hooks/useEditor';
@@ -53,6 +59,7 @@ interface ProductPricesData {
 
 function PriceBreakFields({editor, index, cost}: {editor: PricesEditor; index: number; cost: number}): ReactElement {
   const format = useFormat();
+  const labelHeight = textSizes.caption.lineHeight * useWindowDimensions().fontScale;
   const priceBreaks = editor.bindField('priceBreaks');
   const minQty = editor.bindField(`priceBreaks.${index}.minQty`);
   const unitPrice = editor.bindField(`priceBreaks.${index}.unitPrice`);
@@ -73,7 +80,7 @@ function PriceBreakFields({editor, index, cost}: {editor: PricesEditor; index: n
         <Column isFlexible>
           <NumberField kind="money" label={prices.price} {...unitPrice} />
         </Column>
-        <Column style={styles.removeButton}>
+        <Column style={[styles.removeButton, {paddingTop: labelHeight}]}>
           <IconButton
             icon="trash-can-outline"
             label={prices.removePrice}
@@ -99,7 +106,6 @@ function SellingUnitCard({editor, percentageRow}: {editor: PricesEditor; percent
   return (
     <Card title={upperFirst(describeSellingUnit(percentageRow, format))} accessory={badge && <Badge {...badge} />}>
       <MetaText
-        numberOfLines={2}
         parts={[
           prices.labelledAmount(prices.standardPrice, format.formatMoney(standardPrice)),
           unitPrice !== standardPrice && prices.labelledAmount(prices.discountedPrice, format.formatMoney(unitPrice)),
@@ -127,11 +133,7 @@ function ProductPricesEditor({priceList, product, productCost, productPrices}: P
   const sellingUnits = listSellingUnits(product, productCost);
   // Grouping by pack also drops the breaks of a deleted pack, which the server would refuse.
   const toValues = (record: ProductPrices | null): PricesEditor['values'] => ({
-    priceBreaks: sellingUnits.flatMap(({pack}) =>
-      (record?.priceBreaks ?? [])
-        .filter(({packId}) => packId === (pack?.id ?? null))
-        .sort((a, b) => a.minQty - b.minQty),
-    ),
+    priceBreaks: sellingUnits.flatMap(({pack}) => listPackBreaks(record, pack)),
   });
   const editor = useEditor({
     actionName: prices.saveAction,
@@ -184,6 +186,6 @@ export function ProductPricesSheet({route}: SheetScreenProps<'ProductPrices'>): 
 
 const styles = StyleSheet.create({
   fields: {alignItems: 'flex-start'},
-  removeButton: {marginTop: spacing.lg, marginRight: -spacing.sm},
+  removeButton: {marginTop: 6, marginRight: -spacing.sm},
   addButton: {alignSelf: 'flex-start', marginTop: spacing.xs},
 });

@@ -21,17 +21,17 @@ const MAX_SKIPPED_NAMES = 5;
 export function RepriceSheet({navigation}: SheetScreenProps<'Reprice'>): ReactElement {
   const session = useSession();
   const format = useFormat();
-  const {data: unfinished} = useLocalQuery(['unfinishedRepricing'], ['settings'], findUnfinishedRepricing);
+  const {data: unfinishedRequest} = useLocalQuery(['unfinishedRepricing'], ['settings'], findUnfinishedRepricing);
   const [progress, setProgress] = useState(0);
-  const [outcome, setOutcome] = useState<{request: Repricing; skippedNames: string[]} | null>(null);
+  const [result, setResult] = useState<{request: Repricing; skippedNames: string[]} | null>(null);
   const describeChange = ({category, changeBp}: Repricing): string =>
     repricing.describeChange(category, format.formatPercent(Math.abs(changeBp)), changeBp > 0);
 
-  const post = useAction(repricing.action, async (request: Repricing) =>
-    setOutcome({request, skippedNames: await runRepricing(session, request, setProgress)}),
+  const repriceAction = useAction(repricing.action, async (request: Repricing) =>
+    setResult({request, skippedNames: await runRepricing(session, request, setProgress)}),
   );
 
-  const abandon = useAction(repricing.abandonAction, async () => {
+  const discardAction = useAction(repricing.abandonAction, async () => {
     const {abandonTitle: title, abandonMessage: message, abandon: confirmLabel} = repricing;
     if (await requestConfirmation({title, message, confirmLabel, isDestructive: true})) {
       await discardRepricing(session);
@@ -41,12 +41,12 @@ export function RepriceSheet({navigation}: SheetScreenProps<'Reprice'>): ReactEl
   async function confirmAndPost(request: Repricing): Promise<void> {
     const message = repricing.confirmMessage(request.lines.length);
     if (await requestConfirmation({title: describeChange(request), message, confirmLabel: repricing.confirm})) {
-      post.run(request);
+      repriceAction.run(request);
     }
   }
 
-  if (outcome) {
-    const {request, skippedNames} = outcome;
+  if (result) {
+    const {request, skippedNames} = result;
     const skippedMessage = repricing.skippedMessage(
       skippedNames.slice(0, MAX_SKIPPED_NAMES),
       skippedNames.length - MAX_SKIPPED_NAMES,
@@ -63,29 +63,29 @@ export function RepriceSheet({navigation}: SheetScreenProps<'Reprice'>): ReactEl
       </Sheet>
     );
   }
-  if (post.isRunning) {
+  if (repriceAction.isRunning) {
     return (
       <Sheet title={repricing.title}>
         <ScrollContent>
           <Card title={repricing.running}>
             <ProgressBar label={repricing.running} fraction={progress} />
-            <AppText color="textSecondary">{unfinished && describeChange(unfinished)}</AppText>
+            <AppText color="textSecondary">{unfinishedRequest && describeChange(unfinishedRequest)}</AppText>
           </Card>
         </ScrollContent>
       </Sheet>
     );
   }
-  if (unfinished) {
+  if (unfinishedRequest) {
     return (
       <Sheet title={repricing.title}>
         <EmptyState
           icon="progress-alert"
           tone="warning"
           title={repricing.interruptedTitle}
-          message={repricing.interruptedMessage(describeChange(unfinished))}
+          message={repricing.interruptedMessage(describeChange(unfinishedRequest))}
           actions={[
-            {label: repricing.resume, onPress: () => post.run(unfinished)},
-            {label: repricing.abandon, onPress: abandon.run},
+            {label: repricing.resume, onPress: () => repriceAction.run(unfinishedRequest)},
+            {label: repricing.abandon, onPress: discardAction.run},
           ]}
         />
       </Sheet>
