@@ -1,11 +1,12 @@
 import type {Role} from '@cratewell/domain';
-import type {CallableFunction, CallableRequest} from 'firebase-functions/https';
 
 import {inviteMember, setOverridePin} from '../../functions/src';
 import {getAccounts} from '../../functions/src/firebaseAdmin';
 import type {Caller} from '../../functions/src/runner/authorization';
 import {TEST_PASSWORD} from '../support/ApiClient';
 import {SAMPLE_LOGINS, SAMPLE_MANAGER_PIN} from './logins';
+
+type CallableRequest = Parameters<typeof inviteMember.run>[0];
 
 export async function getCaller(role: Role): Promise<Caller> {
   const {uid, customClaims} = await getAccounts().getUserByEmail(SAMPLE_LOGINS[role].email);
@@ -14,12 +15,12 @@ export async function getCaller(role: Role): Promise<Caller> {
 
 /** Runs a callable's handler in this process, whose clock the sample sets. */
 async function runCallable<Response>(
-  callable: CallableFunction<unknown, Promise<Response>>,
+  callable: {run(request: CallableRequest): Promise<Response>},
   role: Role,
   data: unknown,
 ): Promise<Response> {
   const {userId: uid, businessId} = await getCaller(role);
-  return callable.run({data, auth: {uid, token: {businessId, role}}} as unknown as CallableRequest<unknown>);
+  return callable.run({data, auth: {uid, token: {businessId, role}}} as unknown as CallableRequest);
 }
 
 /** Invites one member for each other role. The cashier works only in `mainWarehouseId`. */
