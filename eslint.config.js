@@ -29,6 +29,11 @@ const SERVER_CODE = {
 };
 const NATIVE_ADAPTERS = {regex: 'services/native', message: 'Only index.js imports the native adapters.'};
 
+const RAW_TEXT = {
+  selector: ':matches(JSXFragment, JSXElement[openingElement.name.name!=/Text$/]) > JSXExpressionContainer > Literal',
+  message: 'A device throws on a string outside a Text component, which the preview accepts.',
+};
+
 function restrictImports(files, patterns) {
   return {files, ignores: TEST_FILES, rules: {'no-restricted-imports': ['error', {patterns}]}};
 }
@@ -64,7 +69,12 @@ module.exports = defineConfig(
   {
     files: ['src/**', 'dev/**/*.tsx'],
     plugins: {'react-hooks': reactHooks},
-    rules: {'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error', 'no-console': 'error'},
+    rules: {
+      'react-hooks/rules-of-hooks': 'error',
+      'react-hooks/exhaustive-deps': 'error',
+      'no-console': 'error',
+      'no-restricted-syntax': ['error', RAW_TEXT],
+    },
   },
   restrictImports(['src/*.{ts,tsx}'], [NON_SHIPPING, SERVER_CODE, NATIVE_ADAPTERS]),
   APP_LAYERS.map(restrictLayer),

@@ -120,4 +120,9 @@ test('a clerk in an empty business, and then with long names and large quantitie
   await app.pressButton('Start again');
   await app.pressButton('Discard');
   await expect(app.getText('Nothing to move yet')).toBeVisible();
+  await app.pressButton('Back');
+  await app.chooseMenuItem('Stock actions', 'Count stock');
+  await app.pressButton('Start counting');
+  await expect(app.getRow(name)).toBeVisible();
+  await app.takeScreenshot('inventory-count-clerk');
 });

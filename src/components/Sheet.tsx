@@ -19,6 +19,8 @@ export interface SheetProps {
   /** An `ActionBar` or a `TotalsBar`. */
   footer?: ReactNode;
   background?: 'page' | 'surface';
+  /** For a sheet that shows toasts in one of its panes. */
+  hasOwnToastHost?: boolean;
   children: ReactNode;
 }
 

@@ -5,6 +5,7 @@ import {AppText} from '../components/AppText';
 import {ButtonRow} from '../components/Button';
 import {ActionBar, Sheet, type SheetProps} from '../components/Sheet';
 import {Column} from '../components/Stack';
+import {ToastHost} from '../components/ToastHost';
 import {ValueRow} from '../components/ValueRow';
 import {colors, spacing} from '../constants/theme';
 import type {LabelledValue} from '../format/LabelledValue';
@@ -63,11 +64,12 @@ export function LineEntrySheet({
     </ActionBar>
   );
   return (
-    <Sheet {...sheetProps} footer={!isWide && actionBar}>
+    <Sheet {...sheetProps} hasOwnToastHost footer={!isWide && actionBar}>
       <View style={styles.panes}>
         <Column gap="none" isFlexible>
           {strip}
           {isWide ? renderLines(null, null) : renderLines(header, footer)}
+          <ToastHost />
         </Column>
         {isWide && (
           <View style={styles.sidePane}>

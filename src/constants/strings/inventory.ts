@@ -189,7 +189,7 @@ export const counting = {
   pauseStep: 'Stop whenever you like: the count is kept on this device, and selling can go on.',
   applyStep: 'You review the differences before stock changes. Products that you skip are left alone.',
   approvalStep: 'A manager reviews the differences before stock changes. Products that you skip are left alone.',
-  inProgress: 'You have a count in progress.',
+  inProgress: 'Count in progress',
   resume: 'Continue',
   removeLine: 'Leave uncounted',
   packs: 'In packs',

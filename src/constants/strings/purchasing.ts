@@ -146,6 +146,8 @@ export const receiving = {
   deliveryCount: (deliveryCount: number): string => formatCount(deliveryCount, 'delivery', 'deliveries'),
   scanPlaceholder: 'Scan what has arrived',
   progress: (tickedCount: number, lineCount: number): string => `${tickedCount} of ${lineCount}`,
+  scanHint: 'Scan each item or case, or tap a circle to tick off a whole line.',
+  pauseHint: 'Stop whenever you like: the count is kept on this device.',
   progressLabel: 'Lines ticked off',
   tickOff: (name: string): string => `Tick off ${name}`,
   receiveAll: 'Receive all',
@@ -164,8 +166,7 @@ export const receiving = {
   notOnOrder: (name: string): string => `${name} isn’t on this order.`,
   exceedsOrder: (name: string): string => `That is more ${name} than is still on order.`,
   partOfPack: (name: string, pack: string): string => `${name} was ordered by the ${pack}. Scan that, or use +.`,
-  receivedElsewhere:
-    'Someone else has received part of this order since you started. Check that you aren’t counting the same goods.',
+  receivedElsewhere: 'Someone else has received some of these goods since you started.',
   recount: 'Count again',
   started: 'Count started',
   discard: 'Discard count',

@@ -119,7 +119,7 @@ export function AdjustStockSheet({route, navigation}: SheetScreenProps<'AdjustSt
           </Row>
         </Field>
       </FieldRow>
-      <TextField isOptional label={inventory.note} {...bindField('note')} />
+
       {onHand !== undefined && (
         <Card>
           <ValueRow label={adjusting.onHandNow} value={format.formatQty(onHand)} />
@@ -131,6 +131,7 @@ export function AdjustStockSheet({route, navigation}: SheetScreenProps<'AdjustSt
           />
         </Card>
       )}
+      <TextField isOptional label={inventory.note} {...bindField('note')} />
       {!canApply && <Notice tone="info" message={adjusting.needsApproval} />}
       {isPickerOpen && (
         <ProductPickerDialog

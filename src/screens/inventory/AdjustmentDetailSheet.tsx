@@ -15,6 +15,7 @@ import {Badge} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
 import {FieldRow} from '../../components/fields/Field';
+import {HeaderAction} from '../../components/Header';
 import {Notice} from '../../components/Notice';
 import {ActionBar, QuerySheet, ScrollContent, Sheet} from '../../components/Sheet';
 import {IconRow, ValueRow} from '../../components/ValueRow';
@@ -104,18 +105,19 @@ function SingleAdjustmentSheet({adjustment, line}: {adjustment: StockAdjustment;
   const currentCost = useRecord('productCosts', status === 'pending' ? productId : null).data;
   const value = postedCost ? 0 - postedCost.totalCost : currentCost && calculateCost(qty, currentCost.avgCostScaled);
   return (
-    <Sheet title={movementNames.adjust} footer={buttons && <ActionBar>{buttons}</ActionBar>}>
+    <Sheet
+      title={movementNames.adjust}
+      actions={
+        <HeaderAction
+          icon="package-variant-closed"
+          label={reviews.viewProduct}
+          onPress={() => navigate('ProductDetail', {productId})}
+        />
+      }
+      footer={buttons && <ActionBar>{buttons}</ActionBar>}>
       <ScrollContent>
         <FieldRow>
-          <Card
-            title={line.name}
-            accessory={
-              <Button
-                variant="text"
-                label={reviews.viewProduct}
-                onPress={() => navigate('ProductDetail', {productId})}
-              />
-            }>
+          <Card title={line.name}>
             <AppText size="display" weight="bold" color={getChangeColor(qty)}>
               {format.formatSignedQty(qty)}
               <AppText color="textSecondary">{` ${line.unit}`}</AppText>

@@ -1,5 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
@@ -115,13 +116,14 @@ export function CountingSheet({draft, submitCount}: CountingSheetProps): ReactEl
       }
       footer={
         <ActionBar>
-          <Column gap="xs" isFlexible>
+          <Column gap="xs" style={styles.progress}>
             <AppText size="caption" weight="medium" color="textSecondary">
               {progress}
             </AppText>
             <ProgressBar fraction={countedCount / productCount} label={progress} />
           </Column>
           <Button
+            isFlexible
             variant={canReview ? 'primary' : 'commit'}
             label={canReview ? counting.review : adjusting.submit}
             isDisabled={countedCount === 0}
@@ -172,3 +174,7 @@ export function CountingSheet({draft, submitCount}: CountingSheetProps): ReactEl
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  progress: {flexGrow: 1, flexBasis: 140},
+});

@@ -1,5 +1,5 @@
 import type {Warehouse} from '@cratewell/domain';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 
 import {toChoices} from '../../components/Chip';
 import {FieldRow} from '../../components/fields/Field';
@@ -7,12 +7,18 @@ import {SelectField} from '../../components/fields/SelectField';
 import {transferring} from '../../constants/strings/inventory';
 import type {Editor} from '../../hooks/useEditor';
 import {useAssignedWarehouses} from '../../hooks/useLookups';
+import {useIsWide} from '../../hooks/useWindowSize';
 import {findOnlyDestinationId, listDestinations, type TransferValues} from './transferForm';
 
 interface TransferRouteFieldsProps {
   editor: Editor<TransferValues>;
   /** Every active warehouse. The source must also be one of the member's own. */
   warehouses: readonly Warehouse[];
+}
+
+/** Side by side above the lines, and stacked in the narrow side pane of a wide window. */
+function RouteLayout({children}: {children: ReactNode}): ReactNode {
+  return useIsWide() ? children : <FieldRow isCompact>{children}</FieldRow>;
 }
 
 export function TransferRouteFields({editor, warehouses}: TransferRouteFieldsProps): ReactElement {
@@ -28,7 +34,7 @@ export function TransferRouteFields({editor, warehouses}: TransferRouteFieldsPro
   }
 
   return (
-    <FieldRow isCompact>
+    <RouteLayout>
       <SelectField
         label={transferring.from}
         choices={toChoices(sourceWarehouses)}
@@ -40,6 +46,6 @@ export function TransferRouteFields({editor, warehouses}: TransferRouteFieldsPro
         choices={toChoices(listDestinations(warehouses, source.value))}
         {...destination}
       />
-    </FieldRow>
+    </RouteLayout>
   );
 }

@@ -48,6 +48,13 @@ function LineRow({line, supplierId, qtyError, costError, onChange}: EditorLineRo
     onChange(changePack(line, line.packs.find(pack => pack.id === packId) ?? null, supplierId));
   }
 
+  const removeButton = (
+    <IconButton
+      icon="trash-can-outline"
+      label={orderEditor.removeLine(line.name)}
+      onPress={() => onChange({...line, qtyOrdered: 0})}
+    />
+  );
   const lineTotal = (
     <AppText size="label" weight="bold">
       {format.formatMoney(getLineTotal(line))}
@@ -55,7 +62,6 @@ function LineRow({line, supplierId, qtyError, costError, onChange}: EditorLineRo
   );
   return (
     <Column gap="sm" style={[styles.row, isInline && styles.inlineRow]}>
-      {' '}
       <Column gap="xs" isFlexible={isInline}>
         <Row gap="md" style={styles.topAligned}>
           <AppText size="label" weight="medium" numberOfLines={2} style={styles.flexible}>
@@ -63,14 +69,17 @@ function LineRow({line, supplierId, qtyError, costError, onChange}: EditorLineRo
           </AppText>
           {!isInline && lineTotal}
         </Row>
-        <MetaText
-          numberOfLines={2}
-          parts={[
-            line.sku,
-            line.packId !== null && cartText.unitsInPacks(format.formatQty(units)),
-            lastCost !== null && orderEditor.lastCost(format.formatMoney(lastCost)),
-          ]}
-        />
+        <Row>
+          <MetaText
+            style={styles.flexible}
+            parts={[
+              line.sku,
+              line.packId !== null && cartText.unitsInPacks(format.formatQty(units)),
+              lastCost !== null && orderEditor.lastCost(format.formatMoney(lastCost)),
+            ]}
+          />
+          {!isInline && <View style={styles.stackedRemove}>{removeButton}</View>}
+        </Row>
         {line.packs.length > 0 && (
           <Row style={styles.packs}>
             <ChoiceChips choices={packChoices} value={line.packId} onChange={choosePack} />
@@ -88,7 +97,6 @@ function LineRow({line, supplierId, qtyError, costError, onChange}: EditorLineRo
           </View>
         </Field>
         <Column isFlexible={!isInline} style={isInline && {width: INLINE_COST_WIDTH * fontScale}}>
-          {' '}
           <NumberField
             kind="money"
             label={orderEditor.costPer(line.packName ?? line.unit)}
@@ -98,13 +106,7 @@ function LineRow({line, supplierId, qtyError, costError, onChange}: EditorLineRo
           />
         </Column>
         {isInline && <View style={styles.inlineTotal}>{lineTotal}</View>}
-        <View style={styles.remove}>
-          <IconButton
-            icon="trash-can-outline"
-            label={orderEditor.removeLine(line.name)}
-            onPress={() => onChange({...line, qtyOrdered: 0})}
-          />
-        </View>
+        {isInline && <View style={styles.inlineRemove}>{removeButton}</View>}
       </Row>
     </Column>
   );
@@ -133,5 +135,6 @@ const styles = StyleSheet.create({
   flexible: {flex: 1},
   packs: {flexWrap: 'wrap', paddingTop: spacing.xs},
   stepper: {paddingVertical: 2},
-  remove: {paddingTop: spacing.lg, marginRight: -spacing.sm},
+  inlineRemove: {paddingTop: spacing.lg, marginRight: -spacing.sm},
+  stackedRemove: {marginVertical: -spacing.sm, marginRight: -spacing.md},
 });

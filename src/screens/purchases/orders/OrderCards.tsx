@@ -37,7 +37,6 @@ export function OrderFiguresCard({order}: {order: PurchaseOrder}): ReactElement 
       <ValueRow emphasis="strong" label={purchases.ordered} value={format.formatMoney(total)} />
       {order.sentAt !== null && (
         <>
-          {' '}
           <ValueRow label={purchases.received} value={formatFigure(receivedTotal)} />
           <ValueRow
             label={billedTax > 0 ? orderDetail.billedWithTax(format.formatMoney(billedTax)) : purchases.billed}

@@ -115,8 +115,8 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
         }
         details={
           <>
-            {order.billed > 0 && <OrderBillsCard purchaseOrderId={purchaseOrderId} />}{' '}
-            <OrderFactsCard order={order} />{' '}
+            {order.billed > 0 && <OrderBillsCard purchaseOrderId={purchaseOrderId} />}
+            <OrderFactsCard order={order} />
           </>
         }
         buttons={buttons.length > 0 && buttons}

@@ -117,7 +117,11 @@ function OrderForm({
         }
         summary={
           <>
-            <SupplierField {...supplierField} onChange={chooseSupplier} />
+            <SupplierField
+              {...supplierField}
+              error={supplierField.error && orderEditor.chooseSupplier}
+              onChange={chooseSupplier}
+            />
             {warehouses.length > 1 && (
               <SelectField
                 label={orderEditor.deliverTo}

@@ -83,7 +83,7 @@ function buildColumns(format: Formatter, getWarehouseName: GetWarehouseName): Ta
     {header: purchases.number, width: 88, color: 'textSecondary', render: order => order.number},
     {header: purchases.date, width: 88, render: order => format.formatRelativeDate(order.date)},
     {header: purchases.supplier, weight: 'medium', render: order => order.supplierName},
-    {header: purchases.warehouse, width: 110, render: order => getWarehouseName(order.warehouseId)},
+    {header: purchases.warehouse, width: 120, render: order => getWarehouseName(order.warehouseId)},
     {
       header: purchases.expected,
       width: 104,
@@ -97,7 +97,7 @@ function buildColumns(format: Formatter, getWarehouseName: GetWarehouseName): Ta
       },
     },
     {header: purchases.status, width: 104, render: order => <Badge {...getOrderBadge(order)} />},
-    {header: common.total, width: 104, isNumeric: true, weight: 'bold', render: ({total}) => format.formatMoney(total)},
+    {header: common.total, width: 124, isNumeric: true, weight: 'bold', render: ({total}) => format.formatMoney(total)},
   ];
 }
 

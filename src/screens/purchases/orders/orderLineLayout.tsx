@@ -57,7 +57,7 @@ export function getOrderLineLayout(
       {header: purchases.unitCost, width: 80, isNumeric: true, render: line => format.formatMoney(line.unitCost)},
       {
         header: purchases.amount,
-        width: 96,
+        width: 124,
         isNumeric: true,
         weight: 'bold',
         render: line => format.formatMoney(line.lineTotal),

@@ -36,26 +36,6 @@ export function DeliveryLineRow({
   const isCountable = isOpen && remainingQty > 0;
   const isTicked = countedQty >= remainingQty;
   const isInline = useHasInlineControls();
-  const name = (
-    <AppText size="label" weight="medium" numberOfLines={2}>
-      {line.name}
-    </AppText>
-  );
-  const progressSize = isInline ? 'body' : 'caption';
-  const progress = (
-    <MetaText
-      size={progressSize}
-      parts={[
-        isCountable && (
-          <AppText size={progressSize} weight="bold">
-            {orderDetail.toCome(format.formatQty(remainingQty))}
-          </AppText>
-        ),
-        (line.qtyReceived > 0 || !isCountable) &&
-          purchases.receivedOf(format.formatQty(line.qtyReceived), format.formatQty(line.qtyOrdered)),
-      ]}
-    />
-  );
 
   return (
     <Row gap="xs" style={[styles.row, isHighlighted && styles.highlighted]}>
@@ -72,15 +52,22 @@ export function DeliveryLineRow({
           color={isTicked ? 'success' : countedQty > 0 ? 'warning' : 'inputBorder'}
         />
       </Touchable>
-      <Column gap="none" isFlexible>
-        {!isInline && name}
+      <Column gap="xs" isFlexible style={isInline && styles.inlineContent}>
+        <Column gap="none" isFlexible={isInline}>
+          <AppText size="label" weight="medium" numberOfLines={2}>
+            {line.name}
+          </AppText>
+          <MetaText parts={[line.sku, describeLineUnit(line, format)]} />
+        </Column>
         <Row>
-          <Column gap="none" isFlexible>
-            {isInline && name}
-            <MetaText parts={[line.sku, describeLineUnit(line, format)]} />
-            {!isInline && progress}
+          <Column gap="none" isFlexible={!isInline} style={isInline && styles.inlineProgress}>
+            {isCountable && <AppText weight="bold">{orderDetail.toCome(format.formatQty(remainingQty))}</AppText>}
+            {(line.qtyReceived > 0 || !isCountable) && (
+              <MetaText
+                parts={[purchases.receivedOf(format.formatQty(line.qtyReceived), format.formatQty(line.qtyOrdered))]}
+              />
+            )}
           </Column>
-          {isInline && progress}
           <View style={isInline && styles.inlineControl}>
             {isCountable ? (
               <Stepper name={line.name} value={countedQty} max={remainingQty} onChange={onChange} />
@@ -103,6 +90,8 @@ const styles = StyleSheet.create({
     borderColor: colors.divider,
     backgroundColor: colors.surface,
   },
+  inlineContent: {flexDirection: 'row', alignItems: 'center', gap: spacing.gutter},
+  inlineProgress: {alignItems: 'flex-end'},
   inlineControl: {minWidth: 150, alignItems: 'flex-end'},
   highlighted: {backgroundColor: colors.warningContainer},
   checkbox: {width: sizes.touchTarget, height: sizes.touchTarget, alignItems: 'center', justifyContent: 'center'},

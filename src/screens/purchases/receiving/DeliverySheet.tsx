@@ -12,7 +12,7 @@ import {ProgressBar} from '../../../components/ProgressBar';
 import {ScanField} from '../../../components/ScanField';
 import {QuerySheet} from '../../../components/Sheet';
 import {Column} from '../../../components/Stack';
-import {ValueRow} from '../../../components/ValueRow';
+import {IconRow, ValueRow} from '../../../components/ValueRow';
 import {VirtualList} from '../../../components/VirtualList';
 import {orderDetail, purchases, receiving} from '../../../constants/strings/purchasing';
 import {findDelivery, getReceiptDraftKey} from '../../../database/deliveries';
@@ -92,7 +92,6 @@ function LoadedDelivery({delivery, storedLines}: LoadedDeliveryProps): ReactElem
   );
   const strip = (
     <>
-      {' '}
       {isOpen && <FilterStrip search={<ScanField placeholder={receiving.scanPlaceholder} onSubmit={scanCode} />} />}
       {delivery.status === 'received' && <Notice isBanner tone="success" message={receiving.complete} />}
       {delivery.status === 'closed' && <Notice isBanner tone="neutral" message={receiving.closed} />}
@@ -121,13 +120,22 @@ function LoadedDelivery({delivery, storedLines}: LoadedDeliveryProps): ReactElem
         }
         strip={strip}
         summary={<DeliverySummary delivery={delivery} count={count} />}
+        details={
+          isOpen && (
+            <>
+              <IconRow icon="barcode-scan" text={receiving.scanHint} />
+              <IconRow icon="pause-circle-outline" text={receiving.pauseHint} />
+            </>
+          )
+        }
         buttons={isOpen && buttons}
-        renderLines={header => (
+        renderLines={(header, footer) => (
           <VirtualList
             ref={listRef}
             data={delivery.lines}
             keyExtractor={(_, index) => String(index)}
             ListHeaderComponent={header}
+            ListFooterComponent={footer}
             renderItem={({item, index}) => (
               <DeliveryLineRow
                 key={index}
