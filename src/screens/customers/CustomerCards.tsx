@@ -10,7 +10,7 @@ import {accounts} from '../../constants/strings/accounts';
 import {customerEditor} from '../../constants/strings/customers';
 import {invoiceText} from '../../constants/strings/pos';
 import {useRecord} from '../../hooks/useQueries';
-import {useIsTablet, useIsWide} from '../../hooks/useWindowSize';
+import {useIsShort, useIsTablet, useIsWide} from '../../hooks/useWindowSize';
 import {AgeingCard, BalanceCard} from '../../widgets/AccountCards';
 
 function ContactCard({customer}: {customer: Customer}): ReactElement {
@@ -29,10 +29,11 @@ function ContactCard({customer}: {customer: Customer}): ReactElement {
   );
 }
 
-/** A customer's balance, ageing and details: in two columns on an upright tablet, and otherwise in one. */
+/** A customer's balance, ageing and details: in two columns on an upright tablet or a phone on its side. */
 export function CustomerCards({customer}: {customer: Customer}): ReactElement {
   const isWide = useIsWide();
-  const hasTwoColumns = useIsTablet() && !isWide;
+  const isTablet = useIsTablet();
+  const hasTwoColumns = useIsShort() || (isTablet && !isWide);
   return (
     <Column style={hasTwoColumns && styles.columns}>
       <Column isFlexible={hasTwoColumns}>

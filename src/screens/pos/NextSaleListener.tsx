@@ -7,11 +7,17 @@ import {useAction} from '../../hooks/useAction';
 import {useScanHandler} from '../../hooks/useScanHandler';
 import {useOverlays} from '../../store/overlays';
 
+interface NextSaleListenerProps {
+  /** True while the system's print or share sheet has the focus, which the input takes back afterwards. */
+  isPaused: boolean;
+  onNextSale(): void;
+}
+
 /**
  * Starts a new sale on Enter or on the next scan. Keys reach only a text input, so this is one that
  * neither a touch nor a screen reader can reach; the New sale button serves both.
  */
-export function NextSaleListener({onNextSale}: {onNextSale(): void}): ReactElement {
+export function NextSaleListener({isPaused, onNextSale}: NextSaleListenerProps): ReactElement {
   const cart = usePosCart();
   const inputRef = useRef<TextInput>(null);
   const isCovered = useOverlays(state => state.dialogIds.length > 0);
@@ -21,10 +27,10 @@ export function NextSaleListener({onNextSale}: {onNextSale(): void}): ReactEleme
   );
 
   useEffect(() => {
-    if (!isCovered) {
+    if (!isCovered && !isPaused) {
       inputRef.current?.focus();
     }
-  }, [isCovered]);
+  }, [isCovered, isPaused]);
 
   return (
     <View aria-hidden style={styles.hidden}>

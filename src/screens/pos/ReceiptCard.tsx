@@ -1,6 +1,6 @@
 import type {SalesDoc} from '@cratewell/domain';
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Badge} from '../../components/Badge';
@@ -16,11 +16,11 @@ import {useWarehouseName} from '../../hooks/useLookups';
 import {useFormat} from '../../hooks/useSessionState';
 import {useIsTablet} from '../../hooks/useWindowSize';
 
-export function ReceiptCard({invoice}: {invoice: SalesDoc}): ReactElement {
+export function ReceiptCard({invoice, style}: {invoice: SalesDoc; style?: ViewStyle}): ReactElement {
   const format = useFormat();
   const getWarehouseName = useWarehouseName();
   return (
-    <Card style={useIsTablet() && styles.tabletCard}>
+    <Card style={[useIsTablet() && styles.tabletCard, style]}>
       <Row>
         <AppText weight="medium" style={styles.flexible}>
           {invoice.customerName ?? common.walkInCustomer}
@@ -48,7 +48,7 @@ export function ReceiptCard({invoice}: {invoice: SalesDoc}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  tabletCard: {flexGrow: 1, gap: spacing.md, padding: spacing.lg},
+  tabletCard: {gap: spacing.md, padding: spacing.lg},
   flexible: {flex: 1},
   line: {alignItems: 'flex-start'},
   rule: {borderTopWidth: 1, borderColor: colors.primaryRule},

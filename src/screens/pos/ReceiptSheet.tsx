@@ -30,11 +30,10 @@ import {ReceiptCard} from './ReceiptCard';
 function SaleResult({invoice: {total, tenders}}: {invoice: SalesDoc}): ReactElement {
   const format = useFormat();
   const isTablet = useIsTablet();
-  const isWide = useIsWide();
   const isShort = useIsShort();
   const {change} = settleTenders(total, tenders);
   return (
-    <Column gap="sm" style={[styles.result, isTablet && styles.resultPanel, isWide && styles.flexible]}>
+    <Column gap="sm" style={[styles.result, isTablet && styles.resultPanel, (isTablet || isShort) && styles.growing]}>
       {!isShort && <IconDisc icon="check" tone="success" />}
       <AppText size="title" weight="medium">
         {receipt.complete}
@@ -57,7 +56,8 @@ function Receipt({invoice}: {invoice: SalesDoc}): ReactElement {
   const session = useSession();
   const format = useFormat();
   const isTablet = useIsTablet();
-  const isWide = useIsWide();
+  const isShort = useIsShort();
+  const hasPanes = useIsWide() || isShort;
   const {sharePdf, print} = useDocumentActions();
   const buildReceipt = (): PrintableDocument => renderReceipt(invoice, session.business, format);
   const buildInvoice = (): PrintableDocument => renderInvoice(invoice, session.business, format);
@@ -94,7 +94,7 @@ function Receipt({invoice}: {invoice: SalesDoc}): ReactElement {
     </>
   );
   const newSaleButton = (
-    <Button isLarge isFlexible={!isWide} variant="commit" label={receipt.newSale} onPress={navigation.goBack} />
+    <Button isLarge isFlexible={!hasPanes} variant="commit" label={receipt.newSale} onPress={navigation.goBack} />
   );
   const actionBar = (
     <ActionBar>
@@ -104,12 +104,12 @@ function Receipt({invoice}: {invoice: SalesDoc}): ReactElement {
   );
 
   return (
-    <Sheet title={receipt.title} actions={menu} footer={!isWide && actionBar}>
-      <NextSaleListener onNextSale={navigation.goBack} />
-      {isWide ? (
-        <Row gap="lg" isFlexible style={styles.panes}>
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.flexible} contentContainerStyle={styles.pane}>
-            <ReceiptCard invoice={invoice} />
+    <Sheet title={receipt.title} actions={menu} footer={!hasPanes && actionBar}>
+      <NextSaleListener isPaused={print.isRunning || sharePdf.isRunning} onNextSale={navigation.goBack} />
+      {hasPanes ? (
+        <Row gap="lg" isFlexible style={[styles.panes, isShort && styles.shortPanes]}>
+          <ScrollView keyboardShouldPersistTaps="handled" style={styles.flexible} contentContainerStyle={styles.growing}>
+            <ReceiptCard invoice={invoice} style={styles.growing} />
           </ScrollView>
           <Column isFlexible>
             <SaleResult invoice={invoice} />
@@ -148,11 +148,11 @@ const styles = StyleSheet.create({
     alignItems: 'stretch',
     padding: spacing.lg,
   },
-  pane: {flexGrow: 1},
+  shortPanes: {padding: spacing.md},
+  growing: {flexGrow: 1},
   column: {flexGrow: 1, gap: spacing.md, padding: spacing.gutter},
   result: {alignItems: 'center', justifyContent: 'center'},
   resultPanel: {
-    minHeight: 340,
     gap: spacing.md,
     padding: spacing.lg,
     borderWidth: 1,

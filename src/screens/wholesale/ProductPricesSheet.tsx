@@ -149,7 +149,7 @@ function ProductPricesEditor({priceList, product, productCost, productPrices}: P
     },
   });
   return (
-    <EditorSheet title={prices.editorTitle(priceList.name)} editor={editor}>
+    <EditorSheet hasCards title={prices.editorTitle(priceList.name)} editor={editor}>
       <Column gap="xs">
         <AppText size="heading" weight="medium">
           {product.name}
