@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import {Chip as PaperChip} from 'react-native-paper';
 
-import {colors, fonts, radii, spacing, textSizes} from '../constants/theme';
+import {colors, fonts, radii, sizes, spacing, textSizes} from '../constants/theme';
 import {Icon, type IconName} from './Icon';
 
 /** The touch target extends this far above and below the visible pill. */
@@ -92,7 +92,15 @@ const styles = StyleSheet.create({
   },
   selected: {borderColor: colors.primary, backgroundColor: colors.primary},
   chip: {maxWidth: 260, borderRadius: radii.pill, backgroundColor: colors.transparent},
-  label: {...textSizes.body, fontFamily: fonts.medium, letterSpacing: 0, minHeight: 0, marginVertical: spacing.md},
+  label: {
+    ...textSizes.body,
+    fontFamily: fonts.medium,
+    letterSpacing: 0,
+    minWidth: sizes.touchTarget - 2 * spacing.sm,
+    minHeight: 0,
+    marginVertical: spacing.md,
+    textAlign: 'center',
+  },
   row: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginVertical: -PILL_INSET},
   rowContent: {gap: spacing.sm, alignItems: 'center', paddingHorizontal: spacing.gutter},
 });

@@ -108,7 +108,10 @@ function Receipt({invoice}: {invoice: SalesDoc}): ReactElement {
       <NextSaleListener isPaused={print.isRunning || sharePdf.isRunning} onNextSale={navigation.goBack} />
       {hasPanes ? (
         <Row gap="lg" isFlexible style={[styles.panes, isShort && styles.shortPanes]}>
-          <ScrollView keyboardShouldPersistTaps="handled" style={styles.flexible} contentContainerStyle={styles.growing}>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.flexible}
+            contentContainerStyle={styles.growing}>
             <ReceiptCard invoice={invoice} style={styles.growing} />
           </ScrollView>
           <Column isFlexible>
