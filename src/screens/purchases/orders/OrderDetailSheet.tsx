@@ -23,7 +23,7 @@ import {useOrderActions} from './useOrderActions';
 
 const PINNED_STEP_COUNT = 2;
 
-type Step = MenuItem & Pick<ButtonProps, 'isBusy'>;
+type Step = MenuItem & Pick<ButtonProps, 'isBusy'> & {isMenuOnly?: boolean};
 
 function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise<unknown>}): ReactElement {
   const navigation = useNavigation();
@@ -51,14 +51,15 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
       status !== 'cancelled' && {
         label: billing.recordBill,
         icon: 'receipt-text-outline',
+        isMenuOnly: status === 'billed' || status === 'paid',
         onPress: () => setDialog('bill'),
       },
   ];
   const steps = isAssigned ? possibleSteps.filter(step => step !== false) : [];
-  const pinnedSteps = status === 'paid' ? [] : steps.slice(0, PINNED_STEP_COUNT);
+  const pinnedSteps = steps.filter(step => !step.isMenuOnly).slice(0, PINNED_STEP_COUNT);
 
   const menuItems: (MenuItem | false)[] = [
-    ...steps.slice(pinnedSteps.length),
+    ...steps.filter(step => !pinnedSteps.includes(step)),
     {label: exporting.print, icon: 'printer-outline', onPress: print},
     {
       label: orderDetail.viewSupplier,

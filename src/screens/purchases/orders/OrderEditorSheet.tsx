@@ -122,7 +122,7 @@ function OrderForm({
               error={supplierField.error && orderEditor.chooseSupplier}
               onChange={chooseSupplier}
             />
-            {warehouses.length > 1 && (
+            {warehouses.some(warehouse => warehouse.id !== warehouseId) && (
               <SelectField
                 label={orderEditor.deliverTo}
                 choices={toChoices(warehouses)}
