@@ -17,6 +17,7 @@ export async function recordPayment(context: OperationContext, payment: NewPayme
     await addDailyTotals(unit, time.date, {paymentsByMethod: {[payment.method]: payment.amount}});
   }
   if (payment.shiftId) {
-    await updateShift(context, payment.shiftId, shift => addShiftPayment(shift, payment));
+    const allowsAnyOwner = payment.kind === 'reversal';
+    await updateShift(context, payment.shiftId, shift => addShiftPayment(shift, payment), {allowsAnyOwner});
   }
 }

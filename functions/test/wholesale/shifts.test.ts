@@ -10,6 +10,7 @@ import {
   buildSale,
   EmulatorBusiness,
 } from '../../../test/support/fixtures';
+import {buildPayment} from '../sales/salesFixtures';
 
 const OFFLINE = {offline: true};
 
@@ -57,6 +58,34 @@ test('a cash refund leaves the drawer', async () => {
   const lines = [{lineIndex: 0, qty: 1, restock: true}];
   await business.admin.post('postReturn', {id: randomUUID(), invoiceId, lines, refundMethod: 'cash', shiftId});
   expect((await getShift(shiftId)).totals.refunds.cash).toBe(7500);
+});
+
+describe("an admin's reversal of a cashier's cash payment of 500", () => {
+  let cashierShiftId;
+  let adminShiftId;
+  let payment;
+
+  const reversePayment = () => business.admin.post('reverseCustomerPayment', {id: payment.id, shiftId: adminShiftId});
+  const listCashCollections = () =>
+    Promise.all([cashierShiftId, adminShiftId].map(async id => (await getShift(id)).totals.collections.cash));
+
+  beforeEach(async () => {
+    cashierShiftId = await openShift();
+    adminShiftId = await openShift(business.admin);
+    const fields = {method: 'cash', keepAsCredit: true, shiftId: cashierShiftId};
+    payment = await cashier.post('recordCustomerPayment', buildPayment(await addCustomer(business), 50_000, fields));
+  });
+
+  test("is deducted from the cashier's shift while that is open", async () => {
+    await reversePayment();
+    expect(await listCashCollections()).toEqual([0, 0]);
+  });
+
+  test("is deducted from the admin's shift once the cashier's is closed", async () => {
+    await cashier.post('closeShift', {id: cashierShiftId, countedCash: 55_000});
+    await reversePayment();
+    expect(await listCashCollections()).toEqual([50_000, -50_000]);
+  });
 });
 
 describe('a closed shift', () => {

@@ -8,7 +8,7 @@ import type {OperationHandler} from '../../runner/handler';
 
 /** `id` names the `recordCustomerPayment` to reverse. The reversal's records join that payment's group. */
 export const reverseCustomerPayment: OperationHandler<'reverseCustomerPayment'> = {
-  async run(context, {id, reason, shiftId = null}) {
+  async run(context, {id, reason, shiftId: callerShiftId = null}) {
     const {unit} = context;
     const payments = await unit.query(QUERIES.paymentsByTime({where: {groupId: id}}));
     const parts = payments.filter(payment => payment.kind === 'collection');
@@ -25,6 +25,9 @@ export const reverseCustomerPayment: OperationHandler<'reverseCustomerPayment'> 
       'salesDocs',
       parts.flatMap(part => part.docId ?? []),
     );
+    // While the shift that took the payment is open, its expected cash still includes the wrong amount.
+    const paymentShift = firstPart.shiftId ? await unit.get('shifts', firstPart.shiftId) : null;
+    const shiftId = paymentShift?.status === 'open' ? paymentShift.id : callerShiftId;
 
     for (const part of parts) {
       const reversal = {kind: 'reversal', method, amount: -part.amount, groupId: id, shiftId} as const;
