@@ -66,6 +66,12 @@ describe('a payment against invoices of 50 and 70', () => {
     expect(await listPayments(business, id)).toMatchObject([{amount: 5000}, {amount: 7000}]);
   });
 
+  test('of 130 in cash that is already net of change is refused', async () => {
+    await expect(recordPayment(13_000, {method: 'cash', netOfChange: true})).rejects.toMatchObject(
+      buildRefusal('overpayment', {excessAmount: 1000}),
+    );
+  });
+
   test('of 130 taken offline keeps the excess as credit and is flagged', async () => {
     const {flags} = await recordPayment(13_000, {method: 'cash'}, {offline: true});
     expect({flags, balance: await getBalance()}).toEqual({flags: ['overpayment'], balance: -1000});

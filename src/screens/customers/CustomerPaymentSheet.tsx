@@ -57,7 +57,7 @@ function PaymentForm(props: PaymentFormProps): ReactElement {
       const {netAmount, outstandingAmount} = previewPayment(values, customer, invoices);
       const keepAsCredit = values.keepAsCredit || outstandingAmount === 0;
       const {method, docIds} = values;
-      return {id, customerId: customer.id, method, amount: netAmount, docIds, keepAsCredit, shiftId};
+      return {id, customerId: customer.id, method, amount: netAmount, netOfChange: true, docIds, keepAsCredit, shiftId};
     },
     async submit(payload) {
       setSubmittedProps(props);

@@ -72,9 +72,8 @@ export const SALES_PLANNERS = {
       return {amount};
     }
     const invoices = await listCachedInvoices(sql, customer, docIds ?? []);
-    // A queued amount is net of change, so it is checked as an offline payment is.
     const {violations} = settlePayment<InvoiceAmounts>(
-      {method, amount, keepAsCredit: keepAsCredit ?? false, offline: true},
+      {method, amount, keepAsCredit: keepAsCredit ?? false, netOfChange: true},
       invoices ?? [{total: customer.balance, paid: 0, credited: 0}],
     );
     return {

@@ -59,8 +59,9 @@ export const recordCustomerPayment: OperationHandler<'recordCustomerPayment'> = 
     const invoices = docIds?.length
       ? docIds.map(docId => getCustomerInvoice(unit, customerId, docId))
       : await listOpenInvoices(unit, customerId);
+    const netOfChange = request.offline || payload.netOfChange === true;
     const {parts, change, credit, violations} = settlePayment(
-      {method, amount, keepAsCredit: payload.keepAsCredit ?? false, offline: request.offline},
+      {method, amount, keepAsCredit: payload.keepAsCredit ?? false, netOfChange},
       invoices,
     );
     context.enforceRules(violations);

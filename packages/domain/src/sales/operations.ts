@@ -83,6 +83,8 @@ export const SALES_OPERATIONS = {
         .refine(ids => areDistinct(ids), 'must be distinct')
         .nullish(),
       keepAsCredit: z.boolean().nullish(),
+      /** The client has already deducted any change from `amount`. */
+      netOfChange: z.boolean().nullish(),
       shiftId: idSchema.nullish(),
     }),
     permission: 'sell',

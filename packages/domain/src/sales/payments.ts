@@ -38,18 +38,18 @@ export function allocatePayment<Invoice extends InvoiceAmounts>(
 }
 
 /**
- * Allocates a customer's payment and decides what its excess becomes. An offline payment gives no
- * change, because the device has already handed that back and queued the net amount.
+ * Allocates a customer's payment and decides what its excess becomes. An amount that is
+ * `netOfChange` gives no more change, because the client has already handed that back.
  */
 export function settlePayment<Invoice extends InvoiceAmounts>(
-  payment: {method: PaymentMethod; amount: number; keepAsCredit: boolean; offline: boolean},
+  payment: {method: PaymentMethod; amount: number; keepAsCredit: boolean; netOfChange: boolean},
   invoices: readonly Invoice[],
 ): PaymentSettlement<Invoice> {
   const {parts, excessAmount} = allocatePayment(payment.amount, invoices);
   if (excessAmount === 0 || payment.keepAsCredit) {
     return {parts, change: 0, credit: excessAmount, violations: []};
   }
-  if (payment.method === 'cash' && !payment.offline && parts.length > 0) {
+  if (payment.method === 'cash' && !payment.netOfChange && parts.length > 0) {
     return {parts, change: excessAmount, credit: 0, violations: []};
   }
   const message = `amount ${payment.amount} exceeds the outstanding amount by ${excessAmount}.`;
