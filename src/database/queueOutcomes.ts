@@ -55,6 +55,26 @@ export async function deleteEntry(transaction: SqlTransaction, clientOpId: strin
 }
 
 /**
+ * Writes the effects of synced entries into the cached invoices, which delta sync does not fetch.
+ * Clearing `change_seq` lets any copy from the server replace the result.
+ */
+async function storeInvoiceEffects(transaction: SqlTransaction, syncedChangeSeq: number): Promise<void> {
+  const effects = await transaction.query<{rowid: number}>(
+    `SELECT rowid FROM pending_effects WHERE collection = 'salesDocs' AND change_seq <= ? ORDER BY rowid`,
+    [syncedChangeSeq],
+  );
+  for (const {rowid} of effects) {
+    await transaction.query(
+      `UPDATE records
+       SET change_seq = 0, data = json_set(data, '$.' || e.field, json(coalesce((data ->> e.field) + e.delta, e.value)))
+       FROM pending_effects e
+       WHERE e.rowid = ? AND records.collection = e.collection AND id = e.record_id AND data ->> 'changeSeq' < e.change_seq`,
+      [rowid],
+    );
+  }
+}
+
+/**
  * Removes the acknowledged entries whose writes the cache now holds. Delta sync does not replace
  * their provisional records in collections that `role` may not read, so those are removed too.
  */
@@ -63,6 +83,7 @@ export async function deleteSyncedEntries(
   syncedChangeSeq: number,
   role: Role,
 ): Promise<void> {
+  await storeInvoiceEffects(transaction, syncedChangeSeq);
   const syncedEntries = `FROM queue WHERE status = 'acknowledged' AND change_seq <= ?`;
   await changeCollections(
     transaction,

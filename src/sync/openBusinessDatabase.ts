@@ -1,18 +1,24 @@
-import type {Business, Member} from '@cratewell/domain';
+import {hasPermission, type Business, type Member, type Role} from '@cratewell/domain';
 
 import {restrictCache} from '../database/cache';
 import {Database} from '../database/Database';
 import {BUSINESS_MIGRATIONS} from '../database/migrations';
 import {reassignEntries, requeueFaultedEntries} from '../database/queue';
-import {getSetting, putSetting} from '../database/settings';
+import {deleteSetting, getSetting, putSetting} from '../database/settings';
 import type {SqliteService} from '../services/types';
 import {SETTING_KEYS, type SyncState} from './syncState';
 
 async function prepareForMember(database: Database, member: Member): Promise<SyncState> {
   const reader = `${member.userId}/${member.role}`;
-  if ((await getSetting(database, SETTING_KEYS.lastReader)) !== reader) {
+  const lastReader = await getSetting<string>(database, SETTING_KEYS.lastReader);
+  if (lastReader !== reader) {
+    const lastRole = lastReader?.split('/')[1] as Role | undefined;
     await database.transact(async transaction => {
       await restrictCache(transaction, member);
+      // The last role left no customers or price lists, so a cart would lose its customer and their prices.
+      if (lastRole && !hasPermission(lastRole, 'sell') && hasPermission(member.role, 'sell')) {
+        await deleteSetting(transaction, SETTING_KEYS.hasSyncedOnce);
+      }
       // What a manager took over and did not send would otherwise wait for that manager.
       await reassignEntries(transaction, member.userId, member.userId);
       await putSetting(transaction, SETTING_KEYS.lastReader, reader);

@@ -1,9 +1,10 @@
+import {TEST_PASSWORD} from '../../dev/support/ApiClient';
 import {HeadlessDevice} from '../../dev/support/HeadlessDevice';
 import {waitUntil} from '../../dev/tooling/processes';
 import {AccessError, ConnectionError, ServerFaultError} from '../../src/api/errors';
 import {countEntries} from '../../src/database/queue';
 import {listRecords} from '../../src/database/records';
-import {addProduct, buildLine, buildSale, EmulatorBusiness} from '../support/fixtures';
+import {addCustomer, addProduct, buildLine, buildSale, EmulatorBusiness} from '../support/fixtures';
 
 let business;
 let cashier;
@@ -97,4 +98,14 @@ test('a member who becomes a clerk keeps no copy of a sale whose response was lo
   await switchMember(member);
   await device.waitForSync();
   expect(await listRecords(device.session.database, 'salesDocs')).toEqual([]);
+});
+
+test('after a clerk used the device, the screens stay closed to a cashier until the customers are cached', async () => {
+  await addCustomer(business);
+  await switchMember(await business.addMember('clerk'));
+  await device.manager.signOut();
+  device.interceptRequest = ({name, send}) =>
+    name === 'fetchPage' ? Promise.reject(new ConnectionError('The request was dropped.')) : send();
+  await device.manager.signIn(cashier.email, TEST_PASSWORD);
+  expect(device.session.store.getState().hasSyncedOnce).toBe(false);
 });
