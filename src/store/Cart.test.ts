@@ -71,3 +71,33 @@ test('a change that passes the total limit leaves the cart as it was', async () 
   await updateFirstLine({priceOverride: 1e11, qty: 11});
   expect(cart.getPayloadLines()).toMatchObject([{qty: 1, unitPrice: 1000}]);
 });
+
+test('removing the last line of a resumed cart releases its held sale', async () => {
+  const lines = cart.store.getState().lines.map(line => line.salesLine);
+  await cart.loadDocument({id: 'held', kind: 'heldSale', customerId: null, lines}, {keepsPrices: true});
+  await updateFirstLine({qty: 0});
+  expect(cart.getDraft().heldSaleId).toBeNull();
+});
+
+describe('a line of 2 cases of 12', () => {
+  const pack = {id: 'case', name: 'Case', unitCount: 12, salePrice: 10_000, barcode: null};
+  const order = {
+    kind: 'order',
+    customerId: null,
+    lines: [{productId: 'oil', packId: 'case', unitCount: 12, qty: 2, unitPrice: 10_000, discount: 0}],
+  };
+
+  test('loads as 24 units at the unit price once the case holds 24', async () => {
+    await cacheRecord('products', {...product, packs: [{...pack, unitCount: 24, salePrice: 20_000}], changeSeq: 2});
+    await cart.loadDocument(order, {keepsPrices: true});
+    expect(cart.getPayloadLines()).toEqual([{productId: 'oil', qty: 24, unitPrice: 1000, discount: 0, taxRateBp: 0}]);
+  });
+
+  test('becomes 24 units when the case is removed while the cart is open', async () => {
+    await cacheRecord('products', {...product, packs: [pack], changeSeq: 2});
+    await cart.loadDocument(order, {keepsPrices: true});
+    await cacheRecord('products', {...product, changeSeq: 3});
+    await cart.setCustomer(null);
+    expect(cart.getPayloadLines()).toMatchObject([{qty: 24, unitPrice: 1000}]);
+  });
+});

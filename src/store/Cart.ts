@@ -3,10 +3,12 @@ import {
   MAX_DOCUMENT_LINES,
   MAX_QTY,
   RefusalError,
+  resolveSavedPack,
   roundQty,
   toSalesLineInput,
   type Customer,
   type DocumentTotals,
+  type Product,
   type SalesDoc,
   type SalesLineInput,
 } from '@cratewell/domain';
@@ -23,9 +25,14 @@ import {showToast} from './overlays';
 
 const PRICING_TOPICS: readonly Topic[] = ['products', 'customers', 'priceLists', 'prices'];
 
+interface DraftLine extends CartLineInput {
+  /** The size of the line's pack when the draft was made. */
+  unitCount?: number;
+}
+
 /** A cart as it is stored. */
 export interface CartDraft {
-  lines: CartLineInput[];
+  lines: DraftLine[];
   customerId: string | null;
   /** The held sale that this cart resumes. */
   heldSaleId: string | null;
@@ -49,6 +56,16 @@ const EMPTY_STATE: CartState = {
   latestLineKey: null,
 };
 
+/** Tells the user when a line becomes single units at their usual price, because its pack was removed or resized. */
+function restoreLine({unitCount, ...input}: DraftLine, product: Product): CartLineInput {
+  const {packId, qty} = resolveSavedPack(product, {...input, unitCount});
+  if (packId === input.packId) {
+    return input;
+  }
+  showToast(cartText.packChanged(product.name));
+  return {...input, packId, qty, priceOverride: null};
+}
+
 /** The lines and customer of a sale or an order that is being written, priced from the cache. */
 export class Cart {
   readonly store = createStore<CartState>(() => EMPTY_STATE);
@@ -70,7 +87,8 @@ export class Cart {
 
   getDraft(): CartDraft {
     const {lines, customer, heldSaleId} = this.store.getState();
-    return {lines: lines.map(line => line.input), customerId: customer?.id ?? null, heldSaleId};
+    const draftLines = lines.map(({input, salesLine}) => ({...input, unitCount: salesLine.unitCount}));
+    return {lines: draftLines, customerId: customer?.id ?? null, heldSaleId};
   }
 
   getPayloadLines(): SalesLineInput[] {
@@ -83,11 +101,11 @@ export class Cart {
 
   /** Loads a document's lines. With `keepsPrices`, a price other than today's becomes an override, and discounts stay. */
   loadDocument(document: SalesDoc, {keepsPrices}: {keepsPrices: boolean}): Promise<void> {
-    const lines = document.lines.map(({productId, packId, qty, unitPrice, discount}): CartLineInput => {
+    const lines = document.lines.map(({productId, packId, unitCount, qty, unitPrice, discount}): DraftLine => {
       const prices = keepsPrices
         ? {priceOverride: unitPrice, discount: {kind: 'money', value: discount} as const}
         : {priceOverride: null, discount: NO_DISCOUNT};
-      return {key: createId(), productId, packId, qty, ...prices};
+      return {key: createId(), productId, packId, unitCount, qty, ...prices};
     });
     return this.mutex.runExclusive(async () => {
       await this.applyDraft({
@@ -138,13 +156,9 @@ export class Cart {
     const productsById = await getRecords(this.database, 'products', productIds);
     const customer = await findRecord(this.database, 'customers', customerId);
     const pricing = await getCustomerPricing(this.database, customer, productIds);
-    const cartLines = lines.flatMap(input => {
-      const product = productsById.get(input.productId);
-      const isSold = product && (input.packId === null || product.packs.some(pack => pack.id === input.packId));
-      if (product && !isSold) {
-        showToast(cartText.packRemoved(product.name));
-      }
-      return isSold ? [buildCartLine(input, product, pricing)] : [];
+    const cartLines = lines.flatMap(line => {
+      const product = productsById.get(line.productId);
+      return product ? [buildCartLine(restoreLine(line, product), product, pricing)] : [];
     });
     this.store.setState({
       customer,
@@ -171,7 +185,9 @@ export class Cart {
   ): void {
     try {
       const lines = change(this.store.getState().lines);
-      this.store.setState({lines, latestLineKey, totals: calculateTotals(lines.map(line => line.salesLine))});
+      const totals = calculateTotals(lines.map(line => line.salesLine));
+      // An emptied cart starts the next sale, which must not cancel the held one.
+      this.store.setState({lines, latestLineKey, totals, ...(lines.length === 0 && {heldSaleId: null})});
     } catch (error) {
       if (!(error instanceof RefusalError)) {
         throw error;

@@ -1,4 +1,4 @@
-import type {PayloadInput} from '@cratewell/domain';
+import {RefusalError, type PayloadInput} from '@cratewell/domain';
 
 import {cartText} from '../constants/strings/pos';
 import {deleteSetting, getSetting, putSetting} from '../database/settings';
@@ -50,11 +50,19 @@ export class PosCart extends Cart {
   ): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const draft = this.getDraft();
-      await this.session.submitOperation(op, payload, {
-        clientOpId,
-        onQueued: transaction => deleteSetting(transaction, this.settingKey),
-        onReverted: transaction => putSetting(transaction, this.settingKey, draft),
-      });
+      try {
+        await this.session.submitOperation(op, payload, {
+          clientOpId,
+          onQueued: transaction => deleteSetting(transaction, this.settingKey),
+          onReverted: transaction => putSetting(transaction, this.settingKey, draft),
+        });
+      } catch (error) {
+        // The held sale can no longer be used. The user sees this refusal once, and keeps the lines as a new cart.
+        if (error instanceof RefusalError && error.details.recordId === draft.heldSaleId) {
+          this.store.setState({heldSaleId: null});
+        }
+        throw error;
+      }
       this.storedJson = JSON.stringify(EMPTY_DRAFT);
       this.clear();
     });

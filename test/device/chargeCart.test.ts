@@ -10,6 +10,7 @@ let business;
 let cashier;
 let product;
 let device;
+let cart;
 
 beforeEach(async () => {
   pos = await PosFixture.create();
@@ -18,9 +19,14 @@ beforeEach(async () => {
 
 afterEach(() => pos.stopDevices());
 
-describe('the cart of a charged sale', () => {
-  let cart;
+function chargeCart() {
+  return cart.submit('postSale', {
+    ...cart.buildPayload(randomUUID(), business.warehouseId),
+    tenders: [{method: 'cash', amount: 1000}],
+  });
+}
 
+describe('the cart of a charged sale', () => {
   async function restoreCart() {
     cart = new PosCart(device.session);
     cart.start();
@@ -29,13 +35,6 @@ describe('the cart of a charged sale', () => {
 
   async function takeAllStock() {
     await business.admin.post('postSale', buildSale(business, [buildLine(product, {qty: 100})]));
-  }
-
-  function chargeCart() {
-    return cart.submit('postSale', {
-      ...cart.buildPayload(randomUUID(), business.warehouseId),
-      tenders: [{method: 'cash', amount: 1000}],
-    });
   }
 
   beforeEach(async () => {
@@ -93,5 +92,28 @@ describe('the cart of a charged sale', () => {
     await expect(chargeCart()).rejects.toThrow('disk is full');
     device.interceptStatement = () => undefined;
     expect([cart.getDraft().lines.length, await listUnsentEntries(device.session.database)]).toEqual([1, []]);
+  });
+});
+
+describe('a resumed cart whose held sale was discarded at another counter', () => {
+  beforeEach(async () => {
+    const id = randomUUID();
+    await cashier.post('holdSale', {id, warehouseId: business.warehouseId, lines: [buildLine(product)]});
+    cart = new PosCart(device.session);
+    await cart.loadDocument(await business.getRecord('salesDocs', id), {keepsPrices: true});
+    await cashier.post('discardHeldSale', {id});
+    await device.waitForSync();
+  });
+
+  test('is refused offline', async () => {
+    device.setNetwork(false);
+    await expect(chargeCart()).rejects.toMatchObject(buildRefusal('invalidStatus'));
+  });
+
+  test('posts as a new sale after the refusal', async () => {
+    await expect(chargeCart()).rejects.toMatchObject(buildRefusal('invalidStatus'));
+    await chargeCart();
+    await device.waitForSync();
+    expect(await pos.listInvoiceNumbers()).toContain('INV-000001');
   });
 });

@@ -82,6 +82,23 @@ describe('offline', () => {
     expect(items).toMatchObject([{id: invoices[1].id, paid: 1000, status: 'partPaid'}]);
   });
 
+  test('an invoice that a queued payment settled stays paid after the payment syncs', async () => {
+    await device.session.submitOperation('recordCustomerPayment', buildPayment(customer, 6000));
+    await device.reconnect();
+    device.setNetwork(false);
+
+    const {items} = await readOpenInvoices(device.session, customer.id);
+    expect(items).toMatchObject([{id: invoices[1].id, paid: 1000, status: 'partPaid'}]);
+  });
+
+  test("a queued account sale is settled by the customer's credit", async () => {
+    await device.session.submitOperation('recordCustomerPayment', buildPayment(customer, 12_400, {keepAsCredit: true}));
+    await sellOnAccount();
+
+    const {items} = await readOpenInvoices(device.session, customer.id);
+    expect(items).toMatchObject([{total: 1000, paid: 400, status: 'partPaid'}]);
+  });
+
   test('a payment above the balance is refused', async () => {
     await expect(
       device.session.submitOperation('recordCustomerPayment', buildPayment(customer, 13_000)),

@@ -1,14 +1,12 @@
 import {
-  addDaysToDate,
   addShiftSale,
-  getInvoiceStatus,
+  settleNewInvoice,
   sumUnitsByProduct,
   toUnits,
   type RecordFields,
   type SalesDoc,
   type Settlement,
 } from '@cratewell/domain';
-import {clamp} from 'es-toolkit';
 
 import type {OperationContext} from '../runner/OperationContext';
 import {addAccountEntry, changeOutstandingAmount} from './accounts';
@@ -66,16 +64,13 @@ export async function postInvoice(
   const {customerId, total} = fields;
   const customer = customerId ? unit.require('customers', customerId) : null;
   const accountAmount = total - received.cash - received.card;
-  const appliedCredit = clamp(-(customer?.balance ?? 0), 0, accountAmount);
-  const paid = received.cash + received.card + appliedCredit;
+  const {status, paid, dueDate, appliedCredit} = settleNewInvoice({...fields, ...time}, customer, accountAmount);
   const number = issueNumber(unit, 'nextInvoiceNo');
-  const dueDate =
-    customer && accountAmount > 0 ? (fields.dueDate ?? addDaysToDate(time.date, customer.paymentTermsDays)) : null;
   const invoice = unit.save('salesDocs', id, {
     ...fields,
     ...time,
     kind: 'invoice',
-    status: getInvoiceStatus({total, paid, credited: 0}),
+    status,
     number,
     paid,
     dueDate,

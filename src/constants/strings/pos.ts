@@ -14,7 +14,8 @@ export const cartText = {
   addProduct: 'Add product',
   chooseProduct: 'Choose a product',
   productPlaceholder: 'Search name, SKU or barcode',
-  packRemoved: (name: string): string => `${name} was removed from the cart, because that pack is no longer sold.`,
+  packChanged: (name: string): string =>
+    `The pack of ${name} has changed, so it is now in single units. Check the price.`,
   notRestored: 'The last cart couldn’t be restored.',
   notSaved: 'The cart couldn’t be saved on this device. Free some storage.',
   priceEach: (price: string, unit: string): string => (unit === 'each' ? `${price} each` : `${price} per ${unit}`),

@@ -1,4 +1,4 @@
-import {toUnits, type StockLine, type Warehouse} from '@cratewell/domain';
+import {resolveSavedPack, type StockLine, type Warehouse} from '@cratewell/domain';
 import {pick} from 'es-toolkit';
 
 import type {SqlReader} from '../../database/Database';
@@ -46,13 +46,9 @@ export async function loadTransferDraft(sql: SqlReader, draft: TransferDraft): P
     'products',
     draft.lines.map(line => line.productId),
   );
-  const lines = draft.lines.flatMap(({productId, packId, unitCount, qty}): TransferLine[] => {
-    const product = productsById.get(productId);
-    if (!product) {
-      return [];
-    }
-    const isPackUnchanged = product.packs.some(pack => pack.id === packId && pack.unitCount === unitCount);
-    return [isPackUnchanged ? {product, packId, qty} : {product, packId: null, qty: toUnits({qty, unitCount})}];
+  const lines = draft.lines.flatMap((line): TransferLine[] => {
+    const product = productsById.get(line.productId);
+    return product ? [{product, ...resolveSavedPack(product, line)}] : [];
   });
   return {...draft, lines: lines.reduceRight(addLine, [])};
 }

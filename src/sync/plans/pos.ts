@@ -1,13 +1,13 @@
 import {
-  addDaysToDate,
   buildLoadedCart,
   checkActive,
   checkCashierPrices,
   checkCreditLimit,
+  checkHeldSale,
   checkLineStock,
   getAvailableQty,
-  getInvoiceStatus,
   hasPermission,
+  settleNewInvoice,
   sumUnitsByProduct,
   validateTenders,
   type CartPayload,
@@ -67,14 +67,15 @@ export const POS_PLANNERS = {
     const cart = await loadCachedCart(payload, context);
     const {fields, customer, productsById} = cart;
     const {account} = validateTenders(fields.total, tenders, customer !== null);
-    const paid = fields.total - account;
-    const dueDate = customer && account > 0 ? addDaysToDate(context.time.date, customer.paymentTermsDays) : null;
+    const heldSale = await findRecord(context.sql, 'salesDocs', payload.heldSaleId);
+    const {status, paid, dueDate} = settleNewInvoice(fields, customer, account);
     const unitsByProductId = sumUnitsByProduct(fields.lines.filter(line => line.tracksStock));
     return {
       subject: fields.customerName,
       amount: fields.total,
       violations: [
         ...checkActive(productsById.values()),
+        ...(heldSale ? checkHeldSale(heldSale) : []),
         ...(customer ? checkCreditLimit(customer, account) : []),
         ...(payload.override ? [] : await checkOverridableRules(cart, context)),
       ],
@@ -85,13 +86,7 @@ export const POS_PLANNERS = {
           : []),
         ...createCancelEffects(payload.heldSaleId),
       ],
-      records: [
-        {
-          collection: 'salesDocs',
-          id,
-          fields: {...fields, kind: 'invoice', status: getInvoiceStatus({...fields, paid}), paid, tenders, dueDate},
-        },
-      ],
+      records: [{collection: 'salesDocs', id, fields: {...fields, kind: 'invoice', status, paid, tenders, dueDate}}],
     };
   },
 

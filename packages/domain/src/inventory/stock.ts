@@ -1,6 +1,6 @@
 import {createValidationError, RefusalError, type Violation} from '../errors';
 import {MAX_QTY} from '../limits';
-import {roundQty} from '../quantity';
+import {roundQty, toUnits} from '../quantity';
 import type {Pack, Product, StockLevel} from './records';
 
 export function getStockLevelId(productId: string, warehouseId: string): string {
@@ -73,6 +73,19 @@ export function getPack(product: Product, packId: string | null | undefined): Pa
     });
   }
   return pack;
+}
+
+/**
+ * Returns the pack and quantity with which to reopen a line that was saved earlier. If its pack has been
+ * removed or resized since, that is the same number of single units. A missing `unitCount` is the pack's own.
+ */
+export function resolveSavedPack(
+  {packs, removedPacks = []}: Product,
+  {packId, unitCount, qty}: {packId: string | null; unitCount?: number; qty: number},
+): {packId: string | null; qty: number} {
+  const savedUnitCount = unitCount ?? [...packs, ...removedPacks].find(pack => pack.id === packId)?.unitCount ?? 1;
+  const isPackUnchanged = packs.some(pack => pack.id === packId && pack.unitCount === savedUnitCount);
+  return isPackUnchanged ? {packId, qty} : {packId: null, qty: toUnits({qty, unitCount: savedUnitCount})};
 }
 
 /** What a document line records of its product, so that later edits do not change the document. */

@@ -1,9 +1,9 @@
-import {createViolation, type Violation} from '../errors';
+import {createViolation, RefusalError, type Violation} from '../errors';
 import type {Product} from '../inventory/records';
 import {checkStock} from '../inventory/stock';
 import {applyRateBp} from '../money';
 import {sumUnitsByProduct} from '../quantity';
-import type {Customer, SalesLine} from '../sales/records';
+import type {Customer, SalesDoc, SalesLine} from '../sales/records';
 import {getProduct} from '../sales/salesDocs';
 import {calculateGrossAmount} from '../sales/totals';
 import {getPriceQuote, getTaxRateBp, type CustomerPricing} from '../wholesale/pricing';
@@ -19,6 +19,15 @@ export function checkLineStock(
   return [...sumUnitsByProduct(lines)].flatMap(([productId, units]) =>
     checkStock(getProduct(productsById, productId), units, getAvailableQty(productId)),
   );
+}
+
+/** Returns a violation when a held sale has already been sold, held again or discarded. */
+export function checkHeldSale({id, status}: Pick<SalesDoc, 'id' | 'status'>): Violation[] {
+  if (status === 'held') {
+    return [];
+  }
+  const message = `salesDocs/${id} has status ${status}, expected held.`;
+  return [{flag: 'duplicateHeldSale', error: new RefusalError('invalidStatus', message, {recordId: id})}];
 }
 
 export function checkCreditLimit(

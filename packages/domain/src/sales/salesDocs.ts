@@ -1,6 +1,8 @@
+import {clamp} from 'es-toolkit';
 import {z} from 'zod';
 
 import {getShortReference} from '../codes';
+import {addDaysToDate} from '../dates';
 import {createValidationError, RefusalError} from '../errors';
 import type {Product} from '../inventory/records';
 import {createProductSnapshot} from '../inventory/stock';
@@ -124,4 +126,23 @@ export function getInvoiceStatus(invoice: InvoiceAmounts): SalesStatus {
 
 export function isOverdue({status, dueDate}: Pick<SalesDoc, 'status' | 'dueDate'>, today: string): boolean {
   return OPEN_INVOICE_STATUSES.some(openStatus => openStatus === status) && dueDate !== null && dueDate < today;
+}
+
+/**
+ * Returns how a new invoice stands when `accountAmount` of its total goes on the account of
+ * `customer`. Their credit settles that part first, and a null `dueDate` follows their terms.
+ */
+export function settleNewInvoice(
+  {total, date, dueDate}: Pick<SalesDoc, 'total' | 'date' | 'dueDate'>,
+  customer: Customer | null,
+  accountAmount: number,
+): Pick<SalesDoc, 'status' | 'paid' | 'dueDate'> & {appliedCredit: number} {
+  const appliedCredit = clamp(-(customer?.balance ?? 0), 0, accountAmount);
+  const paid = total - accountAmount + appliedCredit;
+  return {
+    status: getInvoiceStatus({total, paid, credited: 0}),
+    paid,
+    dueDate: customer && accountAmount > 0 ? (dueDate ?? addDaysToDate(date, customer.paymentTermsDays)) : null,
+    appliedCredit,
+  };
 }

@@ -1,4 +1,10 @@
-import {addLine, changePack, changeSupplier, getLineTotal} from './editorLines';
+import {PRODUCT_DEFAULTS} from '@cratewell/domain';
+
+import {createMemorySqlite} from '../../../../dev/support/HeadlessDevice';
+import {Database} from '../../../database/Database';
+import {BUSINESS_MIGRATIONS} from '../../../database/migrations';
+import {putRecords} from '../../../database/records';
+import {addLine, changePack, changeSupplier, getLineTotal, loadEditorLines} from './editorLines';
 
 const CASE = {id: 'case', name: 'Case', unitCount: 12};
 const LINE = {
@@ -40,4 +46,17 @@ test('changing the pack converts a typed cost', () => {
 
 test('a cost that is not a number adds nothing to the total', () => {
   expect(getLineTotal({...LINE, unitCost: NaN})).toBe(0);
+});
+
+test.each([
+  ['removed', []],
+  ['resized', [{...CASE, unitCount: 24}]],
+])('10 cases of 12 load as 120 units once the case is %s', async (_, packs) => {
+  const database = await Database.open(createMemorySqlite(), 'test', BUSINESS_MIGRATIONS);
+  const product = {...PRODUCT_DEFAULTS, id: 'oil', packs, changeSeq: 1};
+  await database.transact(transaction => putRecords(transaction, 'products', [product]));
+  const input = {productId: 'oil', packId: 'case', unitCount: 12, qtyOrdered: 10, unitCost: 1000};
+  expect(await loadEditorLines(database, [input], null)).toMatchObject([
+    {packId: null, qtyOrdered: 120, unitCost: null},
+  ]);
 });

@@ -3,6 +3,7 @@ import {
   findLastCost,
   multiplyAndRound,
   priceSchema,
+  resolveSavedPack,
   roundQty,
   type Pack,
   type Product,
@@ -18,6 +19,8 @@ import {createId} from '../../../sync/createId';
 export interface LineInput {
   productId: string;
   packId: string | null;
+  /** The size of the pack when the line was saved. */
+  unitCount?: number;
   qtyOrdered: number;
   unitCost?: number | null;
 }
@@ -43,13 +46,13 @@ export function getLineTotal({qtyOrdered, unitCost}: EditorLine): number {
 }
 
 function createLine(product: Product, supplierCosts: SupplierCost[], input: LineInput): EditorLine {
-  // A pack that has been removed since the order was saved becomes single units, whose cost is not the input's.
-  const isPackKnown = input.packId === null || product.packs.some(pack => pack.id === input.packId);
+  const {packId, qty} = resolveSavedPack(product, {...input, qty: input.qtyOrdered});
   return {
-    ...createProductSnapshot(product, isPackKnown ? input.packId : null),
+    ...createProductSnapshot(product, packId),
     key: createId(),
-    qtyOrdered: input.qtyOrdered,
-    unitCost: isPackKnown ? (input.unitCost ?? null) : null,
+    qtyOrdered: qty,
+    // The cost of a pack does not apply to the single units that replace it.
+    unitCost: packId === input.packId ? (input.unitCost ?? null) : null,
     packs: product.packs,
     supplierCosts,
   };
