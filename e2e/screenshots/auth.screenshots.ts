@@ -1,4 +1,5 @@
 import {SAMPLE_LOGINS} from '../../dev/sample/logins';
+import {EmulatorBusiness} from '../../test/support/fixtures';
 import {expect, test} from '../support/app';
 
 test('sign-in', async ({app}) => {
@@ -19,4 +20,17 @@ test('sign-in', async ({app}) => {
   await app.takeScreenshot('more');
   await app.pressButton('Account');
   await app.takeScreenshot('account-menu');
+});
+
+test('an account without access', async ({app}) => {
+  const business = await EmulatorBusiness.create();
+  const cashier = await business.addMember('cashier');
+  await business.admin.call('setRole', {userId: cashier.userId, active: false});
+  await app.submitSignIn(cashier.email);
+  await expect(app.getText(/^Your account has no access/)).toBeVisible();
+  await app.takeScreenshot('auth-no-access');
+  await app.setOffline(true);
+  await app.submitSignIn(business.admin.email);
+  await expect(app.getButton('Retry')).toBeVisible();
+  await app.takeScreenshot('auth-offline');
 });

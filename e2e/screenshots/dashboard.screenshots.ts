@@ -48,6 +48,16 @@ test('a new business', async ({app}) => {
   await app.takeScreenshot('dashboard-new-business');
   await app.getButton(/^Expenses, /).click();
   await app.takeScreenshot('expenses-empty');
+  await app.pressButton('Back');
+  await app.openMore('Activity');
+  await app.takeScreenshot('activity-empty');
+  await app.pressButton('Back');
+  await app.openMore('Reports');
+  await app.getRow('Sales by product').click();
+  await app.takeScreenshot('report-empty');
+  await app.page.route('**/getReport', route => route.fulfill({status: 500, json: {error: {status: 'INTERNAL', message: 'Injected fault.'}}}));
+  await app.pressButton('Today');
+  await app.takeScreenshot('report-error');
 });
 
 test('a day with more returns than sales', async ({app}) => {

@@ -51,6 +51,7 @@ const styles = StyleSheet.create({
   pillTarget: {minHeight: sizes.touchTarget, justifyContent: 'center', flexShrink: 1, marginHorizontal: spacing.xs},
   pill: {
     minHeight: 36,
+    gap: 6,
     maxWidth: 220,
     paddingHorizontal: spacing.md,
     borderRadius: radii.pill,

@@ -20,7 +20,7 @@ import {TABS} from './tabs';
 /** From this width, at normal text size, all seven tabs fit in the header row with their icons. */
 const ICON_TABS_WIDTH = 1200;
 /** Below this width, at normal text size, the app's name would truncate the warehouse's. */
-const APP_NAME_WIDTH = 380;
+const APP_NAME_WIDTH = 388;
 /** How much of the previous tab stays visible when the row scrolls to the active one. */
 const SCROLL_MARGIN = 96;
 
@@ -79,7 +79,7 @@ export function TopTabBar(props: BottomTabBarProps): ReactElement {
         <Row gap="xs" style={styles.brandRow}>
           <Logo size={28} isOnPrimary />
           {width >= APP_NAME_WIDTH * fontScale && (
-            <AppText size="title" weight="medium" color="onPrimary" style={styles.brand}>
+            <AppText size="title" weight="medium" color="onPrimary" style={[styles.brand, isInline && styles.inlineBrand]}>
               {common.appName}
             </AppText>
           )}
@@ -95,7 +95,8 @@ export function TopTabBar(props: BottomTabBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   brandRow: {minHeight: sizes.header, paddingLeft: spacing.gutter, paddingRight: spacing.md},
-  brand: {marginLeft: spacing.sm, marginRight: spacing.gutter},
+  brand: {marginLeft: spacing.xs},
+  inlineBrand: {marginRight: spacing.gutter},
   flexible: {flex: 1},
   tab: {
     minHeight: sizes.touchTarget,
