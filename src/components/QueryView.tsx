@@ -5,9 +5,15 @@ import {ConnectionError} from '../api/errors';
 import {common, states} from '../constants/strings/common';
 import {describeError} from '../format/describeError';
 import {useSession} from '../hooks/contexts';
-import {useFormat} from '../hooks/useSessionState';
-import {EmptyState} from './EmptyState';
+import {useFormat, useIsOffline} from '../hooks/useSessionState';
+import {EmptyState, type EmptyStateProps} from './EmptyState';
 import {Skeleton} from './Skeleton';
+
+/** For data that only the server has, when the device is offline or the server does not answer. */
+export function UnreachableState({actions}: Pick<EmptyStateProps, 'actions'>): ReactElement {
+  const title = useIsOffline() ? states.offlineTitle : states.unreachableTitle;
+  return <EmptyState icon="cloud-off-outline" tone="warning" title={title} message={states.offlineMessage} actions={actions} />;
+}
 
 export function LoadError({error, onRetry}: {error: unknown; onRetry(): unknown}): ReactElement {
   const session = useSession();
@@ -18,13 +24,7 @@ export function LoadError({error, onRetry}: {error: unknown; onRetry(): unknown}
   };
   const actions = [{label: common.retry, onPress: retry}];
   return error instanceof ConnectionError ? (
-    <EmptyState
-      icon="cloud-off-outline"
-      tone="warning"
-      title={states.offlineTitle}
-      message={states.offlineMessage}
-      actions={actions}
-    />
+    <UnreachableState actions={actions} />
   ) : (
     <EmptyState
       icon="alert-circle-outline"

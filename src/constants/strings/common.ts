@@ -69,6 +69,7 @@ export const states = {
   noResultsMessage: 'Check the spelling or remove a filter.',
   loadFailedTitle: 'Couldn’t load this',
   offlineTitle: 'You’re offline',
+  unreachableTitle: 'The server isn’t answering',
   offlineMessage: 'This isn’t on the device yet. Connect and try again.',
   cachedNotice: 'Offline. Showing what this device has already seen.',
   notFoundTitle: 'Not found',
