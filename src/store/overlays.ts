@@ -65,7 +65,7 @@ export function registerModal(hide: () => Promise<void>): () => void {
 }
 
 /**
- * Prepares for the unmounting of every screen: declines the pending confirmation, and hides stacked
+ * Prepares for the unmounting of every screen: declines the confirmation, drops the toast, and hides stacked
  * modals from the top. When several unmount at once, iOS dismisses one, and the rest block the screen.
  */
 export async function dismissOverlays(): Promise<void> {
@@ -73,4 +73,5 @@ export async function dismissOverlays(): Promise<void> {
     await hide();
   }
   useOverlays.getState().confirmation?.resolve(false);
+  hideToast();
 }
