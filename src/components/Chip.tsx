@@ -35,15 +35,18 @@ export function Chip({label, onPress, isSelected = false, icon}: ChipProps): Rea
   );
 }
 
-/** One line of chips that scrolls sideways, out to the edges of a parent with the gutter as padding. */
-export function ChipRow({children}: {children: ReactNode}): ReactElement {
+/**
+ * One line of chips that scrolls sideways, out to the edges of a parent with the gutter as padding.
+ * With `isInline` it sits between other controls instead.
+ */
+export function ChipRow({isInline = false, children}: {isInline?: boolean; children: ReactNode}): ReactElement {
   return (
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
-      style={styles.row}
-      contentContainerStyle={styles.rowContent}>
+      style={isInline ? styles.inlineRow : styles.row}
+      contentContainerStyle={[styles.rowContent, !isInline && styles.gutters]}>
       {children}
     </ScrollView>
   );
@@ -102,5 +105,7 @@ const styles = StyleSheet.create({
     textAlign: 'center',
   },
   row: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.gutter, marginVertical: -PILL_INSET},
-  rowContent: {gap: spacing.sm, alignItems: 'center', paddingHorizontal: spacing.gutter},
+  inlineRow: {flexGrow: 0, flexShrink: 1},
+  rowContent: {gap: spacing.sm, alignItems: 'center'},
+  gutters: {paddingHorizontal: spacing.gutter},
 });

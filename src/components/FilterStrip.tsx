@@ -2,13 +2,13 @@ import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {colors, spacing} from '../constants/theme';
-import {useIsWide} from '../hooks/useWindowSize';
+import {useIsShort, useIsWide} from '../hooks/useWindowSize';
 import {ChipRow} from './Chip';
 import {Column, Row} from './Stack';
 
 interface FilterStripProps {
   search?: ReactNode;
-  /** Chips. Beside the search field in a wide window, and under it otherwise. */
+  /** Chips. Beside the search field in a wide or short window, and under it otherwise. */
   filters?: ReactNode;
   /** Keeps the chips on their own line in a wide window too, when there are many. */
   hasFilterLine?: boolean;
@@ -17,17 +17,18 @@ interface FilterStripProps {
 
 /** The pale blue strip above a list. */
 export function FilterStrip({search, filters, hasFilterLine = false, actions}: FilterStripProps): ReactElement {
-  const areFiltersInline = useIsWide() && !hasFilterLine;
+  const isWide = useIsWide();
+  const areFiltersInline = useIsShort() || (isWide && !hasFilterLine);
   const chipRow = filters && <ChipRow>{filters}</ChipRow>;
   return (
     <Column gap="sm" style={styles.strip}>
       <Row>
         {search ? (
-          <View style={styles.flexible}>{search}</View>
+          <View style={[styles.flexible, areFiltersInline && Boolean(filters) && styles.besideFilters]}>{search}</View>
         ) : (
           <View style={[styles.flexible, Boolean(actions) && styles.beforeActions]}>{chipRow}</View>
         )}
-        {search && areFiltersInline && filters}
+        {search && areFiltersInline && filters && <ChipRow isInline>{filters}</ChipRow>}
         {actions}
       </Row>
       {search && !areFiltersInline && chipRow}
@@ -44,5 +45,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.primaryContainer,
   },
   flexible: {flex: 1},
+  besideFilters: {minWidth: 260},
   beforeActions: {marginRight: spacing.gutter},
 });

@@ -21,6 +21,8 @@ import {TABS} from './tabs';
 const ICON_TABS_WIDTH = 1200;
 /** Below this width, at normal text size, the app's name would truncate the warehouse's. */
 const APP_NAME_WIDTH = 388;
+/** The same for a header row that also holds the tabs. */
+const INLINE_APP_NAME_WIDTH = 960;
 /** How much of the previous tab stays visible when the row scrolls to the active one. */
 const SCROLL_MARGIN = 96;
 
@@ -78,7 +80,7 @@ export function TopTabBar(props: BottomTabBarProps): ReactElement {
       <Header>
         <Row gap="xs" style={styles.brandRow}>
           <Logo size={28} isOnPrimary />
-          {width >= APP_NAME_WIDTH * fontScale && (
+          {width >= (isInline ? INLINE_APP_NAME_WIDTH : APP_NAME_WIDTH) * fontScale && (
             <AppText size="title" weight="medium" color="onPrimary" style={[styles.brand, isInline && styles.inlineBrand]}>
               {common.appName}
             </AppText>
@@ -95,7 +97,7 @@ export function TopTabBar(props: BottomTabBarProps): ReactElement {
 
 const styles = StyleSheet.create({
   brandRow: {minHeight: sizes.header, paddingLeft: spacing.gutter, paddingRight: spacing.md},
-  brand: {marginLeft: spacing.xs},
+  brand: {flexShrink: 0, marginLeft: spacing.xs},
   inlineBrand: {marginRight: spacing.gutter},
   flexible: {flex: 1},
   tab: {

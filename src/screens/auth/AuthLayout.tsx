@@ -7,7 +7,7 @@ import {Logo} from '../../components/Logo';
 import {Screen} from '../../components/Screen';
 import {Column} from '../../components/Stack';
 import {colors, spacing} from '../../constants/theme';
-import {useIsWide} from '../../hooks/useWindowSize';
+import {useIsShort, useIsWide} from '../../hooks/useWindowSize';
 import {BrandPanel} from './BrandPanel';
 
 interface AuthLayoutProps {
@@ -20,6 +20,7 @@ interface AuthLayoutProps {
 
 /** The centred column of the screens that come before the tabs. */
 export function AuthLayout({title, message, isBrandTitle = false, footer, children}: AuthLayoutProps): ReactElement {
+  const isShort = useIsShort();
   const isWide = useIsWide();
   const {top} = useSafeAreaInsets();
   return (
@@ -35,8 +36,8 @@ export function AuthLayout({title, message, isBrandTitle = false, footer, childr
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.content, {paddingTop: top + spacing.lg}]}>
           <Column gap="gutter" style={styles.main}>
-            <Column gap="xs" style={styles.heading}>
-              <Logo size={72} />
+            <Column gap="xs" style={[styles.heading, !isShort && styles.spacedHeading]}>
+              {!isShort && <Logo size={72} />}
               <AppText
                 role="heading"
                 size={isBrandTitle ? 'display' : 'heading'}
@@ -63,5 +64,6 @@ const styles = StyleSheet.create({
   brandPane: {flex: 1, padding: spacing.gutter},
   content: {flexGrow: 1, width: '100%', maxWidth: 440, alignSelf: 'center', gap: spacing.gutter, padding: spacing.lg},
   main: {flexGrow: 1, justifyContent: 'center'},
-  heading: {alignItems: 'center', marginBottom: spacing.lg},
+  heading: {alignItems: 'center'},
+  spacedHeading: {marginBottom: spacing.lg},
 });
