@@ -55,7 +55,9 @@ test('a new business', async ({app}) => {
   await app.openMore('Reports');
   await app.getRow('Sales by product').click();
   await app.takeScreenshot('report-empty');
-  await app.page.route('**/getReport', route => route.fulfill({status: 500, json: {error: {status: 'INTERNAL', message: 'INTERNAL'}}}));
+  await app.page.route('**/getReport', route =>
+    route.fulfill({status: 500, json: {error: {status: 'INTERNAL', message: 'INTERNAL'}}}),
+  );
   await app.pressButton('Today');
   await app.takeScreenshot('report-error');
 });

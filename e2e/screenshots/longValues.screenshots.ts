@@ -50,6 +50,15 @@ test('long names and large amounts', async ({app}) => {
   await app.takeScreenshot('long-invoice');
   await app.pressButton('Back');
 
+  await app.openMore('Receivables');
+  await app.takeScreenshot('long-receivables');
+  await app.pressButton('Back');
+  await app.openMore('Reports');
+  await app.getRow('Sales by product').click();
+  await app.takeScreenshot('long-report');
+  await app.pressButton('Back');
+  await app.pressButton('Back');
+
   await app.getTab('POS').click();
   for (const {sku} of products) {
     await app.scanCode(`3*${sku}`);

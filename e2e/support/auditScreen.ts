@@ -19,6 +19,9 @@ function findLayoutFaults(root, minTargetSize) {
   };
   const isTruncated = element =>
     element.scrollWidth > element.clientWidth + 1 || element.scrollHeight > element.clientHeight + 4;
+  const isBrokenFigure = element =>
+    /^[−+]?\$?[\d,.]+$/.test(element.textContent) &&
+    element.clientHeight >= 2 * parseFloat(getComputedStyle(element).lineHeight);
   const context = document.createElement('canvas').getContext('2d');
   const isPlaceholderTruncated = input => {
     const {fontSize, fontFamily, paddingLeft, paddingRight} = getComputedStyle(input);
@@ -34,6 +37,9 @@ function findLayoutFaults(root, minTargetSize) {
       .filter(element => /^.\w/.test(element.textContent) && element.textContent.length <= MAX_LABEL_LENGTH)
       .filter(isTruncated)
       .map(element => `truncated text: ${element.textContent}`),
+    ...selectVisible('div[dir="auto"]')
+      .filter(isBrokenFigure)
+      .map(element => `figure on two lines: ${element.textContent}`),
     ...selectVisible('input:placeholder-shown')
       .filter(isPlaceholderTruncated)
       .map(input => `truncated placeholder: ${input.placeholder}`),

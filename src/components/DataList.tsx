@@ -8,9 +8,10 @@ import {usePullToRefresh} from '../hooks/usePullToRefresh';
 import {EmptyState, type EmptyStateProps} from './EmptyState';
 import {ListRow, type RowSummary} from './ListRow';
 import {Notice} from './Notice';
-import {LoadError} from './QueryView';
+import {LoadError, UnreachableState} from './QueryView';
 import {Skeleton} from './Skeleton';
-import {getMinTableWidth, TableHeader, TableRow, type TableColumn} from './Table';
+import {TableHeader, TableRow, type TableColumn} from './Table';
+import {fitNumericColumns, getMinTableWidth} from './tableLayout';
 import {VirtualList} from './VirtualList';
 
 export interface ListStatusProps {
@@ -29,9 +30,7 @@ export function ListStatus({list, empty, isFiltered = false}: ListStatusProps): 
     return <LoadError error={list.error} onRetry={list.refresh} />;
   }
   if (list.isFromCache) {
-    return (
-      <EmptyState icon="cloud-off-outline" tone="warning" title={states.offlineTitle} message={states.offlineMessage} />
-    );
+    return <UnreachableState actions={[{label: common.retry, onPress: list.refresh}]} />;
   }
   return isFiltered ? (
     <EmptyState icon="magnify" title={states.noResultsTitle} message={states.noResultsMessage} />
@@ -67,7 +66,8 @@ export function DataList<Item>({
 }: DataListProps<Item>): ReactElement {
   const {width: windowWidth, fontScale} = useWindowDimensions();
   const [listWidth, setListWidth] = useState(windowWidth);
-  const tableColumns = useIsWide() && columns && getMinTableWidth(columns, fontScale) <= listWidth ? columns : null;
+  const wideColumns = useIsWide() && columns ? fitNumericColumns(columns, list.items) : null;
+  const tableColumns = wideColumns && getMinTableWidth(wideColumns, fontScale) <= listWidth ? wideColumns : null;
   const pullToRefresh = usePullToRefresh(list.refresh);
   const hasRows = list.items.length > 0;
 

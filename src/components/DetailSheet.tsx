@@ -1,5 +1,5 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {ScrollView, StyleSheet, useWindowDimensions} from 'react-native';
 
 import {spacing} from '../constants/theme';
 import {useIsWide} from '../hooks/useWindowSize';
@@ -8,6 +8,9 @@ import {Card} from './Card';
 import {DataList, type DataListProps} from './DataList';
 import {ActionBar, Sheet, type SheetProps} from './Sheet';
 import {Column, Row} from './Stack';
+
+/** At normal text size. */
+const SUMMARY_PANE_WIDTH = 360;
 
 interface DetailSheetProps<Item> extends Pick<SheetProps, 'title' | 'actions'> {
   /** Cards: on the left in a wide window, and above the rows otherwise. */
@@ -31,11 +34,12 @@ export function DetailSheet<Item>({
   listProps,
   ...sheetProps
 }: DetailSheetProps<Item>): ReactElement {
+  const {fontScale} = useWindowDimensions();
   if (useIsWide()) {
     return (
       <Sheet {...sheetProps}>
         <Row gap="gutter" isFlexible style={styles.panes}>
-          <Column style={styles.summaryPane}>
+          <Column style={{width: SUMMARY_PANE_WIDTH * fontScale}}>
             <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.summaryCards}>
               {summary}
               {details}
@@ -73,7 +77,6 @@ export function DetailSheet<Item>({
 
 const styles = StyleSheet.create({
   panes: {alignItems: 'stretch', padding: spacing.gutter},
-  summaryPane: {width: 360},
   summaryCards: {gap: spacing.md},
   flexible: {flex: 1},
   header: {padding: spacing.gutter, paddingBottom: spacing.sm},

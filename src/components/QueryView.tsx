@@ -12,7 +12,15 @@ import {Skeleton} from './Skeleton';
 /** For data that only the server has, when the device is offline or the server does not answer. */
 export function UnreachableState({actions}: Pick<EmptyStateProps, 'actions'>): ReactElement {
   const title = useIsOffline() ? states.offlineTitle : states.unreachableTitle;
-  return <EmptyState icon="cloud-off-outline" tone="warning" title={title} message={states.offlineMessage} actions={actions} />;
+  return (
+    <EmptyState
+      icon="cloud-off-outline"
+      tone="warning"
+      title={title}
+      message={states.offlineMessage}
+      actions={actions}
+    />
+  );
 }
 
 export function LoadError({error, onRetry}: {error: unknown; onRetry(): unknown}): ReactElement {

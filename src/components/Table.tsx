@@ -1,4 +1,3 @@
-import {sumBy} from 'es-toolkit';
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
@@ -13,14 +12,6 @@ export interface TableColumn<Item> extends Pick<AppTextProps, 'weight' | 'color'
   isNumeric?: boolean;
   /** A string is shown in the column's `weight` and `color`. */
   render(item: Item): ReactNode;
-}
-
-/** The least that a column without a width needs, in points at normal text size. */
-const MIN_FLEXIBLE_COLUMN_WIDTH = 120;
-
-export function getMinTableWidth(columns: readonly Pick<TableColumn<never>, 'width'>[], fontScale: number): number {
-  const cellsWidth = sumBy(columns, column => column.width ?? MIN_FLEXIBLE_COLUMN_WIDTH);
-  return cellsWidth * fontScale + (columns.length + 1) * spacing.gutter;
 }
 
 function Cell({

@@ -81,7 +81,11 @@ export function TopTabBar(props: BottomTabBarProps): ReactElement {
         <Row gap="xs" style={styles.brandRow}>
           <Logo size={28} isOnPrimary />
           {width >= (isInline ? INLINE_APP_NAME_WIDTH : APP_NAME_WIDTH) * fontScale && (
-            <AppText size="title" weight="medium" color="onPrimary" style={[styles.brand, isInline && styles.inlineBrand]}>
+            <AppText
+              size="title"
+              weight="medium"
+              color="onPrimary"
+              style={[styles.brand, isInline && styles.inlineBrand]}>
               {common.appName}
             </AppText>
           )}

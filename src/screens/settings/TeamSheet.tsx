@@ -93,10 +93,10 @@ export function TeamSheet({navigation}: SheetScreenProps<'Team'>): ReactElement 
         columns={[
           {header: '', width: 36, render: member => <Avatar name={member.name} />},
           {header: team.name, weight: 'medium', render: getName},
-          {header: team.email, color: 'textSecondary', render: member => member.email},
-          {header: team.role, width: 150, render: member => roleNames[member.role]},
+          {header: team.email, width: 250, color: 'textSecondary', render: member => member.email},
+          {header: team.role, width: 120, render: member => roleNames[member.role]},
           {header: team.warehouses, color: 'textSecondary', render: describeWarehouses},
-          {header: team.status, width: 110, render: member => <Badge {...getStatusBadge(member)} />},
+          {header: team.status, width: 100, render: member => <Badge {...getStatusBadge(member)} />},
         ]}
         onPress={({userId}) => navigation.navigate('MemberEditor', {userId})}
       />
