@@ -21,24 +21,26 @@ interface StepperProps {
   /** Receives 0 when the user steps or types down to it. */
   onChange(qty: number): void;
   max?: number;
+  /** True when 0 keeps the line. Otherwise a typed 0 waits until the field is left, because "0.5" starts with it. */
+  isZeroValid?: boolean;
 }
 
 /** A quantity with − and +, which can also be typed with up to three decimals. */
-export function Stepper({name, value, onChange, max = MAX_QTY}: StepperProps): ReactElement {
+export function Stepper({name, value, onChange, max = MAX_QTY, isZeroValid = false}: StepperProps): ReactElement {
   const format = useFormat();
   const {fontScale} = useWindowDimensions();
-  const [draft, setDraft] = useState<string | null>(null);
+  const [draft, setDraft] = useState<{text: string; initialQty: number} | null>(null);
   const focusHandlers = useFieldFocus(endEditing);
-  const text = draft ?? format.formatInput(value);
-  const typedQty = draft === null ? value : parseQty(draft, format.decimalSeparator);
+  const text = draft?.text ?? format.formatInput(value);
+  const typedQty = draft === null ? value : parseQty(draft.text, format.decimalSeparator);
 
-  function changeDraft(newDraft: string): void {
-    setDraft(newDraft);
-    // Applied at once, so that a button pressed without leaving the field sees it. Zero waits, because "0.5" starts with it.
-    const qty = parseQty(newDraft, format.decimalSeparator);
-    if (qty && qty <= max) {
-      onChange(qty);
-    }
+  /** Applies each keystroke, so that a button pressed without leaving the field sees it. Invalid text restores `initialQty`. */
+  function changeDraft(newText: string): void {
+    const initialQty = draft?.initialQty ?? value;
+    setDraft({text: newText, initialQty});
+    const qty = parseQty(newText, format.decimalSeparator);
+    const isValid = qty !== null && qty <= max && (qty > 0 || isZeroValid);
+    onChange(isValid ? qty : initialQty);
   }
 
   function endEditing(): void {

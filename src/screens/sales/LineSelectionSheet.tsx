@@ -56,7 +56,7 @@ function SelectableLineRow({
         </Column>
         <Stepper
           key={lineIndex}
-          name={line.name}
+          isZeroValid name={line.name}
           value={qty}
           max={maxQty}
           onChange={newQty => onChangeQty(lineIndex, newQty)}

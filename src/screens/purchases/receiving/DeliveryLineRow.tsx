@@ -70,7 +70,7 @@ export function DeliveryLineRow({
           </Column>
           <View style={isInline && styles.inlineControl}>
             {isCountable ? (
-              <Stepper name={line.name} value={countedQty} max={remainingQty} onChange={onChange} />
+              <Stepper isZeroValid name={line.name} value={countedQty} max={remainingQty} onChange={onChange} />
             ) : (
               <Badge {...getLineBadge(line, isOpen, format)} />
             )}
