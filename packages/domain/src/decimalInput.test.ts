@@ -9,6 +9,7 @@ test.each([
   ['.5', 'USD', '.', 50],
   ['5.', 'USD', '.', 500],
   ['5.634', 'KWD', '.', 5634],
+  ['٥٫٦٣٤', 'KWD', '.', 5634],
   ['105', 'JPY', '.', 105],
 ])('the amount %j in %s with the separator %j', (text, currency, separator, expectedAmount) => {
   expect(parseAmount(text, currency, separator)).toBe(expectedAmount);

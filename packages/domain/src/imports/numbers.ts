@@ -1,6 +1,6 @@
 import Big from 'big.js';
 
-import type {DecimalSeparator} from '../decimalInput';
+import {toAsciiNumber, type DecimalSeparator} from '../decimalInput';
 import {MAX_QTY} from '../limits';
 import {getCurrencyDecimals} from '../money';
 import {QTY_DECIMALS} from '../quantity';
@@ -17,9 +17,6 @@ export interface NumberFormat {
 const MAX_NUMBER_LENGTH = 40;
 /** Spreadsheets keep 15 significant digits; those after them are binary noise. */
 const SPREADSHEET_PRECISION = 15;
-/** Arabic-Indic, Persian, Devanagari, Bengali, Thai and Lao digits. */
-const LOCAL_DIGIT = /[\u0660-\u0669\u06f0-\u06f9\u0966-\u096f\u09e6-\u09ef\u0e50-\u0e59\u0ed0-\u0ed9]/g;
-const LOCAL_ZERO_CODES = [0x0ed0, 0x0e50, 0x09e6, 0x0966, 0x06f0, 0x0660];
 const CURRENCY = String.raw`[A-Z]{0,2}\p{Sc}|[A-Z]{3}|[Kk]r\.?|Rs\.?|Fr\.|zł|Kč|Ft|lei|Rp|RM|R|円|元|บาท`;
 const AFFIXED_NUMBER = new RegExp(
   String.raw`^([-+]?) ?(${CURRENCY})? ?([-+]?) ?([\d.,](?:[\d.,' ]*\d)?)(?:[.,]-)? ?(${CURRENCY})? ?(-?)$`,
@@ -31,11 +28,6 @@ const NUMBER_PATTERNS = {
   ',': /^(\d*|[1-9]\d{0,2}(?:[.' ]\d{3})+)(?:,(\d+))?$/,
 };
 
-function toAsciiDigit(digit: string): string {
-  const code = digit.charCodeAt(0);
-  return String(code - (LOCAL_ZERO_CODES.find(zeroCode => zeroCode <= code) ?? 0));
-}
-
 /** Separates the sign and the currency from the digits, or returns null when `text` is no number. */
 function splitNumber(text: string): {digits: string; isNegative: boolean; currency: string | undefined} | null {
   if (text.length > MAX_NUMBER_LENGTH) {
@@ -44,14 +36,11 @@ function splitNumber(text: string): {digits: string; isNegative: boolean; curren
   if (/^\d+([.,]\d+)?$/.test(text)) {
     return {digits: text, isNegative: false, currency: undefined};
   }
-  const asciiText = text
-    .replace(LOCAL_DIGIT, toAsciiDigit)
-    .replace(/[０-９，．]/g, character => character.normalize('NFKC'))
+  const asciiText = toAsciiNumber(text)
     .replace(/[\u200e\u200f]|^'/g, '')
     .replace(/\s+/g, ' ')
     .replace(/[−–]/g, '-')
     .replace(/[’٬]/g, "'")
-    .replace(/٫/g, '.')
     .replace(/^([^\d(]*)\((.*)\)(\D*)$/, '-$1$2$3');
   const [, outerSign, prefix, innerSign, digits, suffix, trailingSign] = AFFIXED_NUMBER.exec(asciiText) ?? [];
   const signs = `${outerSign}${innerSign}${trailingSign}`;
