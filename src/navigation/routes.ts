@@ -54,7 +54,7 @@ export type SheetRoutes = {
   PurchaseOrderEditor: {
     purchaseOrderId?: string;
     supplierId?: string;
-    lines?: {productId: string; packId: string | null; qtyOrdered: number}[];
+    lines?: {productId: string; packId: string | null; unitCount?: number; qtyOrdered: number}[];
   };
   SupplierDetail: {supplierId: string};
   SupplierEditor: {supplierId?: string};

@@ -73,7 +73,7 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
       label: orderDetail.orderAgain,
       icon: 'content-copy',
       onPress: () => {
-        const lines = order.lines.map(({productId, packId, qtyOrdered}) => ({productId, packId, qtyOrdered}));
+        const lines = order.lines.map(({productId, packId, unitCount, qtyOrdered}) => ({productId, packId, unitCount, qtyOrdered}));
         navigation.navigate('PurchaseOrderEditor', {supplierId, lines});
       },
     },
