@@ -107,6 +107,7 @@ export const prices = {
   product: 'Product',
   rule: 'Applies',
   minQty: 'From quantity',
+  anyQty: 'Any quantity',
   fromQty: (qty: string): string => `From ${qty}`,
   standardPrice: 'Standard',
   listPrice: 'On this list',

@@ -29,7 +29,7 @@ function getFieldName(type: ImportType, payloadField: string): string[] {
 
 function describeValues({line, price, cells}: PlannedRow, {mapping}: ImportDraft, format: Formatter): RowDescription {
   if (price) {
-    const facts = [price.sku, price.packName, price.minQty !== 1 && imports.fromQty(format.formatQty(price.minQty))];
+    const facts = [price.sku, price.packName, price.minQty > 0 && imports.fromQty(format.formatQty(price.minQty))];
     return {name: price.productName, facts: compact(facts), amount: price.unitPrice};
   }
   switch (line?.op) {

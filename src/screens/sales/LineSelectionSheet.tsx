@@ -56,7 +56,8 @@ function SelectableLineRow({
         </Column>
         <Stepper
           key={lineIndex}
-          isZeroValid name={line.name}
+          isZeroValid
+          name={line.name}
           value={qty}
           max={maxQty}
           onChange={newQty => onChangeQty(lineIndex, newQty)}

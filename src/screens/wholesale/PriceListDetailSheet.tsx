@@ -41,8 +41,9 @@ function PriceListDetail({priceList}: {priceList: PriceList}): ReactElement {
   const priceListId = priceList.id;
   const percent = priceList.discountBp > 0 ? format.formatPercent(priceList.discountBp) : null;
   const percentageRule = percent ? priceLists.percentOff(percent) : prices.standardPrice;
-  const describeRule = (row: PriceRow): string =>
-    row.isPriceBreak ? prices.fromQty(format.formatQty(row.minQty)) : percentageRule;
+  const describeMinQty = (minQty: number): string =>
+    minQty > 0 ? prices.fromQty(format.formatQty(minQty)) : prices.anyQty;
+  const describeRule = (row: PriceRow): string => (row.isPriceBreak ? describeMinQty(row.minQty) : percentageRule);
   const editPrices = (productId: string): void => navigation.navigate('ProductPrices', {priceListId, productId});
   const addButton = {label: prices.add, onPress: () => setDialog('pickProduct')};
   const importButton = {

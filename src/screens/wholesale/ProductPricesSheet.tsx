@@ -120,7 +120,7 @@ function SellingUnitCard({editor, percentageRow}: {editor: PricesEditor; percent
         icon="plus"
         label={indexes.length === 0 ? prices.setPrice : prices.addBreak}
         isDisabled={priceBreaks.length >= MAX_PRICE_BREAKS}
-        onPress={() => onChange([...priceBreaks, {packId, minQty: indexes.length === 0 ? 1 : null, unitPrice: null}])}
+        onPress={() => onChange([...priceBreaks, {packId, minQty: indexes.length === 0 ? 0 : null, unitPrice: null}])}
         style={styles.addButton}
       />
     </Card>

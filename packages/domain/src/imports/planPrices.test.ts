@@ -15,7 +15,7 @@ function planPrices(lines, {packs = [CASE_OF_12], priceBreaks = [UNIT_BREAK]} = 
 }
 
 test('a product’s rows are added to its existing breaks', async () => {
-  expect(listPayloads(await planPrices(['OIL-1,,10,8', 'OIL-1,case,,80']))[0]).toMatchObject({
+  expect(listPayloads(await planPrices(['OIL-1,,10,8', 'OIL-1,case,1,80']))[0]).toMatchObject({
     version: 2,
     priceBreaks: [UNIT_BREAK, {minQty: 10, unitPrice: 800}, {minQty: 1, unitPrice: 8000, packId: 'case'}],
   });
@@ -28,6 +28,15 @@ test.each([
   ['OIL-1,Pallet,1,7', 'error'],
 ])('%s is planned as %s', async (line, status) => {
   expect(listStatuses(await planPrices([line]))).toEqual([status]);
+});
+
+test('a price without a minimum quantity also applies below one unit', async () => {
+  const plan = await planPrices(['OIL-1,,,8'], {priceBreaks: []});
+  expect(listPayloads(plan)[0].priceBreaks).toEqual([{minQty: 0, unitPrice: 800, packId: null}]);
+});
+
+test('a price without a minimum quantity replaces the stored price of one unit', async () => {
+  expect(listPayloads(await planPrices(['OIL-1,,,8']))[0].priceBreaks).toEqual([{...UNIT_BREAK, unitPrice: 800}]);
 });
 
 test('a stored break of a removed pack is dropped', async () => {

@@ -35,6 +35,12 @@ function readPack(row: RowReader, product: Product): Pack | undefined {
   return packs[0];
 }
 
+/** A price without a quantity replaces the break that prices one unit. A new one starts at 0, to include fractions. */
+function getDefaultMinQty(priceBreaks: readonly PriceBreak[], packId: string | null): number {
+  const reachedBreaks = priceBreaks.filter(priceBreak => priceBreak.packId === packId && priceBreak.minQty <= 1);
+  return Math.max(0, ...reachedBreaks.map(priceBreak => priceBreak.minQty));
+}
+
 /** Each row adds or replaces one price break. Those that the file does not mention stay. */
 export function createPricePlanner({existing, priceListId}: ImportOptions): RowPlanner {
   if (!priceListId || !existing.priceLists?.some(({id}) => id === priceListId)) {
@@ -55,7 +61,7 @@ export function createPricePlanner({existing, priceListId}: ImportOptions): RowP
     row.requireValue('sku', 'The SKU is missing.');
     row.requireValue('unitPrice', 'The price is missing.');
     const sku = row.read('sku', parseCodeCell);
-    const minQty = row.read('minQty', parseQtyCell) ?? 1;
+    const givenMinQty = row.read('minQty', parseQtyCell);
     const unitPrice = row.read('unitPrice', (cell, format) => parseMoneyCell(cell, format, {max: MAX_UNIT_PRICE}));
     const product = productsBySku.get(normalizeSku(sku ?? ''));
     if (!product && row.errors.length === 0) {
@@ -66,16 +72,17 @@ export function createPricePlanner({existing, priceListId}: ImportOptions): RowP
     if (!product || unitPrice === undefined || row.errors.length > 0) {
       return failRow(row);
     }
+    const line = linesByProductId.get(product.id) ?? {
+      op: 'savePrices',
+      payload: {priceListId, productId: product.id, version: 0, priceBreaks: []},
+    };
+    const minQty = givenMinQty ?? getDefaultMinQty(line.payload.priceBreaks, packId);
     const key = `${product.id} ${packId} ${minQty}`;
     const duplicateOutcome = duplicateRows.check(key, row, {unitPrice});
     if (duplicateOutcome) {
       return duplicateOutcome;
     }
 
-    const line = linesByProductId.get(product.id) ?? {
-      op: 'savePrices',
-      payload: {priceListId, productId: product.id, version: 0, priceBreaks: []},
-    };
     const current = line.payload.priceBreaks.find(other => other.packId === packId && other.minQty === minQty);
     const otherBreaks = filterCurrentBreaks(line.payload.priceBreaks, product).filter(other => other !== current);
     const payload = {...line.payload, priceBreaks: [...otherBreaks, {minQty, unitPrice, packId}]};

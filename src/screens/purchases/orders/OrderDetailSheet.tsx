@@ -73,7 +73,12 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
       label: orderDetail.orderAgain,
       icon: 'content-copy',
       onPress: () => {
-        const lines = order.lines.map(({productId, packId, unitCount, qtyOrdered}) => ({productId, packId, unitCount, qtyOrdered}));
+        const lines = order.lines.map(({productId, packId, unitCount, qtyOrdered}) => ({
+          productId,
+          packId,
+          unitCount,
+          qtyOrdered,
+        }));
         navigation.navigate('PurchaseOrderEditor', {supplierId, lines});
       },
     },

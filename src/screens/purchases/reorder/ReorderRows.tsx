@@ -47,7 +47,13 @@ function QtyControl({line, onChange}: {line: ChosenLine; onChange: ChangeQty}): 
       onPress={() => navigation.navigate('PurchaseOrderDetail', {purchaseOrderId: draft.id})}
     />
   ) : (
-    <Stepper key={productId} isZeroValid name={line.name} value={line.qtyOrdered} onChange={qty => onChange(productId, qty)} />
+    <Stepper
+      key={productId}
+      isZeroValid
+      name={line.name}
+      value={line.qtyOrdered}
+      onChange={qty => onChange(productId, qty)}
+    />
   );
 }
 
