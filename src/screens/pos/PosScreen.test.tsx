@@ -4,7 +4,7 @@ import {useEffect} from 'react';
 import {HeadlessDevice} from '../../../dev/support/HeadlessDevice';
 import {addProduct, EmulatorBusiness} from '../../../test/support/fixtures';
 import {renderApp} from '../../../test/support/renderApp';
-import {requestConfirmation} from '../../store/overlays';
+import {dismissOverlays, requestConfirmation} from '../../store/overlays';
 
 const BARCODE = '4006381333931';
 
@@ -23,7 +23,10 @@ beforeEach(async () => {
   device = await HeadlessDevice.start(cashier);
 });
 
-afterEach(() => device.stop());
+afterEach(async () => {
+  await dismissOverlays();
+  await device.stop();
+});
 
 /** Sends the events of a native input whose whole text is `text` at Enter. */
 async function submitScanField(text) {
