@@ -1,5 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
+import {getPricesId} from '@cratewell/domain';
+
 import {
   addCustomer,
   addProduct,
@@ -34,17 +36,34 @@ beforeEach(async () => {
   product = await addProduct(business, {onHand: 100, packs: [CASE_OF_12]});
 });
 
-test('removing a pack deletes its price breaks', async () => {
-  await business.admin.post('savePriceList', {id: 'trade', version: 0, name: 'Trade', discountBp: 0});
-  const priceBreaks = [UNIT_BREAK, {minQty: 5, unitPrice: 9000, packId: 'case'}];
-  const {id} = await business.admin.post('savePrices', {
-    priceListId: 'trade',
-    productId: product.id,
-    version: 0,
-    priceBreaks,
+describe('a price of 90.00 for a case of 12 at 100.00', () => {
+  const CASE_BREAK = {minQty: 5, unitPrice: 9000, packId: 'case'};
+
+  async function getPriceBreaks() {
+    return (await business.getRecord('prices', getPricesId('trade', product.id))).priceBreaks;
+  }
+
+  beforeAll(() => business.admin.post('savePriceList', {id: 'trade', version: 0, name: 'Trade', discountBp: 0}));
+
+  beforeEach(() => {
+    const priceBreaks = [UNIT_BREAK, CASE_BREAK];
+    return business.admin.post('savePrices', {priceListId: 'trade', productId: product.id, version: 0, priceBreaks});
   });
-  await savePacks([]);
-  expect((await business.getRecord('prices', id)).priceBreaks).toEqual([UNIT_BREAK]);
+
+  test('is deleted with the case', async () => {
+    await savePacks([]);
+    expect(await getPriceBreaks()).toEqual([UNIT_BREAK]);
+  });
+
+  test('becomes 180.00 when the case becomes 24 at 200.00', async () => {
+    await savePacks([{...CASE_OF_12, unitCount: 24, salePrice: 20_000}]);
+    expect(await getPriceBreaks()).toEqual([UNIT_BREAK, {...CASE_BREAK, unitPrice: 18_000}]);
+  });
+
+  test.each([{unitCount: 24}, {salePrice: 20_000}])('stays when the only change is %j', async changes => {
+    await savePacks([{...CASE_OF_12, ...changes}]);
+    expect(await getPriceBreaks()).toEqual([UNIT_BREAK, CASE_BREAK]);
+  });
 });
 
 describe('a removed pack', () => {

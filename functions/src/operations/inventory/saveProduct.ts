@@ -18,7 +18,7 @@ import type {OperationHandler} from '../../runner/handler';
 import type {OperationContext} from '../../runner/OperationContext';
 import type {UnitOfWork} from '../../runner/UnitOfWork';
 import {claimProductKeys, listProductKeys} from './productKeys';
-import {recordRemovedPacks} from './removedPacks';
+import {recordRemovedPacks, updatePackPrices} from './removedPacks';
 
 function requireNoStock(unit: UnitOfWork, productId: string): void {
   const levels = unit.business.warehouseIds.map(warehouseId => getStockLevel(unit, productId, warehouseId));
@@ -74,7 +74,8 @@ export const saveProduct: OperationHandler<'saveProduct'> = {
     await postOpeningStock(context, product, payload.openingStock);
 
     if (current) {
-      await recordRemovedPacks(unit, current, product);
+      recordRemovedPacks(unit, current, product);
+      await updatePackPrices(unit, current, product);
       auditPrices(context, current, product);
       context.addAuditEvent({
         type: 'cost',
