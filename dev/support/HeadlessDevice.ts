@@ -77,6 +77,14 @@ export class HeadlessDevice {
     await waitUntil(() => !isSyncing(), 'the first sync or a sign-out', timeoutMs);
   }
 
+  /** Signs the current member out, restores the network and signs `member` in. */
+  async switchMember(member: {email: string}): Promise<void> {
+    await this.manager.signOut();
+    this.interceptRequest = ({send}) => send();
+    this.setNetwork(true);
+    await this.signIn(member);
+  }
+
   setNetwork(hasNetwork: boolean): void {
     this.hasNetwork = hasNetwork;
     this.networkListeners.forEach(listener => listener(hasNetwork));

@@ -4,6 +4,7 @@ import {COST_SCALE, getDocumentCostId} from '@cratewell/domain';
 import {range} from 'es-toolkit';
 
 import {HeadlessDevice} from '../../dev/support/HeadlessDevice';
+import {buildAdjustment} from '../../functions/test/inventory/fixtures';
 import {ConnectionError} from '../../src/api/errors';
 import {getStockByProduct} from '../../src/database/catalog';
 import {getCountDraft, putCountDraft, putCountLines} from '../../src/database/countDraft';
@@ -47,8 +48,7 @@ beforeEach(async () => {
 afterEach(() => device.stop());
 
 function adjustStock(qty) {
-  const payload = {id: randomUUID(), warehouseId: business.warehouseId, productId: product.id, qty, reason: 'damage'};
-  return device.session.submitOperation('adjustStock', payload);
+  return device.session.submitOperation('adjustStock', buildAdjustment(business, product, qty));
 }
 
 function transferStock(qty) {
@@ -80,11 +80,6 @@ async function saveCount(productIds, countedQty) {
 async function submitCount() {
   const {session} = device;
   await submitCountDraft(session, await getCountDraft(session.database, session.member.userId));
-}
-
-async function switchMember(member) {
-  await device.manager.signOut();
-  await device.signIn(member);
 }
 
 async function listPendingParts() {
@@ -155,7 +150,7 @@ test('a manager previews the variance of a count, without the sales made since',
   await submitCount();
   await device.waitForSync();
   await business.admin.post('postSale', buildSale(business, [buildLine(product, {qty: 10})]));
-  await switchMember(business.admin);
+  await device.switchMember(business.admin);
   await device.waitForSync();
 
   const {lines} = await readCountReport(device.session, await listPendingParts());
@@ -212,7 +207,7 @@ describe('a cashier’s device', () => {
     await device.restart();
     expect(costEncodings.map(encoding => getStoredText().includes(encoding))).toEqual([true, true]);
 
-    await switchMember(cashier);
+    await device.switchMember(cashier);
     await device.restart();
 
     expect(costEncodings.map(encoding => getStoredText().includes(encoding))).toEqual([false, false]);

@@ -16,12 +16,6 @@ beforeEach(async () => {
 
 afterEach(() => pos.stopDevices());
 
-async function switchMember(member) {
-  await device.manager.signOut();
-  device.setNetwork(true);
-  await device.signIn(member);
-}
-
 describe('a lost response', () => {
   beforeEach(async () => {
     pos.interceptNextBatch(async ({send}) => {
@@ -54,7 +48,7 @@ describe('a lost response, after its member has signed out,', () => {
 
   test.each(['cashier', 'purchaser'])('deducts the stock shown to a %s once', async role => {
     await sellWithLostResponse();
-    await switchMember(await business.addMember(role));
+    await device.switchMember(await business.addMember(role));
     expect(await pos.getShownStock()).toBe(99);
   });
 
@@ -62,13 +56,13 @@ describe('a lost response, after its member has signed out,', () => {
     const {id: customerId} = await addCustomer(business, {creditLimit: 5000});
     await device.waitForSync();
     await sellWithLostResponse({customerId, method: 'account'});
-    await switchMember(business.admin);
+    await device.switchMember(business.admin);
     expect((await findRecord(device.session.database, 'customers', customerId)).balance).toBe(1000);
   });
 
   test('numbers the provisional invoice', async () => {
     await sellWithLostResponse({id: 'sale'});
-    await switchMember(business.admin);
+    await device.switchMember(business.admin);
     expect((await findRecord(device.session.database, 'salesDocs', 'sale')).number).toBe('INV-000001');
   });
 });
@@ -76,7 +70,7 @@ describe('a lost response, after its member has signed out,', () => {
 test("a request that arrives during the next member's session deducts the shown stock once", async () => {
   const sentRequest = new Promise(resolve => pos.interceptNextBatch(({args}) => new Promise(() => resolve(args[1]))));
   await pos.sellProduct();
-  await switchMember(business.admin);
+  await device.switchMember(business.admin);
   await cashier.call('postOps', await sentRequest);
   await device.waitForSync();
   expect(await pos.getShownStock()).toBe(99);

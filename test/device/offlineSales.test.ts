@@ -2,6 +2,7 @@ import {randomUUID} from 'node:crypto';
 
 import {range} from 'es-toolkit';
 
+import {buildAdjustment} from '../../functions/test/inventory/fixtures';
 import {findRecord} from '../../src/database/records';
 import {PosCart} from '../../src/store/PosCart';
 import {
@@ -69,9 +70,7 @@ describe('an offline sale', () => {
   test("still counts in the next user's stock", async () => {
     const otherCashier = await business.addMember('cashier');
     await pos.sellOffline(2);
-    await device.manager.signOut();
-    device.setNetwork(true);
-    await device.signIn(otherCashier);
+    await device.switchMember(otherCashier);
     expect(await pos.getShownStock()).toBe(98);
   });
 });
@@ -102,13 +101,7 @@ describe('several devices', () => {
 
 describe('the cache', () => {
   test('follows a change that another client makes', async () => {
-    await business.admin.post('adjustStock', {
-      id: randomUUID(),
-      warehouseId: business.warehouseId,
-      productId: product.id,
-      qty: -4,
-      reason: 'damage',
-    });
+    await business.admin.post('adjustStock', buildAdjustment(business, product, -4));
     await device.waitForSync();
     expect(await pos.getShownStock()).toBe(96);
   });

@@ -83,10 +83,8 @@ test('an offline receipt of a part that a colleague also entered goes to review'
 });
 
 test('a clerk’s device holds no cost, even after a manager used it', async () => {
-  await device.manager.signOut();
-  await device.signIn(business.admin);
-  await device.manager.signOut();
-  await device.signIn(clerk);
+  await device.switchMember(business.admin);
+  await device.switchMember(clerk);
   await receiveOffline(10);
   await device.reconnect();
 

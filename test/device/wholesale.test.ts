@@ -135,8 +135,7 @@ describe('shifts', () => {
     await device.waitForSync();
     await business.admin.post('openShift', {id: randomUUID(), warehouseId: business.warehouseId, openingFloat: 0});
     for (const member of [business.admin, cashier]) {
-      await device.manager.signOut();
-      await device.signIn(member);
+      await device.switchMember(member);
     }
     expect(await listRecords(device.session.database, 'shifts')).toMatchObject([{id: shiftId, status: 'open'}]);
   });

@@ -33,18 +33,11 @@ function interceptCalls(intercept) {
   device.interceptRequest = request => (request.name === 'call' ? intercept(request) : request.send());
 }
 
-async function switchMember(member) {
-  await device.manager.signOut();
-  device.interceptRequest = ({send}) => send();
-  device.setNetwork(true);
-  await device.signIn(member);
-}
-
 test("a late access error of one member does not end the next member's session", async () => {
   let rejectCall;
   interceptCalls(() => new Promise((_, reject) => (rejectCall = reject)));
   await sellProduct();
-  await switchMember(business.admin);
+  await device.switchMember(business.admin);
   rejectCall(new AccessError('noAccess'));
   await device.session.takeOverEntries(cashier.userId);
   await device.waitForSync();
@@ -62,10 +55,10 @@ test('signing out on a full disk leaves nobody signed in', async () => {
 test('entries that a manager took over but did not send return to their member', async () => {
   device.setNetwork(false);
   const saleId = await sellProduct();
-  await switchMember(business.admin);
+  await device.switchMember(business.admin);
   interceptCalls(() => Promise.reject(new ConnectionError('The request was dropped.')));
   await device.session.takeOverEntries(cashier.userId);
-  await switchMember(cashier);
+  await device.switchMember(cashier);
   await device.waitForSync();
   expect((await business.getRecord('salesDocs', saleId)).createdBy).toBe(cashier.userId);
 });
@@ -85,7 +78,7 @@ test('an entry that failed during a server outage is sent again at the next star
 
 test('a member who becomes a clerk keeps no copy of a sale whose response was lost', async () => {
   const member = await business.addMember('cashier');
-  await switchMember(member);
+  await device.switchMember(member);
   await device.waitForSync();
   interceptCalls(async ({send}) => {
     await send();
@@ -95,14 +88,14 @@ test('a member who becomes a clerk keeps no copy of a sale whose response was lo
   await sellProduct();
   await waitUntil(() => device.session.store.getState().isOffline, 'the lost response', 30_000);
   await business.admin.call('setRole', {userId: member.userId, role: 'clerk'});
-  await switchMember(member);
+  await device.switchMember(member);
   await device.waitForSync();
   expect(await listRecords(device.session.database, 'salesDocs')).toEqual([]);
 });
 
 test('after a clerk used the device, the screens stay closed to a cashier until the customers are cached', async () => {
   await addCustomer(business);
-  await switchMember(await business.addMember('clerk'));
+  await device.switchMember(await business.addMember('clerk'));
   await device.manager.signOut();
   device.interceptRequest = ({name, send}) =>
     name === 'fetchPage' ? Promise.reject(new ConnectionError('The request was dropped.')) : send();

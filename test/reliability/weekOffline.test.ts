@@ -54,7 +54,7 @@ describe(`${SALE_COUNT} sales from a week offline`, () => {
   });
 
   test(
-    'reconcile',
+    'reconcile without a discrepancy',
     async () => {
       expect(await reconcileBusiness(business.businessId)).toEqual([]);
     },

@@ -1,4 +1,12 @@
-import {createViolation, filterCurrentBreaks, getProduct, multiplyAndRound, QUERIES, type PriceBreak, type Product} from '@cratewell/domain';
+import {
+  createViolation,
+  filterCurrentBreaks,
+  getProduct,
+  multiplyAndRound,
+  QUERIES,
+  type PriceBreak,
+  type Product,
+} from '@cratewell/domain';
 import {differenceBy, isEqual} from 'es-toolkit';
 
 import type {OperationContext} from '../../runner/OperationContext';
@@ -30,7 +38,9 @@ export async function updatePackPrices(unit: UnitOfWork, before: Product, after:
     return;
   }
   for (const prices of await unit.query(QUERIES.pricesOfProduct({where: {productId: after.id}}))) {
-    const priceBreaks = filterCurrentBreaks(prices.priceBreaks, after).map(priceBreak => rescaleBreak(priceBreak, before, after));
+    const priceBreaks = filterCurrentBreaks(prices.priceBreaks, after).map(priceBreak =>
+      rescaleBreak(priceBreak, before, after),
+    );
     if (!isEqual(priceBreaks, prices.priceBreaks)) {
       unit.edit('prices', prices.id, {priceBreaks});
     }

@@ -1,8 +1,7 @@
-import {randomUUID} from 'node:crypto';
-
 import {QUERIES} from '@cratewell/domain';
 
 import {HeadlessDevice} from '../../dev/support/HeadlessDevice';
+import {buildExpense, getDashboardOfDate} from '../../functions/test/business/fixtures';
 import {readPage} from '../../src/sync/remoteReads';
 import {EmulatorBusiness} from '../support/fixtures';
 
@@ -15,8 +14,7 @@ beforeEach(async () => {
   business = await EmulatorBusiness.create();
   device = await HeadlessDevice.start(business.admin);
   device.setNetwork(false);
-  const expense = {id: randomUUID(), version: 0, date: DATE, category: 'Rent', amount: 1500, method: 'bank'};
-  await device.session.submitOperation('saveExpense', expense);
+  await device.session.submitOperation('saveExpense', buildExpense({date: DATE}));
 });
 
 afterEach(() => device.stop());
@@ -29,5 +27,5 @@ test('an expense added offline is listed before it is sent', async () => {
 test('an expense added offline counts once on its own date after a restart', async () => {
   await device.restart();
   await device.reconnect();
-  expect(await business.admin.call('dashboard', {period: {from: DATE, to: DATE}})).toMatchObject({expenses: 1500});
+  expect(await getDashboardOfDate(business, DATE)).toMatchObject({expenses: 1500});
 });
