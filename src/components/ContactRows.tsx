@@ -62,6 +62,7 @@ const styles = StyleSheet.create({
   row: {
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.xs,
+    paddingVertical: spacing.xs,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

@@ -12,7 +12,7 @@ import {cartText, pos} from '../../constants/strings/pos';
 import {colors, spacing} from '../../constants/theme';
 import {describeError} from '../../format/describeError';
 import {usePosCart} from '../../hooks/contexts';
-import {useIsWide} from '../../hooks/useWindowSize';
+import {useIsTablet, useIsWide} from '../../hooks/useWindowSize';
 import {useScanHandler} from '../../hooks/useScanHandler';
 import {useFormat} from '../../hooks/useSessionState';
 import {showToast} from '../../store/overlays';
@@ -23,6 +23,8 @@ import {HeldCarts} from './HeldCarts';
 import {ProductGrid} from './ProductGrid';
 
 const CART_PANE_WIDTH = 420;
+/** The narrowest catalogue pane whose scan field fits the long placeholder and the quantity hint. */
+const MIN_HINT_PANE_WIDTH = 740;
 
 function QuantityHint(): ReactElement {
   return (
@@ -48,7 +50,7 @@ function CatalogPane({width}: {width: number}): ReactElement {
   const navigation = useNavigation();
   const cart = usePosCart();
   const format = useFormat();
-  const isWide = useIsWide();
+  const hasHint = useIsTablet() && width >= MIN_HINT_PANE_WIDTH;
   const scanFieldRef = useRef<ScanFieldHandle>(null);
   const typedText = useRef('');
   const [searchText, setSearchText] = useState('');
@@ -86,8 +88,8 @@ function CatalogPane({width}: {width: number}): ReactElement {
         search={
           <ScanField
             ref={scanFieldRef}
-            placeholder={isWide ? pos.scanPlaceholder : pos.shortScanPlaceholder}
-            hint={isWide && <QuantityHint />}
+            placeholder={hasHint ? pos.scanPlaceholder : pos.shortScanPlaceholder}
+            hint={hasHint && <QuantityHint />}
             onChange={changeText}
             onSubmit={submitText}
           />

@@ -22,7 +22,7 @@ export function ReceiptCard({invoice, style}: {invoice: SalesDoc; style?: ViewSt
   return (
     <Card style={[useIsTablet() && styles.tabletCard, style]}>
       <Row>
-        <AppText weight="medium" style={styles.flexible}>
+        <AppText weight="medium" numberOfLines={2} style={styles.flexible}>
           {invoice.customerName ?? common.walkInCustomer}
         </AppText>
         <Badge tone={invoice.number ? 'info' : 'warning'} label={invoice.number ?? common.pendingNumber} />
@@ -30,8 +30,8 @@ export function ReceiptCard({invoice, style}: {invoice: SalesDoc; style?: ViewSt
       <MetaText
         parts={[
           format.formatDateTime(invoice.occurredAt),
-          getWarehouseName(invoice.warehouseId),
           receipt.reference(invoice.shortReference),
+          getWarehouseName(invoice.warehouseId),
         ]}
       />
       <View style={styles.rule} />
