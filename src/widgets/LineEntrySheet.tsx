@@ -9,18 +9,20 @@ import {ToastHost} from '../components/ToastHost';
 import {ValueRow} from '../components/ValueRow';
 import {colors, spacing} from '../constants/theme';
 import type {LabelledValue} from '../format/LabelledValue';
-import {useIsWide} from '../hooks/useWindowSize';
+import {useIsShort, useIsWide} from '../hooks/useWindowSize';
 
 const SIDE_PANE_WIDTH = 360;
+/** In points at normal text size. */
+const MIN_LINES_WIDTH = 400;
 /** In points at normal text size. */
 const MIN_INLINE_CONTROLS_WIDTH = 660;
 
 interface LineEntrySheetProps extends Pick<SheetProps, 'title' | 'actions'> {
   /** The scan field and any banners, which stay above the lines. */
   strip: ReactNode;
-  /** On the right in a wide window, and before the lines otherwise. */
+  /** In the side pane if there is one, and before the lines otherwise. */
   summary: ReactNode;
-  /** Under `summary` in a wide window, and after the lines otherwise. */
+  /** Under `summary` in the side pane, and after the lines otherwise. */
   details?: ReactNode;
   total?: LabelledValue;
   /** Pinned at the bottom. Make them `isFlexible`. */
@@ -29,10 +31,18 @@ interface LineEntrySheetProps extends Pick<SheetProps, 'title' | 'actions'> {
   renderLines(header: ReactElement | null, footer: ReactElement | null): ReactNode;
 }
 
+/** True in a wide window, and for a phone on its side, whose lines need the whole height. */
+export function useHasSidePane(): boolean {
+  const {width, fontScale} = useWindowDimensions();
+  const isWide = useIsWide();
+  const isShort = useIsShort();
+  return isWide || (isShort && width - SIDE_PANE_WIDTH >= MIN_LINES_WIDTH * fontScale);
+}
+
 /** True when a line of a `LineEntrySheet` has room for its controls beside its name. */
 export function useHasInlineControls(): boolean {
   const {width, fontScale} = useWindowDimensions();
-  return width - (useIsWide() ? SIDE_PANE_WIDTH : 0) >= MIN_INLINE_CONTROLS_WIDTH * fontScale;
+  return width - (useHasSidePane() ? SIDE_PANE_WIDTH : 0) >= MIN_INLINE_CONTROLS_WIDTH * fontScale;
 }
 
 /** A sheet in which a document's lines are scanned: an order, a delivery or a transfer. */
@@ -45,7 +55,7 @@ export function LineEntrySheet({
   renderLines,
   ...sheetProps
 }: LineEntrySheetProps): ReactElement {
-  const isWide = useIsWide();
+  const hasSidePane = useHasSidePane();
   const header = <Column style={[styles.section, styles.header]}>{summary}</Column>;
   const footer = details ? <Column style={styles.section}>{details}</Column> : null;
   const actionBar = buttons && (
@@ -64,14 +74,14 @@ export function LineEntrySheet({
     </ActionBar>
   );
   return (
-    <Sheet {...sheetProps} hasOwnToastHost footer={!isWide && actionBar}>
+    <Sheet {...sheetProps} hasOwnToastHost footer={!hasSidePane && actionBar}>
       <View style={styles.panes}>
         <Column gap="none" isFlexible>
           {strip}
-          {isWide ? renderLines(null, null) : renderLines(header, footer)}
+          {hasSidePane ? renderLines(null, null) : renderLines(header, footer)}
           <ToastHost />
         </Column>
-        {isWide && (
+        {hasSidePane && (
           <View style={styles.sidePane}>
             <ScrollView keyboardShouldPersistTaps="handled">
               <Column style={styles.section}>

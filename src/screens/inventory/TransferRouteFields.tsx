@@ -7,7 +7,7 @@ import {SelectField} from '../../components/fields/SelectField';
 import {transferring} from '../../constants/strings/inventory';
 import type {Editor} from '../../hooks/useEditor';
 import {useAssignedWarehouses} from '../../hooks/useLookups';
-import {useIsWide} from '../../hooks/useWindowSize';
+import {useHasSidePane} from '../../widgets/LineEntrySheet';
 import {findOnlyDestinationId, listDestinations, type TransferValues} from './transferForm';
 
 interface TransferRouteFieldsProps {
@@ -16,9 +16,9 @@ interface TransferRouteFieldsProps {
   warehouses: readonly Warehouse[];
 }
 
-/** Side by side above the lines, and stacked in the narrow side pane of a wide window. */
+/** Side by side above the lines, and stacked in the side pane. */
 function RouteLayout({children}: {children: ReactNode}): ReactNode {
-  return useIsWide() ? children : <FieldRow isCompact>{children}</FieldRow>;
+  return useHasSidePane() ? children : <FieldRow isCompact>{children}</FieldRow>;
 }
 
 export function TransferRouteFields({editor, warehouses}: TransferRouteFieldsProps): ReactElement {

@@ -73,13 +73,7 @@ function LoadedDelivery({delivery, storedLines}: LoadedDeliveryProps): ReactElem
 
   const buttons = (
     <>
-      <Button
-        isFlexible
-        variant="outline"
-        label={receiving.receiveAll}
-        isDisabled={isStale}
-        onPress={() => receive.run('all')}
-      />
+      <Button variant="outline" label={receiving.receiveAll} isDisabled={isStale} onPress={() => receive.run('all')} />
       <Button
         isFlexible
         variant="commit"
