@@ -1,4 +1,5 @@
 import {
+  addCustomer,
   addProduct,
   buildLine,
   buildRefusal,
@@ -94,6 +95,25 @@ describe('currency and time zone', () => {
     await expect(saveSettings({[field]: value})).rejects.toMatchObject(
       buildRefusal('validation', {fieldErrors: {[field]: ['cannot change once anything is posted']}}),
     );
+  });
+
+  test.each([
+    ['product', addProduct],
+    ['customer', addCustomer],
+  ])('a currency with other decimals is refused once a %s exists', async (_, addRecord) => {
+    const newBusiness = await EmulatorBusiness.create();
+    await addRecord(newBusiness);
+    await expect(saveSettings({currency: 'JPY'}, newBusiness)).rejects.toMatchObject(
+      buildRefusal('validation', {
+        fieldErrors: {currency: ['must have as many decimals as USD once amounts are stored']},
+      }),
+    );
+  });
+
+  test('a currency with the same decimals is accepted when products exist', async () => {
+    const newBusiness = await EmulatorBusiness.create();
+    await addProduct(newBusiness);
+    expect(await saveSettings({currency: 'EUR'}, newBusiness)).toMatchObject({currency: 'EUR'});
   });
 
   test('can be sent unchanged after a posting', async () => {

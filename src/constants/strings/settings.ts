@@ -29,6 +29,8 @@ export const settings = {
   region: 'Currency and time',
   currency: 'Currency',
   currencyHint: 'Prices already entered are not converted',
+  otherDecimals: (currency: string, newCurrency: string): string =>
+    `Your prices and credit limits are in ${currency}, and would be misread in ${newCurrency}, which has a different number of decimals.`,
   unknownCurrency: 'Enter a three-letter currency code, such as USD',
   timeZone: 'Time zone',
   timeZoneHint: 'Decides when a business day ends',

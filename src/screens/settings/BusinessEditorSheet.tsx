@@ -1,4 +1,4 @@
-import {formatDocumentNumber, hasPostings, isReservedPrefix, OPERATIONS, type Business} from '@cratewell/domain';
+import {formatDocumentNumber, hasPostings, isReservedPrefix, OPERATIONS, wouldRescaleAmounts, type Business} from '@cratewell/domain';
 import {pick, uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 
@@ -75,6 +75,10 @@ export function BusinessEditorSheet({navigation}: SheetScreenProps<'BusinessEdit
   const prefixField = editor.bindField('invoicePrefix');
   const currencyField = editor.bindField('currency');
   const timeZoneField = editor.bindField('timeZone');
+  const isRescaling = useBusiness(current => wouldRescaleAmounts(current, currencyField.value));
+  const currencyError = isRescaling
+    ? settings.otherDecimals(business.currency, currencyField.value)
+    : currencyField.error && settings.unknownCurrency;
   const prefix = prefixField.value.trim();
   return (
     <EditorSheet hasCards title={settings.editorTitle} editor={editor}>
@@ -133,7 +137,7 @@ export function BusinessEditorSheet({navigation}: SheetScreenProps<'BusinessEdit
             createValue={text => text.toUpperCase()}
             isDisabled={isLocked}
             hint={isLocked ? undefined : settings.currencyHint}
-            error={currencyField.error && (isLocked ? settings.locked : settings.unknownCurrency)}
+            error={isLocked ? currencyField.error && settings.locked : currencyError}
           />
           <SelectField
             {...timeZoneField}

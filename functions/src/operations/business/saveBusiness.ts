@@ -3,6 +3,7 @@ import {
   createValidationError,
   hasPostings,
   mergeFields,
+  wouldRescaleAmounts,
   type AuditChange,
   type Business,
 } from '@cratewell/domain';
@@ -54,9 +55,13 @@ export const saveBusiness: OperationHandler<'saveBusiness'> = {
       version: current.version + 1,
     });
 
+    const changeSeqByCollection = unit.getChangeSeqByCollection();
     const changedLockedField = LOCKED_FIELDS.find(field => unit.business[field] !== current[field]);
-    if (changedLockedField && hasPostings({changeSeqByCollection: unit.getChangeSeqByCollection()})) {
+    if (changedLockedField && hasPostings({changeSeqByCollection})) {
       throw createValidationError(changedLockedField, 'cannot change once anything is posted');
+    }
+    if (wouldRescaleAmounts({currency: current.currency, changeSeqByCollection}, currency)) {
+      throw createValidationError('currency', `must have as many decimals as ${current.currency} once amounts are stored`);
     }
     context.addAuditEvent({
       type: 'settings',

@@ -1,6 +1,7 @@
 import {z} from 'zod';
 
 import {isTimeZone} from '../dates';
+import {getCurrencyDecimals} from '../money';
 import {areDistinct, createListSchema, nameSchema, rateBpSchema} from '../schemas';
 import type {Business, BusinessSettings} from './records';
 
@@ -36,6 +37,20 @@ const POSTING_COLLECTIONS = [
 /** Returns whether the currency and the time zone are locked, because stored amounts and dates depend on them. */
 export function hasPostings({changeSeqByCollection}: Pick<Business, 'changeSeqByCollection'>): boolean {
   return POSTING_COLLECTIONS.some(collection => changeSeqByCollection[collection] !== undefined);
+}
+
+/** The collections that can hold an amount before the first posting. */
+const PRICED_COLLECTIONS = ['products', 'customers', 'prices'];
+
+/** Returns whether stored minor units would mean other figures in `newCurrency`, as 10.00 USD would mean 1,000 JPY. */
+export function wouldRescaleAmounts(
+  {currency, changeSeqByCollection}: Pick<Business, 'currency' | 'changeSeqByCollection'>,
+  newCurrency: string,
+): boolean {
+  return (
+    getCurrencyDecimals(newCurrency) !== getCurrencyDecimals(currency) &&
+    PRICED_COLLECTIONS.some(collection => changeSeqByCollection[collection] !== undefined)
+  );
 }
 
 /** Trailing digits are ignored, because they read as part of the sequence number. */
