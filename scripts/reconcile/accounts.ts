@@ -82,13 +82,19 @@ export function createSupplierCheck(comparison: Comparison): Check {
       comparison.addExpected(['suppliers', supplierId, 'balance'], amount);
       comparison.addActual(['suppliers', supplierId, 'supplierEntries'], amount);
     },
-    supplierBills({supplierId, purchaseOrderId, amount, paid, dueDate}) {
+    supplierBills({supplierId, purchaseOrderId, status, amount, paid, dueDate}) {
+      if (status === 'voided') {
+        return;
+      }
       comparison.addExpected(['suppliers', supplierId, 'supplierEntries'], amount);
       comparison.addExpected(['suppliers', supplierId, `outstandingByDueDate.${dueDate}`], amount - paid);
       comparison.addExpected(['purchaseOrders', purchaseOrderId, 'billed'], amount);
       comparison.addActual(['purchaseOrders', purchaseOrderId, 'supplierBills.paid'], paid);
     },
-    supplierPayments({supplierId, docId, amount}) {
+    supplierPayments({supplierId, docId, amount, reversal}) {
+      if (reversal) {
+        return;
+      }
       comparison.addExpected(['suppliers', supplierId, 'supplierEntries'], -amount);
       comparison.addExpected(['purchaseOrders', docId, 'paid'], amount);
       comparison.addExpected(['purchaseOrders', docId, 'supplierBills.paid'], amount);

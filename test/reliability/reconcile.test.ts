@@ -70,6 +70,10 @@ function buildTradeRequests(otherWarehouseId) {
     ['receivePurchaseOrder', {id: 'receipt', purchaseOrderId, lines: [{lineIndex: 0, qty: 4}]}],
     ['recordSupplierBill', {id: 'bill', purchaseOrderId, reference: 'B-1', amount: 1200}],
     ['recordSupplierPayment', {id: 'paid-bill', purchaseOrderId, method: 'bank', amount: 200}],
+    ['recordSupplierBill', {id: 'wrong-bill', purchaseOrderId, reference: 'B-2', amount: 900}],
+    ['recordSupplierPayment', {id: 'wrong-payment', purchaseOrderId, method: 'bank', amount: 1500}],
+    ['reverseSupplierPayment', {id: 'wrong-payment'}],
+    ['voidSupplierBill', {id: 'wrong-bill'}],
     ['adjustStock', {id: 'damage', warehouseId, productId, qty: -1, reason: 'damage'}],
     [
       'transferStock',

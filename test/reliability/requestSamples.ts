@@ -72,6 +72,8 @@ export function buildOperationSamples(warehouseId) {
     ['receivePurchaseOrder', STOCK_HANDLERS, true, {id, purchaseOrderId: id, lines: lineSelections}],
     ['recordSupplierBill', BUYERS, false, {id, purchaseOrderId: id, reference: 'A', amount: 1}],
     ['recordSupplierPayment', MANAGEMENT, false, {id, purchaseOrderId: id, method: 'bank', amount: 1}],
+    ['voidSupplierBill', BUYERS, false, {id}],
+    ['reverseSupplierPayment', MANAGEMENT, false, {id}],
   ];
   return rows.map(([op, roles, isQueueable, payload]) => ({op, roles, isQueueable, payload}));
 }

@@ -14,6 +14,8 @@ const WEIGHTS: Partial<Record<OperationName, number>> = {
   recordCustomerPayment: 3,
   adjustStock: 2,
   receivePurchaseOrder: 2,
+  recordSupplierBill: 2,
+  recordSupplierPayment: 2,
   sendPurchaseOrder: 2,
 };
 

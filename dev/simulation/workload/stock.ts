@@ -79,6 +79,14 @@ export const STOCK_GENERATORS: Generators = {
       changes: [[`supplier/${order.supplierId}`, -amount]],
     };
   },
+  async voidSupplierBill(context) {
+    const {id, supplierId, amount} = await context.pickStored('supplierBills', 'recordSupplierBill');
+    return {payload: {id}, changes: [[`supplier/${supplierId}`, -amount]]};
+  },
+  async reverseSupplierPayment(context) {
+    const {id, supplierId, amount} = await context.pickStored('supplierPayments', 'recordSupplierPayment');
+    return {payload: {id}, changes: [[`supplier/${supplierId}`, amount]]};
+  },
   async cancelPurchaseOrder(context) {
     const {id, version} = await context.pickStored('purchaseOrders', 'savePurchaseOrder', order => !order.closedAt);
     return {payload: {id, version}};

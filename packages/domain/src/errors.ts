@@ -17,6 +17,7 @@ const ERROR_CODES = {
   duplicateId: 'failed-precondition',
   invalidStatus: 'failed-precondition',
   overpayment: 'failed-precondition',
+  paymentsExceedBills: 'failed-precondition',
   overReturn: 'failed-precondition',
   overReceipt: 'failed-precondition',
   lastAdmin: 'failed-precondition',
@@ -47,6 +48,8 @@ export interface RefusalValues {
   recordId?: string;
   name?: string;
   lineIndex?: number;
+  /** The pack that was removed or resized. */
+  packId?: string;
   availableQty?: number;
   requestedQty?: number;
   excessAmount?: number;

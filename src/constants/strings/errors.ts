@@ -27,6 +27,8 @@ export const refusalMessages: Record<RefusalReason, Describe> = {
   invalidStatus: () => 'Someone has already completed or cancelled this.',
   overpayment: ({excessAmount}, format) =>
     excessAmount ? `That is ${format.formatMoney(excessAmount)} more than is owed.` : 'That is more than is owed.',
+  paymentsExceedBills: ({excessAmount = 0}, format) =>
+    `Without this bill, the order would be overpaid by ${format.formatMoney(excessAmount)}. A manager must reverse a payment first.`,
   overReturn: ({name}) => `That is more${name ? ` ${name}` : ''} than is left to return.`,
   overReceipt: ({name}) => `That is more${name ? ` ${name}` : ''} than is still on order.`,
   lastAdmin: () => 'The business needs at least one active admin.',

@@ -121,7 +121,9 @@ export const orderDocument = {
 
 export const billing = {
   bill: 'Bill',
+  billVoid: 'Bill voided',
   payment: 'Payment',
+  paymentReversal: 'Payment reversed',
   recordBill: 'Record bill',
   billTitle: 'Record supplier bill',
   billAction: 'record the bill',

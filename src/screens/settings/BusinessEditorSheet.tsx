@@ -1,4 +1,11 @@
-import {formatDocumentNumber, hasPostings, isReservedPrefix, OPERATIONS, wouldRescaleAmounts, type Business} from '@cratewell/domain';
+import {
+  formatDocumentNumber,
+  hasPostings,
+  isReservedPrefix,
+  OPERATIONS,
+  wouldRescaleAmounts,
+  type Business,
+} from '@cratewell/domain';
 import {pick, uniq} from 'es-toolkit';
 import type {ReactElement} from 'react';
 

@@ -61,7 +61,10 @@ export const saveBusiness: OperationHandler<'saveBusiness'> = {
       throw createValidationError(changedLockedField, 'cannot change once anything is posted');
     }
     if (wouldRescaleAmounts({currency: current.currency, changeSeqByCollection}, currency)) {
-      throw createValidationError('currency', `must have as many decimals as ${current.currency} once amounts are stored`);
+      throw createValidationError(
+        'currency',
+        `must have as many decimals as ${current.currency} once amounts are stored`,
+      );
     }
     context.addAuditEvent({
       type: 'settings',

@@ -67,7 +67,9 @@ export async function loadLineProducts(
     if (linePack && linePack.unitCount !== currentPack?.unitCount) {
       const name = `${product.name} (${linePack.name} of ${linePack.unitCount})`;
       const message = `Product ${productId} has no pack ${packId} with unitCount ${linePack.unitCount}.`;
-      context.enforceRules([createViolation('inactiveRecord', message, {recordId: productId, name})]);
+      context.enforceRules([
+        createViolation('inactiveRecord', message, {recordId: productId, name, packId: linePack.id}),
+      ]);
       productsById.set(productId, {...product, packs: [linePack, ...product.packs.filter(({id}) => id !== packId)]});
     }
   }

@@ -1,15 +1,16 @@
 import {addDaysToDate, RefusalError, type SupplierBill} from '@cratewell/domain';
 
-import {getKeyOwnerId, getUniqueKey, setKeyOwnerId} from '../../posting/uniqueKeys';
+import {getKeyOwnerId, setKeyOwnerId} from '../../posting/uniqueKeys';
 import {requireStatus, requireUnusedId} from '../../runner/guards';
 import type {OperationHandler} from '../../runner/handler';
 import type {UnitOfWork} from '../../runner/UnitOfWork';
 import {loadPurchaseOrder, updatePurchaseOrder} from './purchaseOrders';
 import {addSupplierEntry} from './supplierAccounts';
+import {getReferenceKey} from './supplierBills';
 
-/** A reference is unique for its supplier, ignoring case. */
-async function claimReference(unit: UnitOfWork, {id, supplierId, reference}: SupplierBill): Promise<void> {
-  const key = getUniqueKey('billReference', `${supplierId}_${reference.normalize('NFC').toLowerCase()}`);
+async function claimReference(unit: UnitOfWork, bill: SupplierBill): Promise<void> {
+  const {id, supplierId, reference} = bill;
+  const key = getReferenceKey(bill);
   await unit.load([key]);
   const ownerId = getKeyOwnerId(unit, key);
   if (ownerId) {

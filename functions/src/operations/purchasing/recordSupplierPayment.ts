@@ -1,28 +1,10 @@
-import {QUERIES, RefusalError} from '@cratewell/domain';
+import {RefusalError} from '@cratewell/domain';
 
 import {requireStatus, requireUnusedId} from '../../runner/guards';
 import type {OperationHandler} from '../../runner/handler';
-import type {UnitOfWork} from '../../runner/UnitOfWork';
 import {loadPurchaseOrder, updatePurchaseOrder} from './purchaseOrders';
 import {addSupplierEntry} from './supplierAccounts';
-
-/** Pays the order's bills, oldest due first, and returns the negative change for each due date. */
-async function settleBills(unit: UnitOfWork, purchaseOrderId: string, amount: number): Promise<Record<string, number>> {
-  const changesByDueDate: Record<string, number> = {};
-  let remainingAmount = amount;
-  for (const bill of await unit.query(QUERIES.supplierBillsByDueDate({where: {purchaseOrderId, status: 'open'}}))) {
-    const settledAmount = Math.min(remainingAmount, bill.amount - bill.paid);
-    const paid = bill.paid + settledAmount;
-    if (paid === bill.amount) {
-      unit.edit('supplierBills', bill.id, {paid, status: 'paid'});
-    } else if (settledAmount > 0) {
-      unit.update('supplierBills', bill.id, {paid});
-    }
-    changesByDueDate[bill.dueDate] = (changesByDueDate[bill.dueDate] ?? 0) - settledAmount;
-    remainingAmount -= settledAmount;
-  }
-  return changesByDueDate;
-}
+import {settleBills} from './supplierBills';
 
 export const recordSupplierPayment: OperationHandler<'recordSupplierPayment'> = {
   listReads: ({id, purchaseOrderId}) => [

@@ -1,4 +1,4 @@
-import type {PostingTime, PurchaseOrder, RecordFields, SupplierEntry} from '@cratewell/domain';
+import type {AuditEvent, PostingTime, PurchaseOrder, RecordFields, Reversal, SupplierEntry} from '@cratewell/domain';
 
 import {addOutstandingAmounts} from '../../posting/amounts';
 import type {OperationContext} from '../../runner/OperationContext';
@@ -27,5 +27,28 @@ export async function addSupplierEntry(
   unit.update('suppliers', supplier.id, {
     balance: supplier.balance + entry.amount,
     outstandingByDueDate: addOutstandingAmounts(supplier.outstandingByDueDate, changesByDueDate),
+  });
+}
+
+export function buildReversal({member, time}: OperationContext, reason: string | null | undefined): Reversal {
+  return {occurredAt: time.occurredAt, userId: member.userId, reason: reason ?? null};
+}
+
+/** As `addSupplierEntry`, for an entry that undoes an earlier one and so also goes into the activity log. */
+export async function addReversingEntry(
+  context: OperationContext,
+  order: PurchaseOrder,
+  entry: NewEntry & Pick<AuditEvent, 'type'>,
+  changesByDueDate: Record<string, number>,
+  {reason}: Reversal,
+): Promise<void> {
+  const {id, name, balance} = await context.unit.get('suppliers', order.supplierId);
+  await addSupplierEntry(context, order, entry, changesByDueDate);
+  context.addAuditEvent({
+    type: entry.type,
+    subjectId: id,
+    subjectName: name,
+    changes: [{field: 'balance', before: balance, after: balance + entry.amount}],
+    reason: reason ?? undefined,
   });
 }

@@ -91,7 +91,16 @@ export interface AuditChange {
 }
 
 export interface AuditEvent extends BaseRecord {
-  type: 'price' | 'cost' | 'creditLimit' | 'role' | 'override' | 'submittedForMember' | 'paymentReversal' | 'settings';
+  type:
+    | 'price'
+    | 'cost'
+    | 'creditLimit'
+    | 'role'
+    | 'override'
+    | 'submittedForMember'
+    | 'paymentReversal'
+    | 'billVoid'
+    | 'settings';
   userId: string;
   /** The manager who approved an override, or who submitted another member's operation. */
   managerId: string | null;

@@ -99,4 +99,14 @@ export const PURCHASING_OPERATIONS = {
     permission: 'paySuppliers',
     offline: 'never',
   },
+  voidSupplierBill: {
+    schema: z.strictObject({id: idSchema, reason: optionalNameSchema}),
+    permission: 'purchase',
+    offline: 'never',
+  },
+  reverseSupplierPayment: {
+    schema: z.strictObject({id: idSchema, reason: optionalNameSchema}),
+    permission: 'reversePayments',
+    offline: 'never',
+  },
 } as const satisfies Record<string, OperationDefinition>;

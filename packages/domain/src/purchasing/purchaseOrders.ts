@@ -7,7 +7,7 @@ import type {Payload} from '../operations';
 import {getProduct} from '../sales/salesDocs';
 import {calculateTotals} from '../sales/totals';
 import {getRemainingQty} from './receiving';
-import type {PurchaseLine, PurchaseOrder, PurchaseOrderStatus} from './records';
+import type {PurchaseLine, PurchaseOrder, PurchaseOrderStatus, SupplierBill} from './records';
 
 /** Snapshots each line's product and computes its value. */
 export function buildPurchaseLines(
@@ -51,4 +51,12 @@ export function getPurchaseOrderStatus(
 /** Returns by how much the bills, without tax, exceed the value received; 0 while there is no bill. */
 export function getBillDifference(order: Pick<PurchaseOrder, 'billed' | 'billedTax' | 'receivedTotal'>): number {
   return order.billed > 0 ? order.billed - order.billedTax - order.receivedTotal : 0;
+}
+
+/** Returns by how much the order's payments would exceed its bills without `bill`. Above 0, `bill` cannot be voided. */
+export function getExcessPaymentAfterVoid(
+  order: Pick<PurchaseOrder, 'billed' | 'paid'>,
+  bill: Pick<SupplierBill, 'amount'>,
+): number {
+  return Math.max(order.paid - (order.billed - bill.amount), 0);
 }

@@ -41,7 +41,7 @@ export interface PurchaseOrder extends BaseRecord, PostingTime {
   total: number;
   /** The value received, without tax. */
   receivedTotal: number;
-  /** The sum of the bills, which includes `billedTax`. */
+  /** The sum of the bills that are not voided, which includes `billedTax`. */
   billed: number;
   billedTax: number;
   paid: number;
@@ -78,18 +78,27 @@ export interface GoodsReceipt extends BaseRecord, PostingTime {
   createdBy: string;
 }
 
+/** Who voided a bill or reversed a payment, when and why. */
+export interface Reversal {
+  occurredAt: string;
+  userId: string;
+  reason: string | null;
+}
+
 export interface SupplierBill extends BaseRecord, PostingTime {
   supplierId: string;
   supplierName: string;
   purchaseOrderId: string;
   purchaseOrderNumber: string;
   reference: string;
-  status: 'open' | 'paid';
+  status: 'open' | 'paid' | 'voided';
   /** Includes `taxAmount`. */
   amount: number;
   taxAmount: number;
   paid: number;
   dueDate: string;
+  /** Present when `status` is `voided`. */
+  reversal?: Reversal;
 }
 
 export interface SupplierPayment extends BaseRecord {
@@ -102,12 +111,14 @@ export interface SupplierPayment extends BaseRecord {
   amount: number;
   at: string;
   date: string;
+  /** Present on a reversed payment, which counts in no figure. */
+  reversal?: Reversal;
 }
 
 /** One row of a supplier's account history. The amounts sum to the supplier's `balance`. */
 export interface SupplierEntry extends BaseRecord, PostingTime {
   supplierId: string;
-  type: 'bill' | 'payment';
+  type: 'bill' | 'billVoid' | 'payment' | 'paymentReversal';
   /** Positive when the business owes more. */
   amount: number;
   /** The bill or the payment. */

@@ -28,6 +28,7 @@ const EVENT_ICONS: Record<EventType, IconName> = {
   role: 'account-key-outline',
   override: 'shield-key-outline',
   paymentReversal: 'cash-refund',
+  billVoid: 'receipt-text-remove-outline',
   submittedForMember: 'cloud-upload-outline',
   settings: 'cog-outline',
 };

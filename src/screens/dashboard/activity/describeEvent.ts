@@ -84,6 +84,9 @@ function describeTitle({type, op, subjectId, subjectName, changes}: AuditEvent):
   if (op === 'savePriceList') {
     return activity.changedPriceList(subjectName);
   }
+  if (op === 'reverseSupplierPayment') {
+    return activity.reversedSupplierPayment(subjectName);
+  }
   // The server names a subject that has no number by its id.
   const operationName = operationNames[op as OperationName] ?? sync.otherChange;
   return activity.titles[type](subjectName === subjectId ? activity.unnumberedSubject(operationName) : subjectName);
