@@ -2,6 +2,7 @@ import {
   addCustomer,
   addProduct,
   buildLine,
+  buildProductPayload,
   buildRefusal,
   buildSale,
   createRequest,
@@ -82,6 +83,10 @@ describe('saveBusiness', () => {
 });
 
 describe('currency and time zone', () => {
+  function addProductWithoutStock({admin}) {
+    return admin.post('saveProduct', buildProductPayload());
+  }
+
   test('can change while nothing is posted', async () => {
     const fields = {currency: 'JPY', timeZone: 'Asia/Tokyo'};
     expect(await saveSettings(fields, await EmulatorBusiness.create())).toMatchObject(fields);
@@ -98,7 +103,7 @@ describe('currency and time zone', () => {
   });
 
   test.each([
-    ['product', addProduct],
+    ['product', addProductWithoutStock],
     ['customer', addCustomer],
   ])('a currency with other decimals is refused once a %s exists', async (_, addRecord) => {
     const newBusiness = await EmulatorBusiness.create();
@@ -112,7 +117,7 @@ describe('currency and time zone', () => {
 
   test('a currency with the same decimals is accepted when products exist', async () => {
     const newBusiness = await EmulatorBusiness.create();
-    await addProduct(newBusiness);
+    await addProductWithoutStock(newBusiness);
     expect(await saveSettings({currency: 'EUR'}, newBusiness)).toMatchObject({currency: 'EUR'});
   });
 
