@@ -1,4 +1,4 @@
-import {EmulatorBusiness} from '../../test/support/fixtures';
+import {addProduct, buildLine, EmulatorBusiness} from '../../test/support/fixtures';
 import {expect, test} from '../support/app';
 
 test('a sale', async ({app}) => {
@@ -58,6 +58,23 @@ test('an override', async ({app}) => {
   await app.pressButton('Complete sale');
   await expect(app.getField('Reason')).toBeVisible();
   await app.takeScreenshot('pos-override');
+});
+
+test('a cart held across a price change', async ({app}) => {
+  const business = await EmulatorBusiness.create();
+  const lines = [buildLine(await addProduct(business), {unitPrice: 900})];
+  await business.admin.post('holdSale', {id: 'held', warehouseId: business.warehouseId, lines});
+  await app.signIn(await business.addMember('cashier'));
+  await app.getButton(/^Held/).click();
+  await app.getRow('Walk-in').click();
+  await app.openCart();
+  await app.takeScreenshot('pos-held-prices');
+  await app.getButton(/^Charge/).click();
+  await app.takeScreenshot('pos-held-prices-payment');
+  await app.pressButton('Complete sale');
+  await app.takeScreenshot('pos-held-prices-override');
+  await app.pressButton('Use today’s prices');
+  await expect(app.getText('$10.00').first()).toBeVisible();
 });
 
 test('the counter of an empty business', async ({app}) => {

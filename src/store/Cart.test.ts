@@ -5,7 +5,7 @@ import {createMemorySqlite} from '../../dev/support/HeadlessDevice';
 import {Database} from '../database/Database';
 import {BUSINESS_MIGRATIONS} from '../database/migrations';
 import {putRecords} from '../database/records';
-import {Cart} from './Cart';
+import {Cart, hasHeldPrices} from './Cart';
 import {useOverlays} from './overlays';
 
 const product = {...PRODUCT_DEFAULTS, id: 'oil', name: 'Olive oil', salePrice: 1000, changeSeq: 1};
@@ -77,6 +77,30 @@ test('removing the last line of a resumed cart releases its held sale', async ()
   await cart.loadDocument({id: 'held', kind: 'heldSale', customerId: null, lines}, {keepsPrices: true});
   await updateFirstLine({qty: 0});
   expect(cart.getDraft().heldSaleId).toBeNull();
+});
+
+describe('a resumed cart', () => {
+  function resumeCart(unitPrice) {
+    const lines = [{productId: 'oil', packId: null, unitCount: 1, qty: 2, unitPrice, discount: 50}];
+    return cart.loadDocument({id: 'held', kind: 'heldSale', customerId: null, lines}, {keepsPrices: true});
+  }
+
+  test.each([
+    [900, true],
+    [1000, false],
+  ])('with unitPrice %d has hasHeldPrices %s', async (unitPrice, expected) => {
+    await resumeCart(unitPrice);
+    expect(hasHeldPrices(cart.store.getState())).toBe(expected);
+  });
+
+  test('keeps its discounts and its held sale when it takes the current prices', async () => {
+    await resumeCart(900);
+    await cart.applyCurrentPrices();
+    expect([cart.getPayloadLines(), cart.getDraft().heldSaleId]).toMatchObject([
+      [{qty: 2, unitPrice: 1000, discount: 50}],
+      'held',
+    ]);
+  });
 });
 
 describe('a line of 2 cases of 12', () => {

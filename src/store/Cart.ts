@@ -56,6 +56,11 @@ const EMPTY_STATE: CartState = {
   latestLineKey: null,
 };
 
+/** Returns whether the cart resumes a held sale and charges a price other than today's. */
+export function hasHeldPrices({heldSaleId, lines}: CartState): boolean {
+  return heldSaleId !== null && lines.some(({salesLine, quote}) => salesLine.unitPrice !== quote.unitPrice);
+}
+
 /** Tells the user when a line becomes single units at their usual price, because its pack was removed or resized. */
 function restoreLine({unitCount, ...input}: DraftLine, product: Product): CartLineInput {
   const {packId, qty} = resolveSavedPack(product, {...input, unitCount});
@@ -125,6 +130,14 @@ export class Cart {
 
   setCustomer(customerId: string | null): Promise<void> {
     return this.mutex.runExclusive(() => this.applyDraft({...this.getDraft(), customerId}));
+  }
+
+  /** Returns every line to the customer's price in the cache. Discounts stay. */
+  applyCurrentPrices(): Promise<void> {
+    return this.mutex.runExclusive(() => {
+      const draft = this.getDraft();
+      return this.applyDraft({...draft, lines: draft.lines.map(line => ({...line, priceOverride: null}))});
+    });
   }
 
   /** Adds to the product's line at its usual price, or starts one. */

@@ -95,3 +95,11 @@ export async function readQueryPage<Collection extends CollectionName>(
   const page = await readPage(session, query, {limit, after: after ?? undefined});
   return {...page, nextCursor: getNextCursor(query, page.items, limit)};
 }
+
+/** Brings the cache up to the server's latest change without waiting for the listener. Offline, it does nothing. */
+export async function pullLatestChanges(session: Session): Promise<void> {
+  const business = await tryFetch(session, () => session.backend.fetchBusiness(session.member.businessId));
+  if (business) {
+    await session.waitForChangeSeq(business.changeSeq);
+  }
+}

@@ -34,6 +34,8 @@ interface OverrideDialogProps<Name extends OperationName> {
   causes: readonly string[];
   /** Submit exactly this payload with this id: an approval covers nothing else. */
   onApproved(payload: PayloadInput<Name>, clientOpId: string): void;
+  /** Removes the cause, so that no approval is needed. */
+  remedy?: ButtonProps | false;
   /** What a cashier can do instead when no manager can approve. */
   alternative?: ButtonProps;
   onClose(): void;
@@ -45,6 +47,7 @@ export function OverrideDialog<Name extends OperationName>({
   payload,
   causes,
   onApproved,
+  remedy,
   alternative,
   onClose,
 }: OverrideDialogProps<Name>): ReactElement {
@@ -112,12 +115,13 @@ export function OverrideDialog<Name extends OperationName>({
           ...(unlistedCount > 0 ? [overrideText.andMore(unlistedCount)] : []),
         ].join('\n')}
       />
+      {remedy && <Button variant="outline" {...remedy} />}
       {unavailableMessage ? (
         <Notice tone="neutral" message={unavailableMessage} />
       ) : (
         <FieldOrder>
           <TextField
-            autoFocus
+            autoFocus={!remedy}
             label={overrideText.reason}
             placeholder={overrideText.reasonPlaceholder}
             value={reason}

@@ -23,6 +23,11 @@ export const cartText = {
   unitsInPacks: (units: string): string => `${units} units`,
   amountOff: (amount: string): string => `${amount} off`,
   priceChanged: 'Price changed',
+  heldPricesDiffer: 'Held prices differ from today’s.',
+  useTodaysPrices: 'Use today’s prices',
+  packChangedTitle: 'A pack has changed',
+  packChangedMessage: (name: string): string =>
+    `${name} is no longer sold. The same quantity can be sold as single units at today’s price.`,
   nextBreak: (minQty: string, price: string): string => `${price} from ${minQty}`,
   onlyAvailable: (qty: string): string => `Only ${qty} in stock`,
   outOfStock: 'Out of stock',

@@ -12,16 +12,19 @@ import {cartText, pos} from '../../constants/strings/pos';
 import {colors, spacing} from '../../constants/theme';
 import {usePosCart} from '../../hooks/contexts';
 import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
+import {hasHeldPrices} from '../../store/Cart';
 import {requestConfirmation} from '../../store/overlays';
 import {CartLines, CartTotals} from '../../widgets/CartLines';
 import {CustomerStrip} from '../../widgets/CustomerStrip';
 import {useHoldAction} from '../../widgets/useCartHold';
 import {useLastPaidNote} from '../../widgets/useLastPaidNote';
+import {HeldPricesNotice} from './HeldPricesNotice';
 
 /** The customer and the lines. */
 export function CartContent({hasColumns}: {hasColumns?: boolean}): ReactElement {
   const cart = usePosCart();
   const lineCount = useStore(cart.store, state => state.lines.length);
+  const isHeldPriceShown = useStore(cart.store, hasHeldPrices);
 
   async function clearCart(): Promise<void> {
     if (
@@ -46,6 +49,7 @@ export function CartContent({hasColumns}: {hasColumns?: boolean}): ReactElement 
         </AppText>
         {lineCount > 0 && <Button variant="text" label={common.clear} onPress={() => void clearCart()} />}
       </Row>
+      {isHeldPriceShown && <HeldPricesNotice isBanner />}
       <CartLines
         cart={cart}
         warehouseId={useWarehouseId()}

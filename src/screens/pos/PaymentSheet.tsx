@@ -13,9 +13,11 @@ import {DISCARD_QUESTION, useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useIsTablet} from '../../hooks/useWindowSize';
 import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
+import {hasHeldPrices} from '../../store/Cart';
 import {CustomerPickerDialog} from '../../widgets/CustomerPickerDialog';
 import {OverrideDialog} from '../../widgets/OverrideDialog';
 import {useHoldAction} from '../../widgets/useCartHold';
+import {HeldPricesNotice} from './HeldPricesNotice';
 import {Keypad} from './Keypad';
 import {PaymentLayout} from './PaymentLayout';
 import {BalancePanel, TenderRows, TotalPanel} from './PaymentSummary';
@@ -30,6 +32,7 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
   const format = useFormat();
   const isTablet = useIsTablet();
   const {lines, totals, customer} = useStore(cart.store);
+  const isHeldPriceShown = useStore(cart.store, hasHeldPrices);
   const [entry, setEntry] = useState<TenderEntry>({method: 'cash', texts: {}});
   const [hasTriedToComplete, setHasTriedToComplete] = useState(false);
   const [isPickingCustomer, setIsPickingCustomer] = useState(false);
@@ -66,11 +69,12 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
   const isProblemShown = problem !== null && (hasTriedToComplete || settlement.remaining === 0);
   const problemActions =
     problem === payment.needsCustomer ? [{label: common.choose, onPress: () => setIsPickingCustomer(true)}] : [];
-  const notice = isProblemShown ? (
-    <Notice tone="error" message={problem} actions={problemActions} />
+  const warning = isHeldPriceShown ? (
+    <HeldPricesNotice />
   ) : (
     overrideCause && <Notice tone="warning" message={payment.needsApproval(overrideCause)} />
   );
+  const notice = isProblemShown ? <Notice tone="error" message={problem} actions={problemActions} /> : warning;
   const totalPanel = (
     <TotalPanel total={totals.total} summary={payment.summary(customer?.name ?? common.walkInCustomer, lines.length)} />
   );
@@ -113,7 +117,15 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
       {checkout.pendingOverride && (
         <OverrideDialog
           op="postSale"
-          {...checkout.pendingOverride}
+          payload={checkout.pendingOverride.payload}
+          causes={checkout.pendingOverride.causes}
+          remedy={
+            checkout.pendingOverride.isPriceRefused && {
+              label: cartText.useTodaysPrices,
+              isBusy: checkout.applyCurrentPrices.isRunning,
+              onPress: () => checkout.applyCurrentPrices.run(),
+            }
+          }
           alternative={{label: pos.holdCart, onPress: hold.run}}
           onApproved={checkout.completeApprovedSale}
           onClose={checkout.cancelOverride}

@@ -2,14 +2,16 @@ import {RefusalError, type PayloadInput, type Tender} from '@cratewell/domain';
 import {useState} from 'react';
 import {useStore} from 'zustand';
 
-import {payment} from '../../constants/strings/pos';
+import {cartText, payment} from '../../constants/strings/pos';
 import {describeRefusal} from '../../format/describeError';
 import {usePosCart, useSession} from '../../hooks/contexts';
-import {useAction, useNewId} from '../../hooks/useAction';
+import {useAction, useNewId, type Action} from '../../hooks/useAction';
 import {useOpenShiftId} from '../../hooks/useOpenShiftId';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
+import {requestConfirmation} from '../../store/overlays';
 import {checkOverridableRules, loadCachedCart} from '../../sync/plans/pos';
+import {pullLatestChanges} from '../../sync/remoteReads';
 
 const OVERRIDABLE_REASONS = ['insufficientStock', 'priceChanged', 'discountLimitExceeded'];
 
@@ -19,8 +21,10 @@ export interface Checkout {
   /** What needs a manager's approval, by the cached figures. */
   overrideCauses: string[];
   /** Set while the sale waits for that approval. */
-  pendingOverride: {payload: SalePayload; causes: string[]} | null;
+  pendingOverride: {payload: SalePayload; causes: string[]; isPriceRefused: boolean} | null;
   cancelOverride(): void;
+  /** Reprices the cart at the server's prices, in place of the pending override. */
+  applyCurrentPrices: Action<[]>;
   completeSale(tenders: Tender[]): void;
   completeApprovedSale(payload: SalePayload, clientOpId: string): void;
   isCompleting: boolean;
@@ -44,14 +48,40 @@ export function useCheckout(onCompleted: (salesDocId: string) => void): Checkout
     return violations.map(violation => describeRefusal(violation.error.details, format));
   });
 
+  const applyCurrentPrices = useAction(cartText.changeAction, async () => {
+    await pullLatestChanges(session);
+    await cart.applyCurrentPrices();
+    setPendingOverride(null);
+  });
+
+  /** The cart turns the pack into single units once the cache has the product. Other lines keep their prices. */
+  async function offerSingleUnits(packName: string): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: cartText.packChangedTitle,
+      message: cartText.packChangedMessage(packName),
+      confirmLabel: cartText.useTodaysPrices,
+    });
+    if (isConfirmed) {
+      await pullLatestChanges(session);
+    }
+  }
+
   const complete = useAction(payment.action, async (payload: SalePayload, clientOpId?: string) => {
     try {
       await cart.submit('postSale', payload, clientOpId);
     } catch (error) {
-      if (!(error instanceof RefusalError) || !OVERRIDABLE_REASONS.includes(error.details.reason)) {
+      if (!(error instanceof RefusalError)) {
         throw error;
       }
-      setPendingOverride({payload, causes: [...new Set([describeRefusal(error.details, format), ...overrideCauses])]});
+      const {reason, packId, name = ''} = error.details;
+      if (packId) {
+        await offerSingleUnits(name);
+      } else if (OVERRIDABLE_REASONS.includes(reason)) {
+        const causes = [...new Set([describeRefusal(error.details, format), ...overrideCauses])];
+        setPendingOverride({payload, causes, isPriceRefused: reason === 'priceChanged'});
+      } else {
+        throw error;
+      }
       return;
     }
     onCompleted(saleId);
@@ -61,6 +91,7 @@ export function useCheckout(onCompleted: (salesDocId: string) => void): Checkout
     overrideCauses: complete.isRunning ? [] : overrideCauses,
     pendingOverride,
     cancelOverride: () => setPendingOverride(null),
+    applyCurrentPrices,
     completeSale: tenders => complete.run({...cartPayload, tenders, shiftId}),
     completeApprovedSale: complete.run,
     isCompleting: complete.isRunning,
