@@ -199,3 +199,27 @@ test('a purchaser adds a supplier and edits a draft, whose missing cost is an er
   await expect(app.getButton('Send order')).toBeVisible();
   expect(await business.listRecords('purchaseOrders')).toMatchObject([{supplierName: 'Casa Verde', total: 600}]);
 });
+
+test('a mistyped bill that was paid is corrected under the same invoice number', async ({app}) => {
+  const order = await addSentOrder(business, supplier, [buildPurchaseLine(await addProduct(business))]);
+  const fields = {purchaseOrderId: order.id, amount: 70_000};
+  await business.admin.post('recordSupplierBill', {...fields, id: 'bill', reference: 'VF-100'});
+  await business.admin.post('recordSupplierPayment', {...fields, id: 'payment', method: 'bank'});
+  await openPurchases(app, business.admin);
+
+  await app.getRow('PO-000001').click();
+  await app.getButton(/^Payment/).click();
+  await app.pressButton('Reverse payment');
+  await app.pressButton('Reverse');
+  await expect(app.getButton(/^Payment/)).toContainText('Reversed');
+  await app.getButton(/^Bill VF-100/).click();
+  await app.pressButton('Void bill');
+  await app.pressButton('Void');
+  await expect(app.getButton(/^Bill VF-100/)).toContainText('Voided');
+  await app.pressButton('Record bill');
+  await app.getField('Supplier’s invoice number').fill('VF-100');
+  await app.getField('Amount with tax').fill('70');
+  await app.pressButton('Record bill');
+
+  await expect.poll(() => business.getRecord('suppliers', supplier.id)).toMatchObject({balance: 7000});
+});

@@ -66,6 +66,44 @@ test('reordering, suppliers and payables', async ({app}) => {
   await app.takeScreenshot('purchases-supplier-editor');
 });
 
+test('correcting a bill and a payment', async ({app}) => {
+  const business = await EmulatorBusiness.create();
+  const order = await addSentOrder(business, await addSupplier(business), [
+    buildPurchaseLine(await addProduct(business)),
+  ]);
+  const fields = {purchaseOrderId: order.id, amount: 77_000};
+  await business.admin.post('recordSupplierBill', {...fields, id: 'bill', reference: 'VF-100', taxAmount: 7000});
+  await business.admin.post('recordSupplierPayment', {...fields, id: 'payment', method: 'bank'});
+  await app.signIn(business.admin);
+  await app.getTab('Purchases').click();
+  await app.getRow('PO-000001').click();
+  await app.getButton(/^Bill VF-100/).click();
+  await expect(app.getText(/must first reverse/)).toBeVisible();
+  await app.takeScreenshot('purchases-bill-paid');
+  await app.pressButton('Close');
+  await app.getButton(/^Payment/).click();
+  await app.takeScreenshot('purchases-payment-detail');
+  await app.pressButton('Reverse payment');
+  await app.takeScreenshot('purchases-payment-reverse');
+  await app.pressButton('Reverse');
+  await expect(app.getButton(/^Payment/)).toContainText('Reversed');
+  await app.chooseMenuItem('More actions', 'View supplier');
+  await app.getRow('VF-100').click();
+  await expect(app.getButton('Void bill')).toBeVisible();
+  await app.takeScreenshot('purchases-bill-detail');
+  await app.pressButton('Void bill');
+  await app.getField(/^Reason/).fill('One zero too many');
+  await app.takeScreenshot('purchases-bill-void');
+  await app.pressButton('Void');
+  await app.getRow('Bill voided').scrollIntoViewIfNeeded();
+  await app.takeScreenshot('purchases-supplier-corrected');
+  await app.getRow('Bill voided').click();
+  await app.takeScreenshot('purchases-bill-voided');
+  await app.pressButton('View order');
+  await app.getButton(/^Payment/).scrollIntoViewIfNeeded();
+  await app.takeScreenshot('purchases-order-corrected');
+});
+
 test('receiving', async ({app}) => {
   await openPurchases(app, 'clerk');
   await app.takeScreenshot('purchases-deliveries');

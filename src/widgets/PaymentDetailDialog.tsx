@@ -1,25 +1,23 @@
-import {isPaymentReversed, MAX_NAME_LENGTH, QUERIES, type Payment} from '@cratewell/domain';
+import {isPaymentReversed, QUERIES, type Payment} from '@cratewell/domain';
 import {sumBy} from 'es-toolkit';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 
-import {Button} from '../components/Button';
 import {ListStatus} from '../components/DataList';
-import {Dialog} from '../components/Dialog';
-import {TextField} from '../components/fields/TextField';
 import {MetaText} from '../components/MetaText';
 import {Notice} from '../components/Notice';
 import {ValueRow} from '../components/ValueRow';
+import {paymentReversal} from '../constants/strings/accounts';
 import {paymentMethodNames, states} from '../constants/strings/common';
 import {paymentDetail} from '../constants/strings/customers';
 import {salesKindNames} from '../constants/strings/sales';
-import {useAction, useSubmitOperation} from '../hooks/useAction';
+import {useSubmitOperation} from '../hooks/useAction';
 import {toListState} from '../hooks/useLists';
 import {useMemberName} from '../hooks/useLookups';
 import {useOpenShiftId} from '../hooks/useOpenShiftId';
 import {getServerTopics, useSessionQuery} from '../hooks/useQueries';
 import {useAccess, useFormat} from '../hooks/useSessionState';
-import {requestConfirmation, showToast} from '../store/overlays';
 import {readPage} from '../sync/remoteReads';
+import {ReversalDialog} from './ReversalDialog';
 
 const MAX_PART_COUNT = 1000;
 
@@ -34,7 +32,6 @@ export function PaymentDetailDialog({groupId, onClose}: {groupId: string; onClos
   const getMemberName = useMemberName();
   const submitOperation = useSubmitOperation();
   const shiftId = useOpenShiftId();
-  const [reason, setReason] = useState('');
   const query = useSessionQuery(['paymentGroup', groupId], getServerTopics('payments'), session =>
     readPage(session, QUERIES.paymentsByTime({where: {groupId}}), {limit: MAX_PART_COUNT}),
   );
@@ -45,35 +42,8 @@ export function PaymentDetailDialog({groupId, onClose}: {groupId: string; onClos
   const isReversed = isPaymentReversed(payments);
   const isReversible = firstPart !== undefined && !isReversed && can('reversePayments');
 
-  const reverse = useAction(paymentDetail.reverseAction, async () => {
-    const isConfirmed = await requestConfirmation({
-      title: paymentDetail.reverseTitle,
-      message: paymentDetail.reverseMessage(amountText),
-      confirmLabel: paymentDetail.reverseButton,
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await submitOperation('reverseCustomerPayment', {id: groupId, reason, shiftId});
-      onClose();
-      showToast(paymentDetail.reversed);
-    }
-  });
-
-  return (
-    <Dialog
-      title={paymentDetail.title}
-      onClose={onClose}
-      actions={
-        isReversible && (
-          <Button
-            isFlexible
-            variant="destructive"
-            label={paymentDetail.reverse}
-            isBusy={reverse.isRunning}
-            onPress={reverse.run}
-          />
-        )
-      }>
+  const content = (
+    <>
       {firstPart ? (
         <>
           <ValueRow emphasis="grand" label={paymentMethodNames[firstPart.method]} value={amountText} />
@@ -89,15 +59,15 @@ export function PaymentDetailDialog({groupId, onClose}: {groupId: string; onClos
         />
       )}
       {isReversed && <Notice tone="warning" message={paymentDetail.reversedNotice} />}
-      {isReversible && (
-        <TextField
-          isOptional
-          label={paymentDetail.reason}
-          maxLength={MAX_NAME_LENGTH}
-          value={reason}
-          onChange={setReason}
-        />
-      )}
-    </Dialog>
+    </>
+  );
+  return (
+    <ReversalDialog
+      text={paymentReversal}
+      amountText={amountText}
+      submit={reason => submitOperation('reverseCustomerPayment', {id: groupId, reason, shiftId})}
+      details={{title: paymentDetail.title, content, isReversible}}
+      onClose={onClose}
+    />
   );
 }

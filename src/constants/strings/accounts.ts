@@ -6,6 +6,8 @@ import {formatCount} from './common';
 export const accounts = {
   balance: 'Balance',
   inCredit: 'In credit',
+  reason: 'Reason',
+  reversed: 'Reversed',
   creditUsed: 'Credit used',
   limit: (amount: string): string => `Limit ${amount}`,
   ageingTitle: 'What is owed',
@@ -45,4 +47,13 @@ export const recordPayment = {
   amount: 'Amount',
   remaining: 'Left to pay',
   submit: (amount: string): string => `Record ${amount}`,
+};
+
+export const paymentReversal = {
+  label: 'Reverse payment',
+  question: 'Reverse this payment?',
+  describeEffect: (amount: string): string => `${amount} is owed again. The payment stays in the history.`,
+  confirmLabel: 'Reverse',
+  actionName: 'reverse the payment',
+  done: 'Payment reversed.',
 };

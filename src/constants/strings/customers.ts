@@ -72,13 +72,6 @@ export const paymentDetail = {
   title: 'Payment',
   keptAsCredit: 'Kept as credit',
   reversedNotice: 'This payment was reversed.',
-  reverse: 'Reverse payment',
-  reverseAction: 'reverse the payment',
-  reason: 'Reason for reversing',
-  reverseTitle: 'Reverse this payment?',
-  reverseMessage: (amount: string): string => `${amount} is owed again. The payment stays in the history.`,
-  reverseButton: 'Reverse',
-  reversed: 'Payment reversed.',
 };
 
 export const statement = {

@@ -22,12 +22,7 @@ export const expenses = {
   queued: 'Expense saved on this device. It is sent when you’re connected.',
   editNeedsNetwork: 'You’re offline. Changing an expense needs a connection.',
   void: 'Void expense',
-  voidAction: 'void the expense',
-  voidTitle: 'Void this expense?',
-  voidMessage: (amount: string): string =>
-    `${amount} will no longer count in any total. It stays in the list, and this can’t be undone.`,
   voidReason: 'Reason',
-  voidDone: 'Expense voided.',
   voidedNotice: 'This expense was voided and counts in no total.',
   suggestedCategories: [
     'Rent',
@@ -41,4 +36,14 @@ export const expenses = {
     'Bank fees',
     'Other',
   ],
+};
+
+export const expenseVoid = {
+  label: expenses.void,
+  question: 'Void this expense?',
+  describeEffect: (amount: string): string =>
+    `${amount} will no longer count in any total. It stays in the list, and this can’t be undone.`,
+  confirmLabel: expenses.void,
+  actionName: 'void the expense',
+  done: 'Expense voided.',
 };

@@ -136,6 +136,24 @@ export const billing = {
   paymentRecorded: (amount: string): string => `Payment of ${amount} recorded`,
   chooseBill: 'Which bill are you paying?',
   nothingToPay: 'Nothing to pay',
+  billNamed: (reference: string): string => `Bill ${reference}`,
+  voided: 'Voided',
+  order: 'Order',
+  recorded: 'Recorded',
+  viewOrder: 'View order',
+  reversedBy: (verb: string, name: string, time: string, reason: string | null): string =>
+    `${verb} by ${name}, ${time}.${reason ? ` Reason: ${reason}` : ''}`,
+};
+
+export const billVoid = {
+  label: 'Void bill',
+  question: 'Void this bill?',
+  describeEffect: (amount: string): string =>
+    `${amount} comes off the supplier’s account. The bill stays in the history, and its number can be used again.`,
+  confirmLabel: 'Void',
+  actionName: 'void the bill',
+  done: 'Bill voided.',
+  needsReversal: 'To void this bill, a manager must first reverse what was paid on it.',
 };
 
 export const receiving = {

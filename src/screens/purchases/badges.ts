@@ -8,7 +8,8 @@ import {
 } from '@cratewell/domain';
 
 import type {BadgeProps} from '../../components/Badge';
-import {orderDetail, purchaseOrderStatusNames, purchases} from '../../constants/strings/purchasing';
+import {accounts} from '../../constants/strings/accounts';
+import {billing, orderDetail, purchaseOrderStatusNames, purchases} from '../../constants/strings/purchasing';
 import type {Tone} from '../../constants/theme';
 import type {Formatter} from '../../format/Formatter';
 import {getDueBadge} from '../../widgets/badges';
@@ -22,6 +23,9 @@ const STATUS_TONES: Record<PurchaseOrderStatus, Tone> = {
   paid: 'success',
   cancelled: 'neutral',
 };
+
+export const REVERSED_BADGE: BadgeProps = {label: accounts.reversed, tone: 'neutral'};
+export const VOIDED_BADGE: BadgeProps = {label: billing.voided, tone: 'neutral'};
 
 export function getOrderBadge({status}: Pick<PurchaseOrder, 'status'>): BadgeProps {
   return {label: purchaseOrderStatusNames[status], tone: STATUS_TONES[status]};
@@ -52,5 +56,8 @@ export function getLineBadge(line: DeliveryLine, isDeliveryOpen: boolean, format
 }
 
 export function getBillBadge({status, dueDate}: SupplierBill, format: Formatter): BadgeProps {
+  if (status === 'voided') {
+    return VOIDED_BADGE;
+  }
   return status === 'paid' ? {label: purchases.paid, tone: 'success'} : getDueBadge(dueDate, format);
 }

@@ -1,5 +1,5 @@
 import {getBillDifference, QUERIES, type PurchaseOrder} from '@cratewell/domain';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
@@ -12,7 +12,8 @@ import {billing, orderDetail, purchases} from '../../../constants/strings/purcha
 import {useRemoteList} from '../../../hooks/useLists';
 import {useMemberName, useWarehouseName} from '../../../hooks/useLookups';
 import {useFormat} from '../../../hooks/useSessionState';
-import {getBillBadge, getOrderBadge} from '../badges';
+import {getBillBadge, getOrderBadge, REVERSED_BADGE} from '../badges';
+import {BillingDetailDialog, type BillingRecordKey} from './BillingDetailDialog';
 
 export function BillDifferenceNotice({order}: {order: PurchaseOrder}): ReactElement | null {
   const format = useFormat();
@@ -77,20 +78,28 @@ export function OrderFactsCard({order}: {order: PurchaseOrder}): ReactElement {
   );
 }
 
-export function OrderBillsCard({purchaseOrderId}: {purchaseOrderId: string}): ReactElement {
+export function OrderBillsCard({order}: {order: PurchaseOrder}): ReactElement | null {
   const format = useFormat();
+  const [openedKey, setOpenedKey] = useState<BillingRecordKey | null>(null);
+  const purchaseOrderId = order.id;
   const bills = useRemoteList(QUERIES.supplierBillsByDueDate({where: {purchaseOrderId}}));
   const payments = useRemoteList(QUERIES.supplierPayments({where: {docId: purchaseOrderId}}));
   const retry = {label: common.retry, onPress: () => void Promise.all([bills.refresh(), payments.refresh()])};
+  // `billed` is also 0 when every bill is voided, and those stay listed.
+  if (order.billed === 0 && bills.items.length === 0) {
+    return null;
+  }
   return (
     <Card isFlush title={orderDetail.billsAndPayments}>
       {bills.items.map(bill => (
         <ListRow
           key={bill.id}
-          title={`${billing.bill} ${bill.reference}`}
+          title={billing.billNamed(bill.reference)}
           details={[format.formatRelativeDate(bill.date)]}
           amount={format.formatMoney(bill.amount)}
+          amountColor={bill.reversal && 'textSecondary'}
           badge={getBillBadge(bill, format)}
+          onPress={() => setOpenedKey({kind: 'bill', id: bill.id, purchaseOrderId})}
         />
       ))}
       {payments.items.map(payment => (
@@ -99,13 +108,16 @@ export function OrderBillsCard({purchaseOrderId}: {purchaseOrderId: string}): Re
           title={billing.payment}
           details={[format.formatRelativeDate(payment.date), paymentMethodNames[payment.method]]}
           amount={format.formatMoney(-payment.amount)}
-          amountColor="success"
+          amountColor={payment.reversal ? 'textSecondary' : 'success'}
+          badge={payment.reversal && REVERSED_BADGE}
+          onPress={() => setOpenedKey({kind: 'payment', id: payment.id, purchaseOrderId})}
         />
       ))}
       {bills.isFromCache && <Notice isBanner tone="neutral" icon="cloud-off-outline" message={states.cachedNotice} />}
       {Boolean(bills.error ?? payments.error) && (
         <Notice isBanner tone="error" message={states.loadFailedTitle} actions={[retry]} />
       )}
+      {openedKey && <BillingDetailDialog recordKey={openedKey} onClose={() => setOpenedKey(null)} />}
     </Card>
   );
 }

@@ -121,7 +121,7 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
         }
         details={
           <>
-            {order.billed > 0 && <OrderBillsCard purchaseOrderId={purchaseOrderId} />}
+            {order.sentAt !== null && <OrderBillsCard order={order} />}
             <OrderFactsCard order={order} />
           </>
         }

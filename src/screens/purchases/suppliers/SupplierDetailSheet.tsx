@@ -12,12 +12,13 @@ import {QuerySheet} from '../../../components/Sheet';
 import {IconRow} from '../../../components/ValueRow';
 import {accounts, recordPayment} from '../../../constants/strings/accounts';
 import {common} from '../../../constants/strings/common';
-import {orderList, purchases, supplierText} from '../../../constants/strings/purchasing';
+import {billing, orderList, purchases, supplierText} from '../../../constants/strings/purchasing';
 import {useRecord} from '../../../hooks/useQueries';
 import {useAccess, useFormat} from '../../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../../navigation/routes';
 import {AgeingCard, BalanceCard} from '../../../widgets/AccountCards';
 import {ACCOUNT_HISTORY_EXPORT_COLUMNS, getAccountHistoryLayout} from '../../../widgets/accountHistory';
+import {BillingDetailDialog, type BillingRecordKey} from '../orders/BillingDetailDialog';
 import {PaySupplierDialog} from './PaySupplierDialog';
 import {useSupplierHistory, type SupplierHistoryRow} from './useSupplierHistory';
 
@@ -28,6 +29,13 @@ function SupplierDetail({supplier}: {supplier: Supplier}): ReactElement {
   const history = useSupplierHistory(supplier);
   const [isPaying, setIsPaying] = useState(false);
   const {id: supplierId, name, phone, email, address, balance} = supplier;
+  const [openedKey, setOpenedKey] = useState<BillingRecordKey | null>(null);
+
+  function openOrder({purchaseOrderId}: BillingRecordKey): void {
+    setOpenedKey(null);
+    navigation.navigate('PurchaseOrderDetail', {purchaseOrderId});
+  }
+
   return (
     <>
       <DetailSheet<SupplierHistoryRow>
@@ -74,7 +82,7 @@ function SupplierDetail({supplier}: {supplier: Supplier}): ReactElement {
         listProps={{
           ...getAccountHistoryLayout(format),
           list: history,
-          onPress: ({purchaseOrderId}) => navigation.navigate('PurchaseOrderDetail', {purchaseOrderId}),
+          onPress: row => setOpenedKey(row.recordKey),
           empty: {
             icon: 'receipt-text-outline',
             title: supplierText.noHistoryTitle,
@@ -83,6 +91,13 @@ function SupplierDetail({supplier}: {supplier: Supplier}): ReactElement {
         }}
       />
       {isPaying && <PaySupplierDialog supplierId={supplierId} onClose={() => setIsPaying(false)} />}
+      {openedKey && (
+        <BillingDetailDialog
+          recordKey={openedKey}
+          otherAction={{label: billing.viewOrder, onPress: () => openOrder(openedKey)}}
+          onClose={() => setOpenedKey(null)}
+        />
+      )}
     </>
   );
 }

@@ -9,11 +9,18 @@ import {useFormat} from '../../../hooks/useSessionState';
 import {readPage} from '../../../sync/remoteReads';
 import type {AccountHistoryRow} from '../../../widgets/accountHistory';
 import {getDueBadge} from '../../../widgets/badges';
+import {REVERSED_BADGE, VOIDED_BADGE} from '../badges';
+import type {BillingRecordKey} from '../orders/BillingDetailDialog';
 
 const MAX_OPEN_BILLS = 500;
+const CORRECTED_BADGES = {bill: VOIDED_BADGE, payment: REVERSED_BADGE};
 
 export interface SupplierHistoryRow extends AccountHistoryRow {
-  purchaseOrderId: string;
+  recordKey: BillingRecordKey;
+}
+
+function isCorrection({type}: SupplierEntry): boolean {
+  return type === 'billVoid' || type === 'paymentReversal';
 }
 
 /** A supplier's unpaid bills, earliest due first. */
@@ -31,7 +38,11 @@ export function useSupplierHistory({id: supplierId, balance}: Supplier): ListSta
   const dueDatesByBillId = new Map(useOpenBills(supplierId).data?.map(bill => [bill.id, bill.dueDate]));
 
   function toRows(items: readonly SupplierEntry[], isFromCache: boolean): SupplierHistoryRow[] {
+    // A correction is newer than what it corrects, so it is on the same page or an earlier one.
+    const correctedIds = new Set(items.filter(isCorrection).map(entry => entry.refId));
     return addRunningBalances(items, balance).map(entry => {
+      const kind = entry.method ? 'payment' : 'bill';
+      const correctedBadge = correctedIds.has(entry.refId) && !isCorrection(entry) ? CORRECTED_BADGES[kind] : null;
       const dueDate = dueDatesByBillId.get(entry.refId);
       const detail = entry.method ? paymentMethodNames[entry.method] : entry.reference;
       return {
@@ -39,7 +50,8 @@ export function useSupplierHistory({id: supplierId, balance}: Supplier): ListSta
         balance: isFromCache ? null : entry.balance,
         title: billing[entry.type],
         reference: `${detail}, ${entry.purchaseOrderNumber}`,
-        badge: dueDate ? getDueBadge(dueDate, format) : null,
+        badge: dueDate ? getDueBadge(dueDate, format) : correctedBadge,
+        recordKey: {kind, id: entry.refId, purchaseOrderId: entry.purchaseOrderId},
       };
     });
   }
