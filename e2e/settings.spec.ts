@@ -1,5 +1,5 @@
 import {acceptInvitation, createEmail} from '../functions/test/team/fixtures';
-import {addProduct, EmulatorBusiness} from '../test/support/fixtures';
+import {addCustomer, addProduct, EmulatorBusiness} from '../test/support/fixtures';
 import {expect, test} from './support/app';
 
 test('acceptance check 11: an invited clerk sees only Inventory and Purchases receiving', async ({app, page}) => {
@@ -89,4 +89,17 @@ test('a new business changes its currency and invoice prefix', async ({app}) => 
 
   await expect(app.getText('QF-000001')).toBeVisible();
   await expect(app.getText('EUR')).toBeVisible();
+});
+
+test('the form explains why a business with a credit limit cannot change to yen', async ({app}) => {
+  const business = await EmulatorBusiness.create();
+  await addCustomer(business, {creditLimit: 1000});
+  await app.signIn(business.admin);
+  await app.openMore('Settings');
+
+  await app.pressButton('Edit details');
+  await app.getButton(/^Currency:/).click();
+  await app.getRow('Japanese yen').click();
+
+  await expect(app.getText(/would be misread in JPY/)).toBeVisible();
 });

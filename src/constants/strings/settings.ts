@@ -36,7 +36,7 @@ export const settings = {
   timeZoneHint: 'Decides when a business day ends',
   unknownTimeZone: 'Enter a region and city, such as America/Chicago',
   locked: 'Locked, because your stock and sales are recorded in this currency and time zone.',
-  unlocked: 'Check these now. They lock with your first stock, sale or expense.',
+  unlocked: 'Check these before you add products. They lock with your first stock, sale or expense.',
 };
 
 export const taxRates = {
