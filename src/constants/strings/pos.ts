@@ -23,7 +23,7 @@ export const cartText = {
   unitsInPacks: (units: string): string => `${units} units`,
   amountOff: (amount: string): string => `${amount} off`,
   priceChanged: 'Price changed',
-  heldPricesDiffer: 'Held prices differ from today’s.',
+  heldPricesDiffer: 'Prices have changed.',
   useTodaysPrices: 'Use today’s prices',
   packChangedTitle: 'A pack has changed',
   packChangedMessage: (name: string): string =>
