@@ -138,6 +138,7 @@ export const billing = {
   nothingToPay: 'Nothing to pay',
   billNamed: (reference: string): string => `Bill ${reference}`,
   voided: 'Voided',
+  total: 'Total',
   order: 'Order',
   recorded: 'Recorded',
   viewOrder: 'View order',

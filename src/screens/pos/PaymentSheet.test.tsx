@@ -32,7 +32,11 @@ async function silenceListener() {
 
 /** Sells `code` for cash. The server's refusal of `line` is fetched first, so that it always arrives promptly. */
 async function attemptSale(code, line) {
-  const {code: errorCode, message, details} = await pos.cashier.post('postSale', buildSale(pos.business, [line])).catch(error => error);
+  const {
+    code: errorCode,
+    message,
+    details,
+  } = await pos.cashier.post('postSale', buildSale(pos.business, [line])).catch(error => error);
   pos.interceptNextBatch(async () => ({results: [{error: {code: errorCode, message, details}}]}));
   renderApp(pos.device);
   fireEvent(await screen.findByLabelText('Scan or search'), 'submitEditing', {nativeEvent: {text: code}});

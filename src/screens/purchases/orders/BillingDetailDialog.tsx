@@ -59,7 +59,7 @@ function BillDetailDialog({recordKey, otherAction, onClose}: BillingDetailDialog
 
   const content = bill ? (
     <>
-      <ValueRow emphasis="grand" label={billing.amount} value={amountText} />
+      <ValueRow emphasis="grand" label={billing.total} value={amountText} />
       {bill.taxAmount > 0 && <ValueRow label={billing.taxAmount} value={format.formatMoney(bill.taxAmount)} />}
       {!bill.reversal && <ValueRow label={orderDetail.leftToPay} value={format.formatMoney(bill.amount - bill.paid)} />}
       <ValueRow label={billing.dueDate} value={format.formatDate(bill.dueDate)} />

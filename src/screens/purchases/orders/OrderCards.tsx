@@ -1,5 +1,5 @@
 import {getBillDifference, QUERIES, type PurchaseOrder} from '@cratewell/domain';
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 
 import {Badge} from '../../../components/Badge';
 import {Card} from '../../../components/Card';
@@ -13,7 +13,7 @@ import {useRemoteList} from '../../../hooks/useLists';
 import {useMemberName, useWarehouseName} from '../../../hooks/useLookups';
 import {useFormat} from '../../../hooks/useSessionState';
 import {getBillBadge, getOrderBadge, REVERSED_BADGE} from '../badges';
-import {BillingDetailDialog, type BillingRecordKey} from './BillingDetailDialog';
+import type {BillingRecordKey} from './BillingDetailDialog';
 
 export function BillDifferenceNotice({order}: {order: PurchaseOrder}): ReactElement | null {
   const format = useFormat();
@@ -78,9 +78,13 @@ export function OrderFactsCard({order}: {order: PurchaseOrder}): ReactElement {
   );
 }
 
-export function OrderBillsCard({order}: {order: PurchaseOrder}): ReactElement | null {
+interface OrderBillsCardProps {
+  order: PurchaseOrder;
+  onOpen(recordKey: BillingRecordKey): void;
+}
+
+export function OrderBillsCard({order, onOpen}: OrderBillsCardProps): ReactElement | null {
   const format = useFormat();
-  const [openedKey, setOpenedKey] = useState<BillingRecordKey | null>(null);
   const purchaseOrderId = order.id;
   const bills = useRemoteList(QUERIES.supplierBillsByDueDate({where: {purchaseOrderId}}));
   const payments = useRemoteList(QUERIES.supplierPayments({where: {docId: purchaseOrderId}}));
@@ -99,7 +103,7 @@ export function OrderBillsCard({order}: {order: PurchaseOrder}): ReactElement | 
           amount={format.formatMoney(bill.amount)}
           amountColor={bill.reversal && 'textSecondary'}
           badge={getBillBadge(bill, format)}
-          onPress={() => setOpenedKey({kind: 'bill', id: bill.id, purchaseOrderId})}
+          onPress={() => onOpen({kind: 'bill', id: bill.id, purchaseOrderId})}
         />
       ))}
       {payments.items.map(payment => (
@@ -110,14 +114,13 @@ export function OrderBillsCard({order}: {order: PurchaseOrder}): ReactElement | 
           amount={format.formatMoney(-payment.amount)}
           amountColor={payment.reversal ? 'textSecondary' : 'success'}
           badge={payment.reversal && REVERSED_BADGE}
-          onPress={() => setOpenedKey({kind: 'payment', id: payment.id, purchaseOrderId})}
+          onPress={() => onOpen({kind: 'payment', id: payment.id, purchaseOrderId})}
         />
       ))}
       {bills.isFromCache && <Notice isBanner tone="neutral" icon="cloud-off-outline" message={states.cachedNotice} />}
       {Boolean(bills.error ?? payments.error) && (
         <Notice isBanner tone="error" message={states.loadFailedTitle} actions={[retry]} />
       )}
-      {openedKey && <BillingDetailDialog recordKey={openedKey} onClose={() => setOpenedKey(null)} />}
     </Card>
   );
 }

@@ -16,6 +16,7 @@ import {useRecord} from '../../../hooks/useQueries';
 import {useAccess, useFormat, useMember} from '../../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../../navigation/routes';
 import {BillDialog} from './BillDialog';
+import {BillingDetailDialog, type BillingRecordKey} from './BillingDetailDialog';
 import {OrderBillsCard, OrderFactsCard, OrderFiguresCard} from './OrderCards';
 import {getOrderLineLayout} from './orderLineLayout';
 import {SupplierPaymentDialog} from './SupplierPaymentDialog';
@@ -32,6 +33,7 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
   const isAssigned = canActInWarehouse(useMember(), order.warehouseId);
   const {send, cancel, isClosingShort, sharePdf, print} = useOrderActions(order);
   const [dialog, setDialog] = useState<'bill' | 'payment' | null>(null);
+  const [openedKey, setOpenedKey] = useState<BillingRecordKey | null>(null);
   const {id: purchaseOrderId, status, supplierId} = order;
   const isDraft = status === 'draft';
   const isAwaited = status === 'sent' || status === 'partReceived';
@@ -121,7 +123,7 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
         }
         details={
           <>
-            {order.sentAt !== null && <OrderBillsCard order={order} />}
+            {order.sentAt !== null && <OrderBillsCard order={order} onOpen={setOpenedKey} />}
             <OrderFactsCard order={order} />
           </>
         }
@@ -135,6 +137,7 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
       />
       {dialog === 'bill' && <BillDialog order={order} onClose={() => setDialog(null)} />}
       {dialog === 'payment' && <SupplierPaymentDialog order={order} onClose={() => setDialog(null)} />}
+      {openedKey && <BillingDetailDialog recordKey={openedKey} onClose={() => setOpenedKey(null)} />}
     </>
   );
 }
