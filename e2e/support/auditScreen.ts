@@ -30,7 +30,9 @@ function findLayoutFaults(root, minTargetSize) {
     return textWidth > input.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
   };
   return [
-    ...selectVisible('[role="button"], [role="tab"], [role="menuitem"], [role="switch"], [role="checkbox"], input')
+    ...selectVisible(
+      '[role="button"], [role="link"], [role="tab"], [role="menuitem"], [role="switch"], [role="checkbox"], input',
+    )
       .filter(isTooSmall)
       .map(element => `touch target under ${minTargetSize}: ${getName(element)}`),
     ...selectVisible('[dir="auto"]:not(input, textarea)')

@@ -58,7 +58,7 @@ export function readDraft(source: ImportSource, warehouses: readonly Warehouse[]
   };
 }
 
-/** Maps one column, and leaves out the column that held the same thing. */
+/** Maps one column, and leaves out the column that held the same field. */
 export function assignColumn(mapping: ColumnMapping, columnIndex: number, column: ImportColumn | null): ColumnMapping {
   return mapping.map((other, index) => (index === columnIndex ? column : isEqual(other, column) ? null : other));
 }

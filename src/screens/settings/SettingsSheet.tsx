@@ -5,6 +5,7 @@ import {AppText} from '../../components/AppText';
 import {Badge, type BadgeProps} from '../../components/Badge';
 import {Button} from '../../components/Button';
 import {Card} from '../../components/Card';
+import {EmailRow, PhoneRow} from '../../components/ContactRows';
 import {DetailSheet} from '../../components/DetailSheet';
 import {IconRow, ValueRow} from '../../components/ValueRow';
 import {settings, taxRates} from '../../constants/strings/settings';
@@ -38,8 +39,8 @@ export function SettingsSheet({navigation}: SheetScreenProps<'Settings'>): React
         <>
           <Card title={business.name}>
             {address && <IconRow icon="map-marker-outline" text={address} />}
-            {phone && <IconRow icon="phone-outline" text={phone} />}
-            {email && <IconRow icon="email-outline" text={email} />}
+            {phone && <PhoneRow phone={phone} />}
+            {email && <EmailRow email={email} />}
             {taxId && <IconRow icon="card-account-details-outline" text={settings.taxIdOf(taxId)} />}
             {!address && !phone && <AppText color="textSecondary">{settings.noProfile}</AppText>}
           </Card>
