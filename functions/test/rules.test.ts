@@ -42,7 +42,7 @@ const businessPath = `businesses/${businessId}`;
 let environment;
 
 /** Each role's member has the role's name as their user id. */
-function connect(userId, claims = {businessId, role: userId}) {
+function connectAsUser(userId, claims = {businessId, role: userId}) {
   return environment.authenticatedContext(userId, claims).firestore();
 }
 
@@ -82,12 +82,12 @@ describe.each(ROLES)('the role %s', role => {
   const expectedCollections = [...READABLE_COLLECTIONS[role]].sort();
 
   test('gets documents of exactly its collections', async () => {
-    const firestore = connect(role);
+    const firestore = connectAsUser(role);
     expect(await listAllowedCollections(path => getDoc(doc(firestore, path, 'existing')))).toEqual(expectedCollections);
   });
 
   test('lists exactly its collections', async () => {
-    const firestore = connect(role);
+    const firestore = connectAsUser(role);
     expect(await listAllowedCollections(path => getDocs(collection(firestore, path)))).toEqual(expectedCollections);
   });
 
@@ -103,7 +103,7 @@ describe.each(ROLES)('the role %s', role => {
     ['changes', (firestore, path) => setDoc(doc(firestore, path, 'existing'), {userId: role})],
     ['deletes', (firestore, path) => deleteDoc(doc(firestore, path, 'existing'))],
   ])('%s no business record', async (_, write) => {
-    const firestore = connect(role);
+    const firestore = connectAsUser(role);
     expect(await listAllowedCollections(path => write(firestore, path))).toEqual([]);
   });
 
@@ -111,7 +111,7 @@ describe.each(ROLES)('the role %s', role => {
     ['the business', businessPath],
     ['its own member document', `${businessPath}/members/${role}`],
   ])('reads but does not write %s', async (_, path) => {
-    const reference = doc(connect(role), path);
+    const reference = doc(connectAsUser(role), path);
     expect([
       await isAllowed(getDoc(reference)),
       await isAllowed(setDoc(reference, {role: 'admin', active: true})),
@@ -121,11 +121,11 @@ describe.each(ROLES)('the role %s', role => {
 
 describe.each([
   ['a visitor who is not signed in', () => environment.unauthenticatedContext().firestore()],
-  ['an account without claims', () => connect('admin', {})],
-  ['an account with claims but no membership', () => connect('stranger', {businessId, role: 'admin'})],
-  ['an admin of another business', () => connect('admin', {businessId: randomUUID(), role: 'admin'})],
-  ['a deactivated member', () => connect('deactivated', {businessId, role: 'admin'})],
-  ['a member whose role claim is stale', () => connect('cashier', {businessId, role: 'manager'})],
+  ['an account without claims', () => connectAsUser('admin', {})],
+  ['an account with claims but no membership', () => connectAsUser('stranger', {businessId, role: 'admin'})],
+  ['an admin of another business', () => connectAsUser('admin', {businessId: randomUUID(), role: 'admin'})],
+  ['a deactivated member', () => connectAsUser('deactivated', {businessId, role: 'admin'})],
+  ['a member whose role claim is stale', () => connectAsUser('cashier', {businessId, role: 'manager'})],
 ])('%s', (_, connectOutsider) => {
   test('reads no collection', async () => {
     const firestore = connectOutsider();
@@ -139,13 +139,13 @@ describe.each([
 
 test('a cashier lists their own shifts', async () => {
   const ownShifts = await getDocs(
-    query(collection(connect('cashier'), `${businessPath}/shifts`), where('userId', '==', 'cashier')),
+    query(collection(connectAsUser('cashier'), `${businessPath}/shifts`), where('userId', '==', 'cashier')),
   );
   expect(ownShifts.docs.map(shift => shift.id)).toEqual(['own']);
 });
 
 test('nobody lists businesses', async () => {
-  expect(await isAllowed(getDocs(collection(connect('admin'), 'businesses')))).toBe(false);
+  expect(await isAllowed(getDocs(collection(connectAsUser('admin'), 'businesses')))).toBe(false);
 });
 
 describe('userSettings', () => {
@@ -154,19 +154,19 @@ describe('userSettings', () => {
   }
 
   test('are written by their owner', async () => {
-    expect(await writeSettings(connect('cashier'), 'cashier')).toBe(true);
+    expect(await writeSettings(connectAsUser('cashier'), 'cashier')).toBe(true);
   });
 
   test('are not written by an admin', async () => {
-    expect(await writeSettings(connect('admin'), 'cashier')).toBe(false);
+    expect(await writeSettings(connectAsUser('admin'), 'cashier')).toBe(false);
   });
 
   test('are not read by an admin', async () => {
-    expect(await isAllowed(getDoc(doc(connect('admin'), `${businessPath}/userSettings/cashier`)))).toBe(false);
+    expect(await isAllowed(getDoc(doc(connectAsUser('admin'), `${businessPath}/userSettings/cashier`)))).toBe(false);
   });
 
   test('are not written by a deactivated owner', async () => {
-    expect(await writeSettings(connect('deactivated', {businessId, role: 'admin'}), 'deactivated')).toBe(false);
+    expect(await writeSettings(connectAsUser('deactivated', {businessId, role: 'admin'}), 'deactivated')).toBe(false);
   });
 
   test.each([
@@ -175,6 +175,6 @@ describe('userSettings', () => {
     [{lastWarehouseId: 'x'.repeat(65)}],
     [{}],
   ])('refuse the fields %j', async fields => {
-    expect(await writeSettings(connect('cashier'), 'cashier', fields)).toBe(false);
+    expect(await writeSettings(connectAsUser('cashier'), 'cashier', fields)).toBe(false);
   });
 });

@@ -37,7 +37,7 @@ export function Menu({items, header, renderAnchor}: MenuProps): ReactElement {
 
   useEffect(() => (modalProps.visible ? registerDialog(menuId) : undefined), [modalProps.visible, menuId]);
 
-  function open(): void {
+  function openMenu(): void {
     anchorRef.current?.measureInWindow((x, y, width, height) =>
       setPosition({
         top: y + height + spacing.xs,
@@ -49,7 +49,7 @@ export function Menu({items, header, renderAnchor}: MenuProps): ReactElement {
 
   return (
     <View ref={anchorRef} collapsable={false}>
-      {renderAnchor(open)}
+      {renderAnchor(openMenu)}
       <Modal
         transparent
         statusBarTranslucent

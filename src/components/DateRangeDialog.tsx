@@ -24,7 +24,7 @@ export function DateRangeDialog({
   const error =
     dayCount < 1 ? dateRanges.reversed : dayCount > maxDayCount ? dateRanges.tooLong(maxDayCount) : undefined;
 
-  function apply(): void {
+  function applyRange(): void {
     onClose();
     onSelect(range);
   }
@@ -33,7 +33,7 @@ export function DateRangeDialog({
     <Dialog
       title={dateRanges.title}
       onClose={onClose}
-      actions={<Button isFlexible label={common.done} isDisabled={error !== undefined} onPress={apply} />}>
+      actions={<Button isFlexible label={common.done} isDisabled={error !== undefined} onPress={applyRange} />}>
       <DateField label={dateRanges.from} value={range.from} onChange={from => from && setRange({...range, from})} />
       <DateField label={dateRanges.to} value={range.to} onChange={to => to && setRange({...range, to})} error={error} />
     </Dialog>

@@ -77,7 +77,7 @@ export function PickerDialog<Value>({
   onClose,
 }: PickerProps<Value> & {onClose(): void}): ReactElement {
   const [text, setText] = useState('');
-  const pick = (choice: PickerChoice<Value>): void => {
+  const pickChoice = (choice: PickerChoice<Value>): void => {
     onClose();
     onChange(choice.value);
   };
@@ -92,7 +92,7 @@ export function PickerDialog<Value>({
       <Dialog title={title} onClose={onClose}>
         <View style={styles.rows}>
           {choices.map((choice, index) => (
-            <ListRow key={index} {...getSummary(choice)} onPress={() => pick(choice)} />
+            <ListRow key={index} {...getSummary(choice)} onPress={() => pickChoice(choice)} />
           ))}
         </View>
       </Dialog>
@@ -115,7 +115,7 @@ export function PickerDialog<Value>({
       )}
       getKey={(_, index) => String(index)}
       getSummary={getSummary}
-      onPress={pick}
+      onPress={pickChoice}
       empty={{icon: 'form-textbox', title: states.typeFirstChoice}}
     />
   );

@@ -26,11 +26,11 @@ export function UnreachableState({actions}: Pick<EmptyStateProps, 'actions'>): R
 export function LoadError({error, onRetry}: {error: unknown; onRetry(): unknown}): ReactElement {
   const session = useSession();
   const format = useFormat();
-  const retry = (): void => {
+  const retryLoad = (): void => {
     session.retrySync();
     onRetry();
   };
-  const actions = [{label: common.retry, onPress: retry}];
+  const actions = [{label: common.retry, onPress: retryLoad}];
   return error instanceof ConnectionError ? (
     <UnreachableState actions={actions} />
   ) : (

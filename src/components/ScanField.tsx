@@ -74,13 +74,13 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
     }
   }
 
-  function clear(): void {
+  function clearText(): void {
     inputRef.current?.clear();
     changeText('');
   }
-  useImperativeHandle(ref, () => ({clear}));
+  useImperativeHandle(ref, () => ({clear: clearText}));
 
-  function submit(text: string): void {
+  function submitText(text: string): void {
     mutex
       .runExclusive(() => latestOnSubmit.current(text.trim()))
       .catch((error: unknown) => showToast(describeError(error, format)));
@@ -102,10 +102,10 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
           }}
           onChangeText={text => changeText(buffer.readPendingText(text))}
           onSubmitEditing={({nativeEvent}) => {
-            submit(buffer.consumeText(nativeEvent.text));
-            clear();
+            submitText(buffer.consumeText(nativeEvent.text));
+            clearText();
           }}
-          accessory={hasText ? <IconButton icon="close" label={common.clearSearch} onPress={clear} /> : hint}
+          accessory={hasText ? <IconButton icon="close" label={common.clearSearch} onPress={clearText} /> : hint}
         />
       </View>
       <IconButton
@@ -114,7 +114,7 @@ export function ScanField({placeholder, onSubmit, onChange, hint, ref}: ScanFiel
         label={scanning.camera}
         onPress={() => setIsCameraOpen(true)}
       />
-      {isCameraOpen && <CameraDialog onScan={submit} onClose={() => setIsCameraOpen(false)} />}
+      {isCameraOpen && <CameraDialog onScan={submitText} onClose={() => setIsCameraOpen(false)} />}
     </Row>
   );
 }

@@ -52,14 +52,14 @@ export function Stepper({name, value, onChange, max = MAX_QTY, isZeroValid = fal
     }
   }
 
-  function step(change: number): void {
+  function stepQty(change: number): void {
     setDraft(null);
     onChange(Math.min(Math.max(roundQty(value + change), 0), max));
   }
 
   return (
     <Row gap="none" style={styles.stepper}>
-      <Touchable aria-label={common.decrease(name)} onPress={() => step(-1)} style={styles.button}>
+      <Touchable aria-label={common.decrease(name)} onPress={() => stepQty(-1)} style={styles.button}>
         <Icon name="minus" color={value > 0 ? 'primary' : 'inputBorder'} />
       </Touchable>
       <TextInput
@@ -72,7 +72,7 @@ export function Stepper({name, value, onChange, max = MAX_QTY, isZeroValid = fal
         {...focusHandlers}
         style={[styles.input, {width: Math.max(text.length * CHARACTER_WIDTH * fontScale + 8, sizes.touchTarget)}]}
       />
-      <Touchable aria-label={common.increase(name)} onPress={() => step(1)} style={styles.button}>
+      <Touchable aria-label={common.increase(name)} onPress={() => stepQty(1)} style={styles.button}>
         <Icon name="plus" color={value < max ? 'primary' : 'inputBorder'} />
       </Touchable>
     </Row>

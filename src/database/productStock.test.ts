@@ -19,10 +19,10 @@ let database;
 async function openDatabase() {
   await database?.close();
   database = await Database.open(createMemorySqlite(), 'test', BUSINESS_MIGRATIONS);
-  await put('warehouses', [{id: 'main'}, {id: 'north'}]);
+  await cacheRecords('warehouses', [{id: 'main'}, {id: 'north'}]);
 }
 
-function put(collection, records) {
+function cacheRecords(collection, records) {
   const stampedRecords = records.map(record => ({changeSeq: 1, ...record}));
   return database.transact(transaction => putRecords(transaction, collection, stampedRecords));
 }
@@ -56,8 +56,8 @@ async function listIds(filter, page = ALL_ROWS) {
 beforeEach(openDatabase);
 
 test('sums stock over all warehouses', async () => {
-  await put('products', [buildProduct('oil')]);
-  await put('stockLevels', [
+  await cacheRecords('products', [buildProduct('oil')]);
+  await cacheRecords('stockLevels', [
     buildLevel('oil', 'main', 10, {reserved: 2}),
     buildLevel('oil', 'north', 5, {onOrder: 24}),
   ]);
@@ -67,7 +67,7 @@ test('sums stock over all warehouses', async () => {
 });
 
 test('combines search words with a category', async () => {
-  await put('products', [
+  await cacheRecords('products', [
     buildProduct('a', {name: 'Olive oil', category: 'Oils'}),
     buildProduct('b', {name: 'Olives in oil', category: 'Tinned'}),
     buildProduct('c', {name: 'Sesame oil', category: 'Oils'}),
@@ -76,7 +76,7 @@ test('combines search words with a category', async () => {
 });
 
 test('pages by name through a search word that most products have', async () => {
-  await put(
+  await cacheRecords(
     'products',
     range(3100).map(index => buildProduct(`p${index}`, {name: `Rice ${9999 - index}`})),
   );
@@ -87,8 +87,8 @@ describe('the low-stock filter', () => {
   const LOW_IN_MAIN = {isLowStockOnly: true, warehouseId: 'main'};
 
   beforeEach(async () => {
-    await put('products', [buildProduct('oil')]);
-    await put('stockLevels', [buildLevel('oil', 'main', 10)]);
+    await cacheRecords('products', [buildProduct('oil')]);
+    await cacheRecords('stockLevels', [buildLevel('oil', 'main', 10)]);
   });
 
   test('includes a product that the warehouse never had', async () => {
@@ -96,7 +96,7 @@ describe('the low-stock filter', () => {
   });
 
   test('follows a new reorder level', async () => {
-    await put('products', [buildProduct('oil', {reorderLevel: 10, changeSeq: 2})]);
+    await cacheRecords('products', [buildProduct('oil', {reorderLevel: 10, changeSeq: 2})]);
     expect(await listIds(LOW_IN_MAIN)).toEqual(['oil']);
   });
 
@@ -116,15 +116,15 @@ describe('the low-stock filter', () => {
     await database.transact(transaction =>
       acknowledgeEntries(transaction, [{clientOpId: 'op', id: 'sale', changeSeq: 2}]),
     );
-    await put('stockLevels', [buildLevel('oil', 'main', 7, {changeSeq: 2})]);
+    await cacheRecords('stockLevels', [buildLevel('oil', 'main', 7, {changeSeq: 2})]);
     expect(await listIds(LOW_IN_MAIN)).toEqual([]);
   });
 });
 
 test('keeps no stock value for a role that may not see cost', async () => {
-  await put('products', [buildProduct('oil')]);
-  await put('productCosts', [{id: 'oil', avgCost: 600, avgCostScaled: 6_000_000}]);
-  await put('stockLevels', [buildLevel('oil', 'main', 10)]);
+  await cacheRecords('products', [buildProduct('oil')]);
+  await cacheRecords('productCosts', [{id: 'oil', avgCost: 600, avgCostScaled: 6_000_000}]);
+  await cacheRecords('stockLevels', [buildLevel('oil', 'main', 10)]);
   await database.transact(transaction => restrictCache(transaction, {userId: 'luis', role: 'cashier'}));
   expect(await getProductTotals(database, {})).toEqual({productCount: 1, stockValue: 0});
 });
@@ -154,7 +154,7 @@ test('agrees with the domain rules, in whichever order the collections sync', as
         ]),
       };
       for (const collection of collections) {
-        await put(collection, records[collection]);
+        await cacheRecords(collection, records[collection]);
       }
       const rows = await listProductStock(database, {warehouseId}, ALL_ROWS);
       const lowRows = rows.filter(({product, stock}) => isLowStock(product, getAvailableQty(stock)));

@@ -51,19 +51,19 @@ export function watchTopics(session: Session, queryClient: QueryClient): () => v
       invalidateQuery(query);
     }
   };
-  const invalidate = (topics: ReadonlySet<QueryTopic>): void => {
+  const invalidateTopics = (topics: ReadonlySet<QueryTopic>): void => {
     const affectedQueries = queryClient
       .getQueryCache()
       .findAll({predicate: query => query.meta?.topics.some(topic => topics.has(topic)) ?? false});
     for (const query of affectedQueries) {
-      const schedule = (): void => scheduleInvalidation(query);
+      const scheduleQuery = (): void => scheduleInvalidation(query);
       // A fetch in flight may have read before the change. It finishes first, so that steady changes cannot starve it.
       void (query.state.fetchStatus === 'fetching' && query.promise
-        ? query.promise.then(schedule, schedule)
-        : schedule());
+        ? query.promise.then(scheduleQuery, scheduleQuery)
+        : scheduleQuery());
     }
   };
-  const stopWatchingDatabase = session.database.subscribe(invalidate);
+  const stopWatchingDatabase = session.database.subscribe(invalidateTopics);
   const stopWatchingStore = session.store.subscribe((state, previous) => {
     const topics = new Set<QueryTopic>(state.isOffline === previous.isOffline ? [] : ['connection']);
     for (const collection of state.business === previous.business ? [] : COLLECTION_NAMES) {
@@ -72,7 +72,7 @@ export function watchTopics(session: Session, queryClient: QueryClient): () => v
       }
     }
     if (topics.size > 0) {
-      invalidate(topics);
+      invalidateTopics(topics);
     }
   });
   return () => {

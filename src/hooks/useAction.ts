@@ -1,13 +1,10 @@
-import {RefusalError, type OperationName, type OperationResult, type PayloadInput} from '@cratewell/domain';
+import {RefusalError} from '@cratewell/domain';
 import {useCallback, useRef, useState} from 'react';
 
 import {common} from '../constants/strings/common';
 import {errors} from '../constants/strings/errors';
 import {describeError} from '../format/describeError';
 import {showToast} from '../store/overlays';
-import {createId} from '../sync/createId';
-import type {SubmitOptions} from '../sync/Session';
-import {useSession} from './contexts';
 import {useFormat} from './useSessionState';
 
 export interface Action<Arguments extends unknown[]> {
@@ -52,35 +49,4 @@ export function useAction<Arguments extends unknown[]>(
     [actionName, format],
   );
   return {run, isRunning};
-}
-
-export type SubmitOperation = <Name extends OperationName>(
-  op: Name,
-  payload: PayloadInput<Name>,
-  options?: SubmitOptions,
-) => Promise<OperationResult | null>;
-
-/**
- * Returns `Session.submitOperation`. Repeating a failed submission with the same payload reuses
- * its `clientOpId`, so a lost response cannot post twice. Create the payload's `id` once, with `useNewId`.
- */
-export function useSubmitOperation(): SubmitOperation {
-  const session = useSession();
-  const unansweredIds = useRef(new Map<string, string>());
-  return useCallback(
-    async (op, payload, options) => {
-      const key = JSON.stringify([op, payload]);
-      const clientOpId = options?.clientOpId ?? unansweredIds.current.get(key) ?? createId();
-      unansweredIds.current.set(key, clientOpId);
-      const result = await session.submitOperation(op, payload, {...options, clientOpId});
-      unansweredIds.current.delete(key);
-      return result;
-    },
-    [session],
-  );
-}
-
-/** Returns an id that stays the same for the life of the component. */
-export function useNewId(): string {
-  return useState(createId)[0];
 }

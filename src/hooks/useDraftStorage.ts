@@ -25,10 +25,10 @@ export function useDraftStorage(key: string, draft: object | null, permission?: 
   const deleteDraft = (transaction: SqlTransaction): Promise<void> => deleteSetting(transaction, key);
   const writeDraft = (transaction: SqlTransaction): Promise<void> =>
     draft ? putSetting(transaction, key, draft, permission) : deleteDraft(transaction);
-  const commit = (work: typeof writeDraft): Promise<void> =>
+  const commitDraft = (work: typeof writeDraft): Promise<void> =>
     database.transact(work).catch(() => showToast(editing.draftNotStored));
 
-  const storeDraft = useEffectEvent(() => void (isClosed.current || commit(writeDraft)));
+  const storeDraft = useEffectEvent(() => void (isClosed.current || commitDraft(writeDraft)));
   const draftJson = JSON.stringify(draft);
   useEffect(() => storeDraft(), [draftJson]);
 
@@ -36,7 +36,7 @@ export function useDraftStorage(key: string, draft: object | null, permission?: 
     submitOptions: {onQueued: deleteDraft, onReverted: writeDraft},
     close() {
       isClosed.current = true;
-      return commit(deleteDraft);
+      return commitDraft(deleteDraft);
     },
   };
 }

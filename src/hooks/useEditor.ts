@@ -124,7 +124,7 @@ export function useEditor<Values extends FieldValues, Schema extends z.ZodType, 
     }
   });
 
-  function reapply(): void {
+  function reapplyChanges(): void {
     form.reset({...form.getValues(), ...ownChanges}, {keepDefaultValues: true});
     setOwnChanges({});
   }
@@ -142,6 +142,6 @@ export function useEditor<Values extends FieldValues, Schema extends z.ZodType, 
     save: () => saveAction.run(),
     isSaving: saveAction.isRunning,
     hasUnsavedInput,
-    conflict: changeCount > 0 ? {changeCount, reapply} : null,
+    conflict: changeCount > 0 ? {changeCount, reapply: reapplyChanges} : null,
   };
 }

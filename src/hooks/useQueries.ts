@@ -99,7 +99,7 @@ export function useCallableQuery<Name extends CallableName>(
 ): UseQueryResult<CallableSnapshot<Name>> {
   const settingKey = `response:${name}:${JSON.stringify(request)}`;
   const topics = getServerTopics(...collections).filter(topic => topic !== 'queue');
-  const read = async (session: Session): Promise<CallableSnapshot<Name>> => {
+  const readSnapshot = async (session: Session): Promise<CallableSnapshot<Name>> => {
     const response = await tryFetch(session, () => session.backend.call(name, request), CALLABLE_TIMEOUT_MS);
     if (response) {
       const snapshot = {response, fetchedAt: new Date().toISOString(), isFromCache: false};
@@ -115,5 +115,5 @@ export function useCallableQuery<Name extends CallableName>(
     return {...storedSnapshot, isFromCache: true};
   };
   // A response can depend on the date, as that of the period `today` does.
-  return useSessionQuery([settingKey, useFormat().getToday()], topics, read, {minIntervalMs});
+  return useSessionQuery([settingKey, useFormat().getToday()], topics, readSnapshot, {minIntervalMs});
 }

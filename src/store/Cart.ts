@@ -182,12 +182,15 @@ export class Cart {
   }
 
   private changeLine(key: string, changes: Partial<CartLineInput>, latestLineKey?: string): void {
-    const change = (line: CartLine): CartLine[] =>
+    const replaceLine = (line: CartLine): CartLine[] =>
       changes.qty === 0 ? [] : [buildCartLine({...line.input, ...changes}, line.product, line.pricing)];
     if ((changes.qty ?? 0) > MAX_QTY) {
       showToast(cartText.tooLarge);
     } else {
-      this.changeLines(lines => lines.flatMap(line => (line.input.key === key ? change(line) : [line])), latestLineKey);
+      this.changeLines(
+        lines => lines.flatMap(line => (line.input.key === key ? replaceLine(line) : [line])),
+        latestLineKey,
+      );
     }
   }
 

@@ -41,11 +41,11 @@ export function hideToast(): void {
 export function requestConfirmation(confirmation: Confirmation): Promise<boolean> {
   useOverlays.getState().confirmation?.resolve(false);
   return new Promise(resolvePromise => {
-    const resolve = (isConfirmed: boolean): void => {
+    const resolveConfirmation = (isConfirmed: boolean): void => {
       useOverlays.setState({confirmation: null});
       resolvePromise(isConfirmed);
     };
-    useOverlays.setState({confirmation: {...confirmation, resolve}});
+    useOverlays.setState({confirmation: {...confirmation, resolve: resolveConfirmation}});
   });
 }
 

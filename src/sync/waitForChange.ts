@@ -7,14 +7,15 @@ export function waitForChange(
   isSatisfied: () => boolean | Promise<boolean>,
 ): Promise<void> {
   return new Promise(resolve => {
-    const finish = (): void => {
+    const finishWaiting = (): void => {
       clearTimeout(timer);
       unsubscribe();
       resolve();
     };
-    const check = (): void => void Promise.resolve(isSatisfied()).then(result => result && finish(), finish);
-    const timer = setTimeout(finish, SYNC_WAIT_TIMEOUT_MS);
-    const unsubscribe = source.subscribe(check);
-    check();
+    const checkCondition = (): void =>
+      void Promise.resolve(isSatisfied()).then(result => result && finishWaiting(), finishWaiting);
+    const timer = setTimeout(finishWaiting, SYNC_WAIT_TIMEOUT_MS);
+    const unsubscribe = source.subscribe(checkCondition);
+    checkCondition();
   });
 }

@@ -7,7 +7,7 @@ import {TextField} from '../components/fields/TextField';
 import {SearchDialog} from '../components/PickerDialog';
 import {customerStrip} from '../constants/strings/pos';
 import {searchRecords} from '../database/search';
-import {useNewId, useSubmitOperation} from '../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../hooks/useSubmitOperation';
 import {useEditor} from '../hooks/useEditor';
 import {useLocalList} from '../hooks/useLists';
 import {useModalVisibility} from '../hooks/useModalVisibility';

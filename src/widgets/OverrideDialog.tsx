@@ -20,7 +20,8 @@ import {fieldErrors} from '../constants/strings/errors';
 import {overrideText} from '../constants/strings/pos';
 import {describeRefusal, describeValue} from '../format/describeError';
 import {useSession} from '../hooks/contexts';
-import {useAction, useNewId} from '../hooks/useAction';
+import {useAction} from '../hooks/useAction';
+import {useNewId} from '../hooks/useSubmitOperation';
 import {useMemberProfiles} from '../hooks/useLookups';
 import {useAccess, useFormat, useIsOffline} from '../hooks/useSessionState';
 
@@ -67,7 +68,7 @@ export function OverrideDialog<Name extends OperationName>({
   const unavailableMessage =
     needsPin && (isOffline ? overrideText.offline : managers.length === 0 && overrideText.noManagers);
 
-  const approve = useAction(overrideText.action, async () => {
+  const requestApproval = useAction(overrideText.action, async () => {
     const inputErrors = {
       reason: describeValue(nameSchema, reason),
       manager: needsPin && !managerId ? fieldErrors.required : undefined,
@@ -97,7 +98,7 @@ export function OverrideDialog<Name extends OperationName>({
   const unlistedCount = causes.length - MAX_LISTED_CAUSES;
   const mainButton = unavailableMessage
     ? alternative
-    : {label: overrideText.approve, isBusy: approve.isRunning, onPress: approve.run};
+    : {label: overrideText.approve, isBusy: requestApproval.isRunning, onPress: requestApproval.run};
   return (
     <Dialog
       title={overrideText.title}
@@ -126,7 +127,7 @@ export function OverrideDialog<Name extends OperationName>({
             placeholder={overrideText.reasonPlaceholder}
             value={reason}
             onChange={setReason}
-            onSubmit={needsPin ? undefined : approve.run}
+            onSubmit={needsPin ? undefined : requestApproval.run}
             error={errors.reason}
           />
           {needsPin && (
@@ -146,7 +147,7 @@ export function OverrideDialog<Name extends OperationName>({
                 maxLength={PIN_LENGTH}
                 value={pin}
                 onChange={setPin}
-                onSubmit={approve.run}
+                onSubmit={requestApproval.run}
                 error={errors.pin}
               />
             </>

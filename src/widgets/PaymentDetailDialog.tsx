@@ -10,7 +10,7 @@ import {paymentReversal} from '../constants/strings/accounts';
 import {paymentMethodNames, states} from '../constants/strings/common';
 import {paymentDetail} from '../constants/strings/customers';
 import {salesKindNames} from '../constants/strings/sales';
-import {useSubmitOperation} from '../hooks/useAction';
+import {useSubmitOperation} from '../hooks/useSubmitOperation';
 import {toListState} from '../hooks/useLists';
 import {useMemberName} from '../hooks/useLookups';
 import {useOpenShiftId} from '../hooks/useOpenShiftId';

@@ -33,7 +33,7 @@ interface ReversalDialogProps {
 export function ReversalDialog({text, amountText, submit, details, onClose}: ReversalDialogProps): ReactElement {
   const [isAsking, setIsAsking] = useState(false);
   const [reason, setReason] = useState('');
-  const reverse = useAction(text.actionName, async () => {
+  const reverseRecord = useAction(text.actionName, async () => {
     await submit(reason);
     onClose();
     showToast(text.done);
@@ -56,20 +56,20 @@ export function ReversalDialog({text, amountText, submit, details, onClose}: Rev
     );
   }
 
-  const cancel = details ? () => setIsAsking(false) : onClose;
+  const cancelReversal = details ? () => setIsAsking(false) : onClose;
   return (
     <Dialog
       title={text.question}
       onClose={onClose}
       actions={
         <>
-          <Button isFlexible variant="outline" label={common.cancel} onPress={cancel} />
+          <Button isFlexible variant="outline" label={common.cancel} onPress={cancelReversal} />
           <Button
             isFlexible
             variant="destructive"
             label={text.confirmLabel}
-            isBusy={reverse.isRunning}
-            onPress={reverse.run}
+            isBusy={reverseRecord.isRunning}
+            onPress={reverseRecord.run}
           />
         </>
       }>

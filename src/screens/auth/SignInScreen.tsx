@@ -37,7 +37,7 @@ export function SignInScreen(): ReactElement {
     },
   });
 
-  function submit(): void {
+  function submitCredentials(): void {
     const inputErrors = {
       email: describeValue(emailSchema, email),
       password: password === '' ? auth.passwordRequired : undefined,
@@ -80,7 +80,7 @@ export function SignInScreen(): ReactElement {
           autoComplete="current-password"
           value={password}
           onChange={setPassword}
-          onSubmit={submit}
+          onSubmit={submitCredentials}
           error={errors.password}
           button={{
             icon: isPasswordShown ? 'eye-off-outline' : 'eye-outline',
@@ -89,7 +89,7 @@ export function SignInScreen(): ReactElement {
           }}
         />
       </FieldOrder>
-      <Button label={auth.signIn} isBusy={signIn.isPending} onPress={submit} />
+      <Button label={auth.signIn} isBusy={signIn.isPending} onPress={submitCredentials} />
       <Button variant="text" label={auth.forgotPassword} onPress={() => setIsResetting(true)} />
       {isResetting && <ResetPasswordDialog initialEmail={email} onClose={() => setIsResetting(false)} />}
     </AuthLayout>

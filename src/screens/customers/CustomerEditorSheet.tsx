@@ -15,7 +15,7 @@ import {Notice} from '../../components/Notice';
 import {QuerySheet} from '../../components/Sheet';
 import {customerEditor} from '../../constants/strings/customers';
 import {customerStrip} from '../../constants/strings/pos';
-import {useNewId, useSubmitOperation} from '../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useEditor, type Editor} from '../../hooks/useEditor';
 import {usePriceLists} from '../../hooks/useLookups';
 import {useRecord} from '../../hooks/useQueries';

@@ -17,7 +17,7 @@ import {recordPayment} from '../../constants/strings/accounts';
 import {customerDetail, customerPayment} from '../../constants/strings/customers';
 import {payment} from '../../constants/strings/pos';
 import {getSalesDocNumber} from '../../format/salesDocs';
-import {useNewId, useSubmitOperation} from '../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useEditor} from '../../hooks/useEditor';
 import {toListState} from '../../hooks/useLists';
 import {useOpenShiftId} from '../../hooks/useOpenShiftId';

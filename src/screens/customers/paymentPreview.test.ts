@@ -3,26 +3,26 @@ import {previewPayment} from './paymentPreview';
 
 const invoices = [buildSalesDoc({id: 'first', total: 5000}), buildSalesDoc({id: 'second', total: 7000})];
 
-function preview(values, balance = 12_000) {
+function buildPreview(values, balance = 12_000) {
   return previewPayment({method: 'cash', docIds: [], keepAsCredit: false, ...values}, {balance}, invoices);
 }
 
 test('the amount follows the chosen invoices until the user types one', () => {
-  expect(preview({docIds: ['second']}).amount).toBe(7000);
+  expect(buildPreview({docIds: ['second']}).amount).toBe(7000);
 });
 
 test('the oldest invoice is paid first', () => {
-  expect(Object.fromEntries(preview({amount: 6000}).amountsByInvoiceId)).toEqual({first: 5000, second: 1000});
+  expect(Object.fromEntries(buildPreview({amount: 6000}).amountsByInvoiceId)).toEqual({first: 5000, second: 1000});
 });
 
 test('excess cash is change', () => {
-  expect(preview({amount: 13_000})).toMatchObject({change: 1000, netAmount: 12_000});
+  expect(buildPreview({amount: 13_000})).toMatchObject({change: 1000, netAmount: 12_000});
 });
 
 test.each([{keepAsCredit: true}, {method: 'bank'}])('an excess with %j is not change', values => {
-  expect(preview({amount: 13_000, ...values})).toMatchObject({change: 0, netAmount: 13_000});
+  expect(buildPreview({amount: 13_000, ...values})).toMatchObject({change: 0, netAmount: 13_000});
 });
 
 test('cash is kept whole when nothing is owed', () => {
-  expect(preview({amount: 1000}, 0)).toMatchObject({change: 0, netAmount: 1000});
+  expect(buildPreview({amount: 1000}, 0)).toMatchObject({change: 0, netAmount: 1000});
 });

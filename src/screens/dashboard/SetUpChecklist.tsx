@@ -84,7 +84,7 @@ export function SetUpChecklist(): ReactElement | null {
     ['settings'],
     async sql => (await getSetting<boolean>(sql, HIDDEN_SETTING_KEY)) ?? false,
   );
-  const hide = useAction(checklist.hideAction, () =>
+  const hideChecklist = useAction(checklist.hideAction, () =>
     database.transact(transaction => putSetting(transaction, HIDDEN_SETTING_KEY, true)),
   );
   const doneCount = steps.filter(step => step.isDone).length;
@@ -96,7 +96,7 @@ export function SetUpChecklist(): ReactElement | null {
       <AppText size="caption" color="textSecondary">
         {checklist.progress(doneCount, steps.length)}
       </AppText>
-      <IconButton icon="close" label={checklist.hide} onPress={hide.run} />
+      <IconButton icon="close" label={checklist.hide} onPress={hideChecklist.run} />
     </Row>
   );
   return (

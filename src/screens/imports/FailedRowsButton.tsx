@@ -10,7 +10,7 @@ import type {PlanStepProps} from './PlanSheet';
 
 export function FailedRowsButton({draft, plan}: Pick<PlanStepProps, 'draft' | 'plan'>): ReactElement {
   const {files} = useServices();
-  const share = useAction(imports.failedRowsAction, async () => {
+  const shareFailedRows = useAction(imports.failedRowsAction, async () => {
     const title = imports.failedRowsName(importTypes[draft.table.type].name);
     await files.shareFile(toSpreadsheetFile(title, createFailedRowsFile(plan)));
   });
@@ -19,8 +19,8 @@ export function FailedRowsButton({draft, plan}: Pick<PlanStepProps, 'draft' | 'p
       variant="tonal"
       icon="file-table-outline"
       label={imports.getFailedRows}
-      isBusy={share.isRunning}
-      onPress={share.run}
+      isBusy={shareFailedRows.isRunning}
+      onPress={shareFailedRows.run}
     />
   );
 }

@@ -102,7 +102,7 @@ export function useImportFlow(): ImportFlow {
     runTask({name: 'reading'}, async () => ({name: 'columns', draft: readDraft(source, warehouses)})),
   );
 
-  const preview = useAction(imports.previewAction, (draft: ImportDraft) =>
+  const previewImport = useAction(imports.previewAction, (draft: ImportDraft) =>
     runTask({name: 'planning', progress: 0}, async () => {
       let lastYieldTime = Date.now();
       const plan = await planDraft(session, draft, async progress => {
@@ -138,7 +138,7 @@ export function useImportFlow(): ImportFlow {
     }
   }
 
-  const post = useAction(imports.importAction, (draft: ImportDraft, plan: ImportPlan) =>
+  const postImport = useAction(imports.importAction, (draft: ImportDraft, plan: ImportPlan) =>
     runTask({name: 'posting', progress: 0}, async () => ({name: 'result', draft, plan: await postPlan(plan)})),
   );
 
@@ -154,8 +154,8 @@ export function useImportFlow(): ImportFlow {
     setStep,
     pickFile: pickFile.run,
     rereadFile: rereadFile.run,
-    preview: preview.run,
-    post: post.run,
+    preview: previewImport.run,
+    post: postImport.run,
     cancelTask,
   };
 }

@@ -19,7 +19,7 @@ import {ValueRow} from '../../components/ValueRow';
 import {adjusting, adjustmentReasonNames, inventory} from '../../constants/strings/inventory';
 import {sizes} from '../../constants/theme';
 import {describeInPacks} from '../../format/packs';
-import {useNewId, useSubmitOperation} from '../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useEditor} from '../../hooks/useEditor';
 import {useAssignedWarehouses} from '../../hooks/useLookups';
 import {useRecord} from '../../hooks/useQueries';

@@ -38,14 +38,14 @@ export function CountLineDialog({row: {product, countedQty}, onSave, onClose}: C
   const isEmpty = entries.every(({qty}) => qty === null);
   const units = isEmpty ? null : sumQty(entries.map(({qty, unitCount}) => roundQty((qty ?? 0) * unitCount)));
 
-  function close(savedQty: number | null): void {
+  function closeDialog(savedQty: number | null): void {
     onClose();
     onSave(savedQty);
   }
 
-  function save(): void {
+  function saveLine(): void {
     const problem = describeValue(nonNegativeQtySchema, units);
-    return problem ? setError(problem) : close(units);
+    return problem ? setError(problem) : closeDialog(units);
   }
 
   function changeQty(changedIndex: number, qty: number | null): void {
@@ -56,7 +56,7 @@ export function CountLineDialog({row: {product, countedQty}, onSave, onClose}: C
   return (
     <EditorDialog
       title={product.name}
-      editor={{save, isSaving: false, conflict: null, hasUnsavedInput: !Object.is(units, countedQty)}}
+      editor={{save: saveLine, isSaving: false, conflict: null, hasUnsavedInput: !Object.is(units, countedQty)}}
       onClose={onClose}>
       {entries.map(({label, qty}, index) => (
         <NumberField
@@ -66,14 +66,14 @@ export function CountLineDialog({row: {product, countedQty}, onSave, onClose}: C
           autoFocus={index === 0}
           value={qty}
           onChange={newQty => changeQty(index, newQty)}
-          {...(index === entries.length - 1 && {error, onSubmit: save})}
+          {...(index === entries.length - 1 && {error, onSubmit: saveLine})}
         />
       ))}
 
       {entries.length > 1 && (
         <ValueRow emphasis="strong" label={common.total} value={`${format.formatQty(units || 0)} ${product.unit}`} />
       )}
-      {countedQty !== null && <Button variant="text" label={counting.removeLine} onPress={() => close(null)} />}
+      {countedQty !== null && <Button variant="text" label={counting.removeLine} onPress={() => closeDialog(null)} />}
     </EditorDialog>
   );
 }

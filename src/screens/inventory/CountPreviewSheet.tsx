@@ -6,7 +6,7 @@ import {QuerySheet} from '../../components/Sheet';
 import {ValueRow} from '../../components/ValueRow';
 import {counting, inventory} from '../../constants/strings/inventory';
 import {getCountDraft} from '../../database/countDraft';
-import {useNewId} from '../../hooks/useAction';
+import {useNewId} from '../../hooks/useSubmitOperation';
 import {useWarehouseName} from '../../hooks/useLookups';
 import {useSessionQuery} from '../../hooks/useQueries';
 import {previewCountDraft} from '../../sync/stockCounts';

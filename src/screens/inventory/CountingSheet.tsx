@@ -95,7 +95,7 @@ export function CountingSheet({draft, submitCount}: CountingSheetProps): ReactEl
     }
   });
 
-  const discard = useAction(counting.saveAction, async () => {
+  const discardCount = useAction(counting.saveAction, async () => {
     const question = {title: counting.discardTitle, message: counting.discardMessage, confirmLabel: common.discard};
     if (countedCount === 0 || (await requestConfirmation({...question, isDestructive: true}))) {
       await database.transact(transaction => deleteCountDraft(transaction, userId));
@@ -111,7 +111,7 @@ export function CountingSheet({draft, submitCount}: CountingSheetProps): ReactEl
           variant="header"
           list={list}
           table={{title: counting.title, subtitle: warehouseName, columns: COUNT_EXPORT_COLUMNS}}
-          items={[{label: counting.discard, icon: 'trash-can-outline', isDestructive: true, onPress: discard.run}]}
+          items={[{label: counting.discard, icon: 'trash-can-outline', isDestructive: true, onPress: discardCount.run}]}
         />
       }
       footer={

@@ -16,7 +16,7 @@ import {inventory, productEditor} from '../../constants/strings/inventory';
 import type {SqlReader} from '../../database/Database';
 import {findProductStock} from '../../database/productStock';
 import {listRecordsByName} from '../../database/records';
-import {useNewId, useSubmitOperation} from '../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useEditor} from '../../hooks/useEditor';
 import {useWarehouseName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';

@@ -17,7 +17,8 @@ import {explainFlags, flagNames, reviews} from '../../constants/strings/reviews'
 import {operationNames, sync} from '../../constants/strings/shell';
 import type {SqlReader} from '../../database/Database';
 import {queryRecords} from '../../database/records';
-import {useAction, useSubmitOperation} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
+import {useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {toListState} from '../../hooks/useLists';
 import {useMemberName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
@@ -75,7 +76,7 @@ function FlaggedDialog({item, onClose}: {item: ReviewItem; onClose(): void}): Re
   const submitOperation = useSubmitOperation();
   const collection = DOCUMENT_COLLECTIONS[item.op];
   const openDocument = useOpenDocument();
-  const resolve = useAction(reviews.markAction, async () => {
+  const resolveItem = useAction(reviews.markAction, async () => {
     await submitOperation('resolveReviewItem', {id: item.id});
     onClose();
   });
@@ -96,7 +97,7 @@ function FlaggedDialog({item, onClose}: {item: ReviewItem; onClose(): void}): Re
               }}
             />
           )}
-          <Button isFlexible label={reviews.markReviewed} isBusy={resolve.isRunning} onPress={resolve.run} />
+          <Button isFlexible label={reviews.markReviewed} isBusy={resolveItem.isRunning} onPress={resolveItem.run} />
         </>
       }>
       {explainFlags(item, format).map(message => (

@@ -26,7 +26,7 @@ function CountStartSheet(): ReactElement {
   const [draft, setDraft] = useState<CountDraft>({warehouseId: useWarehouseId(), category: null});
   const productCount = useCountScopeSize(draft.category);
   const canApply = useAccess()('review');
-  const start = useAction(counting.startAction, () =>
+  const startCount = useAction(counting.startAction, () =>
     database.transact(transaction => putCountDraft(transaction, member.userId, draft)),
   );
   return (
@@ -39,8 +39,8 @@ function CountStartSheet(): ReactElement {
             isFlexible
             label={counting.start}
             isDisabled={productCount === 0}
-            isBusy={start.isRunning}
-            onPress={start.run}
+            isBusy={startCount.isRunning}
+            onPress={startCount.run}
           />
         </ActionBar>
       }>

@@ -18,7 +18,7 @@ import {Stepper} from '../../components/Stepper';
 import {inventory, transferring} from '../../constants/strings/inventory';
 import {cartText} from '../../constants/strings/pos';
 import {describeLineUnit} from '../../format/lines';
-import {useNewId, useSubmitOperation} from '../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useDraftStorage} from '../../hooks/useDraftStorage';
 import {useEditor, type Editor} from '../../hooks/useEditor';
 import {toListState} from '../../hooks/useLists';

@@ -17,7 +17,7 @@ import {inventory, warehouses} from '../../constants/strings/inventory';
 import {getProductTotals} from '../../database/productStock';
 import {listRecordsByName} from '../../database/records';
 import type {ExportColumn} from '../../documents/tableExport';
-import {useNewId, useSubmitOperation} from '../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useEditor} from '../../hooks/useEditor';
 import {toListState} from '../../hooks/useLists';
 import {useLocalQuery} from '../../hooks/useQueries';

@@ -43,7 +43,7 @@ function EntryDialog({entry, onClose}: {entry: QueueEntry; onClose(): void}): Re
   const isOwn = entry.senderId === useMember().userId;
   const isManager = useAccess()('review');
   const isRefused = entry.status === 'refused';
-  const update = useAction(sync.updateQueueAction, async (change: () => Promise<void>) => {
+  const updateQueue = useAction(sync.updateQueueAction, async (change: () => Promise<void>) => {
     await change();
     onClose();
   });
@@ -63,15 +63,19 @@ function EntryDialog({entry, onClose}: {entry: QueueEntry; onClose(): void}): Re
 
   const ownActions = isRefused && (
     <>
-      <Button isFlexible variant="outline" label={common.discard} onPress={() => update.run(discardEntry)} />
-      <Button isFlexible label={sync.tryAgain} onPress={() => update.run(() => session.retryEntry(entry.clientOpId))} />
+      <Button isFlexible variant="outline" label={common.discard} onPress={() => updateQueue.run(discardEntry)} />
+      <Button
+        isFlexible
+        label={sync.tryAgain}
+        onPress={() => updateQueue.run(() => session.retryEntry(entry.clientOpId))}
+      />
     </>
   );
   const managerActions = isManager && (
     <Button
       isFlexible
       label={sync.sendForMember}
-      onPress={() => update.run(() => session.takeOverEntries(entry.userId))}
+      onPress={() => updateQueue.run(() => session.takeOverEntries(entry.userId))}
     />
   );
   return (

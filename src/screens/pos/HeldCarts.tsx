@@ -13,7 +13,8 @@ import {pos} from '../../constants/strings/pos';
 import {colors} from '../../constants/theme';
 import {queryRecords} from '../../database/records';
 import {usePosCart} from '../../hooks/contexts';
-import {useAction, useSubmitOperation} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
+import {useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useIsTablet} from '../../hooks/useWindowSize';
 import {toListState} from '../../hooks/useLists';
 import {useMemberName} from '../../hooks/useLookups';
@@ -29,14 +30,14 @@ function HeldCartsDialog({heldSales, onClose}: {heldSales: SalesDoc[]; onClose()
   const getMemberName = useMemberName();
   const submitOperation = useSubmitOperation();
 
-  const resume = useAction(pos.resumeAction, async (heldSale: SalesDoc) => {
+  const resumeCart = useAction(pos.resumeAction, async (heldSale: SalesDoc) => {
     if (await holdCurrentCart()) {
       await cart.loadDocument(heldSale, {keepsPrices: true});
       onClose();
     }
   });
 
-  const discard = useAction(pos.discardHeldAction, async ({id}: SalesDoc) => {
+  const discardCart = useAction(pos.discardHeldAction, async ({id}: SalesDoc) => {
     if (
       await requestConfirmation({
         title: pos.discardHeldTitle,
@@ -69,12 +70,12 @@ function HeldCartsDialog({heldSales, onClose}: {heldSales: SalesDoc[]; onClose()
               <IconButton
                 icon="trash-can-outline"
                 label={pos.discardHeld(name)}
-                onPress={() => discard.run(heldSale)}
+                onPress={() => discardCart.run(heldSale)}
               />
             ),
           };
         }}
-        onPress={resume.run}
+        onPress={resumeCart.run}
         empty={{icon: 'pause-circle-outline', title: pos.noHeldTitle, message: pos.noHeldMessage}}
       />
     </Dialog>

@@ -5,7 +5,8 @@ import {useStore} from 'zustand';
 import {cartText, payment} from '../../constants/strings/pos';
 import {describeRefusal} from '../../format/describeError';
 import {usePosCart, useSession} from '../../hooks/contexts';
-import {useAction, useNewId, type Action} from '../../hooks/useAction';
+import {useAction, type Action} from '../../hooks/useAction';
+import {useNewId} from '../../hooks/useSubmitOperation';
 import {useOpenShiftId} from '../../hooks/useOpenShiftId';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
@@ -66,7 +67,7 @@ export function useCheckout(onCompleted: (salesDocId: string) => void): Checkout
     }
   }
 
-  const complete = useAction(payment.action, async (payload: SalePayload, clientOpId?: string) => {
+  const completeCheckout = useAction(payment.action, async (payload: SalePayload, clientOpId?: string) => {
     try {
       await cart.submit('postSale', payload, clientOpId);
     } catch (error) {
@@ -88,12 +89,12 @@ export function useCheckout(onCompleted: (salesDocId: string) => void): Checkout
   });
 
   return {
-    overrideCauses: complete.isRunning ? [] : overrideCauses,
+    overrideCauses: completeCheckout.isRunning ? [] : overrideCauses,
     pendingOverride,
     cancelOverride: () => setPendingOverride(null),
     applyCurrentPrices,
-    completeSale: tenders => complete.run({...cartPayload, tenders, shiftId}),
-    completeApprovedSale: complete.run,
-    isCompleting: complete.isRunning,
+    completeSale: tenders => completeCheckout.run({...cartPayload, tenders, shiftId}),
+    completeApprovedSale: completeCheckout.run,
+    isCompleting: completeCheckout.isRunning,
   };
 }

@@ -17,7 +17,7 @@ import {cartText} from '../../constants/strings/pos';
 import {invoicing, salesDetail} from '../../constants/strings/sales';
 import {getStockByProduct} from '../../database/catalog';
 import {listDocumentTotals} from '../../documents/invoiceDocument';
-import {useNewId} from '../../hooks/useAction';
+import {useNewId} from '../../hooks/useSubmitOperation';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useLocalQuery, useRecord} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';

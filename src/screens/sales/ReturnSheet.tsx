@@ -25,7 +25,7 @@ import {invoicing, returns, salesDetail, salesKindNames} from '../../constants/s
 import {describeRefund} from '../../documents/creditNoteDocument';
 import {listDocumentTotals} from '../../documents/invoiceDocument';
 import {listPresentValues} from '../../format/LabelledValue';
-import {useNewId} from '../../hooks/useAction';
+import {useNewId} from '../../hooks/useSubmitOperation';
 import {useLeaveGuard} from '../../hooks/useLeaveGuard';
 import {useWarehouseName} from '../../hooks/useLookups';
 import {useOpenShiftId} from '../../hooks/useOpenShiftId';

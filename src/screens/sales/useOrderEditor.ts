@@ -5,7 +5,8 @@ import {useStore} from 'zustand';
 
 import {orderEditor} from '../../constants/strings/sales';
 import {useSession} from '../../hooks/contexts';
-import {useAction, useNewId, useSubmitOperation} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useEditor, type Editor} from '../../hooks/useEditor';
 import {useWarehouseId} from '../../hooks/useSessionState';
 import {Cart} from '../../store/Cart';
@@ -86,13 +87,13 @@ export function useOrderEditor(initialSource: OrderSource): {cart: Cart; editor:
       navigation.dispatch(draft ? StackActions.pop() : StackActions.replace('SalesDocDetail', {salesDocId: id})),
   });
 
-  const reapply = useAction(orderEditor.loadAction, async (order: SalesDoc) => {
+  const reapplyChanges = useAction(orderEditor.loadAction, async (order: SalesDoc) => {
     await cart.loadDocument(order, {keepsPrices: true});
     editor.conflict?.reapply();
     setOwnOrder(null);
   });
 
-  function save(): void {
+  function saveOrder(): void {
     const {customer, lines} = cart.store.getState();
     if (customer && lines.length > 0) {
       editor.save();
@@ -102,7 +103,7 @@ export function useOrderEditor(initialSource: OrderSource): {cart: Cart; editor:
   }
 
   const conflict = ownOrder
-    ? {changeCount: (editor.conflict?.changeCount ?? 0) + 1, reapply: () => reapply.run(ownOrder)}
+    ? {changeCount: (editor.conflict?.changeCount ?? 0) + 1, reapply: () => reapplyChanges.run(ownOrder)}
     : editor.conflict;
-  return {cart, editor: {...editor, save, conflict}};
+  return {cart, editor: {...editor, save: saveOrder, conflict}};
 }

@@ -2,7 +2,8 @@ import {RefusalError, type OperationResult, type PayloadInput} from '@cratewell/
 import {useState, type ReactElement} from 'react';
 
 import {describeRefusal} from '../../format/describeError';
-import {useAction, useSubmitOperation} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
+import {useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useFormat} from '../../hooks/useSessionState';
 import {OverrideDialog} from '../../widgets/OverrideDialog';
 

@@ -18,7 +18,7 @@ import {TextField} from '../../components/fields/TextField';
 import {Notice} from '../../components/Notice';
 import {currencyNames, settings, timeZoneNames} from '../../constants/strings/settings';
 import {useSession} from '../../hooks/contexts';
-import {useSubmitOperation} from '../../hooks/useAction';
+import {useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useEditor} from '../../hooks/useEditor';
 import {useBusiness} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';

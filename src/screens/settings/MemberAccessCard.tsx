@@ -13,11 +13,11 @@ import {requestConfirmation, showToast} from '../../store/overlays';
 export function MemberAccessCard({member: {userId, name, email, role, active}}: {member: Member}): ReactElement {
   const {backend, member: ownMember} = useSession();
 
-  const resend = useAction(team.inviteAction, async () => {
+  const resendInvitation = useAction(team.inviteAction, async () => {
     await backend.call('inviteMember', {email, role});
     showToast(team.invitationSent(email));
   });
-  const deactivate = useAction(team.deactivateAction, async () => {
+  const deactivateMember = useAction(team.deactivateAction, async () => {
     const isConfirmed = await requestConfirmation({
       title: team.deactivateTitle(name),
       message: userId === ownMember.userId ? team.deactivateSelfMessage : team.deactivateMessage,
@@ -29,7 +29,7 @@ export function MemberAccessCard({member: {userId, name, email, role, active}}: 
       showToast(team.deactivatedToast(name));
     }
   });
-  const reactivate = useAction(team.reactivateAction, async () => {
+  const reactivateMember = useAction(team.reactivateAction, async () => {
     await backend.call('setRole', {userId, active: true});
     showToast(team.reactivatedToast(name));
   });
@@ -42,15 +42,15 @@ export function MemberAccessCard({member: {userId, name, email, role, active}}: 
             variant="outline"
             icon="email-outline"
             label={team.resend}
-            isBusy={resend.isRunning}
-            onPress={resend.run}
+            isBusy={resendInvitation.isRunning}
+            onPress={resendInvitation.run}
           />
           <Button
             variant="outline"
             icon="account-off-outline"
             label={team.deactivate}
-            isBusy={deactivate.isRunning}
-            onPress={deactivate.run}
+            isBusy={deactivateMember.isRunning}
+            onPress={deactivateMember.run}
           />
         </FieldRow>
       ) : (
@@ -58,8 +58,8 @@ export function MemberAccessCard({member: {userId, name, email, role, active}}: 
           variant="outline"
           icon="account-check-outline"
           label={team.reactivate}
-          isBusy={reactivate.isRunning}
-          onPress={reactivate.run}
+          isBusy={reactivateMember.isRunning}
+          onPress={reactivateMember.run}
         />
       )}
     </Card>

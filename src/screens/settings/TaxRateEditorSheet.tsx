@@ -13,7 +13,8 @@ import {ProgressBar} from '../../components/ProgressBar';
 import {common} from '../../constants/strings/common';
 import {taxRates} from '../../constants/strings/settings';
 import {useSession} from '../../hooks/contexts';
-import {useAction, useSubmitOperation} from '../../hooks/useAction';
+import {useAction} from '../../hooks/useAction';
+import {useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useEditor} from '../../hooks/useEditor';
 import {useFormat} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
@@ -107,7 +108,7 @@ export function TaxRateEditorSheet({navigation, route}: SheetScreenProps<'TaxRat
     },
   });
 
-  const remove = useAction(taxRates.removeAction, async (name: string, rateBp: number) => {
+  const removeRate = useAction(taxRates.removeAction, async (name: string, rateBp: number) => {
     const isConfirmed = await requestConfirmation({
       title: taxRates.removeTitle(name),
       message: taxRates.removeMessage(format.formatPercent(rateBp)),
@@ -135,7 +136,7 @@ export function TaxRateEditorSheet({navigation, route}: SheetScreenProps<'TaxRat
           <HeaderAction
             icon="trash-can-outline"
             label={common.remove}
-            onPress={() => remove.run(originalName, original.rateBp)}
+            onPress={() => removeRate.run(originalName, original.rateBp)}
           />
         )
       }>

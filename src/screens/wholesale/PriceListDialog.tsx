@@ -6,7 +6,7 @@ import {NumberField} from '../../components/fields/NumberField';
 import {TextField} from '../../components/fields/TextField';
 import {Notice} from '../../components/Notice';
 import {priceLists, prices} from '../../constants/strings/wholesale';
-import {useNewId, useSubmitOperation} from '../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {useEditor} from '../../hooks/useEditor';
 import {usePriceListTotals} from './usePrices';

@@ -34,7 +34,7 @@ import {
   type PriceRow,
 } from '../../database/priceLists';
 import {findRecord} from '../../database/records';
-import {useSubmitOperation} from '../../hooks/useAction';
+import {useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useEditor, type Editor} from '../../hooks/useEditor';
 import {useLocalQuery} from '../../hooks/useQueries';
 import {useFormat} from '../../hooks/useSessionState';

@@ -8,7 +8,7 @@ import {TextField} from '../../components/fields/TextField';
 import {Notice} from '../../components/Notice';
 import {SegmentedControl} from '../../components/SegmentedControl';
 import {shiftForms, shiftReport} from '../../constants/strings/wholesale';
-import {useNewId, useSubmitOperation} from '../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useEditor} from '../../hooks/useEditor';
 import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
 import {requestConfirmation, showToast} from '../../store/overlays';

@@ -17,7 +17,7 @@ import {QuerySheet, ScrollContent, Sheet} from '../../../components/Sheet';
 import {ValueRow} from '../../../components/ValueRow';
 import {common, paymentMethodNames} from '../../../constants/strings/common';
 import {expenses} from '../../../constants/strings/expenses';
-import {useNewId, useSubmitOperation} from '../../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../../hooks/useSubmitOperation';
 import {useEditor} from '../../../hooks/useEditor';
 import {useMemberName} from '../../../hooks/useLookups';
 import {useRecord} from '../../../hooks/useQueries';

@@ -2,7 +2,7 @@ import type {Expense} from '@cratewell/domain';
 import type {ReactElement} from 'react';
 
 import {expenseVoid} from '../../../constants/strings/expenses';
-import {useSubmitOperation} from '../../../hooks/useAction';
+import {useSubmitOperation} from '../../../hooks/useSubmitOperation';
 import {useFormat} from '../../../hooks/useSessionState';
 import {ReversalDialog} from '../../../widgets/ReversalDialog';
 

@@ -9,7 +9,7 @@ import {NumberField} from '../../../components/fields/NumberField';
 import {TextField} from '../../../components/fields/TextField';
 import {ValueRow} from '../../../components/ValueRow';
 import {billing} from '../../../constants/strings/purchasing';
-import {useNewId, useSubmitOperation} from '../../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../../hooks/useSubmitOperation';
 import {useEditor} from '../../../hooks/useEditor';
 import {useRecord} from '../../../hooks/useQueries';
 import {useFormat} from '../../../hooks/useSessionState';

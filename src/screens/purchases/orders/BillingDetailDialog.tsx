@@ -9,7 +9,7 @@ import {ValueRow} from '../../../components/ValueRow';
 import {accounts, paymentReversal} from '../../../constants/strings/accounts';
 import {paymentMethodNames, states} from '../../../constants/strings/common';
 import {billing, billVoid, orderDetail} from '../../../constants/strings/purchasing';
-import {useSubmitOperation} from '../../../hooks/useAction';
+import {useSubmitOperation} from '../../../hooks/useSubmitOperation';
 import {toListState} from '../../../hooks/useLists';
 import {useMemberName} from '../../../hooks/useLookups';
 import {useRecord} from '../../../hooks/useQueries';

@@ -14,7 +14,7 @@ import {SelectField} from '../../../components/fields/SelectField';
 import {TextField} from '../../../components/fields/TextField';
 import {QuerySheet} from '../../../components/Sheet';
 import {orderDetail, orderEditor} from '../../../constants/strings/purchasing';
-import {useSubmitOperation} from '../../../hooks/useAction';
+import {useSubmitOperation} from '../../../hooks/useSubmitOperation';
 import {useDraftStorage} from '../../../hooks/useDraftStorage';
 import {useEditor, type Editor} from '../../../hooks/useEditor';
 import {useAssignedWarehouses} from '../../../hooks/useLookups';

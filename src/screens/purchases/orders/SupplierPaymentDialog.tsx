@@ -2,7 +2,7 @@ import type {PurchaseOrder} from '@cratewell/domain';
 import type {ReactElement} from 'react';
 
 import {billing} from '../../../constants/strings/purchasing';
-import {useNewId, useSubmitOperation} from '../../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../../hooks/useSubmitOperation';
 import {useFormat} from '../../../hooks/useSessionState';
 import {showToast} from '../../../store/overlays';
 import {RecordPaymentDialog} from '../../../widgets/RecordPaymentDialog';

@@ -3,7 +3,8 @@ import type {PurchaseOrder} from '@cratewell/domain';
 import {orderDetail} from '../../../constants/strings/purchasing';
 import {renderPurchaseOrder} from '../../../documents/purchaseOrderDocument';
 import {useSession} from '../../../hooks/contexts';
-import {useAction, useSubmitOperation, type Action} from '../../../hooks/useAction';
+import {useAction, type Action} from '../../../hooks/useAction';
+import {useSubmitOperation} from '../../../hooks/useSubmitOperation';
 import {useDocumentActions} from '../../../hooks/useDocumentActions';
 import {useWarehouseName} from '../../../hooks/useLookups';
 import {useFormat} from '../../../hooks/useSessionState';
@@ -31,7 +32,7 @@ export function useOrderActions(order: PurchaseOrder): OrderActions {
   const renderDocument = (status = order.status): PrintableDocument =>
     renderPurchaseOrder({...order, status}, warehouseName, session.business, format);
 
-  const send = useAction(orderDetail.sendAction, async () => {
+  const sendOrder = useAction(orderDetail.sendAction, async () => {
     const question = {title: orderDetail.sendTitle(order.supplierName), message: orderDetail.sendMessage};
     if (await requestConfirmation({...question, confirmLabel: orderDetail.sendConfirm})) {
       await submitOperation('sendPurchaseOrder', {id, version});
@@ -39,7 +40,7 @@ export function useOrderActions(order: PurchaseOrder): OrderActions {
     }
   });
 
-  const cancel = useAction(orderDetail.cancelAction, async () => {
+  const cancelOrder = useAction(orderDetail.cancelAction, async () => {
     const question = isClosingShort
       ? {
           title: orderDetail.closeShortTitle(number),
@@ -53,8 +54,8 @@ export function useOrderActions(order: PurchaseOrder): OrderActions {
   });
 
   return {
-    send,
-    cancel,
+    send: sendOrder,
+    cancel: cancelOrder,
     isClosingShort,
     sharePdf: () => sharePdf.run(renderDocument),
     print: () => print.run(renderDocument),

@@ -7,7 +7,8 @@ import {common} from '../../../constants/strings/common';
 import {receiving} from '../../../constants/strings/purchasing';
 import {getReceiptDraftKey} from '../../../database/deliveries';
 import {describeLineUnit} from '../../../format/lines';
-import {useAction, useNewId, useSubmitOperation, type Action} from '../../../hooks/useAction';
+import {useAction, type Action} from '../../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../../hooks/useSubmitOperation';
 import {useDraftStorage} from '../../../hooks/useDraftStorage';
 import {useWarehouseName} from '../../../hooks/useLookups';
 import {useScanHandler} from '../../../hooks/useScanHandler';
@@ -83,7 +84,7 @@ export function useReceiving(
     {allowsInactive: true},
   );
 
-  const receive = useAction(receiving.receiveAction, async (scope: 'counted' | 'all') => {
+  const receiveDelivery = useAction(receiving.receiveAction, async (scope: 'counted' | 'all') => {
     const receipt = scope === 'all' ? countAllRemaining(count, lines) : count;
     const isComplete = lines.every((line, index) => (receipt.get(index)?.qty ?? 0) >= getRemainingQty(line));
     const question = isComplete
@@ -102,11 +103,11 @@ export function useReceiving(
     count,
     scannedLineIndex,
     // While it posts, the user's own receipt is already in `lines`.
-    isStale: staleLineIndexes.length > 0 && !receive.isRunning,
+    isStale: staleLineIndexes.length > 0 && !receiveDelivery.isRunning,
     setQty,
     scanCode,
     clearStaleLines: () => staleLineIndexes.forEach(lineIndex => setQty(lineIndex, 0)),
     discardCount,
-    receive,
+    receive: receiveDelivery,
   };
 }

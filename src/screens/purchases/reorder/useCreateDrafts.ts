@@ -3,7 +3,8 @@ import {chunk} from 'es-toolkit';
 import {useState} from 'react';
 
 import {reordering} from '../../../constants/strings/purchasing';
-import {useAction, useSubmitOperation, type Action} from '../../../hooks/useAction';
+import {useAction, type Action} from '../../../hooks/useAction';
+import {useSubmitOperation} from '../../../hooks/useSubmitOperation';
 import {createId} from '../../../sync/createId';
 import type {ReorderGroup} from './reorderGroups';
 

@@ -2,7 +2,7 @@ import {OPERATIONS, SUPPLIER_DEFAULTS, type Supplier} from '@cratewell/domain';
 import {pick} from 'es-toolkit';
 
 import {supplierText} from '../../../constants/strings/purchasing';
-import {useNewId, useSubmitOperation} from '../../../hooks/useAction';
+import {useNewId, useSubmitOperation} from '../../../hooks/useSubmitOperation';
 import {useEditor, type Editor} from '../../../hooks/useEditor';
 
 type SupplierValues = Pick<Supplier, 'name' | 'phone' | 'email' | 'address'> & {paymentTermsDays: number | null};
