@@ -12,11 +12,12 @@ import {ProductPickerDialog} from './ProductPickerDialog';
 interface AddProductStripProps {
   /** The warehouse whose stock the picker shows. */
   warehouseId: string;
+  showsPrice?: boolean;
   onAdd(choice: ProductChoice, qty: number): Promise<void>;
 }
 
 /** Adds a line to a cart or a purchase order, by a scan or from the product picker. */
-export function AddProductStrip({warehouseId, onAdd}: AddProductStripProps): ReactElement {
+export function AddProductStrip({warehouseId, showsPrice, onAdd}: AddProductStripProps): ReactElement {
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const addScannedProduct = useScanHandler(onAdd);
   const addPickedProduct = useAction(orderEditor.addAction, onAdd);
@@ -29,6 +30,7 @@ export function AddProductStrip({warehouseId, onAdd}: AddProductStripProps): Rea
       {isPickerOpen && (
         <ProductPickerDialog
           warehouseId={warehouseId}
+          showsPrice={showsPrice}
           onSelect={product => addPickedProduct.run({product, packId: null}, 1)}
           onClose={() => setIsPickerOpen(false)}
         />

@@ -1,9 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../components/AppText';
 import {ButtonRow} from '../components/Button';
 import {ActionBar, Sheet, type SheetProps} from '../components/Sheet';
+import {SidePane} from '../components/SidePane';
 import {Column} from '../components/Stack';
 import {ToastHost} from '../components/ToastHost';
 import {ValueRow} from '../components/ValueRow';
@@ -82,20 +83,19 @@ export function LineEntrySheet({
           <ToastHost />
         </Column>
         {hasSidePane && (
-          <View style={styles.sidePane}>
-            <ScrollView keyboardShouldPersistTaps="handled">
-              <Column style={styles.section}>
-                {summary}
-                {details}
-              </Column>
-            </ScrollView>
-            {buttons && (
-              <Column style={[styles.section, styles.sideFooter]}>
-                {total && <ValueRow emphasis="strong" label={total.label} value={total.value} />}
-                <ButtonRow>{buttons}</ButtonRow>
-              </Column>
-            )}
-          </View>
+          <SidePane
+            width={SIDE_PANE_WIDTH}
+            footer={
+              buttons && (
+                <>
+                  {total && <ValueRow emphasis="strong" label={total.label} value={total.value} />}
+                  <ButtonRow>{buttons}</ButtonRow>
+                </>
+              )
+            }>
+            {summary}
+            {details}
+          </SidePane>
         )}
       </View>
     </Sheet>
@@ -104,13 +104,6 @@ export function LineEntrySheet({
 
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
-  sidePane: {
-    width: SIDE_PANE_WIDTH,
-    borderLeftWidth: 1,
-    borderColor: colors.primaryRule,
-    backgroundColor: colors.surface,
-  },
-  sideFooter: {borderTopWidth: 1, borderColor: colors.primaryRule},
   section: {padding: spacing.gutter},
   header: {borderBottomWidth: 1, borderColor: colors.divider},
   total: {flexGrow: 1},

@@ -9,11 +9,18 @@ import {useFormat} from '../hooks/useSessionState';
 interface ProductPickerDialogProps {
   /** The warehouse whose stock the rows show; null hides stock, as a blind count must. */
   warehouseId: string | null;
+  /** Off where a sale price would be taken for a cost. */
+  showsPrice?: boolean;
   onSelect(product: Product): void;
   onClose(): void;
 }
 
-export function ProductPickerDialog({warehouseId, onSelect, onClose}: ProductPickerDialogProps): ReactElement {
+export function ProductPickerDialog({
+  warehouseId,
+  showsPrice = true,
+  onSelect,
+  onClose,
+}: ProductPickerDialogProps): ReactElement {
   const format = useFormat();
   const [text, setText] = useState('');
   return (
@@ -31,7 +38,7 @@ export function ProductPickerDialog({warehouseId, onSelect, onClose}: ProductPic
           product.sku,
           warehouseId && product.tracksStock && pos.inStock(format.formatQty(getAvailableQty(stock))),
         ],
-        amount: format.formatMoney(product.salePrice),
+        amount: showsPrice ? format.formatMoney(product.salePrice) : undefined,
       })}
       onPress={({product}) => {
         onClose();

@@ -1,6 +1,6 @@
 import {MAX_NAME_LENGTH, MAX_NOTE_LENGTH} from '@cratewell/domain';
 import {useState, type ReactElement} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useStore} from 'zustand';
 
 import {Button} from '../../components/Button';
@@ -12,10 +12,10 @@ import {FieldOrder} from '../../components/fields/FieldOrder';
 import {SelectField} from '../../components/fields/SelectField';
 import {TextField} from '../../components/fields/TextField';
 import {ActionBar, QuerySheet, Sheet} from '../../components/Sheet';
+import {SidePane} from '../../components/SidePane';
 import {Column} from '../../components/Stack';
 import {common} from '../../constants/strings/common';
 import {orderEditor, salesDetail, salesKindNames} from '../../constants/strings/sales';
-import {colors, spacing} from '../../constants/theme';
 import type {Editor} from '../../hooks/useEditor';
 import {useIsWide} from '../../hooks/useWindowSize';
 import {useAssignedWarehouses} from '../../hooks/useLookups';
@@ -90,18 +90,19 @@ function OrderLines({cart, warehouseId}: {cart: Cart; warehouseId: string}): Rea
   );
 }
 
-function SidePane({cart, editor}: OrderPartProps): ReactElement {
+function OrderPane({cart, editor}: OrderPartProps): ReactElement {
   return (
-    <View style={styles.sidePane}>
-      <CustomerStrip isRequired cart={cart} />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
-        <OrderFields editor={editor} />
-      </ScrollView>
-      <Column style={styles.totals}>
-        <CartTotals cart={cart} />
-        <Button isLarge label={orderEditor.save} isBusy={editor.isSaving} onPress={editor.save} />
-      </Column>
-    </View>
+    <SidePane
+      width={SIDE_PANE_WIDTH}
+      header={<CustomerStrip isRequired cart={cart} />}
+      footer={
+        <>
+          <CartTotals cart={cart} />
+          <Button isLarge label={orderEditor.save} isBusy={editor.isSaving} onPress={editor.save} />
+        </>
+      }>
+      <OrderFields editor={editor} />
+    </SidePane>
   );
 }
 
@@ -149,7 +150,7 @@ function OrderEditor(source: OrderSource): ReactElement {
       {!isWide && <CustomerStrip isRequired cart={cart} />}
       <View style={styles.panes}>
         <OrderLines cart={cart} warehouseId={editor.values.warehouseId} />
-        {isWide && <SidePane cart={cart} editor={editor} />}
+        {isWide && <OrderPane cart={cart} editor={editor} />}
       </View>
     </Sheet>
   );
@@ -170,12 +171,4 @@ export function OrderEditorSheet({route}: SheetScreenProps<'SalesOrderEditor'>):
 
 const styles = StyleSheet.create({
   panes: {flex: 1, flexDirection: 'row'},
-  sidePane: {
-    width: SIDE_PANE_WIDTH,
-    borderLeftWidth: 1,
-    borderColor: colors.primaryRule,
-    backgroundColor: colors.surface,
-  },
-  fields: {gap: spacing.md, padding: spacing.gutter},
-  totals: {padding: spacing.gutter, borderTopWidth: 1, borderColor: colors.primaryRule},
 });

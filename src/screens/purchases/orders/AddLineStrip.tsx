@@ -13,7 +13,7 @@ export function AddLineStrip({addProduct, latestLine, warehouseId}: AddLineStrip
   const format = useFormat();
   return (
     <>
-      <AddProductStrip warehouseId={warehouseId} onAdd={addProduct} />
+      <AddProductStrip warehouseId={warehouseId} showsPrice={false} onAdd={addProduct} />
       {latestLine && (
         <Notice isBanner tone="success" message={describeLine({...latestLine, qty: latestLine.qtyOrdered}, format)} />
       )}
