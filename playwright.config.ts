@@ -32,6 +32,7 @@ export default defineConfig({
   },
   projects: [
     ...['tablet', 'phone'].map(name => ({name, testMatch: '*.spec.ts', use: SIZES[name]})),
+    ...['tablet-portrait', 'phone-small'].map(name => ({name, testMatch: 'workingDay.spec.ts', use: SIZES[name]})),
     {name: 'sample', testMatch: 'screenshots/sample.setup.ts'},
     ...Object.entries(SIZES).map(([name, use]) => ({
       name: `screenshots-${name}`,

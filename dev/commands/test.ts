@@ -13,7 +13,7 @@ function runJest(...projects: string[]): Promise<void> {
 async function runEndToEndTests(): Promise<void> {
   await buildPreview();
   // `sample` creates the business that `npm run dev` starts with.
-  await runProgram('npx', ['playwright', 'test', '--project', 'tablet', 'phone', 'sample']);
+  await runProgram('npx', ['playwright', 'test', '--project', 'tablet*', 'phone*', 'sample']);
 }
 
 const LEVELS = {

@@ -22,6 +22,8 @@ function findLayoutFaults(root, minTargetSize) {
   const isBrokenFigure = element =>
     /^[−+]?\$?[\d,.]+$/.test(element.textContent) &&
     element.clientHeight >= 2 * parseFloat(getComputedStyle(element).lineHeight);
+  const hasBareText = element =>
+    !element.closest('[dir="auto"]') && [...element.childNodes].some(node => node.nodeType === Node.TEXT_NODE);
   const context = document.createElement('canvas').getContext('2d');
   const isPlaceholderTruncated = input => {
     const {fontSize, fontFamily, paddingLeft, paddingRight} = getComputedStyle(input);
@@ -42,6 +44,9 @@ function findLayoutFaults(root, minTargetSize) {
     ...selectVisible('div[dir="auto"]')
       .filter(isBrokenFigure)
       .map(element => `figure on two lines: ${element.textContent}`),
+    ...selectVisible('div, button')
+      .filter(hasBareText)
+      .map(element => `string outside a Text, which throws on a device: ${element.textContent}`),
     ...selectVisible('input:placeholder-shown')
       .filter(isPlaceholderTruncated)
       .map(input => `truncated placeholder: ${input.placeholder}`),
