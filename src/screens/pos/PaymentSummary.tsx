@@ -14,19 +14,22 @@ import {useFormat} from '../../hooks/useSessionState';
 import type {TenderEntry} from './tenderEntry';
 import {TENDER_ICONS} from './TenderInput';
 
+/** The characters that fit a tablet's panel at the largest size, with text at 130%. */
+const MAX_LARGE_TOTAL_LENGTH = 10;
+
 export function TotalPanel({total, summary}: {total: number; summary: string}): ReactElement {
-  const format = useFormat();
+  const amount = useFormat().formatMoney(total);
   const isTablet = useIsTablet();
   return (
     <Column gap="none" style={[styles.totalPanel, isTablet && styles.largeTotalPanel]}>
       {isTablet && <AppText color="onPrimaryMuted">{payment.totalToPay}</AppText>}
       <AppText
-        size={isTablet ? 'displayLarge' : 'display'}
+        size={isTablet && amount.length <= MAX_LARGE_TOTAL_LENGTH ? 'displayLarge' : 'display'}
         weight="bold"
         color="onPrimary"
         numberOfLines={1}
         adjustsFontSizeToFit>
-        {format.formatMoney(total)}
+        {amount}
       </AppText>
       <AppText color="onPrimaryMuted" numberOfLines={isTablet ? 2 : 1}>
         {summary}
