@@ -1,13 +1,7 @@
 import {randomUUID} from 'node:crypto';
 
-import {
-  addProduct,
-  buildLine,
-  buildRefusal,
-  buildSale,
-  EmulatorBusiness,
-  getStockLevel,
-} from '../../../test/support/fixtures';
+import {addProduct, buildLine, buildRefusal, EmulatorBusiness, getStockLevel} from '../../../test/support/fixtures';
+import {postSaleAs} from './fixtures';
 
 let business;
 let cashier;
@@ -17,10 +11,7 @@ beforeAll(async () => {
   cashier = await business.addMember('cashier');
 });
 
-async function postSale(lines, fields, options) {
-  const {id} = await cashier.post('postSale', buildSale(business, lines, fields), options);
-  return business.getRecord('salesDocs', id);
-}
+const postSale = (...args) => postSaleAs(business, cashier, ...args);
 
 describe('a held sale', () => {
   async function holdSale() {

@@ -10,6 +10,7 @@ import {
   EmulatorBusiness,
   getStockLevel,
 } from '../../../test/support/fixtures';
+import {postSaleAs} from './fixtures';
 
 let business;
 let cashier;
@@ -19,10 +20,7 @@ beforeAll(async () => {
   cashier = await business.addMember('cashier');
 });
 
-async function postSale(lines, fields, options) {
-  const {id} = await cashier.post('postSale', buildSale(business, lines, fields), options);
-  return business.getRecord('salesDocs', id);
-}
+const postSale = (...args) => postSaleAs(business, cashier, ...args);
 
 async function listPayments(invoice) {
   return (await business.listRecords('payments')).filter(payment => payment.docId === invoice.id);
