@@ -26,7 +26,12 @@ function getRecordReference(businessId: string, path: string): DocumentReference
   return getDatabase().doc(`businesses/${businessId}/${path}`);
 }
 
-/** A Firestore transaction on one business that reads each record at most once. It holds the records as stored. */
+/**
+ * A Firestore transaction on one business that reads each record at most once. It holds the records as stored.
+ *
+ * Only `open` takes locks. Every commit writes the business document, so no record changes between that read and a
+ * successful commit. Locking the later reads would add deadlocks: the emulator's query locks span all businesses.
+ */
 export class CachedTransaction {
   /** A record that does not exist is undefined. */
   private readonly recordsByPath = new Map<string, BaseRecord | undefined>();
@@ -60,7 +65,7 @@ export class CachedTransaction {
     const paths = [...new Set(keys.map(getRecordPath))].filter(path => !this.recordsByPath.has(path));
     if (paths.length > 0) {
       const references = paths.map(path => getRecordReference(this.business.id, path));
-      this.cacheSnapshots(paths, await this.transaction.getAll(...references));
+      this.cacheSnapshots(paths, await getDatabase().getAll(...references));
     }
   }
 
@@ -76,7 +81,7 @@ export class CachedTransaction {
     query: RecordQuery<Collection>,
     page?: PageRequest,
   ): Promise<Records[Collection][]> {
-    const snapshot = await this.transaction.get(buildFirestoreQuery(this.business.id, query, page));
+    const snapshot = await buildFirestoreQuery(this.business.id, query, page).get();
     const records = snapshot.docs.map(document => document.data() as Records[Collection]);
     for (const record of records) {
       this.recordsByPath.set(getRecordPath({collection: query.collection, id: record.id}), record);
