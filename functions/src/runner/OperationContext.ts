@@ -33,9 +33,12 @@ export interface AuditEntry extends Pick<AuditEvent, 'type' | 'subjectId' | 'sub
   managerId?: string;
 }
 
-export function getPostingTime(unit: UnitOfWork, {deviceTime}: ValidatedRequest): PostingTime {
-  const occurredAt = deviceTime && !isClockSkewed(deviceTime, unit.now) ? deviceTime : unit.now;
-  return {occurredAt, date: getBusinessDate(occurredAt, unit.business.timeZone)};
+export function getPostingTime(
+  {business, now}: Pick<UnitOfWork, 'business' | 'now'>,
+  {deviceTime}: ValidatedRequest,
+): PostingTime {
+  const occurredAt = deviceTime && !isClockSkewed(deviceTime, now) ? deviceTime : now;
+  return {occurredAt, date: getBusinessDate(occurredAt, business.timeZone)};
 }
 
 /** The state of one operation while its handler runs. */

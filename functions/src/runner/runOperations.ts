@@ -5,6 +5,7 @@ import {
   operationRequestSchema,
   parseInput,
   RefusalError,
+  type Business,
   type Member,
   type OperationDefinition,
   type OperationName,
@@ -28,6 +29,12 @@ type Outcome = OperationResult | RefusalError;
 
 class TransactionFullError extends Error {}
 
+/**
+ * Which records a batch reads depends on the business's warehouses and time zone. With this copy, they are read in
+ * the same request as the business. A stale copy costs only a second request.
+ */
+const lastReadBusinessesById = new Map<string, Business>();
+
 function validateRequest(input: unknown): ValidatedRequest {
   const {op, clientOpId, offline, occurredAt, originalUserId, ...request} = parseInput(operationRequestSchema, input);
   const payload = parseInput(OPERATIONS[op].schema, request.payload);
@@ -49,12 +56,15 @@ function getHandler({op, payload}: ValidatedRequest): [OperationHandler<Operatio
   return [HANDLERS[op] as OperationHandler<OperationName>, payload as Payload<OperationName>];
 }
 
-function listReads(unit: UnitOfWork, request: ValidatedRequest): RecordKey[] {
-  if (unit.peek('operationResults', request.clientOpId)) {
-    return [];
-  }
-  const [handler, payload] = getHandler(request);
-  return handler.listReads?.(payload, {business: unit.business, date: getPostingTime(unit, request).date}) ?? [];
+/** Returns the stored result of each request and, if `business` is known, the records that its handler will read. */
+function listReads(requests: readonly ValidatedRequest[], business: Business | undefined): RecordKey[] {
+  const now = new Date().toISOString();
+  return requests.flatMap((request): RecordKey[] => {
+    const [handler, payload] = getHandler(request);
+    const handlerReads =
+      business && handler.listReads?.(payload, {business, date: getPostingTime({business, now}, request).date});
+    return [{collection: 'operationResults', id: request.clientOpId}, ...(handlerReads ?? [])];
+  });
 }
 
 function toResult({documentId, number, flags, changeSeq, lineErrors}: StoredOperationResult): OperationResult {
@@ -156,10 +166,11 @@ function tryOperation(unit: UnitOfWork, caller: Member, request: ValidatedReques
 /** Applies as many of `requests` as fit in one transaction, and at least the first. */
 function runInTransaction(caller: Caller, requests: readonly (ValidatedRequest | RefusalError)[]): Promise<Outcome[]> {
   const validRequests = requests.filter((request): request is ValidatedRequest => !(request instanceof RefusalError));
-  const resultKeys = validRequests.map(({clientOpId}): RecordKey => ({collection: 'operationResults', id: clientOpId}));
+  const predictedReads = listReads(validRequests, lastReadBusinessesById.get(caller.businessId));
 
-  return runBusinessTransaction(caller, resultKeys, async (unit, member) => {
-    await unit.load(validRequests.flatMap(request => listReads(unit, request)));
+  return runBusinessTransaction(caller, predictedReads, async (unit, member) => {
+    lastReadBusinessesById.set(caller.businessId, unit.business);
+    await unit.load(listReads(validRequests, unit.business));
     const outcomes: Outcome[] = [];
     for (const request of requests) {
       try {

@@ -1,4 +1,4 @@
-import {pickBy} from 'es-toolkit';
+import {memoize, pickBy} from 'es-toolkit';
 
 import {addDaysToDate, countDaysBetween} from '../dates';
 import {roundQty, sumQty} from '../quantity';
@@ -10,14 +10,15 @@ const REFERENCE_MONDAY = '2001-01-01';
 /** Units sold, keyed by the Monday of their week. */
 type UnitsByWeek = Record<string, number>;
 
-function getWeekStart(date: string): string {
-  return addDaysToDate(date, -(countDaysBetween(REFERENCE_MONDAY, date) % DAYS_PER_WEEK));
-}
+// Both are memoized, because every line of every sale asks for the same date.
+const getWeekStart = memoize((date: string): string =>
+  addDaysToDate(date, -(countDaysBetween(REFERENCE_MONDAY, date) % DAYS_PER_WEEK)),
+);
 
 /** Recent sales are those of the current week and the four weeks before it. */
-export function getRecentSalesStart(today: string): string {
-  return addDaysToDate(getWeekStart(today), -FULL_WEEK_COUNT * DAYS_PER_WEEK);
-}
+export const getRecentSalesStart = memoize((today: string): string =>
+  addDaysToDate(getWeekStart(today), -FULL_WEEK_COUNT * DAYS_PER_WEEK),
+);
 
 /** Adds `units` to the week of `date`, and drops the weeks that are no longer recent on that date. */
 export function addUnitsSold(unitsByWeek: UnitsByWeek, date: string, units: number): UnitsByWeek {
