@@ -1,9 +1,11 @@
-import {PRODUCT_DEFAULTS} from '@cratewell/domain';
+import {getSearchTerms, matchesSearch, PRODUCT_DEFAULTS} from '@cratewell/domain';
+import fc from 'fast-check';
 
 import {createMemorySqlite} from '../../dev/support/HeadlessDevice';
 import {findProductByCode, listCategories} from './catalog';
 import {Database} from './Database';
 import {BUSINESS_MIGRATIONS} from './migrations';
+import {listProducts} from './productStock';
 import {tags} from './recordIndex';
 import {putRecords} from './records';
 import {searchRecords} from './search';
@@ -72,6 +74,32 @@ describe('search', () => {
     ['SQL syntax as text', `%' OR 1=1 --`, []],
   ])('finds %s', async (_, text, expectedIds) => {
     expect(await searchIds({text})).toEqual(expectedIds);
+  });
+
+  test('finds a word of the SKU that the name has only inside another word', async () => {
+    await putProducts([{id: 'steak', sku: 'TEA-2', name: 'Sirloin steak'}], 5);
+    expect(await searchIds({text: 'sirloin tea'})).toEqual(['steak']);
+  });
+
+  test('agrees with the domain rule for any punctuation and script', async () => {
+    const text = fc.string({unit: fc.constantFrom(...`abÉя1茶ปั -'*[`), minLength: 1, maxLength: 8});
+    const page = {limit: 50, offset: 0};
+    let changeSeq = 5;
+    const property = fc.asyncProperty(
+      fc.array(fc.record({name: text, sku: text}), {minLength: PRODUCTS.length, maxLength: PRODUCTS.length}),
+      fc.array(fc.nat(), {minLength: 2, maxLength: 3}),
+      async (fields, termIndexes) => {
+        const products = PRODUCTS.map(({id}, index) => ({id, ...fields[index]}));
+        await putProducts(products, ++changeSeq);
+        const terms = getSearchTerms([products[0].name, products[0].sku]);
+        const query = termIndexes.map(index => terms[index % terms.length]?.slice(0, 2)).join(' ');
+        const expectedIds = products.filter(({name, sku}) => matchesSearch(query, [name, sku])).map(({id}) => id);
+        const listedIds = (await listProducts(database, {text: query}, page)).map(({id}) => id);
+        expect(new Set(await searchIds({text: query}))).toEqual(new Set(expectedIds));
+        expect(new Set(listedIds)).toEqual(new Set(expectedIds));
+      },
+    );
+    await fc.assert(property, {seed: 3, numRuns: 200});
   });
 
   test('combines text with a category', async () => {

@@ -3,8 +3,11 @@ import {PRODUCT_DEFAULTS} from '@cratewell/domain';
 import {createMemorySqlite} from '../../dev/support/HeadlessDevice';
 import {Database} from './Database';
 import {BUSINESS_MIGRATIONS} from './migrations';
+import {listProducts} from './productStock';
 import {putRecords} from './records';
 import {searchRecords} from './search';
+
+const FIRST_PAGE = {limit: 50, offset: 0};
 
 test('a product cached by schema version 1 is found by its name together with its SKU', async () => {
   const sqlite = createMemorySqlite();
@@ -16,5 +19,22 @@ test('a product cached by schema version 1 is found by its name together with it
 
   const database = await Database.open(sqlite, 'test', BUSINESS_MIGRATIONS);
 
-  expect(await searchRecords(database, 'products', {text: 'olive gro'}, {limit: 50, offset: 0})).toEqual([product]);
+  expect(await searchRecords(database, 'products', {text: 'olive gro'}, FIRST_PAGE)).toEqual([product]);
+});
+
+test.each([
+  ['after punctuation', 'sirloin cut'],
+  ['in its SKU and inside another word of its name', 'sirloin tea'],
+])('a product cached by schema version 3 is found by a word %s', async (_, text) => {
+  const sqlite = createMemorySqlite();
+  const oldDatabase = await Database.open(sqlite, 'test', BUSINESS_MIGRATIONS.slice(0, 3));
+  const product = {...PRODUCT_DEFAULTS, id: 'steak', changeSeq: 1, sku: 'TEA-7', name: 'Sirloin steak, thick-cut'};
+  await oldDatabase.transact(transaction => putRecords(transaction, 'products', [product]));
+  await oldDatabase.query('UPDATE records SET sort_key = ?', ['sirloin steak, thick-cut\n7']);
+  await oldDatabase.close();
+
+  const database = await Database.open(sqlite, 'test', BUSINESS_MIGRATIONS);
+
+  expect(await searchRecords(database, 'products', {text}, FIRST_PAGE)).toEqual([product]);
+  expect(await listProducts(database, {text}, FIRST_PAGE)).toEqual([product]);
 });

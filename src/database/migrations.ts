@@ -96,7 +96,7 @@ const COUNT_LINES_TABLE = `CREATE TABLE count_lines (
   PRIMARY KEY (user_id, product_id)
 ) WITHOUT ROWID`;
 
-/** Appends each search word that the name lacks to the sort key, as `getIndexEntry` does. */
+/** Appends each search word that the name lacks to the sort key. */
 const EXTEND_SORT_KEYS = `
   UPDATE records SET sort_key = sort_key || coalesce((
     SELECT group_concat(char(10) || value, '') FROM json_each(terms)
@@ -109,6 +109,14 @@ const QUEUE_SENT_COLUMN = [
   'UPDATE queue SET was_sent = 1',
 ];
 
+/** Appends each word of a spaced script that the sort key has only inside another, as `getIndexEntry` does. */
+const DELIMIT_SORT_KEY_WORDS = `
+  UPDATE records SET sort_key = sort_key || missing.words FROM (
+    SELECT r.rowid AS record_rowid, group_concat(char(10) || value, '') AS words FROM records r, json_each(r.terms)
+    WHERE value NOT LIKE '#%' AND value < char(0xe00) AND NOT instr(' ' || replace(r.sort_key, char(10), ' '), ' ' || value)
+    GROUP BY r.rowid
+  ) AS missing WHERE records.rowid = missing.record_rowid`;
+
 /** The database that holds the sign-in state, whichever business it belongs to. */
 export const DEVICE_MIGRATIONS: Migrations = [[SETTINGS_TABLE]];
 
@@ -117,4 +125,5 @@ export const BUSINESS_MIGRATIONS: Migrations = [
   [SETTINGS_TABLE, ...CACHE_SCHEMA, ...QUEUE_SCHEMA, ...PRODUCT_LIST_SCHEMA, COUNT_LINES_TABLE],
   [EXTEND_SORT_KEYS],
   QUEUE_SENT_COLUMN,
+  [DELIMIT_SORT_KEY_WORDS],
 ];

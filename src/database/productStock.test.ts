@@ -75,12 +75,20 @@ test('combines search words with a category', async () => {
   expect(await listIds({text: 'OIL oli', category: 'Oils'})).toEqual(['a']);
 });
 
+test('a search leaves out a product of another category that has the same name and SKU words', async () => {
+  await cacheRecords('products', [
+    buildProduct('a', {name: 'Olive oil 1', sku: 'OIL-1', category: 'Oils'}),
+    buildProduct('b', {name: 'Olive oil 1', sku: 'OLIVE-1', category: 'Tinned'}),
+  ]);
+  expect(await listIds({text: 'olive', category: 'Oils'})).toEqual(['a']);
+});
+
 test('pages by name through a search word that most products have', async () => {
   await cacheRecords(
     'products',
-    range(3100).map(index => buildProduct(`p${index}`, {name: `Rice ${9999 - index}`})),
+    range(7100).map(index => buildProduct(`p${index}`, {name: `Rice ${9999 - index}`})),
   );
-  expect(await listIds({text: 'ric'}, {limit: 2, offset: 1})).toEqual(['p3098', 'p3097']);
+  expect(await listIds({text: 'ric'}, {limit: 2, offset: 1})).toEqual(['p7098', 'p7097']);
 });
 
 describe('the low-stock filter', () => {

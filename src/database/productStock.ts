@@ -1,15 +1,25 @@
 import {calculateCost, COST_SCALE, sumQty, type Product} from '@cratewell/domain';
 import {delay, range} from 'es-toolkit';
 
-import type {SqlValue} from '../services/types';
 import {getStockByProduct, NO_STOCK, type StockFigures} from './catalog';
 import type {SqlReader} from './Database';
 import {ALL_WAREHOUSES_SCOPE, toScope} from './productListSchema';
+import {tags} from './recordIndex';
 import {getRecords, listRecords} from './records';
-import {findRareRange, getTermRanges, type OffsetPage} from './search';
+import {
+  findRareRange,
+  getTagRange,
+  getWordRanges,
+  joinClauses,
+  listEntryClauses,
+  type OffsetPage,
+  type SqlClause,
+} from './search';
 
 /** Rows summed by one statement. Other queries and the UI run between two of them. */
 const TOTALS_CHUNK_SIZE = 5000;
+/** With no other word to exclude entries, seeking this many in the name index costs as much as scanning all of it. */
+const SINGLE_WORD_ENTRY_LIMIT = 7000;
 
 export interface ProductFilter {
   text?: string;
@@ -36,8 +46,6 @@ export interface ProductTotals {
   stockValue: number;
 }
 
-export type SqlClause = [condition: string, ...parameters: SqlValue[]];
-
 /** Returns the conditions on `product_list` for `filter`, the likeliest to exclude a row first. */
 function listFilterClauses(filter: ProductFilter): SqlClause[] {
   const {category, warehouseId, isLowStockOnly, isActiveOnly, isTrackedOnly} = filter;
@@ -49,16 +57,22 @@ function listFilterClauses(filter: ProductFilter): SqlClause[] {
     isLowStockOnly && lowStockClause,
     (isActiveOnly || isLowStockOnly) && ['active'],
     (isTrackedOnly || isLowStockOnly) && ['tracks_stock'],
-    ...getTermRanges({text: filter.text}).map(({needle}): SqlClause => ['instr(words, ?)', needle]),
+    ...getWordRanges(filter.text).map(({needle}): SqlClause => ['instr(words, ?)', needle]),
   ];
   return clauses.filter(clause => Array.isArray(clause));
 }
 
-function joinClauses(clauses: readonly SqlClause[]): {condition: string; parameters: SqlValue[]} {
-  return {
-    condition: clauses.map(([condition]) => condition).join(' AND ') || 'true',
-    parameters: clauses.flatMap(([, ...parameters]) => parameters),
-  };
+/** Returns a condition that limits a search of the name index to the entries of a rare word or category, if any. */
+async function listRareTermClauses(sql: SqlReader, {text, category}: ProductFilter): Promise<SqlClause[]> {
+  const wordRanges = getWordRanges(text);
+  const categoryRanges = category && wordRanges.length > 0 ? [getTagRange(tags.category(category))] : [];
+  const entryLimit = wordRanges.length === 1 ? SINGLE_WORD_ENTRY_LIMIT : undefined;
+  const rareRange = await findRareRange(sql, 'products', [...wordRanges, ...categoryRanges], entryLimit);
+  if (!rareRange) {
+    return [];
+  }
+  const {condition, parameters} = joinClauses(listEntryClauses('products', rareRange, wordRanges));
+  return [[`sort_key IN (SELECT t.sort_key FROM record_terms t WHERE ${condition})`, ...parameters]];
 }
 
 /** Returns one page of the products that match `filter` and `extraClauses`, by name. */
@@ -68,13 +82,10 @@ export async function listProducts(
   {limit, offset}: OffsetPage,
   extraClauses: readonly SqlClause[] = [],
 ): Promise<Product[]> {
-  // A rare search word has few entries in the term index, which is faster than the scan.
-  const rareRange = await findRareRange(sql, 'products', getTermRanges({text: filter.text}));
-  const termCondition = "id IN (SELECT id FROM record_terms WHERE collection = 'products' AND term BETWEEN ? AND ?)";
-  const termClauses: SqlClause[] = rareRange ? [[termCondition, rareRange.from, rareRange.to]] : [];
+  const termClauses = await listRareTermClauses(sql, filter);
   const {condition, parameters} = joinClauses([...termClauses, ...listFilterClauses(filter), ...extraClauses]);
   const rows = await sql.query<{id: string}>(
-    `SELECT id FROM product_list ${rareRange ? '' : 'INDEXED BY product_list_by_name'}
+    `SELECT id FROM product_list INDEXED BY product_list_by_name
      WHERE ${condition} ORDER BY sort_key, words LIMIT ? OFFSET ?`,
     [...parameters, limit, offset],
   );

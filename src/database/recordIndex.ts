@@ -16,6 +16,9 @@ export const tags = {
   sku: (sku: string): string => `#sku:${normalizeSku(sku)}`,
 };
 
+/** Thai. Every script that is written without spaces starts here or later. */
+const FIRST_UNSPACED_CHARACTER = '\u0e00';
+
 interface IndexedValues {
   name: string;
   texts: (string | null)[];
@@ -52,6 +55,11 @@ const INDEXERS: {[Collection in CollectionName]?: (record: Records[Collection]) 
   suppliers: getContactValues,
 };
 
+/** True when a sort key has `word` at its start or after a space or a line break. Any other word can be anywhere in it. */
+export function isDelimitedInSortKey(word: string): boolean {
+  return word < FIRST_UNSPACED_CHARACTER;
+}
+
 /**
  * Returns how a record sorts and which terms find it. `sortKey` starts with the name and contains every search word,
  * so a search can reject an index entry without reading its record. Changing either value needs a migration.
@@ -67,8 +75,9 @@ export function getIndexEntry<Collection extends CollectionName>(
   const exactTerms = (values.tags ?? []).filter((tag): tag is string => Boolean(tag));
   const words = getSearchTerms([values.name, ...values.texts]);
   const foldedName = foldText(values.name);
+  const missingWords = words.filter(word => !` ${foldedName}`.includes(isDelimitedInSortKey(word) ? ` ${word}` : word));
   return {
-    sortKey: [foldedName, ...words.filter(word => !foldedName.includes(word))].join('\n'),
+    sortKey: [foldedName, ...missingWords].join('\n'),
     terms: [...new Set([tags.all, ...exactTerms, ...words])],
   };
 }

@@ -2,18 +2,18 @@ import {getSearchPrefixes, type CollectionName, type Records} from '@cratewell/d
 
 import type {SqlValue} from '../services/types';
 import type {SqlReader} from './Database';
-import {tags} from './recordIndex';
+import {isDelimitedInSortKey, tags} from './recordIndex';
 import {getRecords} from './records';
 
 /** Counting index entries stops here: a rarer term is the better one to scan, and any commoner one will do. */
-const SELECTIVITY_PROBE_LIMIT = 3000;
+const SELECTIVITY_PROBE_LIMIT = 15_000;
 const MAX_SEARCH_WORDS = 8;
 /** Sorts after every character that can follow a prefix. */
 const MAX_CHARACTER = '\u{10ffff}';
 
 export interface SearchFilter {
   text?: string;
-  /** Values of `tags` that a record must all have. */
+  /** Values of `tags` that a record must all have. Without `text` the first is scanned, so it should be the rarest. */
   tags?: readonly string[];
 }
 
@@ -22,6 +22,8 @@ export interface OffsetPage {
   offset: number;
 }
 
+export type SqlClause = [condition: string, ...parameters: SqlValue[]];
+
 interface TermRange {
   from: string;
   to: string;
@@ -29,22 +31,34 @@ interface TermRange {
   needle: string;
 }
 
-export function getTermRanges(filter: SearchFilter): TermRange[] {
-  const prefixes = getSearchPrefixes(filter.text ?? '').slice(0, MAX_SEARCH_WORDS);
-  return [
-    ...prefixes.map(prefix => ({from: prefix, to: prefix + MAX_CHARACTER, needle: `"${prefix}`})),
-    ...(filter.tags ?? []).map(tag => ({from: tag, to: tag, needle: JSON.stringify(tag)})),
-  ];
+export function joinClauses(clauses: readonly SqlClause[]): {condition: string; parameters: SqlValue[]} {
+  return {
+    condition: clauses.map(([condition]) => condition).join(' AND ') || 'true',
+    parameters: clauses.flatMap(([, ...parameters]) => parameters),
+  };
 }
 
-/** Returns the range with the fewest index entries, or null when every one of them is common. */
+/** Returns a range for each word of `text`. The longest comes first, because it is likely to be the rarest. */
+export function getWordRanges(text = ''): TermRange[] {
+  return getSearchPrefixes(text)
+    .slice(0, MAX_SEARCH_WORDS)
+    .sort((a, b) => b.length - a.length)
+    .map(prefix => ({from: prefix, to: prefix + MAX_CHARACTER, needle: `"${prefix}`}));
+}
+
+export function getTagRange(tag: string): TermRange {
+  return {from: tag, to: tag, needle: JSON.stringify(tag)};
+}
+
+/** Returns the range with the fewest index entries, or null when each has at least `entryLimit`. */
 export async function findRareRange(
   sql: SqlReader,
   collection: CollectionName,
   ranges: readonly TermRange[],
+  entryLimit = SELECTIVITY_PROBE_LIMIT,
 ): Promise<TermRange | null> {
   let rarestRange: TermRange | null = null;
-  let entryCount = SELECTIVITY_PROBE_LIMIT;
+  let entryCount = entryLimit;
   for (const range of ranges) {
     const [row] = await sql.query<{entryCount: number}>(
       'SELECT COUNT(*) AS entryCount FROM (SELECT 1 FROM record_terms WHERE collection = ? AND term BETWEEN ? AND ? LIMIT ?)',
@@ -58,38 +72,52 @@ export async function findRareRange(
   return rarestRange;
 }
 
-/** Builds a statement that selects the `id` of each match by scanning the rarest term, in the index's own order. */
-export async function buildSearchStatement(
+/** Returns a condition that the sort key of each record with a word that starts with `prefix` meets. */
+function buildSortKeyClause(prefix: string): SqlClause {
+  // A prefix has only letters, digits and marks, so none of GLOB's special characters.
+  return isDelimitedInSortKey(prefix)
+    ? ['(t.sort_key GLOB ? OR t.sort_key GLOB ? OR t.sort_key GLOB ?)', `${prefix}*`, `* ${prefix}*`, `*\n${prefix}*`]
+    : ['instr(t.sort_key, ?)', prefix];
+}
+
+/**
+ * Returns the conditions on `record_terms t` for the entries of `scannedRange` that may match all `wordRanges`.
+ * They read no record, which costs far more than an index entry.
+ */
+export function listEntryClauses(
+  collection: CollectionName,
+  scannedRange: TermRange,
+  wordRanges: readonly TermRange[],
+): SqlClause[] {
+  return [
+    ['t.collection = ? AND t.term BETWEEN ? AND ?', collection, scannedRange.from, scannedRange.to],
+    ...wordRanges.filter(range => range !== scannedRange).map(range => buildSortKeyClause(range.from)),
+  ];
+}
+
+/** Builds a statement that selects the `id` of each match by scanning one range, in the index's own order. */
+async function buildSearchStatement(
   sql: SqlReader,
   collection: CollectionName,
   filter: SearchFilter,
 ): Promise<{statement: string; parameters: SqlValue[]}> {
-  const ranges = getTermRanges(filter);
-  const rareRange = ranges.length > 1 ? await findRareRange(sql, collection, ranges) : null;
-  const scannedRange = rareRange ?? ranges[0] ?? {from: tags.all, to: tags.all};
+  const wordRanges = getWordRanges(filter.text);
+  const ranges = [...wordRanges, ...(filter.tags ?? []).map(getTagRange)];
+  const rareRange = wordRanges.length > 1 ? await findRareRange(sql, collection, wordRanges) : null;
+  const scannedRange = rareRange ?? ranges[0] ?? getTagRange(tags.all);
   const otherRanges = ranges.filter(range => range !== scannedRange);
-  const otherWords = otherRanges.map(range => range.from).filter(term => !filter.tags?.includes(term));
   const join = otherRanges.length > 0 ? 'CROSS JOIN records r ON r.collection = t.collection AND r.id = t.id' : '';
-  // The conditions on `sort_key` exclude most entries before the join, which costs far more than the index scan.
-  const conditions = [
-    ...otherWords.map(() => 'AND instr(t.sort_key, ?)'),
-    ...otherRanges.map(() => 'AND instr(r.terms, ?)'),
-  ];
+  const {condition, parameters} = joinClauses([
+    ...listEntryClauses(collection, scannedRange, wordRanges),
+    ...otherRanges.map(({needle}): SqlClause => ['instr(r.terms, ?)', needle]),
+  ]);
   return {
-    statement: `SELECT DISTINCT t.id FROM record_terms t ${join}
-      WHERE t.collection = ? AND t.term BETWEEN ? AND ? ${conditions.join(' ')}
-      ORDER BY t.term, t.sort_key, t.id`,
-    parameters: [
-      collection,
-      scannedRange.from,
-      scannedRange.to,
-      ...otherWords,
-      ...otherRanges.map(range => range.needle),
-    ],
+    statement: `SELECT DISTINCT t.id FROM record_terms t ${join} WHERE ${condition} ORDER BY t.term, t.sort_key, t.id`,
+    parameters,
   };
 }
 
-/** Searches products, customers or suppliers. Results are in order of the matched word, then of name. */
+/** Searches products, customers or suppliers. Results are in order of the rarest word's match, then of name. */
 export async function searchRecords<Collection extends CollectionName>(
   sql: SqlReader,
   collection: Collection,
