@@ -1,6 +1,6 @@
 import {parseScanCommand, type Product} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
-import {memo, useCallback, useRef, useState, type ReactElement} from 'react';
+import {memo, useCallback, useRef, type ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
@@ -20,7 +20,7 @@ import {ShiftButton} from '../../widgets/ShiftButton';
 import {CartBar} from './CartBar';
 import {CartCheckout, CartContent} from './CartPane';
 import {HeldCarts} from './HeldCarts';
-import {ProductGrid} from './ProductGrid';
+import {ProductGrid, type ProductGridHandle} from './ProductGrid';
 
 const CART_PANE_WIDTH = 420;
 /** The narrowest catalogue pane whose scan field fits the long placeholder and the quantity hint. */
@@ -45,7 +45,7 @@ const CatalogActions = memo(function CatalogActions(): ReactElement {
   );
 });
 
-/** The scan field and the product grid. Typing renders only this pane. */
+/** The scan field and the product grid. The grid holds the search text, so that typing renders nothing else. */
 function CatalogPane({width}: {width: number}): ReactElement {
   const navigation = useNavigation();
   const cart = usePosCart();
@@ -53,12 +53,12 @@ function CatalogPane({width}: {width: number}): ReactElement {
   const hasHint = useIsTablet() && width >= MIN_HINT_PANE_WIDTH;
   const scanFieldRef = useRef<ScanFieldHandle>(null);
   const typedText = useRef('');
-  const [searchText, setSearchText] = useState('');
+  const gridRef = useRef<ProductGridHandle>(null);
   const addScannedProduct = useScanHandler((choice, qty) => cart.addProduct(choice, qty));
 
   function changeText(text: string): void {
     typedText.current = text;
-    setSearchText(parseScanCommand(text, format.decimalSeparator).code);
+    gridRef.current?.setSearchText(parseScanCommand(text, format.decimalSeparator).code);
   }
 
   async function submitText(text: string): Promise<void> {
@@ -96,7 +96,7 @@ function CatalogPane({width}: {width: number}): ReactElement {
         }
         actions={<CatalogActions />}
       />
-      <ProductGrid width={width} searchText={searchText} onPress={addTappedProduct} />
+      <ProductGrid ref={gridRef} width={width} onPress={addTappedProduct} />
       <ToastHost />
     </View>
   );

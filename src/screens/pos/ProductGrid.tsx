@@ -1,6 +1,15 @@
 import type {Product} from '@cratewell/domain';
 import type {FlashListRef} from '@shopify/flash-list';
-import {useCallback, useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useImperativeHandle,
+  useMemo,
+  useRef,
+  useState,
+  type ReactElement,
+  type Ref,
+} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {ChipRow, ChoiceChips} from '../../components/Chip';
@@ -19,10 +28,14 @@ const MIN_COLUMN_COUNT = 2;
 /** Each search key renders every drawn tile again, so only about two rows are drawn off screen. */
 const DRAW_DISTANCE = 120;
 
+export interface ProductGridHandle {
+  setSearchText(text: string): void;
+}
+
 interface ProductGridProps {
   width: number;
-  searchText: string;
   onPress(product: Product): void;
+  ref: Ref<ProductGridHandle>;
 }
 
 /** Tiles have no state. With the index as their key, a new result updates them without moving any. */
@@ -50,14 +63,20 @@ function CategoryChips({
   }, [categories, category, onChange]);
 }
 
-export function ProductGrid({width, searchText, onPress}: ProductGridProps): ReactElement {
+export function ProductGrid({width, onPress, ref}: ProductGridProps): ReactElement {
   const {fontScale} = useWindowDimensions();
   const listRef = useRef<FlashListRef<ProductWithStock>>(null);
+  const [searchText, setSearchText] = useState('');
+  useImperativeHandle(ref, () => ({setSearchText}), []);
   const [chosenCategory, setChosenCategory] = useState<string | null>(null);
   // A search covers every category.
   const category = searchText === '' ? chosenCategory : null;
   const list = useProductSearch(searchText, category, useWarehouseId());
   const emptyState = useFirstProductState();
+  // While a search loads, every prop of the list keeps its identity, so the list neither renders nor measures its tiles.
+  const latestList = useRef(list);
+  latestList.current = list;
+  const loadMore = useCallback(() => latestList.current.loadMore(), []);
   const renderTile = useCallback(
     ({item}: {item: ProductWithStock}) => <ProductTile item={item} onPress={onPress} />,
     [onPress],
@@ -78,7 +97,7 @@ export function ProductGrid({width, searchText, onPress}: ProductGridProps): Rea
           drawDistance={DRAW_DISTANCE}
           keyExtractor={getTileKey}
           renderItem={renderTile}
-          onEndReached={list.loadMore}
+          onEndReached={loadMore}
           contentContainerStyle={styles.tiles}
         />
       )}
