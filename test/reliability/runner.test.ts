@@ -74,6 +74,11 @@ describe('a refusal inside a batch', () => {
       revenue: (await business.listRecords('dailyTotals'))[0].revenue,
     }).toEqual({invoiceCount: 2, onHand: 8, revenue: 2000});
   });
+
+  test("leaves nothing in the day's breakdown by product", async () => {
+    const [shard] = await business.listRecords('dailyBreakdowns');
+    expect(JSON.parse(shard.entriesJson)).toEqual([[product.id, [2, 2000, 0]]]);
+  });
 });
 
 describe('a later operation of a batch', () => {

@@ -69,6 +69,7 @@ export async function addDailyTotals(unit: UnitOfWork, date: string, change: Dai
   });
 }
 
+/** Buffers `changes` for `applyBreakdownChanges`, so that a batch decodes and encodes each shard once. */
 export async function addDailyBreakdown(
   unit: UnitOfWork,
   date: string,
@@ -78,8 +79,21 @@ export async function addDailyBreakdown(
   const shards = Object.entries(groupBy(changes, ([id]) => getShardId(date, dimension, id)));
   await unit.load(shards.map(([id]) => ({collection: 'dailyBreakdowns', id})));
   for (const [shardId, shardChanges] of shards) {
+    const earlierChanges = unit.breakdownChangesByShardId.get(shardId);
+    if (!earlierChanges) {
+      // Writing the shard now makes it count towards the transaction's size limit.
+      const entriesJson = unit.peek('dailyBreakdowns', shardId)?.entriesJson ?? '[]';
+      unit.upsert('dailyBreakdowns', shardId, {date, dimension, entriesJson});
+    }
+    unit.breakdownChangesByShardId.set(shardId, [...(earlierChanges ?? []), ...shardChanges]);
+  }
+}
+
+/** Call it once, before the commit. */
+export function applyBreakdownChanges(unit: UnitOfWork): void {
+  for (const [shardId, changes] of unit.breakdownChangesByShardId) {
     const entries = parseBreakdown(unit.peek('dailyBreakdowns', shardId));
-    addBreakdownEntries(entries, shardChanges);
-    unit.upsert('dailyBreakdowns', shardId, {date, dimension, entriesJson: JSON.stringify([...entries])});
+    addBreakdownEntries(entries, changes);
+    unit.update('dailyBreakdowns', shardId, {entriesJson: JSON.stringify([...entries])});
   }
 }

@@ -3,6 +3,7 @@ import {
   matchesQuery,
   RefusalError,
   type BaseRecord,
+  type BreakdownEntry,
   type Business,
   type CollectionName,
   type FieldValue,
@@ -28,6 +29,8 @@ function compareCursors(a: readonly FieldValue[], b: readonly FieldValue[]): num
 export class UnitOfWork {
   /** The server's time for the whole transaction. */
   readonly now = new Date().toISOString();
+  /** Additions to the daily breakdowns that are not in the buffered shards yet. */
+  breakdownChangesByShardId = new Map<string, readonly [id: string, entry: BreakdownEntry][]>();
   private writes = new Map<string, RecordWrite>();
   private currentBusiness: Business;
 
@@ -180,11 +183,13 @@ export class UnitOfWork {
   /** Runs `work`, and discards the writes that it buffered if it throws. */
   async runWithSavepoint<Result>(work: () => Promise<Result>): Promise<Result> {
     const writes = new Map(this.writes);
+    const breakdownChangesByShardId = new Map(this.breakdownChangesByShardId);
     const business = this.currentBusiness;
     try {
       return await work();
     } catch (error) {
       this.writes = writes;
+      this.breakdownChangesByShardId = breakdownChangesByShardId;
       this.currentBusiness = business;
       throw error;
     }

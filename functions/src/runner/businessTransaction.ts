@@ -2,6 +2,7 @@ import type {Member, RecordKey} from '@cratewell/domain';
 import {Mutex} from 'async-mutex';
 
 import {getDatabase} from '../firebaseAdmin';
+import {applyBreakdownChanges} from '../posting/dailyTotals';
 import {updateLowStockCount} from '../posting/lowStock';
 import {requireActiveMember, type Caller} from './authorization';
 import {CachedTransaction} from './CachedTransaction';
@@ -26,6 +27,7 @@ export async function runBusinessTransaction<Result>(
         const unit = new UnitOfWork(await CachedTransaction.open(transaction, businessId, initialKeys), userId);
         const result = await work(unit, requireActiveMember(caller, unit.peek('members', userId)));
         await updateLowStockCount(unit);
+        applyBreakdownChanges(unit);
         unit.commit();
         return result;
       }),
