@@ -1,21 +1,26 @@
 import {randomBytes} from 'node:crypto';
 
-import {RefusalError, type Role} from '@cratewell/domain';
+import {RefusalError, type Member, type Role} from '@cratewell/domain';
 import {applicationDefault} from 'firebase-admin/app';
 import {FirebaseAuthError, type UserRecord} from 'firebase-admin/auth';
 
 import {getAccounts, getBusinessReference} from '../firebaseAdmin';
 
-/** Resolves to null when the account does not exist. Firebase lets a user delete their own account. */
-export async function catchMissingAccount<Result>(request: Promise<Result>): Promise<Result | null> {
+/** Resolves to null when `request` fails with one of `codes`. */
+async function catchAuthError<Result>(request: Promise<Result>, codes: readonly string[]): Promise<Result | null> {
   try {
     return await request;
   } catch (error) {
-    if (error instanceof FirebaseAuthError && error.code === 'auth/user-not-found') {
+    if (error instanceof FirebaseAuthError && codes.includes(error.code)) {
       return null;
     }
     throw error;
   }
+}
+
+/** Resolves to null when the account does not exist. Firebase lets a user delete their own account. */
+export function catchMissingAccount<Result>(request: Promise<Result>): Promise<Result | null> {
+  return catchAuthError(request, ['auth/user-not-found']);
 }
 
 export function findAccount(email: string): Promise<UserRecord | null> {
@@ -26,7 +31,7 @@ export async function setClaims(userId: string, businessId: string, role: Role):
   await getAccounts().setCustomUserClaims(userId, {businessId, role});
 }
 
-/** Claims alone are no membership: an invitation that failed halfway leaves them without a member document. */
+/** Claims alone are no membership: provisioning that failed halfway leaves them without a member document. */
 async function hasMembership({uid, customClaims}: UserRecord): Promise<boolean> {
   const businessId: unknown = customClaims?.businessId;
   return (
@@ -35,21 +40,34 @@ async function hasMembership({uid, customClaims}: UserRecord): Promise<boolean> 
   );
 }
 
-/**
- * Creates an account that nobody can sign in to until its owner sets a password. An account that
- * belongs to no business is deleted first, so whoever registered the address gains nothing.
- */
-export async function issueAccount(email: string, businessId: string, role: Role): Promise<string> {
-  const account = await findAccount(email);
-  if (account) {
-    if (account.customClaims?.businessId !== businessId && (await hasMembership(account))) {
-      throw new RefusalError('emailInUse', `${email} belongs to another business.`);
-    }
-    await getAccounts().deleteUser(account.uid);
+/** Refuses `account` when it is a member of any business. */
+export async function requireNoMembership(account: UserRecord | null): Promise<void> {
+  if (account && (await hasMembership(account))) {
+    throw new RefusalError('emailInUse', `${account.email} belongs to another business.`);
   }
-  const {uid} = await getAccounts().createUser({email, password: randomBytes(32).toString('base64url')});
-  await setClaims(uid, businessId, role);
-  return uid;
+}
+
+/**
+ * Gives a member an account that nobody can sign in to until its owner sets a password, unless they have one. Another
+ * account with the address is deleted first, so whoever registered it gains nothing. Safe to repeat, also concurrently.
+ */
+export async function issueAccount({
+  userId,
+  email,
+  businessId,
+  role,
+  active,
+}: Pick<Member, 'userId' | 'email' | 'businessId' | 'role' | 'active'>): Promise<void> {
+  const account = await findAccount(email);
+  if (account && account.uid !== userId) {
+    await requireNoMembership(account);
+    await catchMissingAccount(getAccounts().deleteUser(account.uid));
+  }
+  await catchAuthError(
+    getAccounts().createUser({uid: userId, email, password: randomBytes(32).toString('base64url'), disabled: !active}),
+    ['auth/uid-already-exists', 'auth/email-already-exists'],
+  );
+  await setClaims(userId, businessId, role);
 }
 
 /** Disables or enables sign-in. Disabling also revokes the refresh tokens, so that enabling revives no session. */

@@ -1,31 +1,43 @@
-import {inviteMemberSchema} from '@cratewell/domain';
+import {randomUUID} from 'node:crypto';
+
+import {inviteMemberSchema, QUERIES, type Member} from '@cratewell/domain';
 
 import {requirePermission} from '../runner/authorization';
 import {runBusinessTransaction} from '../runner/businessTransaction';
 import {defineCallable} from '../runner/callable';
-import {findAccount, issueAccount, sendSetPasswordMail} from './accounts';
+import type {UnitOfWork} from '../runner/UnitOfWork';
+import {findAccount, issueAccount, requireNoMembership, sendSetPasswordMail} from './accounts';
 import {getDefaultName, resolveWarehouseIds, saveMember} from './members';
 
-/** Safe to repeat: an account without a member document is issued anew, and a member only gets the mail again. */
+/** Returns the member with `email`, who may have no account yet. Refuses a member of another business. */
+async function findMember(unit: UnitOfWork, email: string): Promise<Member | undefined> {
+  const account = await findAccount(email);
+  const accountMember = account && (await unit.find('members', account.uid));
+  if (accountMember) {
+    return accountMember;
+  }
+  await requireNoMembership(account);
+  const [member] = await unit.query(QUERIES.membersByEmail({where: {email}}), 1);
+  return member;
+}
+
+/** The account follows the commit, because a transaction can run twice. Repeating a failed call completes it. */
 export const inviteMember = defineCallable(inviteMemberSchema, async (caller, {email, role, ...request}) => {
-  const userId = await runBusinessTransaction(caller, [], async (unit, admin) => {
+  const member = await runBusinessTransaction(caller, [], async (unit, admin) => {
     requirePermission(admin, 'administer');
-    const account = await findAccount(email);
-    if (account && (await unit.find('members', account.uid))) {
-      return account.uid;
-    }
-    const warehouseIds = await resolveWarehouseIds(unit, request.warehouseIds);
-    const newUserId = await issueAccount(email, caller.businessId, role);
-    await saveMember(unit, 'inviteMember', {
-      userId: newUserId,
-      email,
-      name: request.name ?? getDefaultName(email),
-      role,
-      warehouseIds,
-      active: true,
-    });
-    return newUserId;
+    return (
+      (await findMember(unit, email)) ??
+      saveMember(unit, 'inviteMember', {
+        userId: randomUUID(),
+        email,
+        name: request.name ?? getDefaultName(email),
+        role,
+        warehouseIds: await resolveWarehouseIds(unit, request.warehouseIds),
+        active: true,
+      })
+    );
   });
+  await issueAccount({...member, email});
   await sendSetPasswordMail(email);
-  return {userId};
+  return {userId: member.userId};
 });

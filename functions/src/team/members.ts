@@ -19,11 +19,11 @@ export async function resolveWarehouseIds(
 }
 
 /** Writes a member with their public profile, and logs a change of role or access. */
-export async function saveMember(unit: UnitOfWork, op: string, fields: RecordFields<Member>): Promise<void> {
+export async function saveMember(unit: UnitOfWork, op: string, fields: RecordFields<Member>): Promise<Member> {
   const {userId, name, role, active} = fields;
   const current = await unit.find('members', userId);
   const profile = await unit.find('memberProfiles', userId);
-  unit.save('members', userId, fields);
+  const member = unit.save('members', userId, fields);
   unit.save('memberProfiles', userId, {name, role, active, hasPin: profile?.hasPin ?? false});
 
   const changes = (['role', 'active'] as const)
@@ -41,4 +41,5 @@ export async function saveMember(unit: UnitOfWork, op: string, fields: RecordFie
       reason: null,
     });
   }
+  return member;
 }

@@ -46,7 +46,8 @@ export async function provisionBusiness(input: z.input<typeof provisionSchema>):
   } = parseInput(provisionSchema, input);
   const businessId = randomUUID();
   const warehouseId = randomUUID();
-  const userId = await issueAccount(adminEmail, businessId, 'admin');
+  const userId = randomUUID();
+  await issueAccount({userId, email: adminEmail, businessId, role: 'admin', active: true});
 
   const now = new Date().toISOString();
   const stamp: Omit<BaseRecord, 'id'> = {

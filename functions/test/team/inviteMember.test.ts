@@ -1,4 +1,7 @@
+import {randomUUID} from 'node:crypto';
+
 import {addWarehouse, ApiClient, buildRefusal, EmulatorBusiness} from '../../../test/support/fixtures';
+import {getAccounts} from '../../src/firebaseAdmin';
 import {issueAccount} from '../../src/team/accounts';
 import {acceptInvitation, callAccountsApi, createEmail, getClaims, getReadStatus, listMails} from './fixtures';
 
@@ -44,10 +47,11 @@ test('a manager cannot invite', async () => {
   );
 });
 
-test('two simultaneous invitations create one member', async () => {
+test('two simultaneous invitations create one member, who has the account', async () => {
   const email = createEmail();
   await Promise.all([inviteMember(email), inviteMember(email)]);
-  expect((await business.listRecords('members')).filter(member => member.email === email)).toHaveLength(1);
+  const members = (await business.listRecords('members')).filter(member => member.email === email);
+  expect(members).toMatchObject([{userId: (await acceptInvitation(email)).userId}]);
 });
 
 describe('inviting an existing member, in upper case and with another role', () => {
@@ -69,19 +73,20 @@ describe('inviting an existing member, in upper case and with another role', () 
   });
 });
 
-describe('an invitation that failed after the account was created', () => {
-  test('can be repeated', async () => {
-    const email = createEmail();
-    await issueAccount(email, business.businessId, 'clerk');
-    await inviteMember(email);
-    expect(await getReadStatus(await acceptInvitation(email), business)).toBe(200);
-  });
+test('repeating an invitation that failed before the account was created gives the same member an account', async () => {
+  const email = createEmail();
+  const {userId} = await inviteMember(email);
+  await getAccounts().deleteUser(userId);
+  await inviteMember(email);
+  const client = await acceptInvitation(email);
+  expect([client.userId, await getReadStatus(client, business)]).toEqual([userId, 200]);
+});
 
-  test('does not reserve the address against another business', async () => {
-    const email = createEmail();
-    await issueAccount(email, otherBusiness.businessId, 'clerk');
-    expect(await inviteMember(email)).toMatchObject({email, active: true});
-  });
+test("an account with another business's claims and no member document does not reserve the address", async () => {
+  const email = createEmail();
+  await issueAccount({userId: randomUUID(), email, businessId: otherBusiness.businessId, role: 'admin', active: true});
+  await inviteMember(email);
+  expect(await getReadStatus(await acceptInvitation(email), business)).toBe(200);
 });
 
 describe('an account that was self-registered before the invitation', () => {

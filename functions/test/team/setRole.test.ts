@@ -1,4 +1,7 @@
+import {Transaction} from 'firebase-admin/firestore';
+
 import {addWarehouse, ApiClient, buildRefusal, EmulatorBusiness} from '../../../test/support/fixtures';
+import {setRole as setRoleCallable} from '../../src/team/setRole';
 import {buildExpense} from '../business/fixtures';
 import {callAccountsApi, getClaims, getReadStatus} from './fixtures';
 
@@ -114,4 +117,14 @@ test('two admins who demote each other at once leave one admin', async () => {
     second.call('setRole', {userId: first.userId, role: 'clerk'}),
   ]);
   expect((await sharedBusiness.listRecords('members')).map(({role}) => role).sort()).toEqual(['admin', 'clerk']);
+});
+
+test('a change of role that fails to commit leaves the old role in the next token', async () => {
+  const member = await business.addMember('clerk');
+  const auth = {uid: business.admin.userId, token: getClaims(business.admin)};
+  jest.spyOn(Transaction.prototype, 'set').mockImplementationOnce(() => {
+    throw new Error('Injected write failure.');
+  });
+  await expect(setRoleCallable.run({auth, data: {userId: member.userId, role: 'manager'}})).rejects.toThrow('Injected');
+  expect(getClaims(await ApiClient.signIn(member.email)).role).toBe('clerk');
 });

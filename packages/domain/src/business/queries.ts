@@ -2,6 +2,7 @@ import {defineQuery} from '../query';
 
 export const BUSINESS_QUERIES = {
   membersByRole: defineQuery({collection: 'members', filterFields: ['role', 'active'], orderBy: [], direction: 'asc'}),
+  membersByEmail: defineQuery({collection: 'members', filterFields: ['email'], orderBy: [], direction: 'asc'}),
   expenses: defineQuery({
     collection: 'expenses',
     filterFields: ['status', 'category', 'method'],
