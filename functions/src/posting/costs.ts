@@ -2,6 +2,7 @@ import {
   calculateAverageCost,
   calculateCost,
   getDocumentCostId,
+  roundQty,
   type CollectionName,
   type DocumentCost,
   type LineCost,
@@ -27,13 +28,17 @@ export function setAvgCostScaled(unit: UnitOfWork, productId: string, avgCostSca
   unit.upsert('productCosts', productId, {avgCostScaled, avgCost: calculateCost(1, avgCostScaled)});
 }
 
-/** Blends incoming units into the average cost. Call it before `moveStock` adds them. */
+/**
+ * Blends incoming units into the average cost. Call it after `moveStock`: the units are then on hand exactly once,
+ * whether that added them or a later count already had.
+ */
 export function addToAverageCost(
   unit: UnitOfWork,
   productId: string,
   received: {units: number; unitCostScaled: number},
 ): void {
-  const current = {onHand: getTotalOnHand(unit, productId), avgCostScaled: getAvgCostScaled(unit, productId)};
+  const onHand = roundQty(getTotalOnHand(unit, productId) - received.units);
+  const current = {onHand, avgCostScaled: getAvgCostScaled(unit, productId)};
   setAvgCostScaled(unit, productId, calculateAverageCost(current, received));
 }
 

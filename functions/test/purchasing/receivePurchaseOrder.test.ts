@@ -11,6 +11,7 @@ import {
   EmulatorBusiness,
   getStockLevel,
 } from '../../../test/support/fixtures';
+import {buildCount, buildCountLine, buildOfflineOptions} from '../inventory/fixtures';
 import {addSentOrder, addSupplier, buildPurchaseLine, buildReceipt, cancelOrder, CASE_OF_24} from './fixtures';
 
 const OFFLINE = {offline: true};
@@ -56,6 +57,28 @@ describe('average cost', () => {
     const warehouse = await addWarehouse(business);
     const product = await addProduct(business, {avgCost: 500, openingStock: [{warehouseId: warehouse.id, qty: 30}]});
     expect((await receiveInFull(product)).avgCost).toBe(550);
+  });
+});
+
+describe('an offline receipt of 10 at 7.00 onto 10 at 5.00, which arrives after a count of all 20', () => {
+  let product;
+
+  beforeAll(async () => {
+    product = await addProduct(business, {onHand: 10, avgCost: 500});
+    const order = await addSentOrder(business, supplier, [buildPurchaseLine(product)]);
+    await business.admin.post('postStockCount', buildCount(business, [buildCountLine(product, 20)]));
+    await clerk.post('receivePurchaseOrder', buildReceipt(order, 10), buildOfflineOptions(5));
+  });
+
+  test('gives an average cost of 6.00', async () => {
+    expect((await business.getRecord('productCosts', product.id)).avgCost).toBe(600);
+  });
+
+  test('cancels the value of the stock that the count found', async () => {
+    const writeOffs = (await business.listRecords('documentCosts')).filter(
+      ({isWriteOff, lines}) => isWriteOff && lines[0].productId === product.id,
+    );
+    expect(writeOffs.map(({totalCost}) => totalCost).sort()).toEqual([-5000, 5000]);
   });
 });
 

@@ -36,8 +36,8 @@ async function postReceipt(context: OperationContext, order: PurchaseOrder, rece
     const unitCostScaled = scaleCost(getOrderLine(order.lines, line.lineIndex).unitCost, line.unitCount);
     lineCosts.push(getLineCost(unit, productId, units, unitCostScaled));
     if (unit.require('products', productId).tracksStock) {
-      addToAverageCost(unit, productId, {units, unitCostScaled});
       await moveStock(context, {productId, warehouseId: order.warehouseId, qty: units, type: 'receipt', reference});
+      addToAverageCost(unit, productId, {units, unitCostScaled});
     }
   }
   return recordDocumentCost(unit, reference, {date: receipt.date, lines: lineCosts}).totalCost;

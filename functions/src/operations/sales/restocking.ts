@@ -45,8 +45,8 @@ export async function postReturnedGoods(
   for (const {line, lineCost} of costedLines) {
     const {productId, units, avgCostScaled} = lineCost;
     if (line.restock && line.tracksStock && productsById.get(productId)?.tracksStock) {
-      addToAverageCost(unit, productId, {units, unitCostScaled: avgCostScaled});
       await moveStock(context, {productId, warehouseId, qty: units, type: 'return', reference});
+      addToAverageCost(unit, productId, {units, unitCostScaled: avgCostScaled});
     }
   }
 
