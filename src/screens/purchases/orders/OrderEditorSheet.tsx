@@ -28,7 +28,14 @@ import {SupplierField} from '../suppliers/SupplierField';
 import {AddLineStrip} from './AddLineStrip';
 import {EditorLineRow} from './EditorLineRow';
 import {changeSupplier, getLineTotal} from './editorLines';
-import {readOrderForm, toOrderRequest, toOrderValues, type OrderFormData, type OrderValues} from './orderForm';
+import {
+  readOrderForm,
+  toOrderDraft,
+  toOrderRequest,
+  toOrderValues,
+  type OrderFormData,
+  type OrderValues,
+} from './orderForm';
 import {useLineEditing} from './useLineEditing';
 
 interface OrderFormProps extends OrderFormData {
@@ -67,7 +74,7 @@ function OrderForm({
     onDiscard: () => draftStorage.close(),
     toValues: (currentOrder: PurchaseOrder) => toOrderValues(currentOrder, (restoredValues ?? initialValues).lines),
   });
-  const draft = editor.hasUnsavedInput ? toOrderRequest(editor.values, id, version) : null;
+  const draft = editor.hasUnsavedInput ? toOrderDraft(editor.values, id, version) : null;
   const draftStorage = useDraftStorage(draftKey, draft, 'purchase');
   const {supplierId, warehouseId, lines} = editor.values;
   const supplierField = editor.bindField('supplierId');

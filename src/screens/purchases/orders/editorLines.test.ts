@@ -5,6 +5,7 @@ import {Database} from '../../../database/Database';
 import {BUSINESS_MIGRATIONS} from '../../../database/migrations';
 import {putRecords} from '../../../database/records';
 import {addLine, changePack, changeSupplier, getLineTotal, loadEditorLines} from './editorLines';
+import {toOrderDraft} from './orderForm';
 
 const CASE = {id: 'case', name: 'Case', unitCount: 12};
 const LINE = {
@@ -51,12 +52,13 @@ test('a cost that is not a number adds nothing to the total', () => {
 test.each([
   ['removed', []],
   ['resized', [{...CASE, unitCount: 24}]],
-])('10 cases of 12 load as 120 units once the case is %s', async (_, packs) => {
+])('10 cases of 12 in unsaved input load as 120 units once the case is %s', async (_, packs) => {
   const database = await Database.open(createMemorySqlite(), 'test', BUSINESS_MIGRATIONS);
   const product = {...PRODUCT_DEFAULTS, id: 'oil', packs, changeSeq: 1};
   await database.transact(transaction => putRecords(transaction, 'products', [product]));
-  const input = {productId: 'oil', packId: 'case', unitCount: 12, qtyOrdered: 10, unitCost: 1000};
-  expect(await loadEditorLines(database, [input], null)).toMatchObject([
+  const line = {productId: 'oil', packId: 'case', unitCount: 12, qtyOrdered: 10, unitCost: 1000};
+  const draft = toOrderDraft({lines: [line]}, 'order', 0);
+  expect(await loadEditorLines(database, draft.lines, null)).toMatchObject([
     {packId: null, qtyOrdered: 120, unitCost: null},
   ]);
 });

@@ -16,7 +16,7 @@ export interface OrderValues<Line = EditorLine> {
   lines: Line[];
 }
 
-/** A `savePurchaseOrder` payload that may not be valid yet. Unsaved input is stored in this form. */
+/** A `savePurchaseOrder` payload that may not be valid yet. */
 interface OrderRequest extends OrderValues<LineInput> {
   id: string;
   version: number;
@@ -33,10 +33,15 @@ export interface OrderFormData {
 }
 
 const HEADER_FIELDS = ['supplierId', 'warehouseId', 'expectedDate', 'note'] as const;
+const LINE_FIELDS = ['productId', 'packId', 'qtyOrdered', 'unitCost'] as const;
 
 export function toOrderRequest(values: OrderValues, id: string, version: number): OrderRequest {
-  const lines = values.lines.map(line => pick(line, ['productId', 'packId', 'qtyOrdered', 'unitCost']));
-  return {...values, id, version, lines};
+  return {...values, id, version, lines: values.lines.map(line => pick(line, LINE_FIELDS))};
+}
+
+/** Returns the form in which unsaved input is stored. `unitCount` reveals a pack that is resized before it is restored. */
+export function toOrderDraft(values: OrderValues, id: string, version: number): OrderRequest {
+  return {...values, id, version, lines: values.lines.map(line => pick(line, [...LINE_FIELDS, 'unitCount']))};
 }
 
 /** `loadedLines` supply the packs and last costs, which an order does not hold. */
