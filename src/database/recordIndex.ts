@@ -25,16 +25,15 @@ interface IndexedValues {
   tags?: (string | false | null)[];
 }
 
-function getContactValues({
-  name,
-  phone,
-  email,
-}: {
-  name: string;
-  phone: string | null;
-  email: string | null;
-}): IndexedValues {
-  return {name, texts: [email, phone, phone?.replace(/\D/g, '') ?? null]};
+type Contact = Records['customers' | 'suppliers'];
+
+/** Returns the texts by which a search finds a customer or a supplier. */
+export function listContactTexts({name, phone, email}: Contact): (string | null)[] {
+  return [name, email, phone, phone?.replace(/\D/g, '') ?? null];
+}
+
+function getContactValues(contact: Contact): IndexedValues {
+  return {name: contact.name, texts: listContactTexts(contact)};
 }
 
 const INDEXERS: {[Collection in CollectionName]?: (record: Records[Collection]) => IndexedValues} = {
@@ -42,7 +41,7 @@ const INDEXERS: {[Collection in CollectionName]?: (record: Records[Collection]) 
     const barcodes = [barcode, ...packs.map(pack => pack.barcode)];
     return {
       name,
-      texts: [sku, ...barcodes],
+      texts: [name, sku, ...barcodes],
       tags: [
         active && tags.active,
         category && tags.category(category),
@@ -73,7 +72,7 @@ export function getIndexEntry<Collection extends CollectionName>(
     return {sortKey: '', terms: []};
   }
   const exactTerms = (values.tags ?? []).filter((tag): tag is string => Boolean(tag));
-  const words = getSearchTerms([values.name, ...values.texts]);
+  const words = getSearchTerms(values.texts);
   const foldedName = foldText(values.name);
   const missingWords = words.filter(word => !` ${foldedName}`.includes(isDelimitedInSortKey(word) ? ` ${word}` : word));
   return {

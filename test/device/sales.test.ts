@@ -139,3 +139,23 @@ test('a search finds an offline reference', async () => {
 test('a search finds the documents of a named customer', async () => {
   expect(await listNumbers({text: 'named', customerId: null})).toEqual([invoices[1].number, invoices[0].number]);
 });
+
+describe('the eighth customer who matches a search', () => {
+  let lastCafe;
+  let invoice;
+
+  beforeAll(async () => {
+    for (const letter of 'ABCDEFGH') {
+      lastCafe = await addCustomer(business, {name: `Cafe ${letter}`, creditLimit: 100_000});
+    }
+    invoice = await addAccountInvoice(business, lastCafe, product, 5000);
+  });
+
+  test('has their documents found', async () => {
+    expect(await listNumbers({text: 'cafe', customerId: null})).toEqual([invoice.number]);
+  });
+
+  test('has them found when chosen in the filter', async () => {
+    expect(await listNumbers({text: 'cafe', customerId: lastCafe.id})).toEqual([invoice.number]);
+  });
+});

@@ -45,6 +45,8 @@ export const salesViewNames = {
 export const salesList = {
   title: 'Sales',
   searchPlaceholder: 'Customer or number',
+  tooManyCustomers: (limit: number): string =>
+    `Showing sales to the first ${limit} matching customers. Type more of the name to find the others.`,
   newOrder: 'New order',
   otherStatus: 'Other status',
   anyCustomer: 'Any customer',

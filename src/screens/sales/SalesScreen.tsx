@@ -8,6 +8,7 @@ import {Badge} from '../../components/Badge';
 import {DataList} from '../../components/DataList';
 import {ExportMenu} from '../../components/ExportMenu';
 import {FilterStrip} from '../../components/FilterStrip';
+import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import type {TableColumn} from '../../components/Table';
@@ -19,11 +20,11 @@ import type {ExportColumn} from '../../documents/tableExport';
 import type {Formatter} from '../../format/Formatter';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {usePagedList} from '../../hooks/useLists';
-import {getServerTopics} from '../../hooks/useQueries';
+import {getServerTopics, useLocalQuery} from '../../hooks/useQueries';
 import {useAccess, useFormat} from '../../hooks/useSessionState';
 import type {TabRoutes} from '../../navigation/routes';
 import {SalesFilters} from './SalesFilters';
-import {readSalesPage, type SalesFilter, type SalesView} from './salesPages';
+import {MAX_SEARCHED_CUSTOMERS, readSalesPage, searchCustomerIds, type SalesFilter, type SalesView} from './salesPages';
 import {toSalesRow, type SalesRow} from './salesRows';
 
 const NO_FILTER: SalesFilter = {view: 'all', text: '', customerId: null, range: null};
@@ -75,6 +76,15 @@ function SalesTotals({rows, view}: {rows: readonly SalesRow[]; view: SalesView})
   );
 }
 
+function SearchLimitNotice({filter}: {filter: SalesFilter}): ReactElement | null {
+  const {data: customerIds = []} = useLocalQuery(['searchedCustomers', filter], ['customers'], sql =>
+    searchCustomerIds(sql, filter),
+  );
+  return customerIds.length > MAX_SEARCHED_CUSTOMERS ? (
+    <Notice isBanner tone="neutral" message={salesList.tooManyCustomers(MAX_SEARCHED_CUSTOMERS)} />
+  ) : null;
+}
+
 export function SalesScreen(): ReactElement {
   const navigation = useNavigation();
   const {params} = useRoute<RouteProp<TabRoutes, 'Sales'>>();
@@ -124,6 +134,7 @@ export function SalesScreen(): ReactElement {
           </>
         }
       />
+      {appliedFilter.text !== '' && <SearchLimitNotice filter={appliedFilter} />}
       <DataList
         list={list}
         columns={buildColumns(format)}

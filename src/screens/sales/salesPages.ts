@@ -3,6 +3,7 @@ import {
   buildSalesSearchQueries,
   getCursor,
   matchesQuery,
+  matchesSearch,
   OPEN_INVOICE_STATUSES,
   QUERIES,
   type CreditNote,
@@ -11,10 +12,12 @@ import {
   type RecordQuery,
   type SalesDoc,
 } from '@cratewell/domain';
-import {orderBy, uniqBy} from 'es-toolkit';
+import {chunk, orderBy, uniqBy} from 'es-toolkit';
 
 import type {salesViewNames} from '../../constants/strings/sales';
-import {listPendingRecords} from '../../database/records';
+import type {SqlReader} from '../../database/Database';
+import {listContactTexts} from '../../database/recordIndex';
+import {findRecord, listPendingRecords} from '../../database/records';
 import {searchRecords} from '../../database/search';
 import {getNextCursor, readPage, type ListPage, type RecordPage} from '../../sync/remoteReads';
 import type {Session} from '../../sync/Session';
@@ -23,7 +26,9 @@ import type {Session} from '../../sync/Session';
  * Firestore allows 100 filters and sort orders in a query's disjunctive normal form. With a date
  * range, `all` has 12 filters per customer: three kinds, each with four filters.
  */
-const MAX_SEARCHED_CUSTOMERS = 7;
+const CUSTOMERS_PER_QUERY = 7;
+/** Each query reads up to a page, so this bounds the cost of a search for one letter. */
+export const MAX_SEARCHED_CUSTOMERS = 4 * CUSTOMERS_PER_QUERY;
 
 export type SalesView = keyof typeof salesViewNames;
 export type SalesRecord = SalesDoc | CreditNote;
@@ -100,15 +105,22 @@ async function readMergedPage(
   return {...page, items, nextCursor: getNextCursor(query, items, limit)};
 }
 
+/** Returns the customers whom the filter selects, and one more than `MAX_SEARCHED_CUSTOMERS` when there are more. */
+export async function searchCustomerIds(sql: SqlReader, {text, customerId}: SalesFilter): Promise<string[]> {
+  if (customerId !== null) {
+    const customer = await findRecord(sql, 'customers', customerId);
+    return customer && matchesSearch(text, listContactTexts(customer)) ? [customerId] : [];
+  }
+  const customers = await searchRecords(sql, 'customers', {text}, {limit: MAX_SEARCHED_CUSTOMERS + 1, offset: 0});
+  return customers.map(customer => customer.id);
+}
+
 async function buildListQueries(session: Session, filter: SalesFilter, today: string): Promise<SalesQuery[]> {
   if (filter.text === '') {
     return buildViewQueries(filter, filter.customerId ?? undefined, today);
   }
-  const page = {limit: MAX_SEARCHED_CUSTOMERS, offset: 0};
-  const customerIds = (await searchRecords(session.database, 'customers', {text: filter.text}, page))
-    .map(customer => customer.id)
-    .filter(id => filter.customerId === null || id === filter.customerId);
-  return customerIds.length > 0 ? buildViewQueries(filter, customerIds, today) : [];
+  const customerIds = (await searchCustomerIds(session.database, filter)).slice(0, MAX_SEARCHED_CUSTOMERS);
+  return chunk(customerIds, CUSTOMERS_PER_QUERY).flatMap(ids => buildViewQueries(filter, ids, today));
 }
 
 function buildReferenceQueries({business}: Session, text: string): SalesQuery[] {
