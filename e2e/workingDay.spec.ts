@@ -47,24 +47,29 @@ async function sellForCash(app) {
   await app.pressButton('New sale');
 }
 
+/** Signing out asks for a confirmation while anything is queued. */
+async function waitForSync(app) {
+  await app.chooseMenuItem('Account', 'Sync queue');
+  await expect(app.getText('Everything is synced')).toBeVisible();
+  await app.pressButton('Back');
+}
+
 test('five roles take an empty business from its first product to its first profit', async ({app}) => {
   const business = await EmulatorBusiness.create();
-  const [purchaser, clerk, cashier, manager] = await Promise.all(
-    ['purchaser', 'clerk', 'cashier', 'manager'].map(role => business.addMember(role)),
-  );
   const tasks = [
     [business.admin, addFirstProduct],
-    [purchaser, orderFromNewSupplier],
-    [clerk, receiveOrder],
-    [cashier, sellForCash],
+    [await business.addMember('purchaser'), orderFromNewSupplier],
+    [await business.addMember('clerk'), receiveOrder],
+    [await business.addMember('cashier'), sellForCash],
   ];
 
   for (const [member, performTask] of tasks) {
     await app.signIn(member);
     await performTask(app);
+    await waitForSync(app);
     await app.signOut();
   }
-  await app.signIn(manager);
+  await app.signIn(await business.addMember('manager'));
 
   await expect(app.getButton(/^Revenue, /)).toContainText('$50.00');
   await expect(app.getButton(/^Gross profit, /)).toContainText('$20.00');

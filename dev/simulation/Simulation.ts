@@ -2,7 +2,7 @@ import {setTimeout as sleep} from 'node:timers/promises';
 
 import type {OperationName, Role} from '@cratewell/domain';
 
-import {ApiClient, ApiError} from '../support/ApiClient';
+import {ApiClient} from '../support/ApiClient';
 import {EmulatorBusiness} from '../support/EmulatorBusiness';
 import {HeadlessDevice} from '../support/HeadlessDevice';
 import {SeededRandom} from '../support/random';
@@ -166,17 +166,10 @@ export class Simulation {
     }
   }
 
-  /** Repeats the call while it contends with the devices' batches. Signing in each time keeps the token fresh. */
+  /** Signing in each time keeps the token fresh. */
   private async changeMember(operator: Operator, changes: {role: Role} | {active: boolean}): Promise<void> {
-    try {
-      const admin = await ApiClient.signIn(this.business.admin.email);
-      await admin.call('setRole', {userId: operator.faultyDevice.member.userId, ...changes});
-    } catch (error) {
-      if (!(error instanceof ApiError && error.code === 'aborted')) {
-        throw error;
-      }
-      await this.changeMember(operator, changes);
-    }
+    const admin = await ApiClient.signIn(this.business.admin.email);
+    await admin.call('setRole', {userId: operator.faultyDevice.member.userId, ...changes});
   }
 
   private async setRoleAndWait(operator: Operator, role: Role): Promise<void> {

@@ -62,6 +62,7 @@ export class ApiClient {
     return new ApiClient(email, localId, idToken);
   }
 
+  /** Repeats a request that contention aborted, as the API requires. */
   async call<Name extends CallableName>(
     name: Name,
     data: Callables[Name]['request'],
@@ -74,10 +75,13 @@ export class ApiClient {
     const body = (await response.json()) as
       {result: Callables[Name]['response']} | {error: {status: string; message: string; details?: RefusalDetails}};
     if ('error' in body) {
+      if (body.error.status === 'ABORTED') {
+        return this.call(name, data);
+      }
       throw new ApiError(body.error.status.toLowerCase().replaceAll('_', '-'), body.error.message, body.error.details);
     }
     if (!response.ok) {
-      throw new ApiError('internal', `${name} answered HTTP ${response.status}: ${JSON.stringify(body)}`);
+      throw new ApiError('internal', `${name} responded with HTTP ${response.status}: ${JSON.stringify(body)}`);
     }
     return body.result;
   }

@@ -15,15 +15,12 @@ import {
 
 let business;
 
-/** Contending transactions may be aborted, for which the contract requires a retry. */
-function postWithRetry(request) {
-  return business.admin
-    .call('postOp', request)
-    .catch(error => (error.code === 'aborted' ? postWithRetry(request) : Promise.reject(error)));
+function postRequest(request) {
+  return business.admin.call('postOp', request);
 }
 
 async function listConcurrentRefusals(requests) {
-  const outcomes = await Promise.allSettled(requests.map(postWithRetry));
+  const outcomes = await Promise.allSettled(requests.map(postRequest));
   return outcomes.filter(({status}) => status === 'rejected').map(({reason}) => reason);
 }
 
@@ -38,7 +35,7 @@ beforeEach(async () => {
 test('two concurrent requests with one clientOpId post once', async () => {
   const product = await addProduct(business, {onHand: 10});
   const request = createRequest('postSale', buildSale(business, [buildLine(product)]));
-  const [first, second] = await Promise.all([postWithRetry(request), postWithRetry(request)]);
+  const [first, second] = await Promise.all([postRequest(request), postRequest(request)]);
   expect([second, (await getStockLevel(business, product)).onHand]).toEqual([first, 9]);
 });
 

@@ -29,8 +29,9 @@ function getRecordReference(businessId: string, path: string): DocumentReference
 /**
  * A Firestore transaction on one business that reads each record at most once. It holds the records as stored.
  *
- * Only `open` takes locks. Every commit writes the business document, so no record changes between that read and a
- * successful commit. Locking the later reads would add deadlocks: the emulator's query locks span all businesses.
+ * Only `open` takes locks. Whoever writes a record also writes the business document, so no record changes between
+ * that read and a successful commit. Locking the later reads would only add deadlocks, which in the emulator span
+ * businesses.
  */
 export class CachedTransaction {
   /** A record that does not exist is undefined. */
