@@ -6,7 +6,7 @@ import {expect, test} from './support/app';
 
 const NO_ACCESS_MESSAGE = 'Your account has no access; contact your administrator';
 
-test('acceptance check 1: an account without a membership is turned away', async ({app}) => {
+test('acceptance check 1: an account without a membership is refused', async ({app}) => {
   const {email} = await getAccounts().createUser({email: `${randomUUID()}@test.example`, password: TEST_PASSWORD});
   await app.submitSignIn(email);
   await expect(app.getText(NO_ACCESS_MESSAGE)).toBeVisible();

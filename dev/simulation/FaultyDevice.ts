@@ -17,7 +17,7 @@ export class StorageFaultError extends Error {}
 
 type SendRequest = () => Promise<unknown>;
 
-/** A device whose network, clock and storage misbehave. */
+/** A device with injected network, clock and storage faults. */
 export class FaultyDevice {
   hasNetwork = true;
   /** Added to the times that the device reports. */
@@ -91,7 +91,7 @@ export class FaultyDevice {
     return new Date(Date.parse(time) + this.clockOffsetMs).toISOString();
   }
 
-  /** One delay in four outlasts the wait for an online answer. */
+  /** One delay in four exceeds the timeout of an online attempt. */
   private waitForDelay(): Promise<void> {
     return sleep(this.random.pickItem([30, 100, 300, ONLINE_ATTEMPT_TIMEOUT_MS + 100]));
   }

@@ -7,7 +7,7 @@ export interface SubmittedOperation {
   op: OperationName;
   recordId: unknown;
   changes: FigureChanges;
-  /** The server's answer, when the user saw it. */
+  /** The server's result, when the user saw it. */
   result: OperationResult | null;
 }
 

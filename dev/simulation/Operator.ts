@@ -71,7 +71,7 @@ export class Operator {
       const {payload, changes = []} = operation;
       const result = isQueueable(op, payload)
         ? await session.submitOperation(op, payload, {clientOpId: id})
-        : await this.postUntilAnswered(op, operation, id);
+        : await this.postUntilResponse(op, operation, id);
       this.model.acceptOperation(id, {op, recordId: 'id' in payload && payload.id, changes, result});
     } catch (error) {
       if (error instanceof RefusalError) {
@@ -119,8 +119,8 @@ export class Operator {
     }
   }
 
-  /** After a failure the user presses Retry, which repeats the `clientOpId`, until the server has answered. */
-  private async postUntilAnswered(
+  /** After a failure the user presses Retry, which repeats the `clientOpId`, until the server has responded. */
+  private async postUntilResponse(
     op: OperationName,
     {payload}: GeneratedOperation,
     clientOpId: string,
@@ -129,8 +129,8 @@ export class Operator {
       try {
         return await this.session.submitOperation(op, payload, {clientOpId});
       } catch (error) {
-        const isUnanswered = [ConnectionError, ServerFaultError, AccessError].some(type => error instanceof type);
-        if (!isUnanswered && !isStorageFailure(error)) {
+        const isRequestFailure = [ConnectionError, ServerFaultError, AccessError].some(type => error instanceof type);
+        if (!isRequestFailure && !isStorageFailure(error)) {
           throw error;
         }
         // A refusal is not recorded, so a copy that arrives after it could still post.

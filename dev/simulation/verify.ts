@@ -19,7 +19,7 @@ import {sumChanges, type FigureChanges, type Model} from './Model';
 
 type ListStored = <Collection extends CollectionName>(collection: Collection) => Promise<Records[Collection][]>;
 
-/** Each accepted operation posted, with the answer that its user saw, and nothing else did. */
+/** Each accepted operation posted, with the result that its user saw, and nothing else did. */
 async function checkOperations(model: Model, listStored: ListStored): Promise<string[]> {
   const storedResults = new Map((await listStored('operationResults')).map(result => [result.id, result]));
   const violations = [...storedResults.keys()]
@@ -30,9 +30,7 @@ async function checkOperations(model: Model, listStored: ListStored): Promise<st
     if (!stored) {
       violations.push(`${clientOpId} was shown as done, but did not post.`);
     } else if (result && (result.changeSeq !== stored.changeSeq || (result.number ?? null) !== stored.number)) {
-      violations.push(
-        `${clientOpId} was answered ${JSON.stringify(result)}, but is stored as ${JSON.stringify(stored)}.`,
-      );
+      violations.push(`${clientOpId} returned ${JSON.stringify(result)}, but is stored as ${JSON.stringify(stored)}.`);
     }
   }
   return violations;

@@ -9,7 +9,7 @@ import {useFormat, useIsOffline} from '../hooks/useSessionState';
 import {EmptyState, type EmptyStateProps} from './EmptyState';
 import {Skeleton} from './Skeleton';
 
-/** For data that only the server has, when the device is offline or the server does not answer. */
+/** For data that only the server has, when the device is offline or the server does not respond. */
 export function UnreachableState({actions}: Pick<EmptyStateProps, 'actions'>): ReactElement {
   const title = useIsOffline() ? states.offlineTitle : states.unreachableTitle;
   return (

@@ -26,10 +26,13 @@ export class Database implements SqlReader {
   private readonly listeners = new Set<(topics: ReadonlySet<Topic>) => void>();
   private isClosed = false;
 
-  private constructor(private readonly connection: SqliteConnection) {}
+  private constructor(
+    private readonly name: string,
+    private readonly connection: SqliteConnection,
+  ) {}
 
   static async open(sqlite: SqliteService, name: string, migrations: Migrations): Promise<Database> {
-    const database = new Database(await sqlite.open(name));
+    const database = new Database(name, await sqlite.open(name));
     await database.query('PRAGMA journal_mode = WAL');
     // A completed sale must survive a power cut, and deleted costs must not stay in free pages.
     await database.query('PRAGMA synchronous = FULL');
@@ -86,7 +89,7 @@ export class Database implements SqlReader {
   private execute<Row>(sql: string, parameters: readonly SqlValue[] = []): Promise<Row[]> {
     // The native library finds a connection by its name, which the next session may have opened again.
     if (this.isClosed) {
-      return Promise.reject(new ClosedDatabaseError('The database is closed.'));
+      return Promise.reject(new ClosedDatabaseError(`Database ${this.name} is closed.`));
     }
     return this.connection.execute(sql, parameters) as Promise<Row[]>;
   }

@@ -13,7 +13,7 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** Results stay fresh until a topic invalidates them, and the cache answers without a network. */
+/** Results stay fresh until a topic invalidates them, and the cache serves reads without a network. */
 export function createQueryClient(): QueryClient {
   // The default scheduler is a timer, which delays a result from SQLite by up to a frame.
   notifyManager.setScheduler(queueMicrotask);

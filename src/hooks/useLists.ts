@@ -97,7 +97,7 @@ export function usePagedList<Item, Cursor>(
       do {
         const page: ListPage<Item, Cursor> = await readListPage(session, cursor, EXPORT_PAGE_SIZE);
         if (page.isFromCache) {
-          throw new ConnectionError('The server did not answer, and the cache may hold only some of the rows.');
+          throw new ConnectionError('The server did not respond, and the cache may hold only some of the rows.');
         }
         cursor = (await visitInPages(page.items, visit)) ? page.nextCursor : null;
       } while (cursor !== null);
@@ -123,7 +123,7 @@ export function useLocalList<Item>(
   );
 }
 
-/** Pages through a declared Firestore query, and through the cache when the server does not answer. */
+/** Pages through a declared Firestore query, and through the cache when the server does not respond. */
 export function useRemoteList<Collection extends CollectionName>(
   query: RecordQuery<Collection>,
 ): ListState<Records[Collection]> {

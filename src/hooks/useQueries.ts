@@ -110,7 +110,7 @@ export function useCallableQuery<Name extends CallableName>(
     }
     const storedSnapshot = await getSetting<CallableSnapshot<Name>>(session.database, settingKey);
     if (!storedSnapshot) {
-      throw new ConnectionError(`${name} did not answer, and no earlier response is stored.`);
+      throw new ConnectionError(`${name} did not respond, and no earlier response is stored.`);
     }
     return {...storedSnapshot, isFromCache: true};
   };

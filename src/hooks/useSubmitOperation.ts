@@ -17,14 +17,14 @@ export type SubmitOperation = <Name extends OperationName>(
  */
 export function useSubmitOperation(): SubmitOperation {
   const session = useSession();
-  const unansweredIds = useRef(new Map<string, string>());
+  const unacknowledgedIds = useRef(new Map<string, string>());
   return useCallback(
     async (op, payload, options) => {
       const key = JSON.stringify([op, payload]);
-      const clientOpId = options?.clientOpId ?? unansweredIds.current.get(key) ?? createId();
-      unansweredIds.current.set(key, clientOpId);
+      const clientOpId = options?.clientOpId ?? unacknowledgedIds.current.get(key) ?? createId();
+      unacknowledgedIds.current.set(key, clientOpId);
       const result = await session.submitOperation(op, payload, {...options, clientOpId});
-      unansweredIds.current.delete(key);
+      unacknowledgedIds.current.delete(key);
       return result;
     },
     [session],

@@ -85,7 +85,7 @@ function buildTradeRequests(otherWarehouseId) {
 }
 
 /** Runs `work` while the first record of `collection` that satisfies `isTarget` has `changes`, or is deleted for null. */
-async function runWithPlantedChange({collection, isTarget = () => true, changes}, work) {
+async function runWithInjectedChange({collection, isTarget = () => true, changes}, work) {
   const businessReference = getBusinessReference(business.businessId);
   const record = collection ? (await business.listRecords(collection)).find(isTarget) : await business.getBusiness();
   const reference = collection ? businessReference.collection(collection).doc(record.id) : businessReference;
@@ -153,14 +153,14 @@ test.each([
   ],
   ['businesses', 'nextCreditNoteNo.documentCount.3', {changes: {nextCreditNoteNo: 4}}],
   ['businesses', 'nextPurchaseOrderNo.documentCount.1', {changes: {nextPurchaseOrderNo: 1}}],
-])('a planted discrepancy in %s %s is named', async (collection, field, plantedChange) => {
-  const discrepancies = await runWithPlantedChange(plantedChange, () => reconcileBusiness(business.businessId));
+])('an injected discrepancy in %s %s is named', async (collection, field, injectedChange) => {
+  const discrepancies = await runWithInjectedChange(injectedChange, () => reconcileBusiness(business.businessId));
   expect(discrepancies).toContainEqual(expect.objectContaining({collection, field}));
 });
 
 test('the command prints the discrepancies as JSON and exits with status 1', async () => {
   const args = ['--import', 'tsx', 'scripts/reconcile.ts', '--business', business.businessId, '--json'];
-  const {code, stdout} = await runWithPlantedChange({collection: 'suppliers', changes: {balance: 7}}, () =>
+  const {code, stdout} = await runWithInjectedChange({collection: 'suppliers', changes: {balance: 7}}, () =>
     promisify(execFile)(process.execPath, args, {env: process.env}).catch(error => error),
   );
   expect([code, JSON.parse(stdout)]).toEqual([

@@ -19,7 +19,7 @@ export function ResetPasswordDialog({initialEmail, onClose}: {initialEmail: stri
   const [emailError, setEmailError] = useState<string>();
   const reset = useMutation({mutationFn: (address: string) => backend.sendPasswordReset(address)});
   const problem = reset.error instanceof AccessError ? reset.error.problem : null;
-  // An unknown address gets the same answer as a known one, so the form reveals no accounts.
+  // An unknown address gets the same response as a known one, so the form reveals no accounts.
   const isSent = reset.isSuccess || (problem !== null && problem !== 'tooManyAttempts');
 
   function sendLink(): void {

@@ -7,7 +7,7 @@ import {dashboard} from '../../constants/strings/dashboard';
 import type {CallableSnapshot} from '../../hooks/useQueries';
 import {useFormat, useIsOffline} from '../../hooks/useSessionState';
 
-/** Gives the time of the figures on screen when the server did not answer the last call. */
+/** Gives the time of the figures on screen when the server did not respond to the last call. */
 export function StaleFiguresNotice({
   query,
 }: {

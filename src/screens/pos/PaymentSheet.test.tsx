@@ -19,7 +19,7 @@ async function editProduct(fields) {
 }
 
 /** Replaces the listener with one that reports nothing, so that the cache falls behind the server. */
-async function silenceListener() {
+async function stubListener() {
   const {session} = pos.device;
   await new Promise(resolve => {
     session.backend.watchBusiness = () => {
@@ -50,7 +50,7 @@ beforeEach(async () => {
   pos = await PosFixture.create();
   await editProduct({packs: [PACK]});
   await pos.device.waitForSync();
-  await silenceListener();
+  await stubListener();
 });
 
 afterEach(async () => {

@@ -2,7 +2,7 @@ import NetInfo from '@react-native-community/netinfo';
 
 import type {NetworkService} from '../types';
 
-// The sync loop finds out whether the server answers, so NetInfo need not probe a third party's host.
+// The sync loop finds out whether the server responds, so NetInfo need not probe a third party's host.
 NetInfo.configure({reachabilityShouldRun: () => false});
 
 export const network: NetworkService = {

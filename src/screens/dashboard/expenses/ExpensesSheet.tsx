@@ -136,7 +136,7 @@ export function ExpensesSheet({route, navigation}: SheetScreenProps<'Expenses'>)
   );
 }
 
-/** Sums the whole period on the server, since the list holds only some pages. Null unless the server answered. */
+/** Sums the whole period on the server, since the list holds only some pages. Null unless the server responded. */
 function useExpenseTotals(
   period: Period,
   category: string | undefined,

@@ -30,7 +30,7 @@ export function useReorderLines(warehouseId: string): UseQueryResult<{lines: Reo
         readPage(session, QUERIES.purchaseOrders({where: {status: 'draft', warehouseId}}), {limit: MAX_DRAFTS}),
       ]);
       if (!response) {
-        throw new ConnectionError('getReorderSuggestions did not answer.');
+        throw new ConnectionError('getReorderSuggestions did not respond.');
       }
       const lines = await loadReorderLines(session.database, response.suggestions, drafts.items);
       return {lines, salesDayCount: response.salesDayCount};
