@@ -7,6 +7,8 @@ import {getRecords} from './records';
 
 /** Counting index entries stops here: a rarer term is the better one to scan, and any commoner one will do. */
 const SELECTIVITY_PROBE_LIMIT = 15_000;
+/** Two common words fill a page early in either range, so a longer count would cost more than it saves. */
+const TWO_WORD_PROBE_LIMIT = 2000;
 const MAX_SEARCH_WORDS = 8;
 /** Sorts after every character that can follow a prefix. */
 const MAX_CHARACTER = '\u{10ffff}';
@@ -103,7 +105,8 @@ async function buildSearchStatement(
 ): Promise<{statement: string; parameters: SqlValue[]}> {
   const wordRanges = getWordRanges(filter.text);
   const ranges = [...wordRanges, ...(filter.tags ?? []).map(getTagRange)];
-  const rareRange = wordRanges.length > 1 ? await findRareRange(sql, collection, wordRanges) : null;
+  const entryLimit = wordRanges.length === 2 ? TWO_WORD_PROBE_LIMIT : undefined;
+  const rareRange = wordRanges.length > 1 ? await findRareRange(sql, collection, wordRanges, entryLimit) : null;
   const scannedRange = rareRange ?? ranges[0] ?? getTagRange(tags.all);
   const otherRanges = ranges.filter(range => range !== scannedRange);
   const join = otherRanges.length > 0 ? 'CROSS JOIN records r ON r.collection = t.collection AND r.id = t.id' : '';
@@ -117,7 +120,7 @@ async function buildSearchStatement(
   };
 }
 
-/** Searches products, customers or suppliers. Results are in order of the rarest word's match, then of name. */
+/** Searches products, customers or suppliers. Results are in order of the matched word, then of name. */
 export async function searchRecords<Collection extends CollectionName>(
   sql: SqlReader,
   collection: Collection,
