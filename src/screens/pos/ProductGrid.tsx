@@ -1,5 +1,6 @@
 import type {Product} from '@cratewell/domain';
 import type {FlashListRef} from '@shopify/flash-list';
+import {chunk} from 'es-toolkit';
 import {
   useCallback,
   useEffect,
@@ -21,7 +22,7 @@ import {useCategories} from '../../hooks/useLookups';
 import {useProductSearch, type ProductWithStock} from '../../hooks/useProductSearch';
 import {useWarehouseId} from '../../hooks/useSessionState';
 import {useFirstProductState} from '../../widgets/useFirstProductState';
-import {ProductTile, TILE_GAP} from './ProductTile';
+import {ProductTileRow, TILE_GAP} from './ProductTile';
 
 const MIN_TILE_WIDTH = 190;
 const MIN_COLUMN_COUNT = 2;
@@ -38,8 +39,8 @@ interface ProductGridProps {
   ref: Ref<ProductGridHandle>;
 }
 
-/** Tiles have no state. With the index as their key, a new result updates them without moving any. */
-function getTileKey(_: ProductWithStock, index: number): string {
+/** Tiles have no state. With the index as a row's key, a new result updates them without moving any. */
+function getRowKey(_: ProductWithStock[], index: number): string {
   return String(index);
 }
 
@@ -65,7 +66,7 @@ function CategoryChips({
 
 export function ProductGrid({width, onPress, ref}: ProductGridProps): ReactElement {
   const {fontScale} = useWindowDimensions();
-  const listRef = useRef<FlashListRef<ProductWithStock>>(null);
+  const listRef = useRef<FlashListRef<ProductWithStock[]>>(null);
   const [searchText, setSearchText] = useState('');
   useImperativeHandle(ref, () => ({setSearchText}), []);
   const [chosenCategory, setChosenCategory] = useState<string | null>(null);
@@ -77,9 +78,12 @@ export function ProductGrid({width, onPress, ref}: ProductGridProps): ReactEleme
   const latestList = useRef(list);
   latestList.current = list;
   const loadMore = useCallback(() => latestList.current.loadMore(), []);
-  const renderTile = useCallback(
-    ({item}: {item: ProductWithStock}) => <ProductTile item={item} onPress={onPress} />,
-    [onPress],
+  // With `numColumns`, the list would wrap and measure each tile, and lay out again to level a row's heights.
+  const columnCount = Math.max(Math.floor(width / (MIN_TILE_WIDTH * fontScale)), MIN_COLUMN_COUNT);
+  const rows = useMemo(() => chunk(list.items, columnCount), [list.items, columnCount]);
+  const renderRow = useCallback(
+    ({item}: {item: ProductWithStock[]}) => <ProductTileRow items={item} columnCount={columnCount} onPress={onPress} />,
+    [columnCount, onPress],
   );
 
   useEffect(() => listRef.current?.scrollToTop(), [searchText, category]);
@@ -92,11 +96,10 @@ export function ProductGrid({width, onPress, ref}: ProductGridProps): ReactEleme
       ) : (
         <VirtualList
           ref={listRef}
-          data={list.items}
-          numColumns={Math.max(Math.floor(width / (MIN_TILE_WIDTH * fontScale)), MIN_COLUMN_COUNT)}
+          data={rows}
           drawDistance={DRAW_DISTANCE}
-          keyExtractor={getTileKey}
-          renderItem={renderTile}
+          keyExtractor={getRowKey}
+          renderItem={renderRow}
           onEndReached={loadMore}
           contentContainerStyle={styles.tiles}
         />

@@ -1,10 +1,10 @@
 import {getAvailableQty, isLowStock, type Product} from '@cratewell/domain';
+import {range} from 'es-toolkit';
 import {memo, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../../components/AppText';
 import {Badge, CountBadge} from '../../components/Badge';
-import {Row} from '../../components/Stack';
 import {Touchable} from '../../components/Touchable';
 import {pos} from '../../constants/strings/pos';
 import {colors, radii, spacing} from '../../constants/theme';
@@ -35,11 +35,11 @@ function renderStock({product, stock}: ProductWithStock, format: Formatter): Rea
 
 interface ProductTileProps {
   item: ProductWithStock;
+  format: Formatter;
   onPress(product: Product): void;
 }
 
-export const ProductTile = memo(function ProductTile({item, onPress}: ProductTileProps): ReactElement {
-  const format = useFormat();
+const ProductTile = memo(function ProductTile({item, format, onPress}: ProductTileProps): ReactElement {
   const {product} = item;
   const unitsInCart = useUnitsInCart(usePosCart(), product.id);
   const price = format.formatMoney(product.salePrice);
@@ -54,12 +54,12 @@ export const ProductTile = memo(function ProductTile({item, onPress}: ProductTil
       <AppText size="label" weight="medium" numberOfLines={2}>
         {product.name}
       </AppText>
-      <Row gap="xs" style={styles.priceRow}>
+      <View style={styles.priceRow}>
         <AppText size="label" weight="bold" color="primary">
           {price}
         </AppText>
         {renderStock(item, format)}
-      </Row>
+      </View>
       {unitsInCart > 0 && (
         <View style={styles.count}>
           <CountBadge label={format.formatQty(unitsInCart)} />
@@ -69,9 +69,33 @@ export const ProductTile = memo(function ProductTile({item, onPress}: ProductTil
   );
 });
 
+interface ProductTileRowProps {
+  items: readonly ProductWithStock[];
+  columnCount: number;
+  onPress(product: Product): void;
+}
+
+/** Tiles of equal width and height. A column without a product stays empty. */
+export function ProductTileRow({items, columnCount, onPress}: ProductTileRowProps): ReactElement {
+  const format = useFormat();
+  return (
+    <View style={styles.row}>
+      {range(columnCount).map(index => {
+        const item = items[index];
+        return item ? (
+          <ProductTile key={index} item={item} format={format} onPress={onPress} />
+        ) : (
+          <View key={index} style={[styles.tile, styles.empty]} />
+        );
+      })}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
   tile: {
-    flexGrow: 1,
+    flex: 1,
     minHeight: 132,
     margin: TILE_GAP / 2,
     paddingHorizontal: spacing.md,
@@ -81,8 +105,17 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  empty: {opacity: 0},
   inCart: {paddingHorizontal: spacing.md - 1, paddingVertical: 9, borderWidth: 2, borderColor: colors.primary},
   sku: {marginVertical: 3, marginRight: spacing.xl},
   count: {position: 'absolute', top: 9, right: spacing.md - 1},
-  priceRow: {flexWrap: 'wrap', justifyContent: 'space-between', marginTop: 'auto', paddingTop: spacing.sm},
+  priceRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    marginTop: 'auto',
+    paddingTop: spacing.sm,
+  },
 });
