@@ -1,8 +1,9 @@
-import {PRODUCT_DEFAULTS} from '@cratewell/domain';
+import {COST_SCALE, PRODUCT_DEFAULTS} from '@cratewell/domain';
 
 import {createMemorySqlite} from '../../dev/support/HeadlessDevice';
 import {Database} from './Database';
 import {BUSINESS_MIGRATIONS} from './migrations';
+import {getPriceListTotals} from './priceLists';
 import {listProducts} from './productStock';
 import {putRecords} from './records';
 import {searchRecords} from './search';
@@ -37,4 +38,28 @@ test.each([
 
   expect(await searchRecords(database, 'products', {text}, FIRST_PAGE)).toEqual([product]);
   expect(await listProducts(database, {text}, FIRST_PAGE)).toEqual([product]);
+});
+
+test('a pack cached by schema version 4 is counted when a price list takes it below cost', async () => {
+  const sqlite = createMemorySqlite();
+  const oldDatabase = await Database.open(sqlite, 'test', BUSINESS_MIGRATIONS.slice(0, 4));
+  const pack = {id: 'case', name: 'Case', unitCount: 12, salePrice: 1000, barcode: null};
+  const product = {
+    ...PRODUCT_DEFAULTS,
+    id: 'oil',
+    changeSeq: 1,
+    sku: 'OIL',
+    name: 'Oil',
+    salePrice: 100,
+    packs: [pack],
+  };
+  await oldDatabase.transact(async transaction => {
+    await putRecords(transaction, 'products', [product]);
+    await putRecords(transaction, 'productCosts', [{id: 'oil', changeSeq: 1, avgCostScaled: 75 * COST_SCALE}]);
+  });
+  await oldDatabase.close();
+
+  const database = await Database.open(sqlite, 'test', BUSINESS_MIGRATIONS);
+
+  expect(await getPriceListTotals(database, {id: 'trade', discountBp: 1100})).toMatchObject({belowCostCount: 1});
 });

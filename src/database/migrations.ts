@@ -1,5 +1,5 @@
 import type {Migrations} from './Database';
-import {PRODUCT_LIST_SCHEMA} from './productListSchema';
+import {LOWEST_UNIT_PRICE_COLUMN, PRODUCT_LIST_SCHEMA} from './productListSchema';
 
 const SETTINGS_TABLE = `CREATE TABLE settings (key TEXT PRIMARY KEY, value TEXT NOT NULL, permission TEXT)`;
 
@@ -126,4 +126,5 @@ export const BUSINESS_MIGRATIONS: Migrations = [
   [EXTEND_SORT_KEYS],
   QUEUE_SENT_COLUMN,
   [DELIMIT_SORT_KEY_WORDS],
+  LOWEST_UNIT_PRICE_COLUMN,
 ];

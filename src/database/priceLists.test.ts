@@ -54,6 +54,11 @@ test('a percentage that takes only the pack below cost lists the pack', async ()
   expect(await listBelowCostPrices(1100)).toEqual([['case', 890]]);
 });
 
+test('a lowered standard price without packs is compared with the cost', async () => {
+  await putRecord('products', {...PRODUCT_DEFAULTS, id: 'oil', name: 'Oil', salePrice: 80, changeSeq: 2});
+  expect(await listBelowCostPrices(1000)).toEqual([['oil', 72]]);
+});
+
 test('a price from quantity 1 replaces a percentage that is below cost', async () => {
   await putPrices([{packId: 'case', minQty: 1, unitPrice: 950}]);
   expect(await listBelowCostPrices(1100)).toEqual([]);

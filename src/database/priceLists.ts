@@ -162,14 +162,8 @@ export async function readPriceRowPage(
 const LISTED_PRODUCTS = `
   SELECT p.data FROM product_list l CROSS JOIN records p ON p.collection = 'products' AND p.id = l.id
   WHERE l.rowid > ?3 AND l.rowid <= ?4 AND (
-    EXISTS (SELECT 1 FROM records WHERE collection = 'prices' AND id = ?1 || l.id)
-    OR l.active AND (
-      (p.data ->> 'salePrice') * ?2 - 1 < l.avg_cost_scaled / ${COST_SCALE}.0
-      OR EXISTS (
-        SELECT 1 FROM json_each(p.data, '$.packs')
-        WHERE (value ->> 'salePrice') * ?2 - 1 < (value ->> 'unitCount') * l.avg_cost_scaled / ${COST_SCALE}.0
-      )
-    )
+    l.active AND l.lowest_unit_price * ?2 - 1 < l.avg_cost_scaled / ${COST_SCALE}.0
+    OR EXISTS (SELECT 1 FROM records WHERE collection = 'prices' AND id = ?1 || l.id)
   )`;
 
 /** Counts a list's prices over the whole catalogue, in short statements that do not hold up a scan. */

@@ -111,3 +111,20 @@ export const PRODUCT_LIST_SCHEMA = [
   ...defineTriggers('records', 'stockLevels', row => refreshLevel(`${row}.id`)),
   ...defineTriggers('pending_effects', 'stockLevels', row => refreshLevel(`${row}.record_id`)),
 ];
+
+const SET_LOWEST_UNIT_PRICE = `
+  UPDATE product_list SET lowest_unit_price = (
+    SELECT min(data ->> 'salePrice', coalesce(
+      (SELECT min(1.0 * (value ->> 'salePrice') / (value ->> 'unitCount')) FROM json_each(data, '$.packs')),
+      data ->> 'salePrice'
+    ))
+    FROM records r WHERE collection = 'products' AND r.id = product_list.id
+  )`;
+
+/** The lowest standard price of one unit, alone or in a pack. A changed product's row is inserted again. */
+export const LOWEST_UNIT_PRICE_COLUMN = [
+  'ALTER TABLE product_list ADD COLUMN lowest_unit_price REAL',
+  SET_LOWEST_UNIT_PRICE,
+  `CREATE TRIGGER product_list_lowest_unit_price AFTER INSERT ON product_list
+    BEGIN ${SET_LOWEST_UNIT_PRICE} WHERE rowid = NEW.rowid; END`,
+];
