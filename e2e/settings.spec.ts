@@ -56,6 +56,20 @@ test('an admin changes a member’s role', async ({app}) => {
   await expect(app.getRow('Luis Ortega')).toContainText('Purchaser');
 });
 
+test('renaming a member keeps the role that another admin has given them since', async ({app}) => {
+  const business = await EmulatorBusiness.create();
+  const {userId} = await business.addMember('manager', {name: 'Luis Ortega'});
+  await app.signIn(business.admin);
+  await app.openMore('Team');
+  await app.getRow('Luis Ortega').click();
+  await app.getField('Name').fill('Luis Ortega Díaz');
+
+  await business.admin.call('setRole', {userId, role: 'cashier'});
+  await app.pressButton('Save');
+
+  await expect(app.getRow('Luis Ortega Díaz')).toContainText('Cashier');
+});
+
 test('a changed tax rate updates the products that used it', async ({app}) => {
   const business = await EmulatorBusiness.create();
   const taxRates = [{name: 'Standard', rateBp: 1500}];

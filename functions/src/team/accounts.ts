@@ -59,6 +59,9 @@ export async function issueAccount({
   active,
 }: Pick<Member, 'userId' | 'email' | 'businessId' | 'role' | 'active'>): Promise<void> {
   const account = await findAccount(email);
+  if (account?.uid === userId && account.customClaims?.businessId === businessId) {
+    return;
+  }
   if (account && account.uid !== userId) {
     await requireNoMembership(account);
     await catchMissingAccount(getAccounts().deleteUser(account.uid));

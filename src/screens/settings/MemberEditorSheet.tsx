@@ -1,7 +1,7 @@
 import {hasPermission, inviteMemberSchema, ROLES, type Member, type Role, type Warehouse} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
-import {xor} from 'es-toolkit';
-import type {ReactElement} from 'react';
+import {isEqual, xor} from 'es-toolkit';
+import {useState, type ReactElement} from 'react';
 
 import {AppText} from '../../components/AppText';
 import {Avatar} from '../../components/Avatar';
@@ -49,15 +49,16 @@ function MemberForm({member, members, warehouses}: MemberFormProps): ReactElemen
   const findByEmail = (email: string): Member | undefined =>
     member ? undefined : members.find(other => other.email === email.trim().toLowerCase());
 
+  const [initialValues] = useState({
+    name: member?.name ?? '',
+    email: member?.email ?? '',
+    role: member?.role ?? 'cashier',
+    warehouseIds: warehouses.map(({id}) => id).filter(id => member?.warehouseIds.includes(id) ?? true),
+  });
   const editor = useEditor({
     actionName: member ? team.saveAction : team.inviteAction,
     schema: memberSchema.refine(({email}) => findByEmail(email)?.active !== false, {path: ['email']}),
-    initialValues: {
-      name: member?.name ?? '',
-      email: member?.email ?? '',
-      role: member?.role ?? 'cashier',
-      warehouseIds: warehouses.map(({id}) => id).filter(id => member?.warehouseIds.includes(id) ?? true),
-    },
+    initialValues,
     toRequest: values => ({
       ...values,
       name: member ? values.name : values.name.trim() || null,
@@ -65,7 +66,15 @@ function MemberForm({member, members, warehouses}: MemberFormProps): ReactElemen
     }),
     async submit({email, ...fields}) {
       if (member) {
-        await session.backend.call('setRole', {userId: member.userId, ...fields});
+        // `setRole` has no version, so an unchanged field would undo what another admin has saved since.
+        const isRoleChanged = fields.role !== initialValues.role;
+        const areWarehousesChanged = !isEqual(fields.warehouseIds, initialValues.warehouseIds);
+        await session.backend.call('setRole', {
+          userId: member.userId,
+          name: fields.name === initialValues.name ? null : fields.name,
+          role: isRoleChanged ? fields.role : null,
+          warehouseIds: isRoleChanged || areWarehousesChanged ? fields.warehouseIds : null,
+        });
         return team.saved(fields.name ?? member.name);
       }
       await session.backend.call('inviteMember', {email, ...fields});
