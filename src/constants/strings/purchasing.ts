@@ -46,8 +46,8 @@ export const orderList = {
   newOrder: 'New order',
   drafts: 'Drafts',
   onOrder: 'On order',
-  toBill: 'To bill',
-  toPay: 'To pay',
+  tooManySuppliers: (limit: number): string =>
+    `Showing orders from the first ${limit} matching suppliers. Type more of the name to find the others.`,
   emptyTitle: 'No purchase orders yet',
   emptyMessage: 'Start one from scratch, or from what is running out.',
   seeRunningOut: 'See what is running out',

@@ -8,7 +8,6 @@ import {Badge} from '../../components/Badge';
 import {DataList} from '../../components/DataList';
 import {ExportMenu} from '../../components/ExportMenu';
 import {FilterStrip} from '../../components/FilterStrip';
-import {Notice} from '../../components/Notice';
 import {Screen} from '../../components/Screen';
 import {SearchField} from '../../components/SearchField';
 import type {TableColumn} from '../../components/Table';
@@ -20,11 +19,12 @@ import type {ExportColumn} from '../../documents/tableExport';
 import type {Formatter} from '../../format/Formatter';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {usePagedList} from '../../hooks/useLists';
-import {getServerTopics, useLocalQuery} from '../../hooks/useQueries';
+import {getServerTopics} from '../../hooks/useQueries';
 import {useAccess, useFormat} from '../../hooks/useSessionState';
 import type {TabRoutes} from '../../navigation/routes';
+import {SearchLimitNotice} from '../../widgets/SearchLimitNotice';
 import {SalesFilters} from './SalesFilters';
-import {MAX_SEARCHED_CUSTOMERS, readSalesPage, searchCustomerIds, type SalesFilter, type SalesView} from './salesPages';
+import {MAX_SEARCHED_CUSTOMERS, readSalesPage, type SalesFilter, type SalesView} from './salesPages';
 import {toSalesRow, type SalesRow} from './salesRows';
 
 const NO_FILTER: SalesFilter = {view: 'all', text: '', customerId: null, range: null};
@@ -76,15 +76,6 @@ function SalesTotals({rows, view}: {rows: readonly SalesRow[]; view: SalesView})
   );
 }
 
-function SearchLimitNotice({filter}: {filter: SalesFilter}): ReactElement | null {
-  const {data: customerIds = []} = useLocalQuery(['searchedCustomers', filter], ['customers'], sql =>
-    searchCustomerIds(sql, filter),
-  );
-  return customerIds.length > MAX_SEARCHED_CUSTOMERS ? (
-    <Notice isBanner tone="neutral" message={salesList.tooManyCustomers(MAX_SEARCHED_CUSTOMERS)} />
-  ) : null;
-}
-
 export function SalesScreen(): ReactElement {
   const navigation = useNavigation();
   const {params} = useRoute<RouteProp<TabRoutes, 'Sales'>>();
@@ -134,7 +125,14 @@ export function SalesScreen(): ReactElement {
           </>
         }
       />
-      {appliedFilter.text !== '' && <SearchLimitNotice filter={appliedFilter} />}
+      {appliedFilter.text !== '' && filter.customerId === null && (
+        <SearchLimitNotice
+          collection="customers"
+          text={appliedFilter.text}
+          limit={MAX_SEARCHED_CUSTOMERS}
+          formatMessage={salesList.tooManyCustomers}
+        />
+      )}
       <DataList
         list={list}
         columns={buildColumns(format)}

@@ -105,13 +105,12 @@ async function readMergedPage(
   return {...page, items, nextCursor: getNextCursor(query, items, limit)};
 }
 
-/** Returns the customers whom the filter selects, and one more than `MAX_SEARCHED_CUSTOMERS` when there are more. */
-export async function searchCustomerIds(sql: SqlReader, {text, customerId}: SalesFilter): Promise<string[]> {
+async function searchCustomerIds(sql: SqlReader, {text, customerId}: SalesFilter): Promise<string[]> {
   if (customerId !== null) {
     const customer = await findRecord(sql, 'customers', customerId);
     return customer && matchesSearch(text, listContactTexts(customer)) ? [customerId] : [];
   }
-  const customers = await searchRecords(sql, 'customers', {text}, {limit: MAX_SEARCHED_CUSTOMERS + 1, offset: 0});
+  const customers = await searchRecords(sql, 'customers', {text}, {limit: MAX_SEARCHED_CUSTOMERS, offset: 0});
   return customers.map(customer => customer.id);
 }
 
@@ -119,7 +118,7 @@ async function buildListQueries(session: Session, filter: SalesFilter, today: st
   if (filter.text === '') {
     return buildViewQueries(filter, filter.customerId ?? undefined, today);
   }
-  const customerIds = (await searchCustomerIds(session.database, filter)).slice(0, MAX_SEARCHED_CUSTOMERS);
+  const customerIds = await searchCustomerIds(session.database, filter);
   return chunk(customerIds, CUSTOMERS_PER_QUERY).flatMap(ids => buildViewQueries(filter, ids, today));
 }
 

@@ -25,16 +25,23 @@ import {useWarehouseName, useWarehouses} from '../../../hooks/useLookups';
 import {getServerTopics} from '../../../hooks/useQueries';
 import {useFormat} from '../../../hooks/useSessionState';
 import {readQueryPage} from '../../../sync/remoteReads';
+import {SearchLimitNotice} from '../../../widgets/SearchLimitNotice';
 import {getArrivalBadge, getOrderBadge} from '../badges';
-import {buildOrderQuery, type OrderFilter, type StatusFilter} from './orderSearch';
+import {
+  buildOrderQuery,
+  MAX_MATCHED_SUPPLIERS,
+  parseOrderNumber,
+  type OrderFilter,
+  type StatusFilter,
+} from './orderSearch';
 import {StatusText} from './StatusText';
 
 const STATUS_CHOICES: Choice<StatusFilter>[] = [
   {value: 'all', label: common.all},
   {value: 'draft', label: orderList.drafts},
   {value: 'onOrder', label: orderList.onOrder},
-  {value: 'toBill', label: orderList.toBill},
-  {value: 'toPay', label: orderList.toPay},
+  {value: 'received', label: purchaseOrderStatusNames.received},
+  {value: 'billed', label: purchaseOrderStatusNames.billed},
   {value: 'paid', label: purchaseOrderStatusNames.paid},
   {value: 'cancelled', label: purchaseOrderStatusNames.cancelled},
 ];
@@ -64,12 +71,12 @@ function buildExportTable(getWarehouseName: GetWarehouseName): ExportTable<Purch
 }
 
 /** Returns the expected date for as long as goods are still to come. */
-function getAwaitedDate({status, expectedDate}: PurchaseOrder): string | null {
+function getOpenExpectedDate({status, expectedDate}: PurchaseOrder): string | null {
   return status === 'sent' || status === 'partReceived' ? expectedDate : null;
 }
 
 function buildSummary(order: PurchaseOrder, format: Formatter): RowSummary {
-  const arrival = getArrivalBadge(getAwaitedDate(order), format.getToday());
+  const arrival = getArrivalBadge(getOpenExpectedDate(order), format.getToday());
   return {
     title: order.supplierName,
     details: [format.formatRelativeDate(order.date), order.number, arrival && <StatusText {...arrival} />],
@@ -88,7 +95,7 @@ function buildColumns(format: Formatter, getWarehouseName: GetWarehouseName): Ta
       header: purchases.expected,
       width: 104,
       render: order => {
-        const expectedDate = getAwaitedDate(order);
+        const expectedDate = getOpenExpectedDate(order);
         if (!expectedDate) {
           return common.emptyValue;
         }
@@ -162,6 +169,14 @@ export function OrderList({status, onChangeStatus, onShowSuggestions}: OrderList
           </>
         }
       />
+      {filter.text.trim() !== '' && parseOrderNumber(filter.text) === null && (
+        <SearchLimitNotice
+          collection="suppliers"
+          text={filter.text}
+          limit={MAX_MATCHED_SUPPLIERS}
+          formatMessage={orderList.tooManySuppliers}
+        />
+      )}
       <DataList
         list={list}
         isFiltered={filter.text !== '' || status !== 'all' || warehouseId !== null}

@@ -10,14 +10,14 @@ import type {SqlReader} from '../../../database/Database';
 import {searchRecords} from '../../../database/search';
 
 /** Firestore allows 30 combinations of `in` values, and a status filter has up to two. */
-const MAX_MATCHED_SUPPLIERS = 15;
+export const MAX_MATCHED_SUPPLIERS = 15;
 
 export const STATUS_FILTERS = {
   all: undefined,
   draft: ['draft'],
   onOrder: ['sent', 'partReceived'],
-  toBill: ['received'],
-  toPay: ['billed'],
+  received: ['received'],
+  billed: ['billed'],
   paid: ['paid'],
   cancelled: ['cancelled'],
 } as const satisfies Record<string, readonly PurchaseOrderStatus[] | undefined>;
@@ -30,7 +30,13 @@ export interface OrderFilter {
   warehouseId: string | null;
 }
 
-/** `42` and `po-42` find `PO-000042`; other text finds suppliers. Returns null when no supplier matches. */
+/** Returns `PO-000042` for `42` or `po-42`, and null for text that is no number. */
+export function parseOrderNumber(text: string): string | null {
+  const [, digits] = /^(?:po)?(\d{1,15})$/i.exec(text.replace(/[\s#-]/g, '')) ?? [];
+  return digits ? formatDocumentNumber(FIXED_PREFIXES.nextPurchaseOrderNo, Number(digits)) : null;
+}
+
+/** Text that is no order number finds suppliers. Returns null when no supplier matches. */
 export async function buildOrderQuery(
   sql: SqlReader,
   {text, status, warehouseId}: OrderFilter,
@@ -39,9 +45,8 @@ export async function buildOrderQuery(
   if (text.trim() === '') {
     return QUERIES.purchaseOrders({where});
   }
-  const [, digits] = /^(?:po)?(\d{1,15})$/i.exec(text.replace(/[\s#-]/g, '')) ?? [];
-  if (digits) {
-    const number = formatDocumentNumber(FIXED_PREFIXES.nextPurchaseOrderNo, Number(digits));
+  const number = parseOrderNumber(text);
+  if (number) {
     return QUERIES.purchaseOrdersByNumber({where: {...where, number}});
   }
   const suppliers = await searchRecords(sql, 'suppliers', {text}, {limit: MAX_MATCHED_SUPPLIERS, offset: 0});
