@@ -139,6 +139,27 @@ test('an unsaved order survives a restart, with the supplier that was added from
   expect(await business.listRecords('purchaseOrders')).toMatchObject([{supplierName: 'Casa Verde', total: 2100}]);
 });
 
+test('a new order whose response was lost can be changed and saved again', async ({app}) => {
+  await addProduct(business, {sku: 'OIL-1'});
+  await openPurchases(app, await business.addMember('purchaser'));
+  await app.getButton('New order').first().click();
+  await app.pressButton('Supplier: Choose');
+  await app.getRow(supplier.name).click();
+  await app.scanCode('7*OIL-1');
+  await app.getField('Cost each').fill('3');
+  await app.loseNextResponse();
+  await app.pressButton('Save draft');
+  await expect(app.getText(/^Couldn’t save the order/)).toBeVisible();
+
+  await app.getField('Cost each').fill('4');
+  await app.pressButton('Save draft');
+  await app.pressButton('Apply my changes');
+  await app.pressButton('Save draft');
+
+  await expect(app.getButton('Send order')).toBeVisible();
+  expect(await business.listRecords('purchaseOrders')).toMatchObject([{total: 2800}]);
+});
+
 test('a clerk is stopped when a colleague receives a line that they are counting', async ({app}) => {
   const order = await addSentOrder(business, supplier, [buildPurchaseLine(await addProduct(business))]);
   await openPurchases(app, await business.addMember('clerk'));

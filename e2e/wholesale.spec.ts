@@ -191,7 +191,7 @@ test('the export of one price list imports into another', async ({app}) => {
   expect(await business.listRecords('prices')).toContainEqual(expect.objectContaining({priceListId, priceBreaks}));
 });
 
-test('repricing a category applies the previewed prices once, although a response is lost', async ({app, page}) => {
+test('repricing a category applies the previewed prices once, although a response is lost', async ({app}) => {
   await app.signIn(business.admin);
   await app.openMore('Price lists');
   await app.pressButton('Reprice');
@@ -199,11 +199,7 @@ test('repricing a category applies the previewed prices once, although a respons
   await app.getRow('Tinned').click();
   await app.getField('Percentage').fill('5');
   await expect(app.getText('$10.50')).toBeVisible();
-  const loseResponse = async route => {
-    await route.fetch();
-    await route.abort();
-  };
-  await page.route('**/postOp', loseResponse, {times: 1});
+  await app.loseNextResponse();
 
   await app.pressButton('Reprice 1 product');
   await app.pressButton('Change prices');

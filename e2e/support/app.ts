@@ -122,6 +122,15 @@ export class AppDriver {
     await this.page.evaluate(eventName => window.dispatchEvent(new Event(eventName)), isOffline ? 'offline' : 'online');
   }
 
+  /** Lets the next operation post, and drops its response. */
+  async loseNextResponse() {
+    const dropResponse = async route => {
+      await route.fetch();
+      await route.abort();
+    };
+    await this.page.route('**/postOp', dropResponse, {times: 1});
+  }
+
   /** Closes and reopens the app. With `isOffline`, it starts without reaching any emulator. */
   async restart({isOffline = false} = {}) {
     await this.page.evaluate(() => window.saveDatabases());

@@ -14,12 +14,13 @@ import {SelectField} from '../../../components/fields/SelectField';
 import {TextField} from '../../../components/fields/TextField';
 import {QuerySheet} from '../../../components/Sheet';
 import {orderDetail, orderEditor} from '../../../constants/strings/purchasing';
-import {useSubmitOperation} from '../../../hooks/useSubmitOperation';
+import {useSession} from '../../../hooks/contexts';
 import {useDraftStorage} from '../../../hooks/useDraftStorage';
 import {useEditor, type Editor} from '../../../hooks/useEditor';
 import {useAssignedWarehouses} from '../../../hooks/useLookups';
 import {useSessionQuery} from '../../../hooks/useQueries';
 import {useFormat, useWarehouseId} from '../../../hooks/useSessionState';
+import {useSubmitOperation} from '../../../hooks/useSubmitOperation';
 import type {SheetScreenProps} from '../../../navigation/routes';
 import {createId} from '../../../sync/createId';
 import {LineEntrySheet} from '../../../widgets/LineEntrySheet';
@@ -33,6 +34,7 @@ import {
   toOrderDraft,
   toOrderRequest,
   toOrderValues,
+  toVersionConflict,
   type OrderFormData,
   type OrderValues,
 } from './orderForm';
@@ -53,6 +55,7 @@ function OrderForm({
   onReset,
 }: OrderFormProps): ReactElement {
   const navigation = useNavigation();
+  const session = useSession();
   const format = useFormat();
   const warehouses = useAssignedWarehouses() ?? [];
   const submitOperation = useSubmitOperation();
@@ -64,7 +67,9 @@ function OrderForm({
     restoredValues,
     toRequest: (values, saved) => toOrderRequest(values, id, saved.version),
     async submit(request) {
-      await submitOperation('savePurchaseOrder', request);
+      await submitOperation('savePurchaseOrder', request).catch(async (error: unknown) => {
+        throw await toVersionConflict(session, id, error);
+      });
       await draftStorage.close();
     },
     onSaved: () =>

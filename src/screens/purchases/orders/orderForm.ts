@@ -1,4 +1,4 @@
-import type {PurchaseOrder} from '@cratewell/domain';
+import {RefusalError, type PurchaseOrder} from '@cratewell/domain';
 import {pick} from 'es-toolkit';
 
 import {getSetting} from '../../../database/settings';
@@ -51,6 +51,15 @@ export function toOrderValues(order: PurchaseOrder, loadedLines: readonly Editor
     return {...line, packs, supplierCosts, key: `${order.version}_${lineIndex}`};
   });
   return {...pick(order, HEADER_FIELDS), lines};
+}
+
+/** An earlier save of a new order can have posted without a response. Returns the version conflict that this amounts to. */
+export async function toVersionConflict(session: Session, id: string, error: unknown): Promise<unknown> {
+  const isDuplicate = error instanceof RefusalError && error.details.reason === 'duplicateId';
+  const currentRecord = isDuplicate && (await readRecord(session, 'purchaseOrders', id));
+  return currentRecord
+    ? new RefusalError('versionConflict', `Purchase order ${id} already exists.`, {currentRecord})
+    : error;
 }
 
 /** Reads the order or prefills a new one, with any input that a restart interrupted. Null when there is no such order. */
