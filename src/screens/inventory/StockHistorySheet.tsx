@@ -90,7 +90,7 @@ function TransferHistory({tabs}: {tabs: ReactNode}): ReactElement {
       title={stockHistory.title}
       tabName={stockHistory.transfers}
       tabs={tabs}
-      list={{...list, items: uniqBy([...pendingTransfers, ...list.items], ({id}) => id)}}
+      list={mapList(list, transfers => uniqBy([...pendingTransfers, ...transfers], ({id}) => id))}
       rows={rows}
       empty={{icon: 'swap-horizontal', title: stockHistory.noTransfersTitle, message: stockHistory.emptyMessage}}
     />
