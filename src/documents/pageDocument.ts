@@ -72,7 +72,7 @@ export function renderParagraphs(lines: readonly (string | null)[], className = 
   return lines.filter(Boolean).map(line => html`<p dir="auto" class="${className}">${line}</p>`);
 }
 
-/** Renders a table cell with a quieter second line. */
+/** Renders a table cell with a muted second line. */
 export function renderTwoLineCell(text: string, detail: string | null): Html {
   return html`<bdi>${text}</bdi>${renderParagraphs([detail], 'muted')}`;
 }

@@ -65,7 +65,7 @@ function MetricCard({
   onPress,
 }: MetricCardProps): ReactElement {
   const isWide = useIsWide();
-  const spokenChange = [change.direction && dashboard[change.direction], change.size, comparison].filter(Boolean);
+  const changeLabelParts = [change.direction && dashboard[change.direction], change.size, comparison].filter(Boolean);
   const shareText = share !== null && (
     <AppText size="caption" color="textSecondary">
       {share}
@@ -73,7 +73,7 @@ function MetricCard({
   );
   return (
     <Touchable
-      aria-label={[label, value, share, spokenChange.join(' ')].filter(Boolean).join(', ')}
+      aria-label={[label, value, share, changeLabelParts.join(' ')].filter(Boolean).join(', ')}
       onPress={onPress}
       style={[styles.card, isWide && styles.wideCard]}>
       <Row style={styles.labelRow}>

@@ -36,7 +36,7 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
   const [openedKey, setOpenedKey] = useState<BillingRecordKey | null>(null);
   const {id: purchaseOrderId, status, supplierId} = order;
   const isDraft = status === 'draft';
-  const isAwaited = status === 'sent' || status === 'partReceived';
+  const isOnOrder = status === 'sent' || status === 'partReceived';
   const openDelivery = (): void => navigation.navigate('Delivery', {purchaseOrderId});
 
   const possibleSteps: (Step | false)[] = [
@@ -46,7 +46,7 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
       icon: 'pencil-outline',
       onPress: () => navigation.navigate('PurchaseOrderEditor', {purchaseOrderId}),
     },
-    isAwaited && can('handleStock') && {label: orderDetail.receive, icon: 'truck-outline', onPress: openDelivery},
+    isOnOrder && can('handleStock') && {label: orderDetail.receive, icon: 'truck-outline', onPress: openDelivery},
     order.billed > order.paid &&
       can('paySuppliers') && {label: recordPayment.title, icon: 'cash', onPress: () => setDialog('payment')},
     !isDraft &&
@@ -68,7 +68,7 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
       icon: 'storefront-outline',
       onPress: () => navigation.navigate('SupplierDetail', {supplierId}),
     },
-    !isAwaited &&
+    !isOnOrder &&
       order.sentAt !== null &&
       can('handleStock') && {label: orderDetail.viewDelivery, icon: 'truck-outline', onPress: openDelivery},
     !isDraft && {
@@ -85,7 +85,7 @@ function OrderDetail({order, refetch}: {order: PurchaseOrder; refetch(): Promise
       },
     },
     isAssigned &&
-      (isDraft || isAwaited) && {
+      (isDraft || isOnOrder) && {
         label: isClosingShort ? orderDetail.closeShort : orderDetail.cancel,
         icon: 'close-circle-outline',
         isDestructive: true,
