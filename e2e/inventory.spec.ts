@@ -100,7 +100,7 @@ test('an offline adjustment and transfer post once after a restart', async ({app
   await app.pressButton('Damage');
   await expect(app.getField('Quantity')).toHaveValue('3');
   await app.pressButton('Adjust stock');
-  await startStockAction(app, 'Transfer stock', 'Scan products');
+  await startStockAction(app, 'Transfer stock', 'Scan or search');
   await app.scanCode(CASE.barcode);
   await app.scanCode(CASE.barcode);
   await expect(app.getField('Quantity of Olive oil')).toHaveValue('2');
@@ -117,17 +117,17 @@ test('an offline adjustment and transfer post once after a restart', async ({app
 test('an unsent transfer survives a restart until it is discarded', async ({app}) => {
   await addWarehouse(business);
   await app.signIn(await business.addMember('clerk', {warehouseIds: [business.warehouseId]}));
-  await startStockAction(app, 'Transfer stock', 'Scan products', 'Stock actions');
+  await startStockAction(app, 'Transfer stock', 'Scan or search', 'Stock actions');
   await app.scanCode(`3*${CASE.barcode}`);
   await expect(app.getButton('Transfer 1 line')).toBeVisible();
 
   await app.restart();
-  await startStockAction(app, 'Transfer stock', 'Scan products', 'Stock actions');
+  await startStockAction(app, 'Transfer stock', 'Scan or search', 'Stock actions');
 
   await expect(app.getField('Quantity of Olive oil')).toHaveValue('3');
   await app.pressButton('Back');
   await app.pressButton('Discard');
-  await startStockAction(app, 'Transfer stock', 'Scan products', 'Stock actions');
+  await startStockAction(app, 'Transfer stock', 'Scan or search', 'Stock actions');
   await expect(app.getText('Nothing to move yet')).toBeVisible();
 });
 

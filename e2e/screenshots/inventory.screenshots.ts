@@ -111,7 +111,7 @@ test('a clerk in an empty business, and then with long names and large quantitie
   await addProduct(business, {name, sku: 'EQUIPMENT-2027-000001', onHand: 1_250_000.125});
   await expect(app.getRow(name)).toBeVisible();
   await app.chooseMenuItem('Stock actions', 'Transfer stock');
-  await expect(app.getField('Scan products')).toBeFocused();
+  await expect(app.getField('Scan or search')).toBeFocused();
   await app.scanCode('1200000*EQUIPMENT-2027-000001');
   await expect(app.getButton('Transfer 1 line')).toBeVisible();
   await app.restart();

@@ -1,9 +1,10 @@
 import type {ReactElement, ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {Chip as PaperChip} from 'react-native-paper';
 
 import {colors, fonts, radii, sizes, spacing, textSizes} from '../constants/theme';
 import {Icon, type IconName} from './Icon';
+import {ScrollRow, type ScrollRowBackground} from './ScrollRow';
 
 /** The touch target extends this far above and below the visible pill. */
 const PILL_INSET = spacing.xs;
@@ -35,20 +36,24 @@ export function Chip({label, onPress, isSelected = false, icon}: ChipProps): Rea
   );
 }
 
+interface ChipRowProps {
+  isInline?: boolean;
+  background?: ScrollRowBackground;
+  children: ReactNode;
+}
+
 /**
  * One line of chips that scrolls sideways, out to the edges of a parent with the gutter as padding.
  * With `isInline` it sits between other controls instead.
  */
-export function ChipRow({isInline = false, children}: {isInline?: boolean; children: ReactNode}): ReactElement {
+export function ChipRow({isInline = false, background = 'page', children}: ChipRowProps): ReactElement {
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
+    <ScrollRow
+      background={background}
       style={isInline ? styles.inlineRow : styles.row}
       contentContainerStyle={[styles.rowContent, !isInline && styles.gutters]}>
       {children}
-    </ScrollView>
+    </ScrollRow>
   );
 }
 

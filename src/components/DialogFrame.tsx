@@ -1,9 +1,10 @@
-import type {ReactElement, ReactNode} from 'react';
+import {useState, type ReactElement, type ReactNode} from 'react';
 import {KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {common} from '../constants/strings/common';
 import {colors, radii, sizes, spacing} from '../constants/theme';
+import {DialogShownContext} from '../hooks/useDialogAutoFocus';
 import {useStackedModal, type ModalVisibility} from '../hooks/useModalVisibility';
 import {AppText} from './AppText';
 import {ButtonRow} from './Button';
@@ -34,6 +35,7 @@ export function DialogFrame({
 }: DialogProps & {overlay?: ReactNode}): ReactElement {
   const insets = useSafeAreaInsets();
   const visibilityProps = useStackedModal(modalProps);
+  const [isShown, setIsShown] = useState(false);
   return (
     <Modal
       {...visibilityProps}
@@ -42,6 +44,7 @@ export function DialogFrame({
       navigationBarTranslucent
       supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
+      onShow={() => setIsShown(true)}
       onRequestClose={onClose}>
       <KeyboardAvoidingView behavior="padding" style={styles.scrim}>
         <View style={[styles.stage, {marginTop: insets.top, marginBottom: insets.bottom}]}>
@@ -53,13 +56,15 @@ export function DialogFrame({
               </AppText>
               <IconButton icon="close" label={common.close} onPress={onClose} />
             </Row>
-            {hasList ? (
-              children
-            ) : (
-              <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-                {children}
-              </ScrollView>
-            )}
+            <DialogShownContext value={isShown}>
+              {hasList ? (
+                children
+              ) : (
+                <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+                  {children}
+                </ScrollView>
+              )}
+            </DialogShownContext>
             {actions && <ButtonRow style={[styles.actions, hasList && styles.listActions]}>{actions}</ButtonRow>}
           </View>
           {overlay}

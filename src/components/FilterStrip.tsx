@@ -19,7 +19,7 @@ interface FilterStripProps {
 export function FilterStrip({search, filters, hasFilterLine = false, actions}: FilterStripProps): ReactElement {
   const isWide = useIsWide();
   const areFiltersInline = useIsShort() || (isWide && !hasFilterLine);
-  const chipRow = filters && <ChipRow>{filters}</ChipRow>;
+  const chipRow = filters && <ChipRow background="primaryContainer">{filters}</ChipRow>;
   return (
     <Column gap="sm" style={styles.strip}>
       <Row>
@@ -28,7 +28,11 @@ export function FilterStrip({search, filters, hasFilterLine = false, actions}: F
         ) : (
           <View style={[styles.flexible, Boolean(actions) && styles.beforeActions]}>{chipRow}</View>
         )}
-        {search && areFiltersInline && filters && <ChipRow isInline>{filters}</ChipRow>}
+        {search && areFiltersInline && filters && (
+          <ChipRow isInline background="primaryContainer">
+            {filters}
+          </ChipRow>
+        )}
         {actions}
       </Row>
       {search && !areFiltersInline && chipRow}

@@ -1,8 +1,9 @@
-import {useState, type ReactElement, type ReactNode, type Ref} from 'react';
+import {useRef, useState, type ReactElement, type ReactNode, type Ref} from 'react';
 import {StyleSheet, TextInput, useWindowDimensions, type TextInputProps} from 'react-native';
 
 import {common} from '../constants/strings/common';
 import {colors, fonts, radii, sizes, spacing, textSizes} from '../constants/theme';
+import {useDialogAutoFocus} from '../hooks/useDialogAutoFocus';
 import {Icon} from './Icon';
 import {IconButton} from './IconButton';
 import {Row} from './Stack';
@@ -64,9 +65,12 @@ interface SearchFieldProps {
 }
 
 export function SearchField({value, onChange, onSubmit, ...inputProps}: SearchFieldProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  useDialogAutoFocus(inputRef, inputProps.autoFocus);
   return (
     <SearchInput
       {...inputProps}
+      ref={inputRef}
       value={value}
       onChangeText={onChange}
       onSubmitEditing={event => onSubmit?.(event.nativeEvent.text)}

@@ -1,10 +1,11 @@
 import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors, sizes, spacing} from '../constants/theme';
 import {AppText} from './AppText';
 import type {Choice} from './Chip';
+import {ScrollRow} from './ScrollRow';
 import {Touchable} from './Touchable';
 
 interface SectionTabsProps<Value> {
@@ -17,11 +18,9 @@ interface SectionTabsProps<Value> {
 export function SectionTabs<Value>({choices, value, onChange}: SectionTabsProps<Value>): ReactElement {
   const {left, right} = useSafeAreaInsets();
   return (
-    <ScrollView
-      horizontal
+    <ScrollRow
       role="tablist"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
+      background="surface"
       style={styles.row}
       contentContainerStyle={{paddingLeft: left + spacing.xs, paddingRight: right + spacing.xs}}>
       {choices.map(choice => {
@@ -40,7 +39,7 @@ export function SectionTabs<Value>({choices, value, onChange}: SectionTabsProps<
           </Touchable>
         );
       })}
-    </ScrollView>
+    </ScrollRow>
   );
 }
 

@@ -4,19 +4,32 @@ import {useNavigation} from '@react-navigation/native';
 import {scanning} from '../constants/strings/common';
 import {cartText} from '../constants/strings/pos';
 import {findProductByCode, type ProductChoice} from '../database/catalog';
+import {searchRecords} from '../database/search';
 import {showToast} from '../store/overlays';
 import {useSession} from './contexts';
 import {useAccess, useFormat} from './useSessionState';
 
+export type ChoiceHandler = (choice: ProductChoice, qty: number) => void | Promise<void>;
+
+interface ScanOptions {
+  allowsInactive?: boolean;
+  /** Receives text that is no product's code, if it has no digit or a product search finds it. */
+  onSearch?(text: string, qty: number): void;
+}
+
 /** Returns the handler of a scan field: it resolves `code` or `12*code`, and says so when it cannot. */
 export function useScanHandler(
-  onProduct: (choice: ProductChoice, qty: number) => void | Promise<void>,
-  {allowsInactive = false} = {},
+  onProduct: ChoiceHandler,
+  {allowsInactive = false, onSearch}: ScanOptions = {},
 ): (text: string) => Promise<void> {
   const {database} = useSession();
   const {decimalSeparator} = useFormat();
   const navigation = useNavigation();
   const can = useAccess();
+
+  async function isSearchText(text: string): Promise<boolean> {
+    return !/\d/.test(text) || (await searchRecords(database, 'products', {text}, {limit: 1, offset: 0})).length > 0;
+  }
 
   return async text => {
     if (text === '') {
@@ -28,6 +41,8 @@ export function useScanHandler(
     const choice = exactChoice ?? (code === text ? null : await findProductByCode(database, code));
     if (qty === null || code === '') {
       showToast(cartText.invalidQuantity(text));
+    } else if (!choice && onSearch && (await isSearchText(code))) {
+      onSearch(code, qty);
     } else if (!choice) {
       const addProduct = {
         label: cartText.addProduct,

@@ -1,12 +1,13 @@
 import type {BottomTabBarProps} from '@react-navigation/bottom-tabs';
 import {useEffect, useRef, useState, type ReactElement} from 'react';
-import {ScrollView, StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 
 import {AppText} from '../components/AppText';
 import {CountBadge} from '../components/Badge';
 import {Header} from '../components/Header';
 import {Icon} from '../components/Icon';
 import {Logo} from '../components/Logo';
+import {ScrollRow, type ScrollRowHandle} from '../components/ScrollRow';
 import {Row} from '../components/Stack';
 import {Touchable} from '../components/Touchable';
 import {common} from '../constants/strings/common';
@@ -28,7 +29,7 @@ const SCROLL_MARGIN = 96;
 
 function TabRow({state, navigation, isInline}: BottomTabBarProps & {isInline: boolean}): ReactElement {
   const {width, fontScale} = useWindowDimensions();
-  const scrollRef = useRef<ScrollView>(null);
+  const scrollRef = useRef<ScrollRowHandle>(null);
   const [offsetsByName] = useState(() => new Map<string, number>());
   const reviewCount = useReviewCount();
   const activeName = state.routeNames[state.index] ?? '';
@@ -39,13 +40,7 @@ function TabRow({state, navigation, isInline}: BottomTabBarProps & {isInline: bo
   );
 
   return (
-    <ScrollView
-      ref={scrollRef}
-      horizontal
-      role="tablist"
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={isInline && styles.flexible}>
+    <ScrollRow ref={scrollRef} role="tablist" background="primary" style={isInline && styles.flexible}>
       {TABS.filter(tab => state.routeNames.includes(tab.name)).map(({name, icon}) => {
         const isActive = name === activeName;
         const color = isActive ? 'onPrimary' : 'onPrimaryMuted';
@@ -66,7 +61,7 @@ function TabRow({state, navigation, isInline}: BottomTabBarProps & {isInline: bo
           </Touchable>
         );
       })}
-    </ScrollView>
+    </ScrollRow>
   );
 }
 

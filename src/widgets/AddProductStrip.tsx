@@ -1,40 +1,40 @@
-import {useState, type ReactElement} from 'react';
+import {parseScanCommand} from '@cratewell/domain';
+import {useRef, type ReactElement} from 'react';
 
 import {AddButton} from '../components/AddButton';
 import {FilterStrip} from '../components/FilterStrip';
-import {ScanField} from '../components/ScanField';
+import {ScanField, type ScanFieldHandle} from '../components/ScanField';
 import {orderEditor} from '../constants/strings/sales';
-import type {ProductChoice} from '../database/catalog';
-import {useAction} from '../hooks/useAction';
-import {useScanHandler} from '../hooks/useScanHandler';
-import {ProductPickerDialog} from './ProductPickerDialog';
+import {useFormat} from '../hooks/useSessionState';
+import {useProductEntry, type ProductEntryOptions} from './useProductEntry';
 
-interface AddProductStripProps {
-  /** The warehouse whose stock the picker shows. */
-  warehouseId: string;
-  showsPrice?: boolean;
-  onAdd(choice: ProductChoice, qty: number): Promise<void>;
-}
+/** Adds a line to a cart, an order or a transfer, by a scan, by name or from the product picker. */
+export function AddProductStrip(options: ProductEntryOptions): ReactElement {
+  const {decimalSeparator} = useFormat();
+  const {handleScan, openPicker, picker} = useProductEntry(options);
+  const scanFieldRef = useRef<ScanFieldHandle>(null);
+  const typedText = useRef('');
 
-/** Adds a line to a cart or a purchase order, by a scan or from the product picker. */
-export function AddProductStrip({warehouseId, showsPrice, onAdd}: AddProductStripProps): ReactElement {
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const addScannedProduct = useScanHandler(onAdd);
-  const addPickedProduct = useAction(orderEditor.addAction, onAdd);
+  function searchTypedText(): void {
+    const {code, qty} = parseScanCommand(typedText.current, decimalSeparator);
+    scanFieldRef.current?.clear();
+    openPicker(code, qty ?? 1);
+  }
+
   return (
     <>
       <FilterStrip
-        search={<ScanField placeholder={orderEditor.scanPlaceholder} onSubmit={addScannedProduct} />}
-        actions={<AddButton label={orderEditor.addProduct} onPress={() => setIsPickerOpen(true)} />}
+        search={
+          <ScanField
+            ref={scanFieldRef}
+            placeholder={orderEditor.scanPlaceholder}
+            onChange={text => (typedText.current = text)}
+            onSubmit={handleScan}
+          />
+        }
+        actions={<AddButton label={orderEditor.addProduct} onPress={searchTypedText} />}
       />
-      {isPickerOpen && (
-        <ProductPickerDialog
-          warehouseId={warehouseId}
-          showsPrice={showsPrice}
-          onSelect={product => addPickedProduct.run({product, packId: null}, 1)}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
+      {picker}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useEffectEvent, useRef, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 
@@ -32,21 +32,32 @@ export function CartLines({cart, warehouseId, hasColumns = false, empty, getNote
   const [editedLineKey, setEditedLineKey] = useState<string | null>(null);
   const editedLine = lines.find(line => line.input.key === editedLineKey);
 
-  useEffect(() => {
-    const index = cart.store.getState().lines.findIndex(line => line.input.key === latestLineKey);
-    if (index >= 0) {
-      void listRef.current?.scrollToIndex({index, viewPosition: 0.5, animated: false});
+  const latestLineIndex = lines.findIndex(line => line.input.key === latestLineKey);
+  const latestQty = lines[latestLineIndex]?.input.qty;
+  /** True from a scan until the list is touched. Rows are measured, and gain notes, after the scan has rendered. */
+  const isFollowingScan = useRef(true);
+
+  function scrollToLatestLine(): void {
+    if (isFollowingScan.current && latestLineIndex >= 0) {
+      void listRef.current?.scrollToIndex({index: latestLineIndex, viewPosition: 0.5, animated: false});
     }
-  }, [cart, latestLineKey]);
+  }
+
+  const followScan = useEffectEvent(() => {
+    isFollowingScan.current = true;
+    scrollToLatestLine();
+  });
+  useEffect(() => followScan(), [latestLineKey, latestQty]);
 
   if (lines.length === 0) {
     return <EmptyState {...empty} />;
   }
   return (
-    <View style={styles.list}>
+    <View style={styles.list} onLayout={scrollToLatestLine} onTouchStart={() => (isFollowingScan.current = false)}>
       <VirtualList
         ref={listRef}
         data={lines}
+        onContentSizeChange={scrollToLatestLine}
         keyExtractor={line => line.input.key}
         renderItem={({item}) => (
           <CartLineRow

@@ -11,6 +11,7 @@ interface ProductPickerDialogProps {
   warehouseId: string | null;
   /** Off where a sale price would be taken for a cost. */
   showsPrice?: boolean;
+  initialText?: string;
   onSelect(product: Product): void;
   onClose(): void;
 }
@@ -18,11 +19,12 @@ interface ProductPickerDialogProps {
 export function ProductPickerDialog({
   warehouseId,
   showsPrice = true,
+  initialText = '',
   onSelect,
   onClose,
 }: ProductPickerDialogProps): ReactElement {
   const format = useFormat();
-  const [text, setText] = useState('');
+  const [text, setText] = useState(initialText);
   return (
     <SearchDialog
       title={cartText.chooseProduct}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 
-import {type Choice, toChoices} from '../components/Chip';
+import {Chip, type Choice, toChoices} from '../components/Chip';
 import {PickerChip} from '../components/PickerDialog';
 import {inventory} from '../constants/strings/inventory';
 import {useCategories, useWarehouses} from '../hooks/useLookups';
@@ -18,6 +18,11 @@ export function useCategoryChoices(emptyLabel = inventory.allCategories): Choice
 export function CategoryChip(props: FilterChipProps): ReactElement {
   const choices = useCategoryChoices();
   return <PickerChip {...props} title={inventory.category} choices={choices} isSelected={props.value !== null} />;
+}
+
+/** A search that stays on after Enter has cleared the scan field. */
+export function SearchChip({text, onClear}: {text: string; onClear(): void}): ReactElement {
+  return <Chip isSelected icon="close" label={inventory.submittedSearch(text)} onPress={onClear} />;
 }
 
 /** Shows nothing in a business with one warehouse. */

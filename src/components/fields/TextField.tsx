@@ -3,6 +3,7 @@ import {StyleSheet, TextInput as NativeTextInput, type TextInputProps} from 'rea
 import {TextInput, type TextInputProps as PaperTextInputProps} from 'react-native-paper';
 
 import {colors, fonts, radii, sizes, spacing, textSizes} from '../../constants/theme';
+import {useDialogAutoFocus} from '../../hooks/useDialogAutoFocus';
 import {useFieldFocus} from '../../hooks/useFieldFocus';
 import {AppText} from '../AppText';
 import type {IconName} from '../Icon';
@@ -54,6 +55,7 @@ export function TextField({
   const inputRef = useRef<NativeTextInput>(null);
   const focusNextField = useFocusNextField(inputRef);
   const focusHandlers = useFieldFocus(onBlur);
+  useDialogAutoFocus(inputRef, inputOptions.autoFocus);
   const {multiline} = inputOptions;
   // Paper's own affixes are hidden while the field is empty.
   const renderInput: PaperTextInputProps['render'] = inputProps => (

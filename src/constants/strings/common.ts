@@ -30,6 +30,8 @@ export const common = {
   save: 'Save',
   search: 'Search',
   searchOrType: 'Search or type a new one',
+  showMore: 'Show more',
+  showPrevious: 'Show previous',
   choose: 'Choose',
   chooseDate: 'Choose a date',
   today: 'Today',

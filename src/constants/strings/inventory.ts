@@ -161,7 +161,6 @@ export const transferring = {
   action: 'transfer the stock',
   from: 'From',
   to: 'To',
-  scanPlaceholder: 'Scan products',
   submit: 'Transfer',
   done: 'Stock transferred',
   emptyTitle: 'Nothing to move yet',

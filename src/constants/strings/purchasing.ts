@@ -166,6 +166,7 @@ export const receiving = {
   lineCountToCome: (lineCount: number): string => `${formatCount(lineCount, 'line')} to come`,
   deliveryCount: (deliveryCount: number): string => formatCount(deliveryCount, 'delivery', 'deliveries'),
   scanPlaceholder: 'Scan what has arrived',
+  noMatchingLine: (text: string): string => `Nothing on this order matches “${text}”`,
   progress: (tickedCount: number, lineCount: number): string => `${tickedCount} of ${lineCount}`,
   scanHint: 'Scan each item or case, or tap a circle to tick off a whole line.',
   pauseHint: 'Stop whenever you like: the count is kept on this device.',

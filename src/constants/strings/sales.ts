@@ -107,7 +107,7 @@ export const orderEditor = {
   editTitle: (number: string): string => `Edit ${number}`,
   action: 'save the order',
   loadAction: 'load the order',
-  scanPlaceholder: 'Scan or type SKU',
+  scanPlaceholder: 'Scan or search',
   addProduct: 'Add product',
   addAction: 'add the product',
   emptyTitle: 'No items yet',

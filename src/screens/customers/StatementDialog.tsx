@@ -61,7 +61,7 @@ export function StatementDialog({customer, onClose}: {customer: Customer; onClos
           />
         </>
       }>
-      <ChipRow>
+      <ChipRow background="surface">
         {listPresets(today).map(({label, range}) => (
           <Chip key={label} label={label} isSelected={isEqual(range, period)} onPress={() => setPeriod(range)} />
         ))}

@@ -1,5 +1,5 @@
 import {ADJUSTMENT_REASONS, OPERATIONS, roundQty, type StockAdjustment} from '@cratewell/domain';
-import {useRef, useState, type ReactElement} from 'react';
+import {useRef, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Card} from '../../components/Card';
@@ -26,9 +26,9 @@ import {useRecord} from '../../hooks/useQueries';
 import {useAccess, useFormat, useWarehouseId} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {showToast} from '../../store/overlays';
-import {ProductPickerDialog} from '../../widgets/ProductPickerDialog';
+import {useProductEntry} from '../../widgets/useProductEntry';
+import {getChoiceUnits, requireTrackedStock} from './stockChoices';
 import {useOnHand} from './useOnHand';
-import {getChoiceUnits, useStockScanHandler} from './useStockScanHandler';
 
 const REASON_CHOICES = ADJUSTMENT_REASONS.map(reason => ({value: reason, label: adjustmentReasonNames[reason]}));
 const SIGN_CHOICES = [
@@ -49,7 +49,6 @@ export function AdjustStockSheet({route, navigation}: SheetScreenProps<'AdjustSt
   const submitOperation = useSubmitOperation();
   const canApply = useAccess()('review');
   const warehouses = useAssignedWarehouses() ?? [];
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const initialValues: AdjustmentValues = {
     productId: route.params.productId ?? null,
     warehouseId: useWarehouseId(),
@@ -78,13 +77,19 @@ export function AdjustStockSheet({route, navigation}: SheetScreenProps<'AdjustSt
   // Two scans can arrive before the next render.
   const latestEntry = useRef({productId: values.productId, qty: values.qty});
   latestEntry.current = {productId: values.productId, qty: values.qty};
-  const {handleScan, handleChoice} = useStockScanHandler((choice, scannedQty) => {
+  const addProduct = requireTrackedStock((choice, scannedQty) => {
     const productId = choice.product.id;
     const earlierQty = productId === latestEntry.current.productId ? latestEntry.current.qty || 0 : 0;
     const qty = roundQty(earlierQty + getChoiceUnits(choice, scannedQty)) || null;
     latestEntry.current = {productId, qty};
     bindField('productId').onChange(productId);
     bindField('qty').onChange(qty);
+  });
+  const {handleScan, openPicker, picker} = useProductEntry({
+    warehouseId: values.warehouseId,
+    showsPrice: false,
+    allowsInactive: true,
+    onAdd: addProduct,
   });
 
   return (
@@ -98,7 +103,7 @@ export function AdjustStockSheet({route, navigation}: SheetScreenProps<'AdjustSt
           label={inventory.product}
           text={product?.name ?? null}
           error={bindField('productId').error}
-          onPress={() => setIsPickerOpen(true)}
+          onPress={() => openPicker('', 0)}
         />
         {warehouses.length > 1 && (
           <SelectField label={inventory.warehouse} choices={toChoices(warehouses)} {...bindField('warehouseId')} />
@@ -133,13 +138,7 @@ export function AdjustStockSheet({route, navigation}: SheetScreenProps<'AdjustSt
       )}
       <TextField isOptional label={inventory.note} {...bindField('note')} />
       {!canApply && <Notice tone="info" message={adjusting.needsApproval} />}
-      {isPickerOpen && (
-        <ProductPickerDialog
-          warehouseId={values.warehouseId}
-          onSelect={pickedProduct => void handleChoice({product: pickedProduct, packId: null}, 0)}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
+      {picker}
     </EditorSheet>
   );
 }

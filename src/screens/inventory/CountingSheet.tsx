@@ -30,12 +30,14 @@ import {useAction, type Action} from '../../hooks/useAction';
 import {useLocalList} from '../../hooks/useLists';
 import {useWarehouseName} from '../../hooks/useLookups';
 import {useLocalQuery} from '../../hooks/useQueries';
+import {useScanHandler} from '../../hooks/useScanHandler';
 import {useAccess, useFormat} from '../../hooks/useSessionState';
 import {requestConfirmation, showToast} from '../../store/overlays';
+import {SearchChip} from '../../widgets/filterChips';
 import {COUNT_EXPORT_COLUMNS, getCountSummary, listCountColumns} from './countColumns';
 import {CountLineDialog} from './CountLineDialog';
+import {getChoiceUnits, requireTrackedStock} from './stockChoices';
 import {getCountScope, useCountScopeSize} from './useCountDraft';
-import {getChoiceUnits, useStockScanHandler} from './useStockScanHandler';
 
 interface CountingSheetProps {
   draft: CountDraft;
@@ -52,7 +54,9 @@ export function CountingSheet({draft, submitCount}: CountingSheetProps): ReactEl
   const canReview = useAccess()('review');
   const warehouseName = useWarehouseName()(draft.warehouseId);
   const scanFieldRef = useRef<ScanFieldHandle>(null);
-  const [text, setText] = useState('');
+  const [typedText, setTypedText] = useState('');
+  const [submittedText, setSubmittedText] = useState('');
+  const text = typedText || submittedText;
   const [showsCounted, setShowsCounted] = useState(false);
   const [editedRow, setEditedRow] = useState<CountRow | null>(null);
 
@@ -84,16 +88,19 @@ export function CountingSheet({draft, submitCount}: CountingSheetProps): ReactEl
   const saveTypedLine = useAction(counting.saveAction, async (productId: string, countedQty: number | null) => {
     await saveLine(productId, countedQty);
     scanFieldRef.current?.clear();
+    setSubmittedText('');
   });
 
-  const {handleScan} = useStockScanHandler(async ({product, packId}, qty) => {
+  const countProduct = requireTrackedStock(async ({product, packId}, qty) => {
     if (category !== null && product.category !== category) {
       showToast(counting.outsideCategory(product.name, category));
     } else {
       await saveLine(product.id, getChoiceUnits({product, packId}, qty), {isAdded: true});
+      setSubmittedText('');
       setShowsCounted(true);
     }
   });
+  const handleScan = useScanHandler(countProduct, {allowsInactive: true, onSearch: setSubmittedText});
 
   const discardCount = useAction(counting.saveAction, async () => {
     const question = {title: counting.discardTitle, message: counting.discardMessage, confirmLabel: common.discard};
@@ -136,19 +143,23 @@ export function CountingSheet({draft, submitCount}: CountingSheetProps): ReactEl
           <ScanField
             ref={scanFieldRef}
             placeholder={inventory.shortSearchPlaceholder}
-            onChange={setText}
+            onChange={setTypedText}
             onSubmit={handleScan}
           />
         }
         filters={
-          <ChoiceChips
-            choices={[
-              {value: false, label: counting.remainingChip},
-              {value: true, label: counting.countedChip(countedCount)},
-            ]}
-            value={showsCounted}
-            onChange={setShowsCounted}
-          />
+          submittedText !== '' && typedText === '' ? (
+            <SearchChip text={submittedText} onClear={() => setSubmittedText('')} />
+          ) : (
+            <ChoiceChips
+              choices={[
+                {value: false, label: counting.remainingChip},
+                {value: true, label: counting.countedChip(countedCount)},
+              ]}
+              value={showsCounted}
+              onChange={setShowsCounted}
+            />
+          )
         }
       />
       <DataList<CountRow>

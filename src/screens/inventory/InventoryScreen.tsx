@@ -10,9 +10,7 @@ import {ScanField} from '../../components/ScanField';
 import {Screen} from '../../components/Screen';
 import {TotalsBar} from '../../components/TotalsBar';
 import {counting, inventory} from '../../constants/strings/inventory';
-import {findProductByCode} from '../../database/catalog';
-import {getProductTotals, listProducts, listProductStock, type ProductFilter} from '../../database/productStock';
-import {useSession} from '../../hooks/contexts';
+import {getProductTotals, listProductStock, type ProductFilter} from '../../database/productStock';
 import {useIsWide} from '../../hooks/useWindowSize';
 import {useLocalList} from '../../hooks/useLists';
 import {useWarehouseName} from '../../hooks/useLookups';
@@ -20,7 +18,7 @@ import {useLocalQuery} from '../../hooks/useQueries';
 import {useScanHandler} from '../../hooks/useScanHandler';
 import {useAccess, useFormat, useWarehouseId} from '../../hooks/useSessionState';
 import type {TabRoutes} from '../../navigation/routes';
-import {CategoryChip, WarehouseChip} from '../../widgets/filterChips';
+import {CategoryChip, SearchChip, WarehouseChip} from '../../widgets/filterChips';
 import {useFirstProductState} from '../../widgets/useFirstProductState';
 import {InventoryActions} from './InventoryActions';
 import {getProductSummary, listProductColumns} from './productColumns';
@@ -65,7 +63,6 @@ function ProductTotalsBar({filter}: {filter: ProductFilter}): ReactElement {
 
 export function InventoryScreen(): ReactElement {
   const navigation = useNavigation();
-  const {database} = useSession();
   const can = useAccess();
   const format = useFormat();
   const isWide = useIsWide();
@@ -78,18 +75,10 @@ export function InventoryScreen(): ReactElement {
   const {text, category, warehouseId, isLowStockOnly, isActiveOnly} = filter;
   const list = useLocalList(['inventory', filter], LIST_TOPICS, (sql, page) => listProductStock(sql, filter, page));
   const openProduct = (productId: string): void => navigation.navigate('ProductDetail', {productId});
-  const openScannedProduct = useScanHandler(({product}) => openProduct(product.id), {allowsInactive: true});
-
-  /** Enter clears the field for the next scan, so words that are not a code stay on as a chip. */
-  async function submitText(submittedText: string): Promise<void> {
-    const isCode = (await findProductByCode(database, submittedText)) !== null;
-    const matches = isCode ? [] : await listProducts(database, {text: submittedText}, {limit: 1, offset: 0});
-    if (matches.length > 0) {
-      changeFilter({text: submittedText});
-    } else {
-      await openScannedProduct(submittedText);
-    }
-  }
+  const openScannedProduct = useScanHandler(({product}) => openProduct(product.id), {
+    allowsInactive: true,
+    onSearch: searchText => changeFilter({text: searchText}),
+  });
 
   const exportTable = {
     title: inventory.products,
@@ -114,18 +103,13 @@ export function InventoryScreen(): ReactElement {
           <ScanField
             placeholder={isWide ? inventory.searchPlaceholder : inventory.shortSearchPlaceholder}
             onChange={setTypedText}
-            onSubmit={submitText}
+            onSubmit={openScannedProduct}
           />
         }
         filters={
           <>
             {chosenFilter.text !== '' && typedText === '' && (
-              <Chip
-                isSelected
-                icon="close"
-                label={inventory.submittedSearch(text)}
-                onPress={() => changeFilter({text: ''})}
-              />
+              <SearchChip text={text} onClear={() => changeFilter({text: ''})} />
             )}
             <CategoryChip value={category} onChange={value => changeFilter({category: value})} />
             <WarehouseChip value={warehouseId} onChange={value => changeFilter({warehouseId: value})} />

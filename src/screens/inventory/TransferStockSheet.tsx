@@ -2,21 +2,17 @@ import {MAX_DOCUMENT_LINES, OPERATIONS, sumUnitsByProduct} from '@cratewell/doma
 import {useNavigation} from '@react-navigation/native';
 import {useRef, useState, type ReactElement} from 'react';
 
-import {AddButton} from '../../components/AddButton';
 import {AppText} from '../../components/AppText';
 import {Button} from '../../components/Button';
 import {DataList} from '../../components/DataList';
 import {EmptyState} from '../../components/EmptyState';
 import {TextField} from '../../components/fields/TextField';
-import {FilterStrip} from '../../components/FilterStrip';
 import {Icon} from '../../components/Icon';
 import type {RowSummary} from '../../components/ListRow';
 import {PickerDialog} from '../../components/PickerDialog';
-import {ScanField} from '../../components/ScanField';
 import {QuerySheet, Sheet} from '../../components/Sheet';
 import {Stepper} from '../../components/Stepper';
 import {inventory, transferring} from '../../constants/strings/inventory';
-import {cartText} from '../../constants/strings/pos';
 import {describeLineUnit} from '../../format/lines';
 import {useNewId, useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useDraftStorage} from '../../hooks/useDraftStorage';
@@ -27,14 +23,14 @@ import {useFormat, useMember, useWarehouseId} from '../../hooks/useSessionState'
 import type {SheetScreenProps} from '../../navigation/routes';
 import {showToast} from '../../store/overlays';
 import {createId} from '../../sync/createId';
+import {AddProductStrip} from '../../widgets/AddProductStrip';
 import {LineEntrySheet} from '../../widgets/LineEntrySheet';
-import {ProductPickerDialog} from '../../widgets/ProductPickerDialog';
 import {RestoredDraftNotice} from '../../widgets/RestoredDraftNotice';
+import {requireTrackedStock} from './stockChoices';
 import {readTransferForm, toTransferDraft, type TransferFormData, type TransferValues} from './transferForm';
 import {addLine, getLineKey, setLineQty, toStockLine, type TransferLine} from './transferLines';
 import {TransferRouteFields} from './TransferRouteFields';
 import {useOnHand} from './useOnHand';
-import {useStockScanHandler} from './useStockScanHandler';
 
 interface TransferFormProps extends TransferFormData {
   /** Reopens the form, once its restored input is discarded. */
@@ -47,7 +43,6 @@ function TransferForm({warehouses, draftKey, initialValues, restoredValues, onRe
   const format = useFormat();
   const submitOperation = useSubmitOperation();
 
-  const [isPickerOpen, setIsPickerOpen] = useState(false);
   const [repackedLine, setRepackedLine] = useState<TransferLine | null>(null);
   const editor: Editor<TransferValues> = useEditor({
     actionName: transferring.action,
@@ -82,9 +77,7 @@ function TransferForm({warehouses, draftKey, initialValues, restoredValues, onRe
     }
   }
 
-  const {handleScan, handleChoice} = useStockScanHandler((choice, qty) =>
-    changeLines(addLine(latestLines.current, {...choice, qty})),
-  );
+  const addProduct = requireTrackedStock((choice, qty) => changeLines(addLine(latestLines.current, {...choice, qty})));
 
   function getSummary(line: TransferLine): RowSummary {
     const {product} = line;
@@ -116,10 +109,7 @@ function TransferForm({warehouses, draftKey, initialValues, restoredValues, onRe
 
   const strip = (
     <>
-      <FilterStrip
-        search={<ScanField placeholder={transferring.scanPlaceholder} onSubmit={handleScan} />}
-        actions={<AddButton label={cartText.addProduct} onPress={() => setIsPickerOpen(true)} />}
-      />
+      <AddProductStrip allowsInactive warehouseId={fromWarehouseId} showsPrice={false} onAdd={addProduct} />
       {restoredValues && <RestoredDraftNotice onDiscard={() => draftStorage.close().then(onReset)} />}
     </>
   );
@@ -152,13 +142,6 @@ function TransferForm({warehouses, draftKey, initialValues, restoredValues, onRe
           />
         )}
       />
-      {isPickerOpen && (
-        <ProductPickerDialog
-          warehouseId={fromWarehouseId}
-          onSelect={product => void handleChoice({product, packId: null}, 1)}
-          onClose={() => setIsPickerOpen(false)}
-        />
-      )}
       {repackedLine && (
         <PickerDialog
           title={transferring.chooseUnit}

@@ -12,26 +12,26 @@ import type {SheetScreenProps} from '../../navigation/routes';
 import {AddProductStrip} from '../../widgets/AddProductStrip';
 import {CartCheckout, CartContent} from './CartPane';
 
-/** The cart of a narrow window, which has no room for a second pane. On an upright tablet it also takes scans. */
+/** The cart of a narrow window, which has no room for a second pane. It takes scans, as the POS does. */
 export function CartSheet({navigation}: SheetScreenProps<'Cart'>): ReactElement {
   const cart = usePosCart();
   const warehouseId = useWarehouseId();
   const isShort = useIsShort();
   const isTablet = useIsTablet();
   const checkout = <CartCheckout isHorizontal={isTablet} onHeld={navigation.goBack} />;
+  const strip = <AddProductStrip warehouseId={warehouseId} onAdd={(choice, qty) => cart.addProduct(choice, qty)} />;
   return (
     <Sheet title={cartText.title} background="surface" footer={!isShort && checkout}>
       <Row gap="none" isFlexible style={styles.panes}>
         <Column gap="none" isFlexible>
-          {isTablet && (
-            <AddProductStrip warehouseId={warehouseId} onAdd={(choice, qty) => cart.addProduct(choice, qty)} />
-          )}
+          {!isShort && strip}
           <CartContent hasColumns={isTablet} />
         </Column>
         {isShort && (
-          <ScrollView style={styles.checkoutPane} contentContainerStyle={styles.checkoutContent}>
-            {checkout}
-          </ScrollView>
+          <Column gap="none" style={styles.checkoutPane}>
+            {strip}
+            <ScrollView contentContainerStyle={styles.checkoutContent}>{checkout}</ScrollView>
+          </Column>
         )}
       </Row>
     </Sheet>
@@ -40,6 +40,6 @@ export function CartSheet({navigation}: SheetScreenProps<'Cart'>): ReactElement 
 
 const styles = StyleSheet.create({
   panes: {alignItems: 'stretch'},
-  checkoutPane: {flexGrow: 0, width: '42%', borderLeftWidth: 1, borderColor: colors.primaryRule},
+  checkoutPane: {width: '42%', borderLeftWidth: 1, borderColor: colors.primaryRule},
   checkoutContent: {flexGrow: 1, justifyContent: 'flex-end'},
 });

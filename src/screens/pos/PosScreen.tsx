@@ -13,10 +13,10 @@ import {colors, spacing} from '../../constants/theme';
 import {describeError} from '../../format/describeError';
 import {usePosCart} from '../../hooks/contexts';
 import {useIsTablet, useIsWide} from '../../hooks/useWindowSize';
-import {useScanHandler} from '../../hooks/useScanHandler';
-import {useFormat} from '../../hooks/useSessionState';
+import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
 import {showToast} from '../../store/overlays';
 import {ShiftButton} from '../../widgets/ShiftButton';
+import {useProductEntry} from '../../widgets/useProductEntry';
 import {CartBar} from './CartBar';
 import {CartCheckout, CartContent} from './CartPane';
 import {HeldCarts} from './HeldCarts';
@@ -54,7 +54,10 @@ function CatalogPane({width}: {width: number}): ReactElement {
   const scanFieldRef = useRef<ScanFieldHandle>(null);
   const typedText = useRef('');
   const gridRef = useRef<ProductGridHandle>(null);
-  const addScannedProduct = useScanHandler((choice, qty) => cart.addProduct(choice, qty));
+  const {handleScan, picker} = useProductEntry({
+    warehouseId: useWarehouseId(),
+    onAdd: (choice, qty) => cart.addProduct(choice, qty),
+  });
 
   function changeText(text: string): void {
     typedText.current = text;
@@ -63,7 +66,7 @@ function CatalogPane({width}: {width: number}): ReactElement {
 
   async function submitText(text: string): Promise<void> {
     if (text !== '') {
-      await addScannedProduct(text);
+      await handleScan(text);
     } else if (cart.store.getState().lines.length > 0) {
       navigation.navigate('Payment');
     }
@@ -97,6 +100,7 @@ function CatalogPane({width}: {width: number}): ReactElement {
         actions={<CatalogActions />}
       />
       <ProductGrid ref={gridRef} width={width} onPress={addTappedProduct} />
+      {picker}
       <ToastHost />
     </View>
   );

@@ -1,4 +1,10 @@
-import {canActInWarehouse, getRemainingQty, type DeliveryLine, type ExpectedDelivery} from '@cratewell/domain';
+import {
+  canActInWarehouse,
+  getOrderLine,
+  getRemainingQty,
+  type DeliveryLine,
+  type ExpectedDelivery,
+} from '@cratewell/domain';
 import type {FlashListRef} from '@shopify/flash-list';
 import {useEffect, useRef, useState, type ReactElement, type ReactNode} from 'react';
 
@@ -8,6 +14,7 @@ import {FilterStrip} from '../../../components/FilterStrip';
 import {HeaderAction} from '../../../components/Header';
 import {MetaText} from '../../../components/MetaText';
 import {Notice} from '../../../components/Notice';
+import {PickerDialog} from '../../../components/PickerDialog';
 import {ProgressBar} from '../../../components/ProgressBar';
 import {ScanField} from '../../../components/ScanField';
 import {QuerySheet} from '../../../components/Sheet';
@@ -15,8 +22,10 @@ import {Column} from '../../../components/Stack';
 import {IconRow, ValueRow} from '../../../components/ValueRow';
 import {VirtualList} from '../../../components/VirtualList';
 import {orderDetail, purchases, receiving} from '../../../constants/strings/purchasing';
+import {cartText} from '../../../constants/strings/pos';
 import {findDelivery, getReceiptDraftKey} from '../../../database/deliveries';
 import {getSetting} from '../../../database/settings';
+import {describeLineUnit} from '../../../format/lines';
 import {useWarehouseName} from '../../../hooks/useLookups';
 import {useLocalQuery} from '../../../hooks/useQueries';
 import {useFormat, useMember} from '../../../hooks/useSessionState';
@@ -56,20 +65,30 @@ interface LoadedDeliveryProps {
 }
 
 function LoadedDelivery({delivery, storedLines}: LoadedDeliveryProps): ReactElement {
-  const {count, scannedLineIndex, isStale, setQty, scanCode, clearStaleLines, discardCount, receive} = useReceiving(
-    delivery,
-    storedLines,
-  );
+  const {
+    count,
+    highlightedLineIndex,
+    matchedLineIndexes,
+    highlightLine,
+    clearMatches,
+    isStale,
+    setQty,
+    scanCode,
+    clearStaleLines,
+    discardCount,
+    receive,
+  } = useReceiving(delivery, storedLines);
+  const format = useFormat();
   const listRef = useRef<FlashListRef<DeliveryLine>>(null);
   const [areReceiptsOpen, setAreReceiptsOpen] = useState(false);
   const isAssigned = canActInWarehouse(useMember(), delivery.warehouseId);
   const isOpen = delivery.status === 'open' && isAssigned;
 
   useEffect(() => {
-    if (scannedLineIndex !== null) {
-      void listRef.current?.scrollToIndex({index: scannedLineIndex, viewPosition: 0.5, animated: true});
+    if (highlightedLineIndex !== null) {
+      void listRef.current?.scrollToIndex({index: highlightedLineIndex, viewPosition: 0.5, animated: true});
     }
-  }, [scannedLineIndex]);
+  }, [highlightedLineIndex]);
 
   const buttons = (
     <>
@@ -136,13 +155,25 @@ function LoadedDelivery({delivery, storedLines}: LoadedDeliveryProps): ReactElem
                 line={item}
                 countedQty={count.get(index)?.qty ?? 0}
                 isOpen={isOpen}
-                isHighlighted={index === scannedLineIndex}
+                isHighlighted={index === highlightedLineIndex}
                 onChange={qty => setQty(index, qty)}
               />
             )}
           />
         )}
       />
+      {matchedLineIndexes.length > 0 && (
+        <PickerDialog
+          title={cartText.chooseProduct}
+          choices={matchedLineIndexes.map(index => {
+            const line = getOrderLine(delivery.lines, index);
+            return {value: index, label: line.name, detail: describeLineUnit(line, format)};
+          })}
+          value={highlightedLineIndex ?? -1}
+          onChange={highlightLine}
+          onClose={clearMatches}
+        />
+      )}
       {areReceiptsOpen && <ReceiptsDialog purchaseOrderId={delivery.id} onClose={() => setAreReceiptsOpen(false)} />}
     </>
   );

@@ -1,4 +1,4 @@
-import {getOrderLine, getPack, getRemainingQty, type ExpectedDelivery} from '@cratewell/domain';
+import {getOrderLine, getPack, getRemainingQty, matchesSearch, type ExpectedDelivery} from '@cratewell/domain';
 import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {createStore, useStore} from 'zustand';
@@ -25,7 +25,12 @@ import {
 
 interface Receiving {
   count: ReceiptCount;
-  scannedLineIndex: number | null;
+  /** The line that was last scanned or found by name. */
+  highlightedLineIndex: number | null;
+  /** The lines to choose from after a name has matched several. */
+  matchedLineIndexes: readonly number[];
+  highlightLine(lineIndex: number): void;
+  clearMatches(): void;
   /** True when someone else has received a line that is counted here. */
   isStale: boolean;
   setQty(lineIndex: number, qty: number): void;
@@ -51,7 +56,8 @@ export function useReceiving(
     createStore<ReceiptCount>(() => new Map(storedLines.map(line => [line.lineIndex, line]))),
   );
   const count = useStore(countStore);
-  const [scannedLineIndex, setScannedLineIndex] = useState<number | null>(null);
+  const [highlightedLineIndex, setHighlightedLineIndex] = useState<number | null>(null);
+  const [matchedLineIndexes, setMatchedLineIndexes] = useState<readonly number[]>([]);
   const draftKey = getReceiptDraftKey(useMember().userId, id);
   const draftStorage = useDraftStorage(draftKey, count.size > 0 ? [...count.values()] : null);
   const staleLineIndexes = listStaleLineIndexes(count, lines);
@@ -64,7 +70,18 @@ export function useReceiving(
     const question = {title: receiving.discardTitle, message: receiving.discardMessage, confirmLabel: common.discard};
     if (await requestConfirmation({...question, isDestructive: true})) {
       countStore.setState(new Map(), true);
-      setScannedLineIndex(null);
+      setHighlightedLineIndex(null);
+    }
+  }
+
+  function findLines(text: string): void {
+    const lineIndexes = lines.flatMap(({name, sku}, index) => (matchesSearch(text, [name, sku]) ? [index] : []));
+    if (lineIndexes[0] === undefined) {
+      showToast(receiving.noMatchingLine(text));
+    } else if (lineIndexes.length === 1) {
+      setHighlightedLineIndex(lineIndexes[0]);
+    } else {
+      setMatchedLineIndexes(lineIndexes);
     }
   }
 
@@ -74,14 +91,14 @@ export function useReceiving(
       const result = matchScan(countStore.getState(), lines, {productId: product.id, packId, unitCount, qty});
       if (result.outcome === 'counted') {
         setQty(result.lineIndex, result.qty);
-        setScannedLineIndex(result.lineIndex);
+        setHighlightedLineIndex(result.lineIndex);
       } else if (result.outcome === 'partOfPack') {
         showToast(receiving.partOfPack(product.name, describeLineUnit(result.line, format)));
       } else {
         showToast(receiving[result.outcome](product.name));
       }
     },
-    {allowsInactive: true},
+    {allowsInactive: true, onSearch: findLines},
   );
 
   const receiveDelivery = useAction(receiving.receiveAction, async (scope: 'counted' | 'all') => {
@@ -101,7 +118,10 @@ export function useReceiving(
 
   return {
     count,
-    scannedLineIndex,
+    highlightedLineIndex,
+    matchedLineIndexes,
+    highlightLine: setHighlightedLineIndex,
+    clearMatches: () => setMatchedLineIndexes([]),
     // While it posts, the user's own receipt is already in `lines`.
     isStale: staleLineIndexes.length > 0 && !receiveDelivery.isRunning,
     setQty,
