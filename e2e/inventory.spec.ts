@@ -1,4 +1,11 @@
-import {addProduct, addWarehouse, EmulatorBusiness, getStockLevel} from '../test/support/fixtures';
+import {
+  addProduct,
+  addWarehouse,
+  buildLine,
+  buildSale,
+  EmulatorBusiness,
+  getStockLevel,
+} from '../test/support/fixtures';
 import {AppDriver, expect, test} from './support/app';
 
 const CASE = {id: 'case', name: 'Case', unitCount: 12, salePrice: 10_000, barcode: '5000000000012'};
@@ -159,4 +166,19 @@ test('a clerk’s blind count survives a restart and applies when a manager appr
 
   await expect(app.getText('Nothing to review')).toBeVisible();
   expect(await getOnHand()).toBe(98);
+});
+
+test('a flagged sale is opened, and marked reviewed on the way back', async ({app}) => {
+  const sale = buildSale(business, [buildLine(product, {qty: 101})]);
+  await business.admin.post('postSale', sale, {offline: true, occurredAt: new Date().toISOString()});
+  await app.signIn(business.admin);
+  await app.openMore('Reviews');
+  await app.getRow('Stock went below zero').click();
+
+  await app.pressButton('Open');
+  await expect(app.getText('Invoice INV-000001')).toBeVisible();
+  await app.pressButton('Back');
+  await app.pressButton('Mark reviewed');
+
+  await expect(app.getText('Nothing to review')).toBeVisible();
 });

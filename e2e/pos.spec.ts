@@ -1,4 +1,15 @@
-import {addCustomer, addProduct, buildLine, buildSale, EmulatorBusiness, getStockLevel} from '../test/support/fixtures';
+import {range} from 'es-toolkit';
+
+import {
+  addCustomer,
+  addProduct,
+  buildLine,
+  buildProductPayload,
+  buildSale,
+  createRequest,
+  EmulatorBusiness,
+  getStockLevel,
+} from '../test/support/fixtures';
 import {expect, test} from './support/app';
 
 const BARCODE = '4006381333931';
@@ -30,6 +41,20 @@ test('acceptance check 3: a code scanned twice makes one line of 2', async ({app
   await expect(app.getField(/^Scan/)).toHaveValue('');
   await app.openCart();
   await expect(app.getField(/^Quantity of/)).toHaveValue('2');
+});
+
+test('a line scanned into the open cart is scrolled wholly into view', async ({app}) => {
+  const name = 'Extra virgin olive oil, cold pressed, first harvest, in a tin';
+  const products = range(7).map(index => buildProductPayload({name: `${index} ${name}`}));
+  await business.admin.postAll(products.map(payload => createRequest('saveProduct', payload)));
+  await app.signIn(cashier);
+  await app.openCart();
+
+  for (const {sku} of products) {
+    await app.scanCode(sku);
+  }
+
+  await expect(app.getButton(`Edit 6 ${name}`)).toBeInViewport({ratio: 0.99});
 });
 
 test('acceptance check 4: 40.00 in cash for 34.50 posts the invoice and gives 5.50 change', async ({app}) => {

@@ -4,6 +4,7 @@ import {
   addSentOrder,
   addSupplier,
   buildPurchaseLine,
+  buildPurchaseOrder,
   buildReceipt,
   CASE_OF_24,
 } from '../functions/test/purchasing/fixtures';
@@ -125,6 +126,7 @@ test('an unsaved order survives a restart, with the supplier that was added from
   await app.pressButton('Supplier: Choose');
   await app.getField('Name, phone or email').fill('Casa Verde');
   await app.pressButton('Add supplier');
+  await expect(app.getField('Name')).toBeFocused();
   await app.pressButton('Save');
   await expect(app.getButton('Supplier: Casa Verde')).toBeVisible();
   await app.scanCode('7*OIL-1');
@@ -219,6 +221,27 @@ test('a purchaser adds a supplier and edits a draft, whose missing cost is an er
 
   await expect(app.getButton('Send order')).toBeVisible();
   expect(await business.listRecords('purchaseOrders')).toMatchObject([{supplierName: 'Casa Verde', total: 600}]);
+});
+
+test('the expected date chosen for an order is printed on it', async ({app, page}) => {
+  await business.admin.post(
+    'savePurchaseOrder',
+    buildPurchaseOrder(business, supplier, [buildPurchaseLine(await addProduct(business))]),
+  );
+  // Headless Chromium has no print dialog, and would remove the preview's frame at once.
+  await page.addInitScript(() => (window.print = () => undefined));
+  await openPurchases(app, business.admin);
+  await app.getRow('PO-000001').click();
+  await app.pressButton('Edit');
+
+  await app.getButton(/^Expected date/).click();
+  await app.front.getByLabel('Choose a date').fill('2040-03-15');
+  await app.pressButton('OK');
+  await app.pressButton('Save draft');
+  await expect(app.getText(/^Expected Mar 15/)).toBeVisible();
+  await app.chooseMenuItem('More actions', 'Print');
+
+  await expect(page.locator('iframe')).toHaveAttribute('srcdoc', /PO-000001.*Mar 15, 2040/s);
 });
 
 test('a mistyped bill that was paid is corrected under the same invoice number', async ({app}) => {

@@ -81,7 +81,8 @@ test('an order written offline is listed as waiting, and numbered once it syncs'
   await app.getTab('Customers').click();
   await app.getRow(customer.name).click();
   await app.chooseMenuItem('More actions', 'New order');
-  await app.scanCode('4006381333931');
+  await app.scanCode('olive');
+  await app.getRow('Olive oil').click();
   await expect(app.getField('Quantity of Olive oil')).toBeVisible();
   await app.getButton(/^Save/).click();
   await expect(app.getText('Waiting to sync')).toBeVisible();

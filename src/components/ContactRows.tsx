@@ -31,6 +31,11 @@ function LinkRow({icon, text, label, failureMessage, url}: LinkRowProps): ReactE
   );
 }
 
+/** Returns the digits of the first number in `phone`, without a label, an extension or a second number. */
+function getDialledNumber(phone: string): string {
+  return (/\+?\d[\d\s()./-]*/.exec(phone)?.[0] ?? '').replace(/[^+\d]/g, '');
+}
+
 /** A card's phone number, which opens the dialler. */
 export function PhoneRow({phone}: {phone: string}): ReactElement {
   return (
@@ -39,7 +44,7 @@ export function PhoneRow({phone}: {phone: string}): ReactElement {
       text={phone}
       label={contacts.call(phone)}
       failureMessage={contacts.noPhoneApp}
-      url={`tel:${phone.replace(/\s/g, '')}`}
+      url={`tel:${getDialledNumber(phone)}`}
     />
   );
 }

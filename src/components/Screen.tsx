@@ -3,6 +3,7 @@ import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 
 import {colors} from '../constants/theme';
+import {useIsShort, useIsWide} from '../hooks/useWindowSize';
 import {ToastHost} from './ToastHost';
 
 interface ScreenProps {
@@ -24,13 +25,17 @@ export function Screen({
   children,
 }: ScreenProps): ReactElement {
   const {left, right, bottom} = useSafeAreaInsets();
+  const isWide = useIsWide();
+  const isShort = useIsShort();
+  // These layouts pin a sheet's buttons in a pane instead of in `footer`.
+  const hasPanes = Boolean(header) && (isWide || isShort);
   return (
     <View style={[styles.fill, {backgroundColor: colors[background]}]}>
       {header}
       <View style={[styles.fill, {paddingLeft: left, paddingRight: right, paddingBottom: bottom}]}>
         <View style={styles.fill}>
           {children}
-          {!hasOwnToastHost && <ToastHost />}
+          {!hasOwnToastHost && <ToastHost isRaised={hasPanes && !footer} />}
         </View>
         {footer}
       </View>

@@ -1,6 +1,6 @@
-import {LinearGradient} from 'expo-linear-gradient';
-import {useImperativeHandle, useRef, useState, type ReactElement, type Ref} from 'react';
+import {useId, useImperativeHandle, useRef, useState, type ReactElement, type Ref} from 'react';
 import {ScrollView, StyleSheet, View, type ScrollViewProps} from 'react-native';
+import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import {common} from '../constants/strings/common';
 import {colors, sizes, spacing} from '../constants/theme';
@@ -19,19 +19,22 @@ interface EdgeArrowProps {
 }
 
 function EdgeArrow({edge, background, onPress}: EdgeArrowProps): ReactElement {
+  const gradientId = useId();
   const isLeft = edge === 'left';
   return (
     <Touchable
       aria-label={isLeft ? common.showPrevious : common.showMore}
       onPress={onPress}
       style={[styles.arrow, styles[edge]]}>
-      <LinearGradient
-        colors={[colors[background], `${colors[background]}00`]}
-        locations={[0.6, 1]}
-        start={{x: isLeft ? 0 : 1, y: 0}}
-        end={{x: isLeft ? 1 : 0, y: 0}}
-        style={StyleSheet.absoluteFill}
-      />
+      <Svg style={StyleSheet.absoluteFill} width="100%" height="100%">
+        <Defs>
+          <LinearGradient id={gradientId} x1={isLeft ? 0 : 1} x2={isLeft ? 1 : 0}>
+            <Stop offset={0.6} stopColor={colors[background]} />
+            <Stop offset={1} stopColor={colors[background]} stopOpacity={0} />
+          </LinearGradient>
+        </Defs>
+        <Rect width="100%" height="100%" fill={`url(#${gradientId})`} />
+      </Svg>
       <Icon name={`chevron-${edge}`} size={24} color={background === 'primary' ? 'onPrimary' : 'primary'} />
     </Touchable>
   );

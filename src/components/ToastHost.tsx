@@ -10,20 +10,24 @@ import {IconButton} from './IconButton';
 import {Row} from './Stack';
 import {Touchable} from './Touchable';
 
-const TOAST_DURATION_MS = 5000;
-const ACTION_TOAST_DURATION_MS = 12_000;
+/** Clears a row of large buttons and its padding. */
+const RAISED_BOTTOM = 92;
+
+interface ToastHostProps {
+  dialogId?: string;
+  /** For a parent that may have buttons along its bottom edge. */
+  isRaised?: boolean;
+}
 
 /** Shows the toast at the bottom of its parent, if that is the front screen or the top dialog. */
-export function ToastHost({dialogId}: {dialogId?: string}): ReactElement | null {
+export function ToastHost({dialogId, isRaised = false}: ToastHostProps): ReactElement | null {
   const isScreenFocused = useIsScreenFocused();
   const toast = useOverlays(state =>
     isScreenFocused && state.dialogIds[state.dialogIds.length - 1] === dialogId ? state.toast : null,
   );
 
   useEffect(() => {
-    const timer = toast
-      ? setTimeout(hideToast, toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS)
-      : undefined;
+    const timer = toast ? setTimeout(hideToast, toast.expiryTime - Date.now()) : undefined;
     return () => clearTimeout(timer);
   }, [toast]);
 
@@ -36,7 +40,7 @@ export function ToastHost({dialogId}: {dialogId?: string}): ReactElement | null 
     action?.onPress();
   };
   return (
-    <View style={styles.host}>
+    <View style={[styles.host, isRaised && styles.raised]}>
       <Row role="alert" aria-live="polite" gap="none" style={styles.toast}>
         <AppText color="onPrimary" style={styles.message}>
           {message}
@@ -63,6 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  raised: {bottom: RAISED_BOTTOM},
   toast: {
     width: '100%',
     maxWidth: 560,

@@ -45,6 +45,8 @@ export interface CartState {
   heldSaleId: string | null;
   /** The line that was added or scanned last. */
   latestLineKey: string | null;
+  /** Rises each time that a product is added, also to an existing line. */
+  additionCount: number;
 }
 
 export const EMPTY_DRAFT: CartDraft = {lines: [], customerId: null, heldSaleId: null};
@@ -54,6 +56,7 @@ const EMPTY_STATE: CartState = {
   customer: null,
   heldSaleId: null,
   latestLineKey: null,
+  additionCount: 0,
 };
 
 /** Returns whether the cart resumes a held sale and charges a price other than today's. */
@@ -195,15 +198,14 @@ export class Cart {
   }
 
   /** Applies `change`, unless an amount would pass its limit. */
-  private changeLines(
-    change: (lines: readonly CartLine[]) => CartLine[],
-    latestLineKey = this.store.getState().latestLineKey,
-  ): void {
+  private changeLines(change: (lines: readonly CartLine[]) => CartLine[], latestLineKey?: string): void {
     try {
-      const lines = change(this.store.getState().lines);
+      const state = this.store.getState();
+      const lines = change(state.lines);
+      const addition = latestLineKey !== undefined && {latestLineKey, additionCount: state.additionCount + 1};
       const totals = calculateTotals(lines.map(line => line.salesLine));
       // An emptied cart starts the next sale, which must not cancel the held one.
-      this.store.setState({lines, latestLineKey, totals, ...(lines.length === 0 && {heldSaleId: null})});
+      this.store.setState({lines, totals, ...addition, ...(lines.length === 0 && {heldSaleId: null})});
     } catch (error) {
       if (!(error instanceof RefusalError)) {
         throw error;

@@ -1,8 +1,13 @@
 import {create} from 'zustand';
 
+const TOAST_DURATION_MS = 5000;
+const ACTION_TOAST_DURATION_MS = 12_000;
+
 export interface Toast {
   message: string;
   action?: {label: string; onPress(): void};
+  /** In milliseconds since the epoch. It holds when another screen or dialog takes the toast over. */
+  expiryTime: number;
 }
 
 export interface Confirmation {
@@ -30,7 +35,8 @@ export const useOverlays = create<OverlayState>(() => ({
 }));
 
 export function showToast(message: string, action?: Toast['action']): void {
-  useOverlays.setState({toast: {message, action}});
+  const expiryTime = Date.now() + (action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS);
+  useOverlays.setState({toast: {message, action, expiryTime}});
 }
 
 export function hideToast(): void {

@@ -1,5 +1,6 @@
 import {toUnits} from '@cratewell/domain';
-import {memo, type ReactElement} from 'react';
+import {useLayoutState} from '@shopify/flash-list';
+import {memo, useLayoutEffect, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {AppText} from '../components/AppText';
@@ -31,6 +32,13 @@ function LineDetails({cart, line, hasColumns, warehouseId, note}: CartLineRowPro
   const format = useFormat();
   const {input, salesLine, quote, pricing} = line;
   const warning = useLineWarning(cart, salesLine, warehouseId);
+  // The warning is read after the row has been measured, so it is shown through state that makes the list measure again.
+  const [shownWarning, setShownWarning] = useLayoutState(warning);
+  useLayoutEffect(() => {
+    if (warning !== shownWarning) {
+      setShownWarning(warning);
+    }
+  }, [warning, shownWarning, setShownWarning]);
   const priceSource =
     input.priceOverride === null ? quote.source !== 'standard' && pricing.priceList?.name : cartText.priceChanged;
   const nextBreak = input.priceOverride === null && quote.nextBreak;
@@ -53,7 +61,7 @@ function LineDetails({cart, line, hasColumns, warehouseId, note}: CartLineRowPro
           parts={[cartText.nextBreak(format.formatQty(nextBreak.minQty), format.formatMoney(nextBreak.unitPrice))]}
         />
       )}
-      {warning !== undefined && <MetaText color="error" weight="medium" parts={[warning]} />}
+      {shownWarning !== undefined && <MetaText color="error" weight="medium" parts={[shownWarning]} />}
     </>
   );
 }

@@ -28,12 +28,12 @@ interface CartLinesProps {
 export function CartLines({cart, warehouseId, hasColumns = false, empty, getNote}: CartLinesProps): ReactElement {
   const lines = useStore(cart.store, state => state.lines);
   const latestLineKey = useStore(cart.store, state => state.latestLineKey);
+  const additionCount = useStore(cart.store, state => state.additionCount);
   const listRef = useRef<FlashListRef<CartLine>>(null);
   const [editedLineKey, setEditedLineKey] = useState<string | null>(null);
   const editedLine = lines.find(line => line.input.key === editedLineKey);
 
   const latestLineIndex = lines.findIndex(line => line.input.key === latestLineKey);
-  const latestQty = lines[latestLineIndex]?.input.qty;
   /** True from a scan until the list is touched. Rows are measured, and gain notes, after the scan has rendered. */
   const isFollowingScan = useRef(true);
 
@@ -47,7 +47,7 @@ export function CartLines({cart, warehouseId, hasColumns = false, empty, getNote
     isFollowingScan.current = true;
     scrollToLatestLine();
   });
-  useEffect(() => followScan(), [latestLineKey, latestQty]);
+  useEffect(() => followScan(), [additionCount]);
 
   if (lines.length === 0) {
     return <EmptyState {...empty} />;

@@ -1,17 +1,19 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 
 import {Button} from '../components/Button';
 import {IconButton} from '../components/IconButton';
-import {shiftText} from '../constants/strings/wholesale';
+import {shiftForms, shiftText} from '../constants/strings/wholesale';
 import {useIsTablet} from '../hooks/useWindowSize';
 import {useOpenShiftId} from '../hooks/useOpenShiftId';
 import {useBusiness} from '../hooks/useSessionState';
+import {OpenShiftDialog} from './OpenShiftDialog';
 
-/** Leads to the Shifts sheet, and says whether a shift is open. It is absent until the business opens its first shift. */
+/** Opens a shift, or leads to the open one. It is absent until the business opens its first shift. */
 export function ShiftButton(): ReactElement | null {
   const navigation = useNavigation();
   const isTablet = useIsTablet();
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
   const isShiftOpen = useOpenShiftId() !== null;
   const hasPostedShifts = useBusiness(business => business.changeSeqByCollection.shifts !== undefined);
   if (!isShiftOpen && !hasPostedShifts) {
@@ -20,8 +22,13 @@ export function ShiftButton(): ReactElement | null {
   const button = {
     icon: isShiftOpen ? 'cash-register' : 'cash-lock',
     variant: 'outline',
-    label: isShiftOpen ? shiftText.shift : shiftText.noShift,
-    onPress: () => navigation.navigate('Shifts'),
+    label: isShiftOpen ? shiftText.shift : shiftForms.openShift,
+    onPress: () => (isShiftOpen ? navigation.navigate('Shifts') : setIsDialogOpen(true)),
   } as const;
-  return isTablet ? <Button {...button} /> : <IconButton {...button} />;
+  return (
+    <>
+      {isTablet ? <Button {...button} /> : <IconButton {...button} />}
+      {isDialogOpen && <OpenShiftDialog onClose={() => setIsDialogOpen(false)} />}
+    </>
+  );
 }

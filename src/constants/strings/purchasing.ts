@@ -221,6 +221,7 @@ export const reordering = {
   daysOfCover: 'Days of cover',
   suggestedQty: 'To order',
   availableQty: (qty: string): string => `${qty} available`,
+  orderUnit: (unit: string): string => `Unit: ${unit}`,
   onOrderQty: (qty: string): string => `${qty} on order`,
   soldQty: (qty: string, dayCount: number): string => `${qty} sold in ${dayCount} days`,
   outOfStock: 'Out of stock',

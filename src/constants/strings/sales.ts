@@ -1,7 +1,5 @@
 import type {PaymentKind, SalesDoc, SalesStatus} from '@cratewell/domain';
 
-import {formatCount} from './common';
-
 export const salesStatusNames: Record<SalesStatus, string> = {
   draft: 'Draft',
   held: 'Held',
@@ -111,7 +109,7 @@ export const orderEditor = {
   addProduct: 'Add product',
   addAction: 'add the product',
   emptyTitle: 'No items yet',
-  emptyMessage: 'Scan a barcode, or press + to pick from your products.',
+  emptyMessage: 'Scan a barcode, or search for a product by name.',
   details: 'Details',
   detailsTitle: 'Order details',
   shipFrom: 'Ship from',
@@ -134,8 +132,7 @@ export const invoicing = {
   ordered: (qty: string): string => `${qty} ordered`,
   toFollow: (qty: string): string => `${qty} to follow`,
   summaryTitle: 'This invoice',
-  backorderNotice: (lineCount: number, amount: string): string =>
-    `${formatCount(lineCount, 'item')} worth ${amount} will stay reserved on a backorder.`,
+  backorderNotice: (amount: string): string => `The rest, worth ${amount}, stays reserved on a backorder.`,
   overLimit: (name: string, amount: string): string => `This takes ${name} ${amount} over their credit limit.`,
   submit: (amount: string): string => `Invoice ${amount}`,
   confirmTitle: 'Post this invoice?',

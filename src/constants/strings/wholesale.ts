@@ -4,7 +4,6 @@ export const shiftText = {
   title: 'Shifts',
   ownShift: 'Your shift',
   shift: 'Shift',
-  noShift: 'No shift',
   noOpenShift: 'No shift open',
   noOpenShiftMessage: 'Open one to count the drawer at the end. You can also sell without one.',
   allShifts: 'All shifts',

@@ -36,7 +36,7 @@ function Figures({figures, period}: {figures: Dashboard; period: Period}): React
       {!isWide && (
         <MetaText
           numberOfLines={2}
-          parts={[format.formatDateRange(figures.range), dashboard.changeLegend(describeComparison(period, figures))]}
+          parts={[format.formatDateRange(figures.range), describeComparison(period, figures)]}
         />
       )}
       <MetricCards figures={figures} period={period} />

@@ -70,7 +70,7 @@ export function describeMetric(name: MetricName, figures: Dashboard, format: For
 
 export function describeComparison(period: Period, {previous}: Dashboard): string {
   if (period === 'today') {
-    return dashboard.onYesterday;
+    return dashboard.versusYesterday;
   }
-  return period === 'thisMonth' ? dashboard.onLastMonth : dashboard.onPreviousDays(countDays(previous.range));
+  return period === 'thisMonth' ? dashboard.versusLastMonth : dashboard.versusPreviousDays(countDays(previous.range));
 }

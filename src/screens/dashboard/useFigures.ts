@@ -20,5 +20,8 @@ export function useDashboard(period: Period): UseQueryResult<CallableSnapshot<'d
 }
 
 export function useReport(type: ReportType, period: Period): UseQueryResult<CallableSnapshot<'getReport'>> {
-  return useCallableQuery('getReport', {type, period}, getOptions(period));
+  const options = getOptions(period);
+  // Sales do not change the expense report, whose total is shown under a list that updates at once.
+  const expenseOptions: CallableQueryOptions = {...options, collections: ['expenses'], minIntervalMs: 0};
+  return useCallableQuery('getReport', {type, period}, type === 'expensesByCategory' ? expenseOptions : options);
 }

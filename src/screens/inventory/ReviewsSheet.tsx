@@ -18,6 +18,7 @@ import {operationNames, sync} from '../../constants/strings/shell';
 import type {SqlReader} from '../../database/Database';
 import {queryRecords} from '../../database/records';
 import {useAction} from '../../hooks/useAction';
+import {useIsScreenFocused} from '../../hooks/useIsScreenFocused';
 import {useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {toListState} from '../../hooks/useLists';
 import {useMemberName} from '../../hooks/useLookups';
@@ -91,10 +92,7 @@ function FlaggedDialog({item, onClose}: {item: ReviewItem; onClose(): void}): Re
               isFlexible
               variant="outline"
               label={reviews.open}
-              onPress={() => {
-                onClose();
-                openDocument(collection, item.documentId);
-              }}
+              onPress={() => openDocument(collection, item.documentId)}
             />
           )}
           <Button isFlexible label={reviews.markReviewed} isBusy={resolveItem.isRunning} onPress={resolveItem.run} />
@@ -146,6 +144,8 @@ function useFlaggedRows(onPress: (item: ReviewItem) => void): RowDefinition<Revi
 export function ReviewsSheet(): ReactElement {
   const [chosenTab, setChosenTab] = useState<(typeof TABS)[number] | null>(null);
   const [openedItem, setOpenedItem] = useState<ReviewItem | null>(null);
+  // The dialog gives way to the document that it opens, and comes back for Mark reviewed.
+  const isScreenFocused = useIsScreenFocused();
   const adjustmentRows = useAdjustmentRows();
   const flaggedRows = useFlaggedRows(setOpenedItem);
   const query = useLocalQuery(['openReviews'], ['stockAdjustments', 'reviewItems'], readOpenReviews);
@@ -165,7 +165,7 @@ export function ReviewsSheet(): ReactElement {
       ) : (
         <TabbedListSheet {...listProps} list={toListState(data?.[tab], query)} rows={adjustmentRows} />
       )}
-      {openedItem && <FlaggedDialog item={openedItem} onClose={() => setOpenedItem(null)} />}
+      {openedItem && isScreenFocused && <FlaggedDialog item={openedItem} onClose={() => setOpenedItem(null)} />}
     </>
   );
 }

@@ -3,6 +3,7 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 
 import {Card} from '../../components/Card';
 import {Column, Row} from '../../components/Stack';
+import {ToastHost} from '../../components/ToastHost';
 import {payment} from '../../constants/strings/pos';
 import {colors, spacing} from '../../constants/theme';
 import {useIsShort, useIsTablet, useIsWide} from '../../hooks/useWindowSize';
@@ -20,7 +21,10 @@ function TabletLayout(slots: PaymentSlots): ReactElement {
       <Column gap="gutter" style={isWide ? styles.summaryPane : styles.summaryRow}>
         <View style={!isWide && styles.half}>{slots.totalPanel}</View>
         <Card title={payment.payments} style={isWide ? styles.flexible : styles.half}>
-          <View style={styles.flexible}>{slots.tenderRows}</View>
+          <View style={styles.flexible}>
+            {slots.tenderRows}
+            <ToastHost />
+          </View>
           {isWide && slots.notice}
           {slots.balancePanel}
         </Card>
@@ -44,7 +48,10 @@ function ShortLayout(slots: PaymentSlots): ReactElement {
         {slots.tenderRows}
       </ScrollView>
       <ScrollView keyboardShouldPersistTaps="always" style={styles.half} contentContainerStyle={styles.shortPane}>
-        {slots.keypad}
+        <View style={styles.flexible}>
+          {slots.keypad}
+          <ToastHost />
+        </View>
         {slots.balancePanel}
         {slots.completeButton}
       </ScrollView>
@@ -55,12 +62,15 @@ function ShortLayout(slots: PaymentSlots): ReactElement {
 function PhoneLayout(slots: PaymentSlots): ReactElement {
   return (
     <>
-      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.column}>
-        {slots.totalPanel}
-        {slots.tenderRows}
-        {slots.tenderInput}
-        {slots.keypad}
-      </ScrollView>
+      <Column gap="none" isFlexible>
+        <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.column}>
+          {slots.totalPanel}
+          {slots.tenderRows}
+          {slots.tenderInput}
+          {slots.keypad}
+        </ScrollView>
+        <ToastHost />
+      </Column>
       <Column gap="sm" style={styles.footer}>
         {slots.notice}
         {slots.balancePanel}
@@ -70,7 +80,7 @@ function PhoneLayout(slots: PaymentSlots): ReactElement {
   );
 }
 
-/** Arranges the payment sheet so that the keypad and the commit button show together in any window. */
+/** Arranges the payment sheet so that the keypad and the commit button show together in any window. A toast never covers that button. */
 export function PaymentLayout(slots: PaymentSlots): ReactElement {
   const isTablet = useIsTablet();
   const isShort = useIsShort();

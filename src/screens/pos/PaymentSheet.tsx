@@ -105,7 +105,7 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
   const slots = {totalPanel, tenderRows, tenderInput, keypad, notice, completeButton};
 
   return (
-    <Sheet title={payment.title}>
+    <Sheet hasOwnToastHost title={payment.title}>
       <PaymentLayout {...slots} balancePanel={<BalancePanel settlement={settlement} />} />
       {isPickingCustomer && (
         <CustomerPickerDialog

@@ -1,4 +1,4 @@
-import {configure, fireEvent, screen, userEvent, waitFor} from '@testing-library/react-native';
+import {configure, fireEvent, screen, userEvent, waitFor, within} from '@testing-library/react-native';
 import {useEffect} from 'react';
 
 import {HeadlessDevice} from '../../../dev/support/HeadlessDevice';
@@ -53,6 +53,13 @@ test('an unknown code is named', async () => {
   renderApp(device);
   await submitScanField('12345');
   expect(await screen.findByText('No product for code 12345')).toBeOnTheScreen();
+});
+
+test('a submitted name leads to its product, which is added with the typed quantity', async () => {
+  renderApp(device);
+  await submitScanField('3*oil');
+  fireEvent.press(await within(await screen.findByLabelText('Choose a product')).findByText('Oil <b>5 L</b>'));
+  expect(await screen.findByText('3 × Oil <b>5 L</b>')).toBeOnTheScreen();
 });
 
 test('the soft keyboard opens only after the scan field is pressed', async () => {

@@ -110,11 +110,7 @@ function InvoiceOrderForm({initialOrder}: {initialOrder: SalesDoc}): ReactElemen
               <ValueRows values={listDocumentTotals({...totals, lines: invoicedLines}, format)} />
             </Card>
             {backorderLines.length > 0 && (
-              <Notice
-                tone="info"
-                icon="truck-outline"
-                message={invoicing.backorderNotice(backorderLines.length, backorderTotal)}
-              />
+              <Notice tone="info" icon="truck-outline" message={invoicing.backorderNotice(backorderTotal)} />
             )}
             {limitWarning && <Notice tone="warning" message={limitWarning} />}
           </>

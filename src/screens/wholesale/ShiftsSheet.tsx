@@ -18,7 +18,8 @@ import {useMemberProfiles, useWarehouseName} from '../../hooks/useLookups';
 import {useAccess, useFormat, useMember} from '../../hooks/useSessionState';
 import type {SheetScreenProps} from '../../navigation/routes';
 import {WAITING_BADGE} from '../../widgets/badges';
-import {CashMovementDialog, CloseShiftDialog, OpenShiftDialog} from './shiftDialogs';
+import {OpenShiftDialog} from '../../widgets/OpenShiftDialog';
+import {CashMovementDialog, CloseShiftDialog} from './shiftDialogs';
 import {useOpenShift, useShiftList} from './useShifts';
 import {useShiftTables} from './useShiftTables';
 

@@ -10,46 +10,13 @@ import {SegmentedControl} from '../../components/SegmentedControl';
 import {shiftForms, shiftReport} from '../../constants/strings/wholesale';
 import {useNewId, useSubmitOperation} from '../../hooks/useSubmitOperation';
 import {useEditor} from '../../hooks/useEditor';
-import {useFormat, useWarehouseId} from '../../hooks/useSessionState';
+import {useFormat} from '../../hooks/useSessionState';
 import {requestConfirmation, showToast} from '../../store/overlays';
 
 const DIRECTION_CHOICES = [
   {value: 'in', label: shiftReport.directions.in, icon: 'cash-plus'},
   {value: 'out', label: shiftReport.directions.out, icon: 'cash-minus'},
 ] as const;
-
-export function OpenShiftDialog({onClose}: {onClose(): void}): ReactElement {
-  const submitOperation = useSubmitOperation();
-  const id = useNewId();
-  const warehouseId = useWarehouseId();
-  const editor = useEditor({
-    actionName: shiftForms.openAction,
-    schema: OPERATIONS.openShift.schema,
-    initialValues: {openingFloat: null as number | null},
-    toRequest: values => ({...values, id, warehouseId}),
-    submit: payload => submitOperation('openShift', payload),
-    onSaved() {
-      onClose();
-      showToast(shiftForms.opened);
-    },
-  });
-  return (
-    <EditorDialog
-      title={shiftForms.openShift}
-      editor={editor}
-      saveButton={{variant: 'commit', label: shiftForms.openShift}}
-      onClose={onClose}>
-      <NumberField
-        autoFocus
-        kind="money"
-        label={shiftReport.float}
-        hint={shiftForms.floatHint}
-        onSubmit={editor.save}
-        {...editor.bindField('openingFloat')}
-      />
-    </EditorDialog>
-  );
-}
 
 interface ShiftDialogProps {
   shift: Shift;

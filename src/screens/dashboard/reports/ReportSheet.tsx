@@ -12,6 +12,7 @@ import {TotalsBar} from '../../../components/TotalsBar';
 import {reports} from '../../../constants/strings/reports';
 import {toListState} from '../../../hooks/useLists';
 import {useFormat} from '../../../hooks/useSessionState';
+import {useIsTablet} from '../../../hooks/useWindowSize';
 import type {SheetScreenProps} from '../../../navigation/routes';
 import {PeriodChips} from '../PeriodChips';
 import {StaleFiguresNotice} from '../StaleFiguresNotice';
@@ -27,6 +28,8 @@ export function ReportSheet({route, navigation}: SheetScreenProps<'Report'>): Re
   const {type} = route.params;
   const format = useFormat();
   const [period, setPeriod] = useState<Period>(route.params.period ?? 'last30Days');
+  // The chip of a custom range is the last, so a phone would open with the selection out of view.
+  const isPeriodCollapsed = !useIsTablet() && typeof route.params.period === 'object';
   const [text, setText] = useState('');
   const query = useReport(type, period);
   const {columns, getSummary, getSearchTexts, describeCount, totalLabel, getAmount, showsShare, emptyTitle} =
@@ -77,7 +80,7 @@ export function ReportSheet({route, navigation}: SheetScreenProps<'Report'>): Re
       }>
       <FilterStrip
         search={getSearchTexts && <SearchField placeholder={reports.search} value={text} onChange={setText} />}
-        filters={<PeriodChips period={period} onChange={setPeriod} />}
+        filters={<PeriodChips isCollapsed={isPeriodCollapsed} period={period} onChange={setPeriod} />}
       />
       <StaleFiguresNotice query={query} />
       <DataList

@@ -167,7 +167,7 @@ function LoadedDelivery({delivery, storedLines}: LoadedDeliveryProps): ReactElem
           title={cartText.chooseProduct}
           choices={matchedLineIndexes.map(index => {
             const line = getOrderLine(delivery.lines, index);
-            return {value: index, label: line.name, detail: describeLineUnit(line, format)};
+            return {value: index, label: line.name, detail: `${line.sku}, ${describeLineUnit(line, format)}`};
           })}
           value={highlightedLineIndex ?? -1}
           onChange={highlightLine}

@@ -33,7 +33,9 @@ function getCoverBadge({availableQty, daysOfCover}: ChosenLine): BadgeProps {
 
 function describeUnitCost(line: ChosenLine, format: Formatter): string {
   const unit = describeLineUnit(line, format);
-  return line.unitCost === null ? unit : cartText.priceEach(format.formatMoney(line.unitCost), unit);
+  return line.unitCost === null
+    ? reordering.orderUnit(unit)
+    : cartText.priceEach(format.formatMoney(line.unitCost), unit);
 }
 
 /** The quantity to order, or a link to the draft that already holds the product. */
