@@ -37,6 +37,18 @@ test('imports with a corrected column, and returns the failed row as a file', as
   expect(await business.listRecords('products')).toMatchObject([{sku: 'OIL', salePrice: 1375, barcode: '00123'}]);
 });
 
+test('asks about columns whose headers may mean something else', async ({app}) => {
+  await openImport(app);
+  await chooseFile(app, 'products.csv', 'SKU,Name,Price (trade),Cost (case)\nOIL,Olive oil,13.75,96.00');
+  await expect(app.getButton('Preview')).toBeDisabled();
+
+  await matchColumn(app, 'Price (trade)', 'Price');
+  await matchColumn(app, 'Cost (case)', 'Left out');
+  await app.pressButton('Preview');
+
+  await expect(app.getRow('Olive oil')).toContainText('$13.75');
+});
+
 test('the template has the headers of the chosen type', async ({app, page}) => {
   await openImport(app);
   await page.getByRole('radio', {name: 'Suppliers'}).click();
@@ -50,10 +62,10 @@ test('the template has the headers of the chosen type', async ({app, page}) => {
 
 test('reads a file again with the separator or the sheet that the user picks', async ({app}) => {
   await openImport(app);
-  await chooseFile(app, 'products.csv', 'SKU|Name, long, trimmed\nOIL|Oil, olive, 5 L');
+  await chooseFile(app, 'products.csv', 'SKU|Name, unit, category\nOIL|Oil, 5 L, Oils');
   await app.pressButton('Separator: automatic');
   await app.getRow('Bars').click();
-  await expect(app.getRow('Name, long, trimmed')).toContainText('Oil, olive, 5 L');
+  await expect(app.getRow('Name, unit, category')).toContainText('Oil, 5 L, Oils');
 
   const workbook = utils.book_new();
   for (const name of ['Spring', 'Autumn']) {

@@ -101,7 +101,7 @@ runCommand(async () => {
     console.error(`Reading sheet ${table.sheetName} of ${sheets.length}; --sheet selects another.`);
   }
   const target = await getTarget(table, values.business, currency);
-  const mapping = matchColumns(type, table.headers, target.warehouses);
+  const mapping = matchColumns(type, table.headers, target.warehouses, target.business.currency);
   values.column?.forEach(correction => correctColumn(mapping, table, target, correction));
 
   const {business, existing, postOperation} = target;

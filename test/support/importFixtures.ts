@@ -8,7 +8,7 @@ export const MAIN_WAREHOUSE = {id: 'main', name: 'Main', active: true};
 export function planFile(type, content, {fileName = 'file.csv', currency = 'USD', existing = {}, ...options} = {}) {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
   const table = findImportTable(type, readImportFile({name: fileName, bytes}));
-  const mapping = matchColumns(type, table.headers, existing.warehouses ?? [MAIN_WAREHOUSE]);
+  const mapping = matchColumns(type, table.headers, existing.warehouses ?? [MAIN_WAREHOUSE], currency);
   const business = {currency, defaultTaxRateBp: 0};
   return planImport(table, mapping, {business, existing, createId: randomUUID, ...options}, options.onChunk);
 }

@@ -24,7 +24,7 @@ import {Column} from '../../components/Stack';
 import {imports} from '../../constants/strings/imports';
 import {toListState} from '../../hooks/useLists';
 import {useAssignedWarehouses} from '../../hooks/useLookups';
-import {assignColumn, findMappingProblem, type ImportDraft} from './importDraft';
+import {assignColumn, getMappingErrorMessage, type ImportDraft} from './importDraft';
 import type {StepProps} from './useImportFlow';
 
 const SAMPLE_COUNT = 3;
@@ -74,12 +74,17 @@ export function ColumnsStep({header, flow, draft}: StepProps & {draft: ImportDra
   const {source, sheets, table, mapping} = draft;
   const choices = listColumnChoices(table.type, useAssignedWarehouses() ?? []);
   const [editedColumn, setEditedColumn] = useState<FileColumn | null>(null);
-  const problem = findMappingProblem(draft);
+  const errorMessage = getMappingErrorMessage(draft);
 
   const findChoice = ({index}: FileColumn): Choice<ImportColumn | null> | undefined =>
     choices.find(({value}) => isEqual(value, mapping[index]));
 
   function getBadge(column: FileColumn): BadgeProps {
+    const mappedColumn = mapping[column.index];
+    if (mappedColumn?.isAmbiguous) {
+      const likelyField = listImportFields(table.type).find(({field}) => field === mappedColumn.field);
+      return {label: `${likelyField?.headers[0]}?`, tone: 'warning'};
+    }
     const choice = findChoice(column);
     return choice
       ? {label: choice.label, tone: choice.value ? 'success' : 'neutral'}
@@ -96,7 +101,7 @@ export function ColumnsStep({header, flow, draft}: StepProps & {draft: ImportDra
           <Button
             isFlexible
             label={imports.preview}
-            isDisabled={problem !== null}
+            isDisabled={errorMessage !== null}
             onPress={() => flow.preview(draft)}
           />
         </ActionBar>
@@ -132,7 +137,7 @@ export function ColumnsStep({header, flow, draft}: StepProps & {draft: ImportDra
           )
         }
       />
-      {problem !== null && <Notice isBanner tone="warning" message={problem} />}
+      {errorMessage !== null && <Notice isBanner tone="warning" message={errorMessage} />}
       <DataList<FileColumn>
         list={toListState(listFileColumns(table))}
         empty={{icon: 'table-column', title: imports.noColumns}}
@@ -155,7 +160,7 @@ export function ColumnsStep({header, flow, draft}: StepProps & {draft: ImportDra
         <PickerDialog
           title={imports.columnQuestion(editedColumn.name)}
           choices={choices}
-          value={findChoice(editedColumn)?.value ?? null}
+          value={findChoice(editedColumn)?.value ?? mapping[editedColumn.index] ?? null}
           onChange={column =>
             flow.setStep({
               name: 'columns',

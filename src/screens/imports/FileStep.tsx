@@ -71,12 +71,12 @@ function TypeOption({
 
 interface FileStepProps extends StepProps {
   /** Why the last file was refused. */
-  problem: string | undefined;
+  errorMessage: string | undefined;
   target: ImportTarget;
   onChangeTarget(target: ImportTarget): void;
 }
 
-export function FileStep({header, flow, problem, target, onChangeTarget}: FileStepProps): ReactElement {
+export function FileStep({header, flow, errorMessage, target, onChangeTarget}: FileStepProps): ReactElement {
   const {navigate} = useNavigation();
   const {files} = useServices();
   const isOffline = useIsOffline();
@@ -118,7 +118,7 @@ export function FileStep({header, flow, problem, target, onChangeTarget}: FileSt
           <Button isFlexible icon="file-import-outline" label={imports.chooseFile} onPress={pickFile} />
         </ActionBar>
       }>
-      {problem !== undefined && <Notice isBanner tone="error" message={problem} />}
+      {errorMessage !== undefined && <Notice isBanner tone="error" message={errorMessage} />}
       {isOffline && <Notice isBanner tone="warning" icon="cloud-off-outline" message={imports.offline} />}
       <ScrollContent>
         <AppText role="heading" size="title" weight="medium">

@@ -32,7 +32,15 @@ export function ImportSheet({route}: SheetScreenProps<'Import'>): ReactElement {
   }
   switch (step.name) {
     case 'file':
-      return <FileStep header={header} flow={flow} problem={step.problem} target={target} onChangeTarget={setTarget} />;
+      return (
+        <FileStep
+          header={header}
+          flow={flow}
+          errorMessage={step.errorMessage}
+          target={target}
+          onChangeTarget={setTarget}
+        />
+      );
     case 'columns':
       return <ColumnsStep header={header} flow={flow} draft={step.draft} />;
     case 'preview':

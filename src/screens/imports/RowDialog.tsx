@@ -13,7 +13,7 @@ export function getIssueTone({status}: PlannedRow): Tone {
   return status === 'error' ? 'error' : status === 'skipped' ? 'neutral' : 'warning';
 }
 
-/** One row's problems in full, above its cells as the file has them. */
+/** One row's issues in full, above its cells as the file has them. */
 export function RowDialog({
   row,
   headers,

@@ -3,12 +3,12 @@ import {utils, write} from 'xlsx';
 import {MAIN_WAREHOUSE, planFile} from '../../../test/support/importFixtures';
 import {Formatter} from '../../format/Formatter';
 import {describeRow} from './describeRow';
-import {assignColumn, findMappingProblem, readDraft} from './importDraft';
+import {assignColumn, getMappingErrorMessage, readDraft} from './importDraft';
 
 const format = new Formatter('USD', 'UTC', 'en-US');
 
 function readText(type, text) {
-  return readDraft({type, file: {name: 'file.csv', bytes: new TextEncoder().encode(text)}}, [MAIN_WAREHOUSE]);
+  return readDraft({type, file: {name: 'file.csv', bytes: new TextEncoder().encode(text)}}, [MAIN_WAREHOUSE], 'USD');
 }
 
 async function describeFirstRow(type, text, options) {
@@ -26,7 +26,7 @@ test('each warehouse keeps its own stock column', () => {
 });
 
 test('an incomplete mapping names the missing column', () => {
-  expect(findMappingProblem(readText('prices', 'SKU,Preis\nA,1'))).toContain('“Price”');
+  expect(getMappingErrorMessage(readText('prices', 'SKU,Preis\nA,1'))).toContain('“Price”');
 });
 
 test('reads the chosen sheet instead of the likeliest one', () => {
@@ -39,7 +39,7 @@ test('reads the chosen sheet instead of the likeliest one', () => {
   );
   utils.book_append_sheet(workbook, utils.aoa_to_sheet([['SKU'], ['B']]), 'Old');
   const file = {name: 'file.xlsx', bytes: write(workbook, {type: 'buffer'})};
-  expect(readDraft({type: 'products', file, sheetName: 'Old'}, []).table.rows[0].cells).toEqual(['B']);
+  expect(readDraft({type: 'products', file, sheetName: 'Old'}, [], 'USD').table.rows[0].cells).toEqual(['B']);
 });
 
 test('describes a product with the values that were parsed', async () => {

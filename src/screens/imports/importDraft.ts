@@ -43,7 +43,7 @@ export interface ImportDraft extends Pick<ImportOptions, 'generateSkus' | 'decim
 }
 
 /** Parses the whole file synchronously. `warehouses` has the default first. Throws `ImportFileError`. */
-export function readDraft(source: ImportSource, warehouses: readonly Warehouse[]): ImportDraft {
+export function readDraft(source: ImportSource, warehouses: readonly Warehouse[], currency: string): ImportDraft {
   const {type, file, separator, sheetName} = source;
   const sheets = readImportFile(file, separator);
   const table = findImportTable(
@@ -54,7 +54,7 @@ export function readDraft(source: ImportSource, warehouses: readonly Warehouse[]
     source,
     sheets: sheets.map(({name, isDelimited}) => ({name, isDelimited})),
     table,
-    mapping: matchColumns(type, table.headers, warehouses),
+    mapping: matchColumns(type, table.headers, warehouses, currency),
   };
 }
 
@@ -64,7 +64,7 @@ export function assignColumn(mapping: ColumnMapping, columnIndex: number, column
 }
 
 /** Returns why the mapping cannot be previewed, in the user's words, or null. */
-export function findMappingProblem({table, mapping}: ImportDraft): string | null {
+export function getMappingErrorMessage({table, mapping}: ImportDraft): string | null {
   try {
     checkColumns(table.type, table.headers, mapping);
     return null;

@@ -8,6 +8,7 @@ import {listProductExportColumns} from '../inventory/productExport';
 import {SUPPLIER_TABLE} from '../purchases/suppliers/supplierExport';
 
 const UNCHANGED = {status: 'unchanged', changedFields: [], issues: []};
+const PRODUCT_TABLE = {title: 'Products', columns: listProductExportColumns(true)};
 
 /** Exports `rows` as the list's menu does, and returns the planned rows of importing that file. */
 async function importExportedRows(type, table, rows, {existing, currency = 'USD'}) {
@@ -73,11 +74,27 @@ test.each(['USD', 'JPY', 'KWD'])('an exported product list in %s imports back un
       ...stock,
     })),
   };
-  const table = {title: 'Products', columns: listProductExportColumns(true)};
 
-  const rows = await importExportedRows('products', table, productRows, {existing, currency});
+  const rows = await importExportedRows('products', PRODUCT_TABLE, productRows, {existing, currency});
 
   expect(rows).toMatchObject(productRows.map(() => UNCHANGED));
+});
+
+test('an exported product list keeps an average cost that changed after the export', async () => {
+  const [row] = productRows;
+  const existing = {products: [row.product], productCosts: [{id: row.product.id, avgCost: 600}]};
+  const editedRow = {...row, product: {...row.product, salePrice: 1500}};
+
+  const [{changedFields, line}] = await importExportedRows('products', PRODUCT_TABLE, [editedRow], {existing});
+
+  expect(changedFields).toEqual(['salePrice']);
+  expect(line.payload.avgCost).toBeUndefined();
+});
+
+test('an exported product list brings its costs into an empty business', async () => {
+  const rows = await importExportedRows('products', PRODUCT_TABLE, productRows, {existing: {}});
+
+  expect(rows).toMatchObject(productRows.map(({avgCost}) => ({status: 'create', line: {payload: {avgCost}}})));
 });
 
 test('an exported customer list, with namesakes, imports back unchanged', async () => {

@@ -20,7 +20,7 @@ const YIELD_INTERVAL_MS = 50;
 class CancellationError extends Error {}
 
 export type ImportStep =
-  | {name: 'file'; problem?: string}
+  | {name: 'file'; errorMessage?: string}
   | {name: 'columns'; draft: ImportDraft}
   | {name: 'preview' | 'result'; draft: ImportDraft; plan: ImportPlan};
 
@@ -76,7 +76,7 @@ export function useImportFlow(): ImportFlow {
       setStep(await perform());
     } catch (error) {
       if (error instanceof ImportFileError && step.name === 'file') {
-        setStep({name: 'file', problem: error.message});
+        setStep({name: 'file', errorMessage: error.message});
       } else if (error instanceof ImportFileError) {
         showToast(error.message);
       } else if (!(error instanceof CancellationError)) {
@@ -93,13 +93,16 @@ export function useImportFlow(): ImportFlow {
       await runTask({name: 'reading'}, async () => {
         checkImportFileSize(pickedFile.sizeBytes ?? 0);
         const file = {name: pickedFile.name, bytes: await pickedFile.readBytes()};
-        return {name: 'columns', draft: readDraft({...target, file}, warehouses)};
+        return {name: 'columns', draft: readDraft({...target, file}, warehouses, session.business.currency)};
       });
     }
   });
 
   const rereadFile = useAction(imports.readAction, (source: ImportSource) =>
-    runTask({name: 'reading'}, async () => ({name: 'columns', draft: readDraft(source, warehouses)})),
+    runTask({name: 'reading'}, async () => ({
+      name: 'columns',
+      draft: readDraft(source, warehouses, session.business.currency),
+    })),
   );
 
   const previewImport = useAction(imports.previewAction, (draft: ImportDraft) =>

@@ -8,7 +8,7 @@ import type {ExportColumn} from '../../documents/tableExport';
 const HEADERS = IMPORT_HEADERS.products;
 
 const COST_COLUMNS: ExportColumn<ProductStock>[] = [
-  {header: HEADERS.avgCost, isSpreadsheetOnly: true, type: 'money', getValue: ({avgCost}) => avgCost},
+  {header: HEADERS.openingCost, isSpreadsheetOnly: true, type: 'money', getValue: ({avgCost}) => avgCost},
   {header: inventory.stockValue, type: 'money', getValue: ({stockValue}) => stockValue},
 ];
 

@@ -1,13 +1,16 @@
-import {groupBy, memoize} from 'es-toolkit';
+import {groupBy} from 'es-toolkit';
 
-import {foldText} from '../search';
 import {ImportFileError} from './errors';
 import {listImportFields, type ImportField, type ImportType} from './fields';
+import {matchHeader, normalizeHeader, type HeaderMatch} from './headers';
+import {CONTACT_DETAIL_FIELDS, isNeutralQualifier, isShopHeader, UNIT_AMOUNT_FIELDS} from './qualifiers';
 
 export interface ImportColumn {
   field: ImportField;
   /** For `openingQty`: the warehouse that receives the stock. Absent until one is chosen. */
   warehouseId?: string;
+  /** The header may mean something other than `field`, as `Cost (case)` does, so the user must choose. */
+  isAmbiguous?: true;
 }
 
 /** What each column of a table holds, by column index. A null column is not imported. */
@@ -18,17 +21,14 @@ interface NamedRecord {
   name: string;
 }
 
-interface HeaderMatch {
-  field: ImportField;
-  /** The index of the alias; lower is preferred. */
-  rank: number;
-  /** The shop, warehouse, currency or unit after the alias, as in `Price [Main Street]`. */
-  qualifier: string | null;
+interface ColumnMatch extends HeaderMatch {
+  columnIndex: number;
+  /**
+   * A `plain` column holds the field. An `alternative` holds one of several values, such as one
+   * shop's stock or the work phone. An `ambiguous` one may hold something else.
+   */
+  kind: 'plain' | 'alternative' | 'ambiguous';
 }
-
-const QUALIFIED_HEADER = /^([^[(]+)[[(](.+)[\])]\W*$/;
-/** Square puts the shop's name after the header without brackets. */
-const SQUARE_STOCK_HEADER = /^(current[\s_]*quantity)[\s_]+(.+)$/i;
 
 /** One of these fields must be mapped, from each group. */
 const REQUIRED_FIELDS: Record<ImportType, ImportField[][]> = {
@@ -38,31 +38,6 @@ const REQUIRED_FIELDS: Record<ImportType, ImportField[][]> = {
   prices: [['sku'], ['unitPrice']],
 };
 
-/** `?` and `%` are kept: WooCommerce's "In stock?" is no quantity, and "Tax" is no rate. */
-function normalizeHeader(header: string): string {
-  return foldText(header).replace(/[^\p{L}\p{N}\p{M}?%]/gu, '');
-}
-
-const getAliasIndex = memoize(
-  (type: ImportType) =>
-    new Map(
-      listImportFields(type).flatMap(({field, headers}) =>
-        headers.map((header, rank) => [normalizeHeader(header), {field, rank}] as const),
-      ),
-    ),
-);
-
-export function matchHeader(type: ImportType, header: string): HeaderMatch | null {
-  const aliasIndex = getAliasIndex(type);
-  const exactMatch = aliasIndex.get(normalizeHeader(header));
-  if (exactMatch) {
-    return {...exactMatch, qualifier: null};
-  }
-  const [, alias = '', qualifier = ''] = QUALIFIED_HEADER.exec(header) ?? SQUARE_STOCK_HEADER.exec(header) ?? [];
-  const qualifiedMatch = aliasIndex.get(normalizeHeader(alias));
-  return qualifiedMatch ? {...qualifiedMatch, qualifier} : null;
-}
-
 /** Returns the records with exactly that name, or else those that differ only in case, accents and punctuation. */
 export function listByName<Named extends {name: string}>(records: readonly Named[], name: string): Named[] {
   const exactMatches = records.filter(record => record.name === name);
@@ -71,40 +46,90 @@ export function listByName<Named extends {name: string}>(records: readonly Named
     : records.filter(record => normalizeHeader(record.name) === normalizeHeader(name));
 }
 
-/** Returns the best of one field's matches. Equal headers are all kept, so that `checkColumns` asks for a choice. */
-function selectMatches<Match extends HeaderMatch>(matches: Match[]): Match[] {
-  const bestRank = Math.min(...matches.map(match => match.rank));
-  const bestMatches = matches.filter(match => match.rank === bestRank);
-  const plainMatches = bestMatches.filter(match => match.qualifier === null);
-  return plainMatches.length > 0 ? plainMatches : bestMatches.slice(0, 1);
+function listColumnMatches(
+  type: ImportType,
+  headers: readonly string[],
+  warehouses: readonly NamedRecord[],
+  currency: string | undefined,
+): ColumnMatch[] {
+  const matches = headers.flatMap((header, columnIndex) => {
+    const match = matchHeader(type, header);
+    return match ? [{...match, header, columnIndex}] : [];
+  });
+  const fields = new Set(matches.map(match => match.field));
+
+  function getKind({field, qualifier}: HeaderMatch, header: string): ColumnMatch['kind'] {
+    if (qualifier === null) {
+      return 'plain';
+    }
+    const namesShop = listByName(warehouses, qualifier).length > 0 || isShopHeader(header, fields.has('handle'));
+    if (namesShop || CONTACT_DETAIL_FIELDS.includes(field)) {
+      return 'alternative';
+    }
+    return isNeutralQualifier(type, field, qualifier, currency) ? 'plain' : 'ambiguous';
+  }
+
+  // Beside an average cost, an alias such as "Purchase cost" is another figure and must not replace it.
+  return matches
+    .filter(({field, rank}) => !(field === 'avgCost' && rank > 0 && fields.has('openingCost')))
+    .map(match => ({...match, kind: getKind(match, match.header)}));
+}
+
+/** Returns the matches of one field to map. Equal and ambiguous ones are kept, so that `checkColumns` asks for a choice. */
+function selectMatches(matches: ColumnMatch[]): ColumnMatch[] {
+  // A plain stock column beside columns per warehouse is their total.
+  if (matches.some(({field, kind}) => field === 'openingQty' && kind === 'alternative')) {
+    return matches.filter(({kind}) => kind !== 'plain');
+  }
+  const knownMatches = matches.filter(({kind}) => kind !== 'ambiguous');
+  const bestRank = Math.min(...knownMatches.map(({rank}) => rank));
+  const bestMatches = knownMatches.filter(({rank}) => rank === bestRank);
+  const plainMatches = bestMatches.filter(({kind}) => kind === 'plain');
+  // `checkColumns` accepts several stock columns, whose quantities would be summed.
+  if (plainMatches.length > 1 && plainMatches[0]?.field === 'openingQty') {
+    return plainMatches.map(match => ({...match, kind: 'ambiguous'}));
+  }
+  const ambiguousMatches = matches.filter(({rank}) => rank < bestRank);
+  return [...(plainMatches.length > 0 ? plainMatches : bestMatches.slice(0, 1)), ...ambiguousMatches];
 }
 
 /**
  * Proposes a mapping from the headers. A stock column goes to the warehouse that it names, or to
- * `warehouses[0]` when it is the only stock column or that is the only warehouse.
+ * `warehouses[0]` when it is the only stock column or that is the only warehouse. `currency` is the
+ * business's, which a header may name, as in `Price (USD)`.
  */
 export function matchColumns(
   type: ImportType,
   headers: readonly string[],
   warehouses: readonly NamedRecord[],
+  currency?: string,
 ): ColumnMapping {
-  const matches = headers.flatMap((header, columnIndex) => {
-    const match = matchHeader(type, header);
-    return match ? [{...match, columnIndex}] : [];
-  });
+  const matches = listColumnMatches(type, headers, warehouses, currency);
   const mapping: ColumnMapping = headers.map(() => null);
   for (const fieldMatches of Object.values(groupBy(matches, match => match.field))) {
-    // A plain stock column beside columns per warehouse is their total.
-    const warehouseMatches = fieldMatches.filter(match => match.field === 'openingQty' && match.qualifier !== null);
-    const selectedMatches = warehouseMatches.length > 0 ? warehouseMatches : selectMatches(fieldMatches);
-    const defaultWarehouse = selectedMatches.length === 1 || warehouses.length === 1 ? warehouses[0] : undefined;
-    for (const {field, qualifier, columnIndex} of selectedMatches) {
-      const namedWarehouses = qualifier ? listByName(warehouses, qualifier) : [];
-      const warehouse = namedWarehouses.length > 1 ? undefined : (namedWarehouses[0] ?? defaultWarehouse);
-      mapping[columnIndex] = field === 'openingQty' ? {field, warehouseId: warehouse?.id} : {field};
+    const selectedMatches = selectMatches(fieldMatches);
+    const knownCount = selectedMatches.filter(({kind}) => kind !== 'ambiguous').length;
+    const defaultWarehouse = knownCount === 1 || warehouses.length === 1 ? warehouses[0] : undefined;
+    for (const {field, qualifier, columnIndex, kind} of selectedMatches) {
+      if (kind === 'ambiguous') {
+        mapping[columnIndex] = {field, isAmbiguous: true};
+      } else if (field === 'openingQty') {
+        const namedWarehouses = qualifier ? listByName(warehouses, qualifier) : [];
+        const warehouse = namedWarehouses.length > 1 ? undefined : (namedWarehouses[0] ?? defaultWarehouse);
+        mapping[columnIndex] = {field, warehouseId: warehouse?.id};
+      } else {
+        mapping[columnIndex] = {field};
+      }
     }
   }
   return mapping;
+}
+
+function createAmbiguousColumnError(header: string | undefined, field: ImportField): ImportFileError {
+  const note = UNIT_AMOUNT_FIELDS.includes(field)
+    ? ' Prices and costs are for one unit, in your currency and without tax.'
+    : '';
+  return new ImportFileError('ambiguousColumn', `Choose what column “${header}” holds, or leave it out.${note}`);
 }
 
 /** Throws an `ImportFileError` unless `mapping` is complete and unambiguous. */
@@ -117,6 +142,11 @@ export function checkColumns(type: ImportType, headers: readonly string[], mappi
       const foundHeaders = headers.slice(0, 10).join(' | ').slice(0, 200);
       throw new ImportFileError('missingColumn', `No column is ${expectedHeaders}. The headers are: ${foundHeaders}`);
     }
+  }
+  const ambiguousIndex = mapping.findIndex(column => column?.isAmbiguous);
+  const ambiguousColumn = mapping[ambiguousIndex];
+  if (ambiguousColumn) {
+    throw createAmbiguousColumnError(headers[ambiguousIndex], ambiguousColumn.field);
   }
   mapping.forEach((column, columnIndex) => {
     const header = headers[columnIndex];

@@ -1,4 +1,4 @@
-/** A problem with the whole file or its column mapping. `message` is shown to the user. */
+/** An error in the whole file or its column mapping. `message` is shown to the user. */
 export class ImportFileError extends Error {
   constructor(
     readonly code:
@@ -9,6 +9,7 @@ export class ImportFileError extends Error {
       | 'unclosedQuote'
       | 'missingColumn'
       | 'duplicateColumn'
+      | 'ambiguousColumn'
       | 'warehouseRequired'
       | 'priceListRequired',
     message: string,
@@ -22,6 +23,7 @@ export type ImportIssueCode =
   | 'unreadableText'
   | 'formulaError'
   | 'scientificNotation'
+  | 'unexpectedDate'
   | 'invalidValue'
   | 'ambiguousNumber'
   | 'ambiguousDate'
@@ -38,6 +40,7 @@ export type ImportIssueCode =
   | 'notARecord'
   | 'rounded'
   | 'stockIgnored'
+  | 'costIgnored'
   | 'balanceIgnored';
 
 /** Why a row failed or was skipped, or a warning about a row that is imported. */

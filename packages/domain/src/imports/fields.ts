@@ -41,8 +41,10 @@ const FIELDS = {
     // WooCommerce's "Sale price" is a promotion, so "Regular price" ranks above it.
     salePrice: ['Price', 'Regular price', 'Variant price', 'Unit price', 'Selling price', 'Sell price', 'Retail price',
       'Sales price', 'Sale price', 'Default price', 'List price'],
-    avgCost: ['Cost', 'Average cost', 'Avg cost', 'Unit cost', 'Default unit cost', 'Cost price', 'Cost per item',
-      'Purchase price', 'Purchase cost'],
+    avgCost: ['Cost', 'Unit cost', 'Default unit cost', 'Cost price', 'Cost per item', 'Purchase price',
+      'Purchase cost'],
+    // A snapshot that receipts make stale, so it applies only to a product without a cost.
+    openingCost: ['Average cost', 'Avg cost'],
     taxRateBp: ['Tax rate', 'Tax %', 'Tax rate %', 'VAT rate', 'VAT %', 'GST rate', 'GST %'],
     reorderLevel: ['Reorder level', 'Reorder point', 'Low stock', 'Low stock amount', 'Minimum stock', 'Min stock'],
     openingQty: ['Opening stock', 'Opening qty', 'Opening quantity', 'On hand', 'Stock on hand', 'Quantity on hand',
@@ -91,6 +93,7 @@ export const IMPORT_HEADERS = mapValues(FIELDS, fields =>
 export const NUMERIC_FIELDS: readonly ImportField[] = [
   'salePrice',
   'avgCost',
+  'openingCost',
   'taxRateBp',
   'reorderLevel',
   'openingQty',

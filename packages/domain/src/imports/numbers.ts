@@ -63,7 +63,7 @@ export function inferDecimalSeparator(cell: ImportCell | undefined): DecimalSepa
 }
 
 function parseNumber(cell: ImportCell, {currency, decimalSeparator}: NumberFormat): Big {
-  if (typeof cell === 'object' && Number.isFinite(cell.value)) {
+  if (typeof cell === 'object' && typeof cell.value === 'number' && Number.isFinite(cell.value)) {
     return new Big(cell.value.toPrecision(SPREADSHEET_PRECISION));
   }
   rejectScientificNotation(getCellText(cell));

@@ -61,6 +61,20 @@ test.each([
   expect(listStatuses(await planCustomers(['Name,Phone,Email', line], [ANN]))).toEqual([status]);
 });
 
+test.each([
+  ['another phone number and an account code', 'C2,Ann Lee,0202,'],
+  ['another phone number and a balance', ',Ann Lee,0202,50.00'],
+  ['an account code and another balance', 'C2,Ann Lee,,50.00'],
+])('a known name with %s is an error', async (_, line) => {
+  const {rows} = await planCustomers(['Code,Name,Phone,Balance', line], [ANN]);
+  expect(rows).toMatchObject([{status: 'error', issues: [{code: 'ambiguousRecord'}]}]);
+});
+
+test('a known name and phone number with an account code is the same customer', async () => {
+  const plan = await planCustomers(['Code,Name,Phone,Balance', 'C1,Ann Lee,0101,50.00'], [ANN]);
+  expect(listStatuses(plan)).toEqual(['unchanged']);
+});
+
 test('a second row with the same name and another phone number is another customer', async () => {
   const plan = await planCustomers(['Name,Phone', 'Ann Lee,0101', 'Ann Lee,0202'], [ANN]);
   expect(listStatuses(plan)).toEqual(['unchanged', 'create']);

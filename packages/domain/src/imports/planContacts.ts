@@ -33,7 +33,7 @@ export function createCustomerPlanner(options: ImportOptions): RowPlanner {
       parseMoneyCell(cell, format, {min: -MAX_TOTAL, max: MAX_TOTAL}),
     );
     const dueDate = row.read('dueDate', cell => parseDateCell(cell, row.layout.dateOrder));
-    const {id, current} = matchContact(row, values);
+    const {id, current} = matchContact(row, values, amount);
     const payload = {...values, id, version: current?.version ?? 0};
     if (!row.validate(OPERATIONS.saveCustomer.schema, payload)) {
       return failRow(row);

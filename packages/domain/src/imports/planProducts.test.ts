@@ -46,6 +46,16 @@ describe('an existing product', () => {
     expect(plan).toMatchObject({rows: [{issues: [{code: 'stockIgnored'}]}], totals: {openingQty: 0}});
   });
 
+  test('takes an average cost when it has no cost', async () => {
+    const plan = await planProducts(['SKU,Average cost', 'OIL-1,5'], {existing: {products: [OIL]}});
+    expect(plan.rows).toMatchObject([{changedFields: ['avgCost'], line: {payload: {avgCost: 500}}}]);
+  });
+
+  test('has its cost replaced by a Cost column', async () => {
+    const plan = await planProducts(['SKU,Average cost,Cost', 'OIL-1,6,7']);
+    expect(listPayloads(plan)).toMatchObject([{avgCost: 700}]);
+  });
+
   test('keeps its pack’s barcode from a new product', async () => {
     const {rows} = await planProducts(['SKU,Name,Price,Barcode', 'B,Rice,1,05000000000012']);
     expect(rows).toMatchObject([{status: 'error', issues: [{code: 'duplicateBarcode'}]}]);
@@ -74,7 +84,7 @@ describe('new products', () => {
   });
 
   test('need a warehouse for each of several stock columns', async () => {
-    const plan = planProducts(['SKU,In stock [Main],In stock [Airport]', 'A,1,2']);
+    const plan = planProducts(['Handle,SKU,In stock [Main],In stock [Airport]', 'a,A,1,2']);
     await expect(plan).rejects.toMatchObject({code: 'warehouseRequired'});
   });
 });

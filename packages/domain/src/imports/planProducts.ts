@@ -6,11 +6,13 @@ import type {Product} from '../inventory/records';
 import {getStockLevelId} from '../inventory/stock';
 import {mergeFields} from '../mergeFields';
 import {OPERATIONS} from '../operations';
+import {IMPORT_HEADERS} from './fields';
 import {acceptRow, DuplicateRowIndex, failRow, skipRow, type ImportOptions, type RowPlanner} from './planning';
 import {
   buildOpeningStock,
   generateSku,
   getProductSkipReason,
+  readCost,
   readProductValues,
   readStockCells,
   type StockCell,
@@ -63,6 +65,18 @@ function collectNamedSkus(layout: TableLayout): Set<string> {
   return new Set(rows.filter(row => row.getText('name')).map(row => normalizeSku(row.getText('sku'))));
 }
 
+/** Returns `openingCost` for a product without a cost. Any other keeps `currentCost`, with a warning if they differ. */
+function resolveOpeningCost(row: RowReader, openingCost: number | undefined, currentCost: number): number | undefined {
+  if (currentCost === 0) {
+    return openingCost;
+  }
+  if (openingCost !== undefined && openingCost !== currentCost) {
+    const message = `The product has a cost, so it stays as it is. Use a “${IMPORT_HEADERS.products.avgCost}” column to replace it.`;
+    row.addWarning('costIgnored', 'openingCost', message);
+  }
+  return undefined;
+}
+
 export function createProductPlanner({business, existing, createId, generateSkus}: ImportOptions): RowPlanner {
   const productsBySku = new Map(existing.products?.map(product => [normalizeSku(product.sku), product]));
   const avgCostsById = new Map(existing.productCosts?.map(cost => [cost.id, cost.avgCost]));
@@ -107,13 +121,14 @@ export function createProductPlanner({business, existing, createId, generateSkus
     }
     const values = readProductValues(row);
     values.category &&= resolveCategory(values.category);
+    const openingCost = readCost(row, 'openingCost');
     const stockCells = readStockCells(row, existing);
     const sku = readSku(row, values.name);
     if (!sku || row.errors.length > 0) {
       return failRow(row);
     }
     const skuKey = normalizeSku(sku);
-    const duplicateOutcome = duplicateRows.check(skuKey, row, {values, stockCells});
+    const duplicateOutcome = duplicateRows.check(skuKey, row, {values, openingCost, stockCells});
     if (duplicateOutcome) {
       return duplicateOutcome;
     }
@@ -137,6 +152,7 @@ export function createProductPlanner({business, existing, createId, generateSkus
       row.requireValue('salePrice', 'A new product needs a price.');
     }
     const currentValues = current && {...current, avgCost: avgCostsById.get(current.id) ?? 0};
+    const avgCost = values.avgCost ?? resolveOpeningCost(row, openingCost, currentValues?.avgCost ?? 0);
     const fields = mergeFields(defaults, current, values);
     const payload = {
       id: current?.id ?? createId(),
@@ -151,7 +167,7 @@ export function createProductPlanner({business, existing, createId, generateSkus
       barcode: values.barcode,
       category: values.category,
       // A receipt changes the average cost without raising `version`, so an unchanged one is not sent.
-      avgCost: values.avgCost === currentValues?.avgCost ? undefined : values.avgCost,
+      avgCost: avgCost === currentValues?.avgCost ? undefined : avgCost,
       tracksStock: values.tracksStock,
       openingStock:
         !current && stockCells.length > 0 ? buildOpeningStock(row, stockCells, fields.tracksStock) : undefined,
@@ -160,10 +176,10 @@ export function createProductPlanner({business, existing, createId, generateSkus
       return failRow(row);
     }
 
-    duplicateRows.add(skuKey, row, {values, stockCells});
+    duplicateRows.add(skuKey, row, {values, openingCost, stockCells});
     if (barcodeKey) {
       ownersByBarcode.set(barcodeKey, {skuKey, name: `${fields.name} in row ${row.rowNumber}`});
     }
-    return acceptRow(row, {op: 'saveProduct', payload}, values, currentValues);
+    return acceptRow(row, {op: 'saveProduct', payload}, {...values, avgCost}, currentValues);
   };
 }

@@ -61,8 +61,12 @@ function parsePriceCell(cell: ImportCell, format: NumberFormat): number {
   return parseMoneyCell(cell, format, {max: MAX_UNIT_PRICE});
 }
 
+export function readCost(row: RowReader, field: 'avgCost' | 'openingCost'): number | undefined {
+  const onRound = (): void => row.addWarning('rounded', field, `${row.quote(field)} is rounded.`);
+  return row.read(field, (cell, format) => parseMoneyCell(cell, format, {max: MAX_UNIT_PRICE, onRound}));
+}
+
 export function readProductValues(row: RowReader): ProductValues {
-  const onRound = (): void => row.addWarning('rounded', 'avgCost', `${row.quote('avgCost')} is rounded.`);
   const isDiscontinued = row.read('discontinued', parseBooleanCell);
   return {
     name: readName(row),
@@ -70,7 +74,7 @@ export function readProductValues(row: RowReader): ProductValues {
     category: row.read('category', parseTextCell),
     unit: row.read('unit', parseTextCell),
     salePrice: row.read('salePrice', parsePriceCell),
-    avgCost: row.read('avgCost', (cell, format) => parseMoneyCell(cell, format, {max: MAX_UNIT_PRICE, onRound})),
+    avgCost: readCost(row, 'avgCost'),
     taxRateBp: row.read('taxRateBp', parsePercentCell),
     reorderLevel: row.read('reorderLevel', parseQtyCell),
     tracksStock: row.read('tracksStock', parseBooleanCell),

@@ -7,6 +7,10 @@ import {MAX_IMPORT_BYTES, MAX_IMPORT_ROWS, readImportFile} from './readFile';
 import {createFailedRowsFile, createTemplateFile} from './writeFiles';
 
 const EXPECTED_PRODUCT = {sku: '007', name: 'Crème น้ำ', salePrice: 123450};
+const DATE_SKU_ROWS = [
+  ['SKU', 'Name', 'Price'],
+  [{t: 'n', v: 45000, z: 'm-d'}, 'Bolt', 1],
+];
 
 function writeWorkbook(bookType, ...sheets) {
   const workbook = utils.book_new();
@@ -42,6 +46,21 @@ describe('a file as people save it', () => {
 
   test('13,75 in a semicolon-separated file is 13.75', async () => {
     expect(listPayloads(await planFile('products', 'SKU;Name;Price\nA;Oil;13,75'))).toMatchObject([{salePrice: 1375}]);
+  });
+
+  test.each(['Cola, 0,5 l', 'Cola, 0,5 l, Glas, rot'])('semicolons separate a row with the name %j', async name => {
+    const plan = await planFile('products', `SKU;Name;Price\nA;${name};13,75`);
+    expect(listPayloads(plan)).toMatchObject([{name, salePrice: 1375}]);
+  });
+
+  test('under unknown headers, the separator is the one that splits the most rows', () => {
+    const bytes = Buffer.from('Artikel;Bezeichnung;Preis\nA;Cola, 0,5 l, Glas, rot;13,75');
+    expect(readImportFile({name: 'a.csv', bytes})[0].rows[1]).toEqual(['A', 'Cola, 0,5 l, Glas, rot', '13,75']);
+  });
+
+  test.each(['xlsx', 'xls'])('a SKU that %s stores as a date is an error that names the cause', async bookType => {
+    const {rows} = await planFile('products', writeWorkbook(bookType, DATE_SKU_ROWS), {fileName: `a.${bookType}`});
+    expect(describeImportIssues(rows[0].rowNumber, rows[0].issues)).toMatch(/Row 2.*SKU.*stored as a date/);
   });
 
   test.each(['', '\ufeff'])('a first column Barcode keeps its leading zeros (prefix %j)', async prefix => {
@@ -123,6 +142,13 @@ describe('written files', () => {
       'base64',
     );
     expect(listStatuses(await planFile('products', bytes, {fileName: 'failed.xlsx'}))).toEqual(['error']);
+  });
+
+  test('a date cell stays a date in the failed rows', async () => {
+    const plan = await planFile('products', writeWorkbook('xlsx', DATE_SKU_ROWS), {fileName: 'a.xlsx'});
+    const bytes = Buffer.from(createFailedRowsFile(plan), 'base64');
+    const {rows} = await planFile('products', bytes, {fileName: 'failed.xlsx'});
+    expect(rows[0].issues).toMatchObject([{code: 'unexpectedDate', message: expect.stringContaining('2023-03-15')}]);
   });
 
   test.each(['products', 'customers', 'suppliers', 'prices'])('every header of the %s template is matched', type => {

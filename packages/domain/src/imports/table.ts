@@ -1,8 +1,8 @@
 import {maxBy} from 'es-toolkit';
 
-import {matchHeader} from './columns';
 import {ImportFileError} from './errors';
 import type {ImportType} from './fields';
+import {countMatchedFields, MAX_HEADER_LENGTH} from './headers';
 import {
   createRowLimitError,
   getCellText,
@@ -27,8 +27,6 @@ export interface ImportTable {
   rows: ImportRow[];
 }
 
-const MAX_HEADER_LENGTH = 200;
-
 function listHeaders(cells: readonly ImportCell[]): string[] {
   const headers = cells.map(cell => getCellText(cell).slice(0, MAX_HEADER_LENGTH));
   while (headers[headers.length - 1] === '') {
@@ -40,8 +38,7 @@ function listHeaders(cells: readonly ImportCell[]): string[] {
 /** Counts known headers. The number of filled cells breaks ties, so that unknown headers still beat a title. */
 function scoreHeaderRow(type: ImportType, cells: readonly ImportCell[]): number {
   const headers = listHeaders(cells).filter(Boolean);
-  const fields = new Set(headers.flatMap(header => matchHeader(type, header)?.field ?? []));
-  return fields.size + headers.length / (headers.length + 1);
+  return countMatchedFields(type, headers) + headers.length / (headers.length + 1);
 }
 
 /** The parser returns everything after a quote that is never closed as one cell. */

@@ -28,8 +28,17 @@ export function checkCell(cell: ImportCell): void {
   }
 }
 
-/** Removes the `="…"` and `'` with which exports keep a spreadsheet from converting a value. */
+/**
+ * Removes the `="…"` and `'` with which exports keep a spreadsheet from converting a value.
+ * Throws for a date cell, which is what a spreadsheet makes of text such as `3-15`.
+ */
 export function parseTextCell(cell: ImportCell): string {
+  if (typeof cell === 'object' && cell.value instanceof Date) {
+    throw new CellError(
+      'unexpectedDate',
+      'is stored as a date, so a spreadsheet may have changed what was typed. Format the column as Text and enter it again.',
+    );
+  }
   return getCellText(cell)
     .replace(/^="(.*)"$/, '$1')
     .replace(/^'(?=[=+\-@]|\d+$)/, '')
@@ -50,7 +59,7 @@ export function parseCodeCell(cell: ImportCell): string {
   const text = parseTextCell(cell);
   if (typeof cell === 'string') {
     rejectScientificNotation(text);
-  } else if (Math.abs(cell.value) >= MAX_EXACT_CODE) {
+  } else if (Math.abs(Number(cell.value)) >= MAX_EXACT_CODE) {
     throw new CellError(
       'scientificNotation',
       'has more digits than a spreadsheet keeps in a number. Format the column as Text and enter it again.',

@@ -6,35 +6,39 @@ import {getStockHeader, IMPORT_HEADERS, type ImportType} from './fields';
 import type {ImportPlan} from './plan';
 import type {ImportCell} from './readFile';
 
-const PROBLEM_HEADER = 'Import problem';
+const ISSUE_HEADER = 'Import problem';
 const MAX_CELL_LENGTH = 32_767;
 const COLUMN_WIDTH = 20;
 
 /** Returns a base64 XLSX file. Unlike CSV, it keeps leading zeros when opened, and its text never runs as a formula. */
-function writeWorkbook(sheetName: string, rows: (string | number)[][]): string {
-  const sheet = utils.aoa_to_sheet(rows, {dense: true});
+function writeWorkbook(sheetName: string, rows: (string | number | Date)[][]): string {
+  const sheet = utils.aoa_to_sheet(rows, {dense: true, UTC: true, dateNF: 'yyyy-mm-dd'});
   sheet['!cols'] = rows[0]?.map(() => ({wch: COLUMN_WIDTH}));
   const workbook = utils.book_new(sheet, sheetName);
   return toBase64(write(workbook, {type: 'buffer', bookType: 'xlsx', compression: true}));
 }
 
-function toCellValue(cell: ImportCell = ''): string | number {
+function toCellValue(cell: ImportCell = ''): string | number | Date {
   if (typeof cell === 'string') {
     return cell.slice(0, MAX_CELL_LENGTH);
+  }
+  // As text, the date would pass for a code when the file is imported again.
+  if (cell.value instanceof Date) {
+    return cell.value;
   }
   // A percent sign or a leading zero is part of the value.
   return /%|^0\d/.test(cell.text) ? cell.text : cell.value;
 }
 
-/** Returns a base64 XLSX file of the failed rows, each with its problem first, to fix and import again. */
+/** Returns a base64 XLSX file of the failed rows, each with its issues first, to fix and import again. */
 export function createFailedRowsFile({headers, rows}: ImportPlan): string {
   const failedRows = rows.filter(row => row.status === 'error');
   const columnCount = failedRows.reduce((count, {cells}) => Math.max(count, cells.length), headers.length);
   const columnIndexes = Array.from({length: columnCount}, (_, index) => index).filter(
-    index => headers[index] !== PROBLEM_HEADER,
+    index => headers[index] !== ISSUE_HEADER,
   );
   return writeWorkbook('Failed rows', [
-    [PROBLEM_HEADER, ...columnIndexes.map(index => headers[index] ?? '')],
+    [ISSUE_HEADER, ...columnIndexes.map(index => headers[index] ?? '')],
     ...failedRows.map(({rowNumber, cells, issues}) => [
       describeImportIssues(rowNumber, issues),
       ...columnIndexes.map(index => toCellValue(cells[index])),
