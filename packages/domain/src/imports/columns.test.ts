@@ -24,6 +24,7 @@ test.each([
   'Price (USD)',
   'Price (USD, excl. tax)',
   'Cost (each)',
+  'Cost （each）',
   'Stock (pcs)',
   'Stock (Main)',
   'Barcode (EAN)',

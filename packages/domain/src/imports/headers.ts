@@ -13,9 +13,9 @@ export interface HeaderMatch {
 
 export const MAX_HEADER_LENGTH = 200;
 
-const QUALIFIED_HEADER = /^([^[(]+)[[(](.+)[\])]\W*$/;
+const QUALIFIED_HEADER = /^([^[(（]+)[[(（](.+)[\])）]\W*$/;
 /** Square puts the shop's name after the header without brackets. */
-export const SQUARE_STOCK_HEADER = /^(current[\s_]*quantity)[\s_]+([^\s[(].*)$/i;
+export const SQUARE_STOCK_HEADER = /^(current[\s_]*quantity)[\s_]+([^\s[(（].*)$/i;
 
 /** `?` and `%` are kept: WooCommerce's "In stock?" is no quantity, and "Tax" is no rate. */
 export function normalizeHeader(header: string): string {
