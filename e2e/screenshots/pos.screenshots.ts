@@ -19,7 +19,9 @@ test('a sale', async ({app}) => {
   await app.takeScreenshot('pos-search');
   await app.page.keyboard.type('zzz');
   await app.takeScreenshot('pos-no-results');
-  await app.page.keyboard.press('Enter');
+  await app.pressButton('Clear search');
+  await expect(app.getField(/^Scan/)).toBeFocused();
+  await app.scanCode('4006381333931');
   await app.takeScreenshot('pos-unknown-code');
   await app.pressButton('Dismiss');
   await app.openCart();

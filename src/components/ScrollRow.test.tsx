@@ -15,7 +15,7 @@ test.each([
 
     fireEvent(row, 'layout', {nativeEvent: {layout: {width: 360}}});
     fireEvent(row, 'contentSizeChange', contentWidth);
-    fireEvent.scroll(row, {nativeEvent: {contentOffset: {x: offset}}});
+    fireEvent.scroll(row, {nativeEvent: {contentOffset: {x: offset}, layoutMeasurement: {width: 360}}});
 
     expect(screen.queryAllByRole('button').map(button => button.props.accessibilityLabel)).toEqual(expectedLabels);
   },

@@ -1,5 +1,5 @@
 import {useId, useImperativeHandle, useRef, useState, type ReactElement, type Ref} from 'react';
-import {ScrollView, StyleSheet, View, type ScrollViewProps} from 'react-native';
+import {ScrollView, StyleSheet, View, type NativeScrollEvent, type ScrollViewProps} from 'react-native';
 import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 
 import {common} from '../constants/strings/common';
@@ -62,6 +62,13 @@ export function ScrollRow({background, style, ref, ...scrollProps}: ScrollRowPro
     setHasRightOverflow(width > 0 && contentWidth - width - offset > OVERFLOW_TOLERANCE);
   }
 
+  function handleScroll({contentOffset, layoutMeasurement}: NativeScrollEvent): void {
+    // A row on a hidden screen has no width and reports an offset of 0, although it keeps its position.
+    if (layoutMeasurement.width > 0) {
+      updateMetrics({offset: contentOffset.x});
+    }
+  }
+
   function scrollByPage(direction: 1 | -1): void {
     const {offset, width} = metrics.current;
     scrollRef.current?.scrollTo({x: offset + direction * Math.max(width - 2 * sizes.touchTarget, width / 2)});
@@ -76,7 +83,7 @@ export function ScrollRow({background, style, ref, ...scrollProps}: ScrollRowPro
         showsHorizontalScrollIndicator={false}
         keyboardShouldPersistTaps="handled"
         scrollEventThrottle={16}
-        onScroll={({nativeEvent}) => updateMetrics({offset: nativeEvent.contentOffset.x})}
+        onScroll={({nativeEvent}) => handleScroll(nativeEvent)}
         onLayout={({nativeEvent}) => updateMetrics({width: nativeEvent.layout.width})}
         onContentSizeChange={contentWidth => updateMetrics({contentWidth})}
       />
