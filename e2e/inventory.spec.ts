@@ -121,6 +121,19 @@ test('an offline adjustment and transfer post once after a restart', async ({app
   expect(await business.listRecords('stockMovements')).toHaveLength(4);
 });
 
+test('an adjustment keeps a quantity that was typed before its product was picked', async ({app}) => {
+  await app.signIn(business.admin);
+  await app.getTab('Inventory').click();
+  await startStockAction(app, 'Adjust stock', 'Scan a product');
+  await app.getField('Quantity').fill('5');
+
+  await app.getButton(/^Product/).click();
+  await app.getRow('Olive oil').click();
+
+  await expect(app.getButton('Product: Olive oil')).toBeVisible();
+  await expect(app.getField('Quantity')).toHaveValue('5');
+});
+
 test('an unsent transfer survives a restart until it is discarded', async ({app}) => {
   await addWarehouse(business);
   await app.signIn(await business.addMember('clerk', {warehouseIds: [business.warehouseId]}));

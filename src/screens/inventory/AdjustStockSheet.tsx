@@ -79,7 +79,9 @@ export function AdjustStockSheet({route, navigation}: SheetScreenProps<'AdjustSt
   latestEntry.current = {productId: values.productId, qty: values.qty};
   const addProduct = requireTrackedStock((choice, scannedQty) => {
     const productId = choice.product.id;
-    const earlierQty = productId === latestEntry.current.productId ? latestEntry.current.qty || 0 : 0;
+    // A quantity that was typed before any product was chosen belongs to the first one.
+    const isSameProduct = productId === (latestEntry.current.productId ?? productId);
+    const earlierQty = isSameProduct ? latestEntry.current.qty || 0 : 0;
     const qty = roundQty(earlierQty + getChoiceUnits(choice, scannedQty)) || null;
     latestEntry.current = {productId, qty};
     bindField('productId').onChange(productId);
