@@ -1,5 +1,6 @@
 import type {Business} from '@cratewell/domain';
 
+import {exporting} from '../constants/strings/common';
 import type {Formatter} from '../format/Formatter';
 import type {PrintableDocument} from '../services/types';
 import {renderPageDocument} from './pageDocument';
@@ -19,6 +20,11 @@ export interface ExportTable<Row> {
   /** The filter or period, shown on the PDF. */
   subtitle?: string;
   columns: readonly ExportColumn<Row>[];
+}
+
+/** Joins the labels of the filters that are on, and the search text, into a `subtitle`. */
+export function formatSubtitle(labels: readonly (string | false | null | undefined)[], searchText = ''): string {
+  return [...labels, searchText !== '' && exporting.matching(searchText)].filter(Boolean).join(', ');
 }
 
 export function isNumericColumn<Row>({type}: ExportColumn<Row>): boolean {

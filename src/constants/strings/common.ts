@@ -117,6 +117,7 @@ export const exporting = {
   sharePdfAction: 'share the PDF',
   print: 'Print',
   printAction: 'print',
+  matching: (searchText: string): string => `matching “${searchText}”`,
   progress: (rowCount: number): string => `${formatCount(rowCount, 'row')} so far`,
   splitIntoParts: (partRowCount: number): string =>
     `This list is long, so it comes as a ZIP file of spreadsheets with ${formatCount(partRowCount, 'row')} each.`,

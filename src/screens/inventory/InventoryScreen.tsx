@@ -11,6 +11,7 @@ import {Screen} from '../../components/Screen';
 import {TotalsBar} from '../../components/TotalsBar';
 import {counting, inventory} from '../../constants/strings/inventory';
 import {getProductTotals, listProductStock, type ProductFilter} from '../../database/productStock';
+import {formatSubtitle} from '../../documents/tableExport';
 import {useIsWide} from '../../hooks/useWindowSize';
 import {useLocalList} from '../../hooks/useLists';
 import {useWarehouseName} from '../../hooks/useLookups';
@@ -82,13 +83,14 @@ export function InventoryScreen(): ReactElement {
 
   const exportTable = {
     title: inventory.products,
-    subtitle: [
-      warehouseId ? getWarehouseName(warehouseId) : inventory.allWarehouses,
-      category,
-      isLowStockOnly && inventory.lowStock,
-    ]
-      .filter(Boolean)
-      .join(', '),
+    subtitle: formatSubtitle(
+      [
+        warehouseId ? getWarehouseName(warehouseId) : inventory.allWarehouses,
+        category,
+        isLowStockOnly && inventory.lowStock,
+      ],
+      text,
+    ),
     columns: listProductExportColumns(can('viewCost')),
   };
   const inactiveItem: MenuItem = {

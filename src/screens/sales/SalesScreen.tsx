@@ -14,12 +14,12 @@ import type {TableColumn} from '../../components/Table';
 import {TotalsBar} from '../../components/TotalsBar';
 import {common} from '../../constants/strings/common';
 import {invoiceText} from '../../constants/strings/pos';
-import {salesKindNames, salesList} from '../../constants/strings/sales';
-import type {ExportColumn} from '../../documents/tableExport';
+import {salesKindNames, salesList, salesViewNames} from '../../constants/strings/sales';
+import {formatSubtitle, type ExportColumn} from '../../documents/tableExport';
 import type {Formatter} from '../../format/Formatter';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
 import {usePagedList} from '../../hooks/useLists';
-import {getServerTopics} from '../../hooks/useQueries';
+import {getServerTopics, useRecord} from '../../hooks/useQueries';
 import {useAccess, useFormat} from '../../hooks/useSessionState';
 import type {TabRoutes} from '../../navigation/routes';
 import {SearchLimitNotice} from '../../widgets/SearchLimitNotice';
@@ -105,7 +105,12 @@ export function SalesScreen(): ReactElement {
   const openPos = {label: salesList.openPos, onPress: () => navigation.navigate('Tabs', {screen: 'POS'})};
   // Orders and invoices do not add up to anything, so a list that mixes them has no total.
   const hasTotal = filter.view !== 'all' && appliedFilter.text === '' && list.items.length > 0;
-  const subtitle = filter.range ? format.formatDateRange(filter.range) : undefined;
+  const {data: customer} = useRecord('customers', filter.customerId);
+  const dates = filter.range ? format.formatDateRange(filter.range) : format.formatFullDate(today);
+  const subtitle = formatSubtitle(
+    [dates, filter.view !== 'all' && salesViewNames[filter.view], customer?.name],
+    appliedFilter.text,
+  );
   return (
     <Screen footer={hasTotal && <SalesTotals rows={list.items} view={filter.view} />}>
       <FilterStrip

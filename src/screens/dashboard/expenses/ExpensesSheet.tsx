@@ -13,7 +13,7 @@ import type {TableColumn} from '../../../components/Table';
 import {TotalsBar} from '../../../components/TotalsBar';
 import {paymentMethodNames} from '../../../constants/strings/common';
 import {expenses} from '../../../constants/strings/expenses';
-import type {ExportColumn} from '../../../documents/tableExport';
+import {formatSubtitle, type ExportColumn} from '../../../documents/tableExport';
 import type {Formatter} from '../../../format/Formatter';
 import {useRemoteList} from '../../../hooks/useLists';
 import {useMemberName} from '../../../hooks/useLookups';
@@ -80,7 +80,7 @@ export function ExpensesSheet({route, navigation}: SheetScreenProps<'Expenses'>)
   const addAction = {label: expenses.add, onPress: () => navigation.navigate('ExpenseEditor', {})};
   const table = {
     title: expenses.title,
-    subtitle: format.formatDateRange(range),
+    subtitle: formatSubtitle([format.formatDateRange(range), category]),
     columns: buildExportColumns(getMemberName),
   };
 

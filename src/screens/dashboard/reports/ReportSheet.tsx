@@ -10,6 +10,7 @@ import {SearchField} from '../../../components/SearchField';
 import {Sheet} from '../../../components/Sheet';
 import {TotalsBar} from '../../../components/TotalsBar';
 import {reports} from '../../../constants/strings/reports';
+import {formatSubtitle} from '../../../documents/tableExport';
 import {toListState} from '../../../hooks/useLists';
 import {useFormat} from '../../../hooks/useSessionState';
 import {useIsTablet} from '../../../hooks/useWindowSize';
@@ -44,6 +45,7 @@ export function ReportSheet({route, navigation}: SheetScreenProps<'Report'>): Re
   const list = toListState(rows, {error: rows ? null : query.error, refetch: query.refetch});
   const range = report?.range ?? resolvePeriod(period, format.getToday());
   const {title} = reports.items[type];
+  const subtitle = formatSubtitle([format.formatDateRange(range)], text);
 
   const total = sumBy(rows ?? [], getAmount);
   const getShare = showsShare && total > 0 ? (row: Row) => getAmount(row) / total : null;
@@ -70,11 +72,7 @@ export function ReportSheet({route, navigation}: SheetScreenProps<'Report'>): Re
   return (
     <Sheet
       title={title}
-      actions={
-        rows && (
-          <ExportMenu variant="header" list={list} table={{title, subtitle: format.formatDateRange(range), columns}} />
-        )
-      }
+      actions={rows && <ExportMenu variant="header" list={list} table={{title, subtitle, columns}} />}
       footer={
         rows && <TotalsBar summary={describeCount(rows.length)} label={totalLabel} amount={format.formatMoney(total)} />
       }>

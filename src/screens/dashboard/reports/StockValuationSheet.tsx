@@ -9,6 +9,7 @@ import {TotalsBar} from '../../../components/TotalsBar';
 import {inventory} from '../../../constants/strings/inventory';
 import {reports} from '../../../constants/strings/reports';
 import {getProductTotals, listProductStock, type ProductStock} from '../../../database/productStock';
+import {formatSubtitle} from '../../../documents/tableExport';
 import {useLocalList} from '../../../hooks/useLists';
 import {useWarehouseName} from '../../../hooks/useLookups';
 import {useLocalQuery} from '../../../hooks/useQueries';
@@ -50,7 +51,8 @@ export function StockValuationSheet({navigation}: SheetScreenProps<'StockValuati
     keepsPreviousData: true,
   });
   const {title} = reports.items.stockValuation;
-  const subtitle = `${warehouseId ? getWarehouseName(warehouseId) : inventory.allWarehouses}, ${format.formatFullDate(format.getToday())}`;
+  const warehouseName = warehouseId ? getWarehouseName(warehouseId) : inventory.allWarehouses;
+  const subtitle = formatSubtitle([warehouseName, format.formatFullDate(format.getToday()), category], text);
   return (
     <Sheet
       title={title}
