@@ -83,11 +83,7 @@ test('resumes after a lost response without repeating a balance', async ({app, p
   await page.getByRole('radio', {name: 'Customers'}).click();
   await chooseFile(app, 'customers.csv', 'Name,Opening balance\nCorner Deli,120.50');
   await app.pressButton('Preview');
-  const loseResponse = async route => {
-    await route.fetch();
-    await route.abort();
-  };
-  await page.route('**/postOp', loseResponse, {times: 1});
+  await app.loseNextResponse();
 
   await app.pressButton('Import 1 row');
   await expect(app.getText('Import paused')).toBeVisible();

@@ -8,16 +8,16 @@ export class ConnectionError extends Error {}
 /** A function ran and failed unexpectedly. */
 export class ServerFaultError extends Error {}
 
-export type AccessProblem = 'invalidCredentials' | 'tooManyAttempts' | 'noAccess' | 'sessionExpired';
+export type AccessErrorReason = 'invalidCredentials' | 'tooManyAttempts' | 'noAccess' | 'sessionExpired';
 
 /** The user is not, or is no longer, signed in as an active member. */
 export class AccessError extends Error {
-  constructor(readonly problem: AccessProblem) {
-    super(`Access failed: ${problem}.`);
+  constructor(readonly reason: AccessErrorReason) {
+    super(`Access failed: ${reason}.`);
   }
 }
 
-const ACCESS_PROBLEMS: Record<string, AccessProblem> = {
+const ACCESS_ERROR_REASONS: Record<string, AccessErrorReason> = {
   'auth/invalid-credential': 'invalidCredentials',
   'auth/invalid-email': 'invalidCredentials',
   'auth/wrong-password': 'invalidCredentials',
@@ -37,9 +37,9 @@ export function translateError(error: unknown): unknown {
   if (!(error instanceof FirebaseError)) {
     return error;
   }
-  const problem = ACCESS_PROBLEMS[error.code];
-  if (problem) {
-    return new AccessError(problem);
+  const reason = ACCESS_ERROR_REASONS[error.code];
+  if (reason) {
+    return new AccessError(reason);
   }
   const {details} = error as {details?: RefusalDetails};
   if (details?.reason) {

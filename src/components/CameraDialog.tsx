@@ -11,7 +11,7 @@ import {EmptyState} from './EmptyState';
 /** Reads one barcode with the camera, and closes. */
 export function CameraDialog({onScan, onClose}: {onScan(code: string): void; onClose(): void}): ReactElement {
   const {CameraScanner} = useServices();
-  const [problem, setProblem] = useState<'permissionDenied' | 'noCamera' | null>(null);
+  const [failure, setFailure] = useState<'permissionDenied' | 'noCamera' | null>(null);
   const hasScanned = useRef(false);
 
   function handleScan(code: string): void {
@@ -31,10 +31,10 @@ export function CameraDialog({onScan, onClose}: {onScan(code: string): void; onC
 
   return (
     <Dialog hasList title={scanning.cameraTitle} onClose={onClose}>
-      {problem === 'noCamera' && (
+      {failure === 'noCamera' && (
         <EmptyState icon="camera-off-outline" title={scanning.noCameraTitle} message={scanning.noCameraMessage} />
       )}
-      {problem === 'permissionDenied' && (
+      {failure === 'permissionDenied' && (
         <EmptyState
           icon="camera-lock-outline"
           title={scanning.permissionDeniedTitle}
@@ -42,10 +42,10 @@ export function CameraDialog({onScan, onClose}: {onScan(code: string): void; onC
           actions={[{label: scanning.openSettings, onPress: openSettings}]}
         />
       )}
-      {problem === null && (
+      {failure === null && (
         <View style={styles.viewfinder}>
           <View style={StyleSheet.absoluteFill}>
-            <CameraScanner onScan={handleScan} onUnavailable={setProblem} />
+            <CameraScanner onScan={handleScan} onUnavailable={setFailure} />
           </View>
           <View style={styles.frame} />
           <AppText color="onPrimary" weight="medium">

@@ -166,7 +166,7 @@ const LISTED_PRODUCTS = `
     OR EXISTS (SELECT 1 FROM records WHERE collection = 'prices' AND id = ?1 || l.id)
   )`;
 
-/** Counts a list's prices over the whole catalogue, in short statements that do not hold up a scan. */
+/** Counts a list's prices over the whole catalogue, in short statements that do not block a barcode scan. */
 export async function getPriceListTotals(sql: SqlReader, terms: PriceListTerms): Promise<PriceListTotals> {
   const parameters = [getPricesId(terms.id, ''), 1 - terms.discountBp / BASIS_POINTS];
   const totals: PriceListTotals = {priceBreakCount: 0, belowCostCount: 0, belowCostProductIds: []};

@@ -147,7 +147,7 @@ export async function listRowIdRanges(sql: SqlReader, rowCount: number): Promise
   return range(0, lastRowId, rowCount).map(rowId => [rowId, rowId + rowCount]);
 }
 
-/** Counts and values every product that matches `filter`, in short statements that do not hold up a scan. */
+/** Counts and values every product that matches `filter`, in short statements that do not block a barcode scan. */
 export async function getProductTotals(sql: SqlReader, filter: ProductFilter): Promise<ProductTotals> {
   const {condition, parameters} = joinClauses(listFilterClauses(filter));
   const [onHand, ...onHandParameters]: SqlClause = filter.warehouseId

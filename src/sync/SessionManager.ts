@@ -3,7 +3,7 @@ import {Mutex} from 'async-mutex';
 import {createStore} from 'zustand/vanilla';
 
 import type {Backend, KeyValueStorage} from '../api/Backend';
-import {AccessError, type AccessProblem} from '../api/errors';
+import {AccessError, type AccessErrorReason} from '../api/errors';
 import {Database} from '../database/Database';
 import {DEVICE_MIGRATIONS} from '../database/migrations';
 import {deleteSetting, getSetting, putSetting} from '../database/settings';
@@ -17,7 +17,7 @@ export type CreateBackend = (authStorage: KeyValueStorage) => Backend;
 export interface AuthState {
   session: Session | null;
   /** Why the last session ended, unless the user signed out. */
-  signOutCause: AccessProblem | null;
+  signOutCause: AccessErrorReason | null;
 }
 
 /** Signs members in and out, and keeps a session across restarts without the network. */
@@ -85,7 +85,7 @@ export class SessionManager {
   /** `userId` is the member of the session that asks. A late response must not affect the next member's session. */
   private async verifyMembership(userId: string, cause?: AccessError): Promise<void> {
     try {
-      if (cause && cause.problem !== 'tooManyAttempts') {
+      if (cause && cause.reason !== 'tooManyAttempts') {
         throw cause;
       }
       const member = await this.backend.fetchMembership();
@@ -95,10 +95,10 @@ export class SessionManager {
         }
       });
     } catch (error) {
-      if (!(error instanceof AccessError) || error.problem === 'tooManyAttempts') {
+      if (!(error instanceof AccessError) || error.reason === 'tooManyAttempts') {
         throw error;
       }
-      await this.endSession(error.problem, userId);
+      await this.endSession(error.reason, userId);
     }
   }
 
@@ -123,7 +123,7 @@ export class SessionManager {
   }
 
   /** With `userId`, the session of any other member stays. */
-  private endSession(signOutCause: AccessProblem | null, userId?: string): Promise<void> {
+  private endSession(signOutCause: AccessErrorReason | null, userId?: string): Promise<void> {
     return this.mutex.runExclusive(async () => {
       const {session} = this.store.getState();
       if (session && userId && session.member.userId !== userId) {

@@ -152,7 +152,7 @@ export class SyncLoop {
   private async handleFailure(error: unknown): Promise<void> {
     this.sender.endOnlineAttempts();
     // Firebase drops a disabled user, which stops the loop, before the request reports why.
-    if (this.isStopped && !(error instanceof AccessError && error.problem === 'noAccess')) {
+    if (this.isStopped && !(error instanceof AccessError && error.reason === 'noAccess')) {
       return;
     }
     if (error instanceof ConnectionError) {

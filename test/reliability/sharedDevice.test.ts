@@ -49,7 +49,7 @@ test('signing out on a full disk leaves nobody signed in', async () => {
     throw new Error('database or disk is full');
   };
   await device.manager.signOut().catch(() => undefined);
-  await expect(device.manager.backend.fetchMembership()).rejects.toMatchObject({problem: 'sessionExpired'});
+  await expect(device.manager.backend.fetchMembership()).rejects.toMatchObject({reason: 'sessionExpired'});
 });
 
 test('entries that a manager took over but did not send return to their member', async () => {

@@ -24,7 +24,7 @@ export const auth = {
   footer: 'Accounts are issued by your administrator.',
   passwordRequired: 'Enter your password',
   signInUnreachable: 'Couldn’t sign in. Check the connection.',
-  problems: {
+  accessErrors: {
     invalidCredentials: 'Email or password incorrect',
     tooManyAttempts: 'Too many tries. Wait a few minutes, or reset your password.',
     noAccess: 'Your account has no access; contact your administrator',

@@ -18,9 +18,9 @@ export function ResetPasswordDialog({initialEmail, onClose}: {initialEmail: stri
   const [email, setEmail] = useState(initialEmail);
   const [emailError, setEmailError] = useState<string>();
   const reset = useMutation({mutationFn: (address: string) => backend.sendPasswordReset(address)});
-  const problem = reset.error instanceof AccessError ? reset.error.problem : null;
+  const reason = reset.error instanceof AccessError ? reset.error.reason : null;
   // An unknown address gets the same response as a known one, so the form reveals no accounts.
-  const isSent = reset.isSuccess || (problem !== null && problem !== 'tooManyAttempts');
+  const isSent = reset.isSuccess || (reason !== null && reason !== 'tooManyAttempts');
 
   function sendLink(): void {
     const error = describeValue(emailSchema, email);
@@ -51,7 +51,7 @@ export function ResetPasswordDialog({initialEmail, onClose}: {initialEmail: stri
             onSubmit={sendLink}
             error={emailError}
           />
-          {reset.isError && <Notice tone="error" message={problem ? auth.tooManyResets : auth.resetUnreachable} />}
+          {reset.isError && <Notice tone="error" message={reason ? auth.tooManyResets : auth.resetUnreachable} />}
         </>
       )}
     </Dialog>

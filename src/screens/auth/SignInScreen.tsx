@@ -31,8 +31,8 @@ export function SignInScreen(): ReactElement {
     onError(error) {
       if (!(error instanceof AccessError)) {
         showToast(auth.signInUnreachable, {label: common.retry, onPress: () => signIn.mutate()});
-      } else if (error.problem === 'invalidCredentials') {
-        setErrors({password: auth.problems.invalidCredentials});
+      } else if (error.reason === 'invalidCredentials') {
+        setErrors({password: auth.accessErrors.invalidCredentials});
       }
     },
   });
@@ -49,7 +49,7 @@ export function SignInScreen(): ReactElement {
     }
   }
 
-  const problem = signIn.error instanceof AccessError ? signIn.error.problem : signOutCause;
+  const reason = signIn.error instanceof AccessError ? signIn.error.reason : signOutCause;
   return (
     <AuthLayout
       isBrandTitle
@@ -60,8 +60,8 @@ export function SignInScreen(): ReactElement {
           {auth.footer}
         </AppText>
       }>
-      {problem && problem !== 'invalidCredentials' && (
-        <Notice tone={problem === 'sessionExpired' ? 'warning' : 'error'} message={auth.problems[problem]} />
+      {reason && reason !== 'invalidCredentials' && (
+        <Notice tone={reason === 'sessionExpired' ? 'warning' : 'error'} message={auth.accessErrors[reason]} />
       )}
       <FieldOrder>
         <TextField

@@ -44,8 +44,8 @@ export function CountLineDialog({row: {product, countedQty}, onSave, onClose}: C
   }
 
   function saveLine(): void {
-    const problem = describeValue(nonNegativeQtySchema, units);
-    return problem ? setError(problem) : closeDialog(units);
+    const errorMessage = describeValue(nonNegativeQtySchema, units);
+    return errorMessage ? setError(errorMessage) : closeDialog(units);
   }
 
   function changeQty(changedIndex: number, qty: number | null): void {

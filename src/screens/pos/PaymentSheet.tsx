@@ -36,7 +36,7 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
   const [entry, setEntry] = useState<TenderEntry>({method: 'cash', texts: {}});
   const [hasTriedToComplete, setHasTriedToComplete] = useState(false);
   const [isPickingCustomer, setIsPickingCustomer] = useState(false);
-  const {tenders, settlement, amountDue, problem} = summarizeTenders(entry, totals.total, customer, format);
+  const {tenders, settlement, amountDue, errorMessage} = summarizeTenders(entry, totals.total, customer, format);
   // One amount is quick to type again, but part of a split may have been taken on the card terminal.
   const markSaved = useLeaveGuard(tenders.length > 1, SPLIT_DISCARD_QUESTION);
   const checkout = useCheckout(salesDocId => {
@@ -58,7 +58,7 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
 
   function completeSale(): void {
     setHasTriedToComplete(true);
-    if (problem === null) {
+    if (errorMessage === null) {
       checkout.completeSale(tenders);
     }
   }
@@ -66,15 +66,15 @@ export function PaymentSheet({navigation}: SheetScreenProps<'Payment'>): ReactEl
   const removeTender = (method: TenderMethod): void => changeEntry({...entry, texts: {...entry.texts, [method]: ''}});
   const [overrideCause] = checkout.overrideCauses;
   // An amount that is too small is normal while it is being typed.
-  const isProblemShown = problem !== null && (hasTriedToComplete || settlement.remaining === 0);
-  const problemActions =
-    problem === payment.needsCustomer ? [{label: common.choose, onPress: () => setIsPickingCustomer(true)}] : [];
+  const isErrorShown = errorMessage !== null && (hasTriedToComplete || settlement.remaining === 0);
+  const errorActions =
+    errorMessage === payment.needsCustomer ? [{label: common.choose, onPress: () => setIsPickingCustomer(true)}] : [];
   const warning = isHeldPriceShown ? (
     <HeldPricesNotice />
   ) : (
     overrideCause && <Notice tone="warning" message={payment.needsApproval(overrideCause)} />
   );
-  const notice = isProblemShown ? <Notice tone="error" message={problem} actions={problemActions} /> : warning;
+  const notice = isErrorShown ? <Notice tone="error" message={errorMessage} actions={errorActions} /> : warning;
   const totalPanel = (
     <TotalPanel total={totals.total} summary={payment.summary(customer?.name ?? common.walkInCustomer, lines.length)} />
   );

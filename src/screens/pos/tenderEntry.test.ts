@@ -11,7 +11,10 @@ test('the selected method takes what is left until an amount is typed', () => {
 });
 
 test('a zero total needs no tender', () => {
-  expect(summarizeTenders({method: 'cash', texts: {}}, 0, null, format)).toMatchObject({tenders: [], problem: null});
+  expect(summarizeTenders({method: 'cash', texts: {}}, 0, null, format)).toMatchObject({
+    tenders: [],
+    errorMessage: null,
+  });
 });
 
 test('a decimal comma is read where the locale types one', () => {
@@ -28,12 +31,12 @@ test.each([
   ['a barcode scanned into the amount', {method: 'cash', texts: {cash: '96385074'}}, 'looks like a barcode'],
   ['text that is no amount', {method: 'cash', texts: {cash: '4o'}}, 'isn’t an amount'],
 ])('%s stops the sale', (_, entry, expectedText) => {
-  expect(summarizeTenders(entry, 3450, null, format).problem).toContain(expectedText);
+  expect(summarizeTenders(entry, 3450, null, format).errorMessage).toContain(expectedText);
 });
 
 test('cash 10 and account 20 on a balance of 90 exceed a limit of 100 by 10', () => {
   const customer = {id: 'cafe', name: 'Café', balance: 9000, creditLimit: 10_000};
-  expect(summarizeTenders({method: 'account', texts: {cash: '10'}}, 3000, customer, format).problem).toBe(
+  expect(summarizeTenders({method: 'account', texts: {cash: '10'}}, 3000, customer, format).errorMessage).toBe(
     'Credit limit exceeded by 10.00',
   );
 });

@@ -28,10 +28,10 @@ export interface TenderSummary {
   /** What the other methods leave to pay. The selected method takes it until an amount is typed. */
   amountDue: number;
   /** Why the sale cannot be completed, in the user's words. */
-  problem: string | null;
+  errorMessage: string | null;
 }
 
-function findProblem(settlement: Settlement, customer: Customer | null, format: Formatter): string | null {
+function describeTenderError(settlement: Settlement, customer: Customer | null, format: Formatter): string | null {
   if (settlement.nonCashExcess > 0) {
     return payment.nonCashExcess(format.formatMoney(settlement.nonCashExcess));
   }
@@ -67,10 +67,10 @@ export function summarizeTenders(
   ).remaining;
   const tenders = texts[method] || amountDue === 0 ? typedTenders : [...typedTenders, {method, amount: amountDue}];
   const settlement = settleTenders(total, tenders);
-  const problem = typedAmounts.some(({amount}) => amount === null)
+  const errorMessage = typedAmounts.some(({amount}) => amount === null)
     ? payment.invalidAmount
-    : findProblem(settlement, customer, format);
-  return {tenders, settlement, amountDue, problem};
+    : describeTenderError(settlement, customer, format);
+  return {tenders, settlement, amountDue, errorMessage};
 }
 
 /** Returns `entry` with `text` as the amount of the method that is being edited. */

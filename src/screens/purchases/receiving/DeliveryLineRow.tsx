@@ -34,7 +34,7 @@ export function DeliveryLineRow({
   const format = useFormat();
   const remainingQty = getRemainingQty(line);
   const isCountable = isOpen && remainingQty > 0;
-  const isTicked = countedQty >= remainingQty;
+  const isChecked = countedQty >= remainingQty;
   const isInline = useHasInlineControls();
 
   return (
@@ -42,14 +42,14 @@ export function DeliveryLineRow({
       <Touchable
         role="checkbox"
         aria-label={receiving.tickOff(line.name)}
-        aria-checked={isTicked}
+        aria-checked={isChecked}
         disabled={!isCountable}
-        onPress={() => onChange(isTicked ? 0 : remainingQty)}
+        onPress={() => onChange(isChecked ? 0 : remainingQty)}
         style={styles.checkbox}>
         <Icon
           size={26}
-          name={isTicked ? 'check-circle' : countedQty > 0 ? 'circle-slice-4' : 'circle-outline'}
-          color={isTicked ? 'success' : countedQty > 0 ? 'warning' : 'inputBorder'}
+          name={isChecked ? 'check-circle' : countedQty > 0 ? 'circle-slice-4' : 'circle-outline'}
+          color={isChecked ? 'success' : countedQty > 0 ? 'warning' : 'inputBorder'}
         />
       </Touchable>
       <Column gap="xs" isFlexible style={isInline && styles.inlineContent}>

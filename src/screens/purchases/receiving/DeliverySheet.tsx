@@ -40,7 +40,7 @@ function DeliverySummary({delivery, count}: {delivery: ExpectedDelivery; count: 
   const format = useFormat();
   const getWarehouseName = useWarehouseName();
   const {supplierName, warehouseId, expectedDate, lines} = delivery;
-  const tickedCount = lines.filter((line, index) => (count.get(index)?.qty ?? 0) >= getRemainingQty(line)).length;
+  const checkedCount = lines.filter((line, index) => (count.get(index)?.qty ?? 0) >= getRemainingQty(line)).length;
   return (
     <>
       <Column gap="none">
@@ -52,8 +52,8 @@ function DeliverySummary({delivery, count}: {delivery: ExpectedDelivery; count: 
         />
       </Column>
       <Column gap="xs">
-        <ValueRow label={receiving.progressLabel} value={receiving.progress(tickedCount, lines.length)} />
-        <ProgressBar color="success" label={receiving.progressLabel} fraction={tickedCount / lines.length} />
+        <ValueRow label={receiving.progressLabel} value={receiving.progress(checkedCount, lines.length)} />
+        <ProgressBar color="success" label={receiving.progressLabel} fraction={checkedCount / lines.length} />
       </Column>
     </>
   );
