@@ -4,7 +4,6 @@ import {useNavigation} from '@react-navigation/native';
 import {scanning} from '../constants/strings/common';
 import {cartText} from '../constants/strings/pos';
 import {findProductByCode, type ProductChoice} from '../database/catalog';
-import {searchRecords} from '../database/search';
 import {showToast} from '../store/overlays';
 import {useSession} from './contexts';
 import {useAccess, useFormat} from './useSessionState';
@@ -13,8 +12,13 @@ export type ChoiceHandler = (choice: ProductChoice, qty: number) => void | Promi
 
 interface ScanOptions {
   allowsInactive?: boolean;
-  /** Receives text that is no product's code, if it has no digit or a product search finds it. */
+  /** Receives text that is no product's code and reads as a name. */
   onSearch?(text: string, qty: number): void;
+}
+
+/** One word with a digit is a code. As a search it would offer the products whose codes only start with it. */
+function isSearchText(text: string): boolean {
+  return !/\d/.test(text) || /\s/.test(text);
 }
 
 /** Returns the handler of a scan field: it resolves `code` or `12*code`, and says so when it cannot. */
@@ -27,10 +31,6 @@ export function useScanHandler(
   const navigation = useNavigation();
   const can = useAccess();
 
-  async function isSearchText(text: string): Promise<boolean> {
-    return !/\d/.test(text) || (await searchRecords(database, 'products', {text}, {limit: 1, offset: 0})).length > 0;
-  }
-
   return async text => {
     if (text === '') {
       return;
@@ -41,7 +41,7 @@ export function useScanHandler(
     const choice = exactChoice ?? (code === text ? null : await findProductByCode(database, code));
     if (qty === null || code === '') {
       showToast(cartText.invalidQuantity(text));
-    } else if (!choice && onSearch && (await isSearchText(code))) {
+    } else if (!choice && onSearch && isSearchText(code)) {
       onSearch(code, qty);
     } else if (!choice) {
       const addProduct = {

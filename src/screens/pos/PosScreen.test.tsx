@@ -49,10 +49,10 @@ test('two scans are kept apart when the native input ignored the clear between t
   expect(await screen.findByText('2 × Oil <b>5 L</b>')).toBeOnTheScreen();
 });
 
-test('an unknown code is named', async () => {
+test.each(['12345', BARCODE.slice(0, 8)])('the unknown code %s is named', async code => {
   renderApp(device);
-  await submitScanField('12345');
-  expect(await screen.findByText('No product for code 12345')).toBeOnTheScreen();
+  await submitScanField(code);
+  expect(await screen.findByText(`No product for code ${code}`)).toBeOnTheScreen();
 });
 
 test('a submitted name leads to its product, which is added with the typed quantity', async () => {
