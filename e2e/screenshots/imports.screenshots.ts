@@ -25,6 +25,10 @@ test('an import', async ({app, page}) => {
   await chooseFile(app, 'empty.csv', 'SKU,Name,Price');
   await expect(app.getText('The file has no rows under its header.')).toBeVisible();
   await app.takeScreenshot('import-refused');
+  await chooseFile(app, 'cases.csv', 'SKU,Name,Price (inc VAT),Cost (case)\nOIL-2001,Rapeseed oil 5 L,21.40,56.40');
+  await expect(app.getText('Cost?')).toBeVisible();
+  await app.takeScreenshot('import-columns-ambiguous');
+  await app.pressButton('Other file');
   await chooseFile(app, 'stock-list.csv', PRODUCTS_FILE);
   await expect(app.getRow('Shelf price')).toBeVisible();
   await app.takeScreenshot('import-columns');

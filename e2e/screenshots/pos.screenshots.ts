@@ -21,6 +21,10 @@ test('a sale', async ({app}) => {
   await app.takeScreenshot('pos-no-results');
   await app.pressButton('Clear search');
   await expect(app.getField(/^Scan/)).toBeFocused();
+  await app.scanCode('rice');
+  await expect(app.getText('Choose a product')).toBeVisible();
+  await app.takeScreenshot('pos-product-picker');
+  await app.pressButton('Close');
   await app.scanCode('4006381333931');
   await app.takeScreenshot('pos-unknown-code');
   await app.pressButton('Dismiss');

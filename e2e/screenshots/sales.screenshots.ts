@@ -1,3 +1,6 @@
+import {range} from 'es-toolkit';
+
+import {addProduct, buildLine, buildSale, createRequest, EmulatorBusiness} from '../../test/support/fixtures';
 import {expect, test} from '../support/app';
 
 const QUERY_URL = '**/*:runQuery*';
@@ -85,4 +88,20 @@ test('orders', async ({app}) => {
   await app.pressButton('Clear search');
   await expect(app.getRow('Waiting to sync')).toBeVisible();
   await app.takeScreenshot('sales-offline');
+});
+
+test('a search that matches more customers than it covers', async ({app}) => {
+  const business = await EmulatorBusiness.create();
+  const lines = [buildLine(await addProduct(business))];
+  await business.admin.postAll(
+    range(10, 39).flatMap(index => [
+      createRequest('saveCustomer', {id: `cafe-${index}`, version: 0, name: `Café at ${index} Harbour Street`}),
+      createRequest('postSale', buildSale(business, lines, {customerId: `cafe-${index}`})),
+    ]),
+  );
+  await app.signIn(business.admin);
+  await app.getTab('Sales').click();
+  await app.getField('Customer or number').fill('cafe');
+  await expect(app.getText(/first 28 matching customers/)).toBeVisible();
+  await app.takeScreenshot('sales-search-limit');
 });
