@@ -121,6 +121,8 @@ test('a cash payment and a cash refund taken online count in the open shift’s 
 
   await app.pressButton('Record payment');
   await app.pressButton('Record $30.00');
+  // The toast has the second wording when the response takes longer than the online attempt.
+  await expect(app.getText(/^\$30\.00 (recorded|saved on this device)\./)).toBeVisible();
   await expect.poll(async () => (await business.getRecord('customers', customer.id)).balance).toBe(0);
   await app.pressButton('Return items');
   await app.pressButton(`One more ${product.name}`);

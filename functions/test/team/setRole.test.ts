@@ -109,14 +109,17 @@ test.each([{role: 'manager'}, {active: false}])('the last active admin is refuse
   await expect(setRole(business.admin, changes)).rejects.toMatchObject(buildRefusal('lastAdmin'));
 });
 
-test('two admins who demote each other at once leave one admin', async () => {
+test('two admins who demote each other at once leave one admin, in the documents and the tokens', async () => {
   const sharedBusiness = await EmulatorBusiness.create();
   const [first, second] = [sharedBusiness.admin, await sharedBusiness.addMember('admin')];
   await Promise.allSettled([
     first.call('setRole', {userId: second.userId, role: 'clerk'}),
     second.call('setRole', {userId: first.userId, role: 'clerk'}),
   ]);
-  expect((await sharedBusiness.listRecords('members')).map(({role}) => role).sort()).toEqual(['admin', 'clerk']);
+  const members = await sharedBusiness.listRecords('members');
+  const clients = await Promise.all(members.map(({email}) => ApiClient.signIn(email)));
+  expect(members.map(({role}) => role).sort()).toEqual(['admin', 'clerk']);
+  expect(clients.map(client => getClaims(client).role)).toEqual(members.map(({role}) => role));
 });
 
 test('a change of role that fails to commit leaves the old role in the next token', async () => {
