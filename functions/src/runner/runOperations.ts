@@ -56,7 +56,7 @@ function getHandler({op, payload}: ValidatedRequest): [OperationHandler<Operatio
   return [HANDLERS[op] as OperationHandler<OperationName>, payload as Payload<OperationName>];
 }
 
-/** Returns the stored result of each request and, if `business` is known, the records that its handler will read. */
+/** Returns the keys of each request's stored result and, if `business` is known, of what its handler will read. */
 function listReads(requests: readonly ValidatedRequest[], business: Business | undefined): RecordKey[] {
   const now = new Date().toISOString();
   return requests.flatMap((request): RecordKey[] => {

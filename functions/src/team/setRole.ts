@@ -28,8 +28,9 @@ async function changeMember(unit: UnitOfWork, {userId, ...changes}: z.output<typ
 
 /** Sets the claims to the committed role. A member whose claims and document disagree has no access. */
 async function restoreClaims(businessId: string, userId: string): Promise<void> {
-  for (const {role} of (await readRecordsById(businessId, 'members', [userId])).values()) {
-    await catchMissingAccount(setClaims(userId, businessId, role));
+  const member = (await readRecordsById(businessId, 'members', [userId])).get(userId);
+  if (member) {
+    await catchMissingAccount(setClaims(userId, businessId, member.role));
   }
 }
 

@@ -144,7 +144,7 @@ function useFlaggedRows(onPress: (item: ReviewItem) => void): RowDefinition<Revi
 export function ReviewsSheet(): ReactElement {
   const [chosenTab, setChosenTab] = useState<(typeof TABS)[number] | null>(null);
   const [openedItem, setOpenedItem] = useState<ReviewItem | null>(null);
-  // The dialog gives way to the document that it opens, and comes back for Mark reviewed.
+  // The dialog is hidden while the document that it opened is in front, and shows again for Mark reviewed.
   const isScreenFocused = useIsScreenFocused();
   const adjustmentRows = useAdjustmentRows();
   const flaggedRows = useFlaggedRows(setOpenedItem);
